@@ -1,0 +1,46 @@
+"""The content of a source, in the form that a provider receives."""
+
+from dataclasses import dataclass, field
+from typing import Literal
+
+MIN_READABLE_CHARACTERS = 50
+
+SourceKind = Literal["prompt", "text", "pdf", "pptx"]
+
+
+@dataclass(frozen=True)
+class SourcePicture:
+    mime_type: str
+    data: bytes = field(repr=False)
+
+
+@dataclass(frozen=True)
+class SourcePage:
+    """A PDF page or a slide. `text` has no page or slide label."""
+
+    text: str = field(repr=False)
+    pictures: tuple[SourcePicture, ...] = ()
+
+    @property
+    def character_count(self) -> int:
+        return len(self.text.strip())
+
+
+@dataclass(frozen=True)
+class SourceMaterial:
+    """A page's number is its index in `pages` plus 1. A prompt or text has one page."""
+
+    kind: SourceKind
+    pages: tuple[SourcePage, ...]
+    pdf_data: bytes | None = field(default=None, repr=False)
+
+    @property
+    def character_count(self) -> int:
+        return sum(page.character_count for page in self.pages)
+
+    @property
+    def has_pages_without_text_layer(self) -> bool:
+        # A scan often carries a typed page number or a scanner app's watermark.
+        return self.kind == "pdf" and any(
+            page.character_count < MIN_READABLE_CHARACTERS for page in self.pages
+        )
