@@ -1,0 +1,20 @@
+export interface StoredFile {
+  path: string;
+  sizeBytes: number;
+}
+
+/** Every path is relative to the document directory, whose location changes with iOS updates. */
+export interface FileStore {
+  /** Returns a URI that an image component can load. It is valid until the app exits. */
+  getUri(path: string): string;
+  readBytes(path: string): Promise<Uint8Array>;
+  readBase64(path: string): Promise<string>;
+  /** Creates missing parent directories. Not atomic: a failure can leave a partial file. */
+  writeBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Creates missing parent directories. */
+  copyFile(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Deletes a file, or a directory with its contents. A missing path is not an error. */
+  deletePath(path: string): Promise<void>;
+  /** Lists the files directly inside `directoryPath`; empty if the directory is missing. */
+  listFiles(directoryPath: string): Promise<StoredFile[]>;
+}

@@ -1,0 +1,19 @@
+import type { DocumentPicker } from './document-picker';
+import type { FileStore } from './file-store';
+import type { KeyValueStore } from './key-value-store';
+import type { Sharing } from './sharing';
+import type { SpeechEngine } from './speech-engine';
+import type { SystemMonitor } from './system-monitor';
+
+/** The configuration and platform services that an entry point passes to `AppRoot`. */
+export interface Services {
+  apiUrl: string;
+  supportEmail: string | null;
+  keyValueStore: KeyValueStore;
+  fileStore: FileStore;
+  documentPicker: DocumentPicker;
+  speechEngine: SpeechEngine;
+  systemMonitor: SystemMonitor;
+  sharing: Sharing;
+  createUuid: () => string;
+}

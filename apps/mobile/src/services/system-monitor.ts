@@ -1,0 +1,5 @@
+/** Each listener receives the current value, then every change, for the lifetime of the app. */
+export interface SystemMonitor {
+  observeConnection(listener: (isOnline: boolean) => void): void;
+  observeForeground(listener: (isForeground: boolean) => void): void;
+}
