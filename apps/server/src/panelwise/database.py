@@ -1,0 +1,37 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from sqlalchemy import URL
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
+
+from panelwise.errors import UnavailableError
+
+POOL_SIZE = 5
+TRANSACTION_TIMEOUT_SECONDS = 5
+
+
+class Base(DeclarativeBase):
+    pass
+
+
+def create_engine(url: URL) -> AsyncEngine:
+    return create_async_engine(
+        url, pool_size=POOL_SIZE, max_overflow=0, pool_pre_ping=True, hide_parameters=True
+    )
+
+
+@asynccontextmanager
+async def begin_transaction(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
+    """Raises `UnavailableError` if PostgreSQL fails or does not answer in time."""
+    try:
+        async with asyncio.timeout(TRANSACTION_TIMEOUT_SECONDS), engine.begin() as connection:
+            yield connection
+    except DBAPIError as error:
+        raise UnavailableError(f"database failed with {type(error.orig).__name__}") from error
+    except TimeoutError as error:
+        raise UnavailableError(
+            f"database exceeded timeout_seconds={TRANSACTION_TIMEOUT_SECONDS}"
+        ) from error

@@ -1,0 +1,31 @@
+from typing import get_args
+
+from fastapi import APIRouter, Request, Response
+
+from panelwise.error_responses import GENERATION_ERROR_TYPES, describe_error_responses
+from panelwise.generation import IMAGE_TIMEOUT_SECONDS, run_generation
+from panelwise.images.schemas import ImageFormat, ImageRequest
+from panelwise.provider.dependencies import ProviderDependency
+
+IMAGE_CONTENT = {
+    f"image/{image_format}": {"schema": {"type": "string", "format": "binary"}}
+    for image_format in get_args(ImageFormat)
+}
+
+router = APIRouter()
+
+
+@router.post(
+    "/v1/image",
+    response_class=Response,
+    responses={
+        200: {"content": IMAGE_CONTENT},
+        **describe_error_responses(*GENERATION_ERROR_TYPES),
+    },
+)
+async def generate_image(
+    body: ImageRequest, request: Request, provider: ProviderDependency
+) -> Response:
+    """Draws one square panel, without lettering."""
+    image = await run_generation(request, provider.generate_image(body), IMAGE_TIMEOUT_SECONDS)
+    return Response(image, media_type=f"image/{body.image_format}")

@@ -1,0 +1,28 @@
+from typing import Literal
+
+from pydantic import Field
+
+from panelwise.schemas import (
+    MAX_CAPTION_LENGTH,
+    MAX_CHARACTER_COUNT,
+    MAX_PANEL_COUNT,
+    ApiModel,
+    Character,
+    Name,
+    Text,
+)
+
+MAX_REDRAW_INSTRUCTION_LENGTH = 300
+
+ImageFormat = Literal["png", "webp"]
+
+
+class ImageRequest(ApiModel):
+    image_prompt: Text
+    caption: str = Field(max_length=MAX_CAPTION_LENGTH)
+    scene_description: Text | None = None
+    theme_id: Name | None = None
+    characters: list[Character] = Field(default_factory=list, max_length=MAX_CHARACTER_COUNT)
+    panel_index: int | None = Field(default=None, ge=0, le=MAX_PANEL_COUNT - 1)
+    redraw_instruction: str | None = Field(default=None, max_length=MAX_REDRAW_INSTRUCTION_LENGTH)
+    image_format: ImageFormat = "png"

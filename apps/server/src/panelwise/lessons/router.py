@@ -1,0 +1,41 @@
+from functools import partial
+
+from fastapi import APIRouter, Request
+
+from panelwise.error_responses import GENERATION_ERROR_TYPES, describe_error_responses
+from panelwise.errors import (
+    EmptySourceError,
+    PasswordProtectedError,
+    TooManyPagesError,
+    UnreadableFileError,
+)
+from panelwise.generation import TEXT_TIMEOUT_SECONDS, run_generation
+from panelwise.lessons import service
+from panelwise.lessons.schemas import LessonRequest, LessonResponse
+from panelwise.progress.dependencies import ProgressBrokerDependency
+from panelwise.provider.dependencies import ProviderDependency
+
+router = APIRouter()
+
+
+@router.post(
+    "/v1/lesson",
+    responses=describe_error_responses(
+        *GENERATION_ERROR_TYPES,
+        EmptySourceError,
+        PasswordProtectedError,
+        TooManyPagesError,
+        UnreadableFileError,
+    ),
+)
+async def generate_lesson(
+    body: LessonRequest,
+    request: Request,
+    provider: ProviderDependency,
+    progress_broker: ProgressBrokerDependency,
+) -> LessonResponse:
+    """Writes a lesson's sections and panels from a question, a text or a file."""
+    report_step = partial(progress_broker.publish_step, body.progress_id)
+    return await run_generation(
+        request, service.generate_lesson(body, provider, report_step), TEXT_TIMEOUT_SECONDS
+    )
