@@ -1,0 +1,50 @@
+const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
+const ESM_ONLY_PACKAGES = ['lucide-react-native', 'p-limit', 'yocto-queue'].join('|');
+
+function createPhoneProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [babelTransformer, babelOptions] = preset.transform[SOURCE_FILE_PATTERN];
+  const compilerCaller = { ...babelOptions.caller, supportsReactCompiler: true };
+
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    transform: {
+      // Metro runs React Compiler on the app's source only, and so do the tests.
+      '/apps/mobile/src/(?!.*\\.test\\.).*\\.tsx?$': [
+        babelTransformer,
+        { ...babelOptions, caller: compilerCaller },
+      ],
+      '\\.mjs$': [babelTransformer, babelOptions],
+    },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ESM_ONLY_PACKAGES}|`),
+    ),
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/setup.ts'],
+    clearMocks: true,
+  };
+}
+
+function createNodeProject() {
+  const preset = require('jest-expo/node/jest-preset');
+
+  return {
+    displayName: 'node',
+    testMatch: ['<rootDir>/**/*.test.ts'],
+    transform: preset.transform,
+    transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES})/)`],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@(assets|tests)/(.*)$': '<rootDir>/$1/$2',
+    },
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  // With a cold cache, the first screen test also transforms every route.
+  testTimeout: 120_000,
+  projects: [createPhoneProject('ios'), createPhoneProject('android'), createNodeProject()],
+};

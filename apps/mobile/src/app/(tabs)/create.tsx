@@ -1,0 +1,5 @@
+import { Text } from 'react-native';
+
+export default function CreateScreen() {
+  return <Text role="heading">Create</Text>;
+}
