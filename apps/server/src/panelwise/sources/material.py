@@ -1,11 +1,30 @@
 """The content of a source, in the form that a provider receives."""
 
+import re
 from dataclasses import dataclass, field
+from enum import StrEnum
 from typing import Literal
 
 MIN_READABLE_CHARACTERS = 50
 
 SourceKind = Literal["prompt", "text", "pdf", "pptx"]
+
+
+class ContentLabel(StrEnum):
+    """A line in a slide's text that tells the model what follows. It is not content."""
+
+    CHART = "[Chart]"
+    DIAGRAM = "[Diagram]"
+    HIDDEN_SLIDE = "[Hidden slide]"
+    SPEAKER_NOTES = "[Speaker notes]"
+    TABLE = "[Table]"
+
+
+LABEL_LINE_PATTERN = re.compile(rf"^(?:{'|'.join(map(re.escape, ContentLabel))})\n", re.MULTILINE)
+
+
+def add_label(label: ContentLabel, text: str) -> str:
+    return f"{label}\n{text}" if text else ""
 
 
 @dataclass(frozen=True)
@@ -22,8 +41,12 @@ class SourcePage:
     pictures: tuple[SourcePicture, ...] = ()
 
     @property
+    def unlabeled_text(self) -> str:
+        return LABEL_LINE_PATTERN.sub("", self.text).strip()
+
+    @property
     def character_count(self) -> int:
-        return len(self.text.strip())
+        return len(self.unlabeled_text)
 
 
 @dataclass(frozen=True)

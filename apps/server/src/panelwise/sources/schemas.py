@@ -4,10 +4,9 @@ from typing import Annotated, Literal
 from pydantic import Field
 
 from panelwise.schemas import MAX_TEXT_LENGTH, ApiModel
+from panelwise.sources.limits import MAX_FILE_BYTES, MAX_SOURCE_TEXT_LENGTH
 
 MIN_PROMPT_LENGTH = 3
-MAX_SOURCE_TEXT_LENGTH = 400_000
-MAX_FILE_BYTES = 20 * 1024 * 1024
 MAX_FILE_BASE64_LENGTH = 4 * math.ceil(MAX_FILE_BYTES / 3)
 
 

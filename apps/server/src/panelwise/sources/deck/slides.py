@@ -1,0 +1,148 @@
+"""Reads one slide: its shapes' text in reading order, its speaker notes and its pictures."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+
+from pptx.opc.constants import RELATIONSHIP_TYPE
+from pptx.opc.package import Part
+
+from panelwise.sources.deck.charts import read_chart
+from panelwise.sources.deck.geometry import Bounds, apply_group_transform, read_shape_bounds
+from panelwise.sources.deck.ooxml import (
+    FALSE_VALUES,
+    Element,
+    find_attribute,
+    find_element,
+    find_elements,
+    get_local_name,
+    parse_part,
+)
+from panelwise.sources.deck.package import find_part_by_id, find_part_by_type
+from panelwise.sources.deck.placeholders import (
+    HEADER_FOOTER_TYPES,
+    TITLE_TYPES,
+    LayoutBounds,
+    find_inherited_bounds,
+    read_placeholder,
+)
+from panelwise.sources.deck.reading_order import TextBlock, join_in_reading_order
+from panelwise.sources.deck.smartart import read_smartart
+from panelwise.sources.deck.tables import read_table
+from panelwise.sources.deck.text import read_text_body
+from panelwise.sources.material import ContentLabel, add_label
+
+SHAPE_NAMES = ("sp", "grpSp", "graphicFrame", "pic", "cxnSp")
+GRAPHIC_PATH = "a:graphic/a:graphicData"
+
+
+@dataclass(frozen=True)
+class PictureReference:
+    member_name: str
+    displayed_area: float
+
+
+@dataclass(frozen=True)
+class SlideContent:
+    text: str = ""
+    pictures: tuple[PictureReference, ...] = ()
+
+
+def read_slide(slide_part: Part, layout_bounds: LayoutBounds) -> SlideContent:
+    slide = _SlideReader(slide_part, layout_bounds)
+    notes_part = find_part_by_type(slide_part, RELATIONSHIP_TYPE.NOTES_SLIDE)
+    notes = _SlideReader(notes_part, layout_bounds={}).read_text() if notes_part else ""
+    text = f"{slide.read_text()}\n{add_label(ContentLabel.SPEAKER_NOTES, notes)}".strip("\n")
+    return SlideContent(
+        text=add_label(ContentLabel.HIDDEN_SLIDE, text) if slide.is_hidden else text,
+        pictures=tuple(slide.iterate_pictures()),
+    )
+
+
+class _SlideReader:
+    """Reads the shape tree of a slide or of its notes page."""
+
+    def __init__(self, part: Part, layout_bounds: LayoutBounds) -> None:
+        self._part = part
+        self._layout_bounds = layout_bounds
+        self._root = parse_part(part)
+
+    @property
+    def is_hidden(self) -> bool:
+        return self._root.get("show") in FALSE_VALUES
+
+    def read_text(self) -> str:
+        return self._read_shapes(_find_content_shapes(self._root, "p:cSld/p:spTree/*"))
+
+    def iterate_pictures(self) -> Iterator[PictureReference]:
+        for shape in _find_content_shapes(self._root, "p:cSld/p:spTree//p:*"):
+            if get_local_name(shape) == "grpSp":
+                continue
+            bounds = self._get_slide_bounds(shape)
+            area = bounds.width * bounds.height
+            yield from _iterate_pictures(shape, self._part, area)
+            if diagram_part := self._find_diagram_part(shape):
+                yield from _iterate_pictures(parse_part(diagram_part), diagram_part, area)
+        # A background is usually decoration, so it ranks below the pictures in front of it.
+        for background in find_elements(self._root, "p:cSld/p:bg"):
+            yield from _iterate_pictures(background, self._part, displayed_area=0)
+
+    def _read_shapes(self, shapes: list[Element]) -> str:
+        blocks = [
+            TextBlock(text, self._get_slide_bounds(shape), _is_placeholder(shape, TITLE_TYPES))
+            for shape in shapes
+            if (text := self._read_shape(shape))
+        ]
+        return join_in_reading_order(blocks)
+
+    def _read_shape(self, shape: Element) -> str:
+        match get_local_name(shape):
+            case "grpSp":
+                return self._read_shapes(_find_content_shapes(shape, "*"))
+            case "graphicFrame":
+                return self._read_graphic_frame(shape)
+            case _:
+                return "\n".join(map(read_text_body, find_elements(shape, "p:txBody")))
+
+    def _read_graphic_frame(self, frame: Element) -> str:
+        if (table := find_element(frame, f"{GRAPHIC_PATH}/a:tbl")) is not None:
+            return add_label(ContentLabel.TABLE, read_table(table))
+        chart_id = find_attribute(frame, f"{GRAPHIC_PATH}/{{*}}chart", "r:id")
+        if chart_part := find_part_by_id(self._part, chart_id):
+            return add_label(ContentLabel.CHART, read_chart(parse_part(chart_part)))
+        if diagram_part := self._find_diagram_part(frame):
+            return add_label(ContentLabel.DIAGRAM, read_smartart(parse_part(diagram_part)))
+        return ""
+
+    def _find_diagram_part(self, shape: Element) -> Part | None:
+        diagram_id = find_attribute(shape, f"{GRAPHIC_PATH}/dgm:relIds", "r:dm")
+        return find_part_by_id(self._part, diagram_id)
+
+    def _get_slide_bounds(self, shape: Element) -> Bounds:
+        bounds = read_shape_bounds(shape)
+        if bounds is None and (placeholder := read_placeholder(shape)):
+            bounds = find_inherited_bounds(placeholder, self._layout_bounds)
+        bounds = bounds or Bounds()
+        for group in shape.iterancestors("{*}grpSp"):
+            bounds = apply_group_transform(bounds, group)
+        return bounds
+
+
+def _find_content_shapes(element: Element, path: str) -> list[Element]:
+    return [
+        shape
+        for shape in find_elements(element, path)
+        if get_local_name(shape) in SHAPE_NAMES and not _is_placeholder(shape, HEADER_FOOTER_TYPES)
+    ]
+
+
+def _is_placeholder(shape: Element, types: tuple[str, ...]) -> bool:
+    placeholder = read_placeholder(shape)
+    return placeholder is not None and placeholder.type in types
+
+
+def _iterate_pictures(
+    element: Element, part: Part, displayed_area: float
+) -> Iterator[PictureReference]:
+    for blip in find_elements(element, ".//{*}blipFill/a:blip"):
+        if image_part := find_part_by_id(part, find_attribute(blip, ".", "r:embed")):
+            yield PictureReference(image_part.partname.membername, displayed_area)
