@@ -1,5 +1,10 @@
+/** A4. iOS takes the margin from the print options and Android from the HTML's `@page` rule. */
+export const PDF_PAGE = { widthPoints: 595, heightPoints: 842, marginPoints: 36 };
+
+/** `fileName` can be any text, such as a lesson title: the service sanitizes it and adds the extension. */
 export interface Sharing {
   sharePdf(document: { fileName: string; html: string }): Promise<void>;
   shareTextFile(file: { fileName: string; text: string }): Promise<void>;
+  /** Rejects when the phone has no mail app. */
   composeEmail(email: { recipient: string; subject: string; body: string }): Promise<void>;
 }

@@ -1,0 +1,22 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Services } from '../services';
+import { createDeviceDocumentPicker } from './device-document-picker';
+import { deviceFileStore } from './device-file-store';
+import { deviceKeyValueStore } from './device-key-value-store';
+import { deviceSharing } from './device-sharing';
+import { createDeviceSpeechEngine } from './device-speech-engine';
+import { deviceSystemMonitor } from './device-system-monitor';
+
+export function createDeviceServices(settings: Pick<Services, 'apiUrl' | 'supportEmail'>): Services {
+  return {
+    ...settings,
+    keyValueStore: deviceKeyValueStore,
+    fileStore: deviceFileStore,
+    documentPicker: createDeviceDocumentPicker(),
+    speechEngine: createDeviceSpeechEngine(),
+    systemMonitor: deviceSystemMonitor,
+    sharing: deviceSharing,
+    createUuid: randomUUID,
+  };
+}

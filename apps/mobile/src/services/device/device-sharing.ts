@@ -1,0 +1,53 @@
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Linking } from 'react-native';
+
+import { createSafeFileName } from '../file-name';
+import { PDF_PAGE, type Sharing } from '../sharing';
+import { createParentDirectory, deleteIfExists } from './file-system';
+
+const EXPORT_CACHE_DIRECTORY = 'exports';
+
+/** The receiving app can read a file after shareAsync() resolves, so each export deletes the previous one. */
+function prepareExportFile(safeFileName: string): File {
+  const file = new File(Paths.cache, EXPORT_CACHE_DIRECTORY, safeFileName);
+  deleteIfExists(file.parentDirectory);
+  createParentDirectory(file);
+  return file;
+}
+
+async function renderPdf(html: string): Promise<File> {
+  const { widthPoints, heightPoints, marginPoints } = PDF_PAGE;
+  const { uri } = await printToFileAsync({
+    html,
+    width: widthPoints,
+    height: heightPoints,
+    margins: { top: marginPoints, right: marginPoints, bottom: marginPoints, left: marginPoints },
+    // Android would otherwise apply the system font scale to the page.
+    textZoom: 100,
+  });
+  return new File(uri);
+}
+
+export const deviceSharing: Sharing = {
+  async sharePdf({ fileName, html }) {
+    const file = prepareExportFile(createSafeFileName(fileName, '.pdf'));
+    const renderedFile = await renderPdf(html);
+    await renderedFile.move(file);
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  async shareTextFile({ fileName, text }) {
+    const file = prepareExportFile(createSafeFileName(fileName, '.txt'));
+    await file.write(text);
+    await shareAsync(file.uri, { mimeType: 'text/plain', UTI: 'public.plain-text' });
+  },
+
+  async composeEmail({ recipient, subject, body }) {
+    // URLSearchParams encodes a space as "+", which mail apps show literally.
+    await Linking.openURL(
+      `mailto:${recipient}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body)}`,
+    );
+  },
+};

@@ -1,0 +1,77 @@
+import { createStore, get, keys, promisifyRequest, set } from 'idb-keyval';
+
+import type { FileStore } from '@/services/file-store';
+
+const URL_PREFIX = '/file-store/';
+
+export interface BrowserFileStore extends FileStore {
+  listAllPaths(): Promise<string[]>;
+}
+
+/** getUri() is synchronous, and a service worker lets it be so without reading every file at launch. */
+async function startServiceWorker(): Promise<void> {
+  if (!isSecureContext) {
+    throw new Error(`origin=${location.origin} cannot run a service worker: open the preview on localhost`);
+  }
+
+  const { serviceWorker } = navigator;
+  if (serviceWorker.controller) {
+    return;
+  }
+
+  // After a first visit or a hard reload, the worker controls the page only once it has claimed it.
+  const controllerChange = new Promise((resolve) =>
+    serviceWorker.addEventListener('controllerchange', resolve),
+  );
+  await serviceWorker.register('/file-store-worker.js');
+  const registration = await serviceWorker.ready;
+  registration.active?.postMessage('claim');
+  await controllerChange;
+}
+
+function getDescendantRange(directoryPath: string): IDBKeyRange {
+  return IDBKeyRange.bound(`${directoryPath}/`, `${directoryPath}/\uffff`);
+}
+
+/** Keeps each file as a `File` named by its path, in IndexedDB. */
+export async function createBrowserFileStore(): Promise<BrowserFileStore> {
+  await startServiceWorker();
+  const withStore = createStore('panelwise-files', 'files');
+
+  async function readBytes(path: string): Promise<Uint8Array> {
+    const file = await get<File>(path, withStore);
+    if (!file) {
+      throw new Error(`No file exists at path=${path}`);
+    }
+    return new Uint8Array(await file.arrayBuffer());
+  }
+
+  function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
+    return set(path, new File([new Uint8Array(bytes)], path), withStore);
+  }
+
+  return {
+    listAllPaths: () => keys<string>(withStore),
+    getUri: (path) => location.origin + URL_PREFIX + encodeURI(path),
+    readBytes,
+    readBase64: async (path) => (await readBytes(path)).toBase64(),
+    writeBytes,
+    copyFile: async (sourcePath, destinationPath) => writeBytes(destinationPath, await readBytes(sourcePath)),
+
+    deletePath: (path) =>
+      withStore('readwrite', (store) => {
+        store.delete(path);
+        store.delete(getDescendantRange(path));
+        return promisifyRequest(store.transaction);
+      }),
+
+    async listFiles(directoryPath) {
+      const descendants = await withStore('readonly', (store) =>
+        promisifyRequest<File[]>(store.getAll(getDescendantRange(directoryPath))),
+      );
+      return descendants
+        .filter((file) => file.name.lastIndexOf('/') === directoryPath.length)
+        .map((file) => ({ path: file.name, sizeBytes: file.size }));
+    },
+  };
+}

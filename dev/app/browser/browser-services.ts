@@ -1,0 +1,29 @@
+import type { Services } from '@/services/services';
+
+import { createBrowserDocumentPicker } from './browser-document-picker';
+import { type BrowserFileStore, createBrowserFileStore } from './browser-file-store';
+import { createBrowserKeyValueStore } from './browser-key-value-store';
+import { browserSharing } from './browser-sharing';
+import { browserSpeechEngine } from './browser-speech-engine';
+import { browserSystemMonitor } from './browser-system-monitor';
+
+export interface BrowserServices extends Services {
+  fileStore: BrowserFileStore;
+}
+
+export async function createBrowserServices(
+  settings: Pick<Services, 'apiUrl' | 'supportEmail'>,
+): Promise<BrowserServices> {
+  const fileStore = await createBrowserFileStore();
+
+  return {
+    ...settings,
+    keyValueStore: createBrowserKeyValueStore(),
+    fileStore,
+    documentPicker: createBrowserDocumentPicker(fileStore),
+    speechEngine: browserSpeechEngine,
+    systemMonitor: browserSystemMonitor,
+    sharing: browserSharing,
+    createUuid: () => crypto.randomUUID(),
+  };
+}

@@ -1,0 +1,14 @@
+import type { SystemMonitor } from '@/services/system-monitor';
+
+export const browserSystemMonitor: SystemMonitor = {
+  observeConnection(listener) {
+    window.addEventListener('online', () => listener(true));
+    window.addEventListener('offline', () => listener(false));
+    listener(navigator.onLine);
+  },
+
+  observeForeground(listener) {
+    document.addEventListener('visibilitychange', () => listener(document.visibilityState === 'visible'));
+    listener(document.visibilityState === 'visible');
+  },
+};

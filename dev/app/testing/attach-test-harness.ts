@@ -1,0 +1,38 @@
+import type { Services } from '@/services/services';
+
+import { createBrowserDocumentPicker } from '../browser/browser-document-picker';
+import type { BrowserServices } from '../browser/browser-services';
+import { createFakeSpeechEngine } from './fake-speech-engine';
+import { injectStorageFaults } from './storage-faults';
+import type { SharedItems } from './test-harness';
+
+/** Returns `services` unchanged unless a test has set `window.testHarness`. */
+export function attachTestHarness(services: BrowserServices): Services {
+  const harness = window.testHarness;
+  if (!harness) {
+    return services;
+  }
+
+  const stores = injectStorageFaults(services, harness.options);
+  const speech = createFakeSpeechEngine(harness.options);
+  const sharedItems: SharedItems = { pdfs: [], textFiles: [], emails: [] };
+  harness.controls = {
+    keyValueStore: services.keyValueStore,
+    fileStore: services.fileStore,
+    speech,
+    sharedItems,
+  };
+
+  return {
+    ...services,
+    ...stores,
+    apiUrl: harness.options.apiUrl,
+    documentPicker: createBrowserDocumentPicker(stores.fileStore),
+    speechEngine: speech,
+    sharing: {
+      sharePdf: async (pdf) => void sharedItems.pdfs.push(pdf),
+      shareTextFile: async (file) => void sharedItems.textFiles.push(file),
+      composeEmail: async (email) => void sharedItems.emails.push(email),
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import type { KeyValueStore } from '@/services/key-value-store';
+import type { Sharing } from '@/services/sharing';
+import type { Utterance, Voice } from '@/services/speech-engine';
+
+import type { BrowserFileStore } from '../browser/browser-file-store';
+
+/** Every option except `apiUrl` is read on use, so a test can change it while the app runs. */
+export interface HarnessOptions {
+  apiUrl: string;
+  /** Empty for a phone without a voice. */
+  voices: Voice[];
+  /** With `null`, an utterance lasts until `finishUtterance()`. */
+  utteranceDurationMs: number | null;
+  shouldFailReads: boolean;
+  /** Simulates a full disk: writes fail and deletions succeed. */
+  shouldFailWrites: boolean;
+}
+
+export interface SpeechControls {
+  utterances: Pick<Utterance, 'text' | 'voiceId' | 'languageTag' | 'rate'>[];
+  isSpeaking(): boolean;
+  finishUtterance(): void;
+}
+
+export interface SharedItems {
+  pdfs: Parameters<Sharing['sharePdf']>[0][];
+  textFiles: Parameters<Sharing['shareTextFile']>[0][];
+  emails: Parameters<Sharing['composeEmail']>[0][];
+}
+
+export interface HarnessControls {
+  /** Both stores ignore `shouldFailReads` and `shouldFailWrites`. */
+  keyValueStore: KeyValueStore;
+  fileStore: BrowserFileStore;
+  speech: SpeechControls;
+  sharedItems: SharedItems;
+}
+
+declare global {
+  interface Window {
+    /** A test sets `options` before the page loads, and the dev entry adds `controls`. */
+    testHarness?: { options: HarnessOptions; controls?: HarnessControls };
+  }
+}
