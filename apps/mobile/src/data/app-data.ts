@@ -1,0 +1,57 @@
+import type { Services } from '@/services/services';
+
+import { type ApiClient, createApiClient } from './api/api-client';
+import type { DataContext } from './data-context';
+import { createDraftStore } from './draft/draft-store';
+import { createLessonGenerator } from './generation/lesson-generator';
+import { createLessonStore } from './lessons/lesson-store';
+import { createSettingsStore } from './settings/settings-store';
+import { createStorage } from './storage/storage';
+import { createSystemState } from './system/system-state';
+
+/** Builds the one interface through which screens reach data. */
+export function createAppData(services: Services, api: ApiClient = createApiClient(services)) {
+  const storage = createStorage(services);
+  const system = createSystemState(services.systemMonitor);
+  const context: DataContext = {
+    ...createLessonStore(storage),
+    api,
+    storage,
+    system,
+    createUuid: services.createUuid,
+  };
+  const { repository, loader, editor, deleter } = context;
+
+  const generator = createLessonGenerator(context);
+  const draft = createDraftStore(context, generator, services.documentPicker);
+  const settings = createSettingsStore(storage);
+
+  const lessons = {
+    ...loader,
+    ...editor,
+    lessonIds$: repository.lessonIds$,
+    records$: repository.records$,
+    contents$: repository.contents$,
+    unreadableLessons$: repository.unreadableLessons$,
+    loadContent: repository.loadContent,
+    deleteLesson: deleter.deleteLesson,
+    deleteAllLessons: () => deleter.deleteAllLessons().then(draft.removeFile),
+    getImageUri: (imagePath: string) => services.fileStore.getUri(imagePath),
+  };
+
+  /** Launch. The Library reports unreadable storage, so no failure is thrown from here. */
+  async function loadStoredData(): Promise<void> {
+    await Promise.allSettled([loader.loadLibrary(), settings.loadSettings(), draft.removeFile()]);
+  }
+
+  return {
+    loadStoredData,
+    lessons,
+    generator,
+    draft,
+    settings,
+    system,
+  };
+}
+
+export type AppData = ReturnType<typeof createAppData>;

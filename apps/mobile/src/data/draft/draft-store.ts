@@ -1,0 +1,108 @@
+import { observable } from '@legendapp/state';
+import pLimit from 'p-limit';
+
+import type { DataContext } from '@/data/data-context';
+import { AppError } from '@/data/errors/app-error';
+import type { LessonGenerator } from '@/data/generation/lesson-generator';
+import { hasStory } from '@/data/lessons/lesson-schemas';
+import type { DocumentPicker } from '@/services/document-picker';
+
+import { createEmptyDraft, type Draft, isDraftValid } from './draft';
+import { createDraftFileStore, DRAFT_FILE_PATH } from './draft-file-store';
+
+export function createDraftStore(context: DataContext, generator: LessonGenerator, picker: DocumentPicker) {
+  const { repository, deleter, storage } = context;
+  const files = createDraftFileStore(storage, picker);
+  const draft$ = observable(createEmptyDraft('file'));
+  const isPickingFile$ = observable(false);
+  const runExclusive = pLimit(1);
+
+  function updateDraft(changes: Partial<Draft>): void {
+    draft$.set({ ...draft$.peek(), ...changes });
+  }
+
+  async function pickFile(): Promise<void> {
+    // The native picker throws if it is opened twice.
+    if (isPickingFile$.peek()) return;
+    isPickingFile$.set(true);
+    await runExclusive(async () => {
+      const document = await picker.pickDocument().catch((cause: unknown) => {
+        throw new AppError('picker_failed', 'pickDocument failed', { cause });
+      });
+      if (!document) return;
+      updateDraft({ file: null });
+      updateDraft({ file: await files.importDocument(document) });
+    }).finally(() => isPickingFile$.set(false));
+  }
+
+  function removeFile(): Promise<void> {
+    return runExclusive(async () => {
+      await files.deleteFile();
+      updateDraft({ file: null });
+      await files.clearPickerCache();
+    });
+  }
+
+  /** A lesson that was retried after Edit request, and now has a story, is kept. */
+  async function deleteReplacedLesson(lessonId: string): Promise<void> {
+    const record = repository.records$.peek()[lessonId];
+    if (record && record.status !== 'generating' && !hasStory(record)) await deleter.deleteLesson(lessonId);
+  }
+
+  /** Starts a lesson and empties the draft. Returns `null` for an invalid draft, as after a double tap. */
+  function submitDraft(themeId: string): Promise<string | null> {
+    return runExclusive(async () => {
+      const draft = draft$.peek();
+      if (!isDraftValid(draft)) return null;
+      const lessonId = await generator.startLesson({
+        source:
+          draft.sourceType === 'file' && draft.file
+            ? { type: 'file', name: draft.file.name, path: DRAFT_FILE_PATH }
+            : { type: 'prompt', text: draft.prompt.trim() },
+        themeId,
+        focus: draft.focus.trim() || null,
+      });
+      // The new lesson is running, so a cleanup failure must not be reported as a failed Generate.
+      await Promise.allSettled([
+        files.deleteFile(),
+        draft.replacedLessonId && deleteReplacedLesson(draft.replacedLessonId),
+      ]);
+      draft$.set(createEmptyDraft(draft.sourceType));
+      return lessonId;
+    });
+  }
+
+  /** Edit request: fills the draft from a lesson, which stays stored until Generate replaces it. */
+  function restoreRequest(lessonId: string): Promise<void> {
+    return runExclusive(async () => {
+      const record = repository.getRecord(lessonId);
+      updateDraft({ file: null });
+      draft$.set({
+        sourceType: record.sourceType,
+        prompt: record.prompt ?? '',
+        file: await files.importLessonSource(record),
+        focus: record.focus ?? '',
+        themeId: record.themeId,
+        replacedLessonId: lessonId,
+      });
+    });
+  }
+
+  /** Cancel of a first run: returns the request to the draft and deletes the lesson. */
+  async function discardLesson(lessonId: string): Promise<void> {
+    await generator.stopLesson(lessonId);
+    await restoreRequest(lessonId);
+    await deleter.deleteLesson(lessonId);
+  }
+
+  return {
+    draft$,
+    isPickingFile$,
+    updateDraft,
+    pickFile,
+    removeFile,
+    submitDraft,
+    restoreRequest,
+    discardLesson,
+  };
+}

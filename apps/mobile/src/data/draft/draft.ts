@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import type { FileRejection } from './source-files';
+
+export const MIN_PROMPT_LENGTH = 3;
+export const MAX_PROMPT_LENGTH = 2_000;
+export const MAX_FOCUS_LENGTH = 300;
+
+export interface DraftFile {
+  name: string;
+  sizeBytes: number;
+  /** A rejected file is displayed, but no copy of it is kept. */
+  rejection: FileRejection | null;
+}
+
+/** The request that Create and the Theme Picker edit. */
+export interface Draft {
+  sourceType: 'file' | 'prompt';
+  prompt: string;
+  file: DraftFile | null;
+  focus: string;
+  /** `null` selects the default theme. */
+  themeId: string | null;
+  /** The failed lesson that Generate replaces. */
+  replacedLessonId: string | null;
+}
+
+const promptSchema = z.string().max(MAX_PROMPT_LENGTH).trim().min(MIN_PROMPT_LENGTH);
+const focusSchema = z.string().max(MAX_FOCUS_LENGTH);
+
+export function createEmptyDraft(sourceType: Draft['sourceType']): Draft {
+  return { sourceType, prompt: '', file: null, focus: '', themeId: null, replacedLessonId: null };
+}
+
+export function isDraftValid({ sourceType, prompt, file, focus }: Draft): boolean {
+  const hasValidSource =
+    sourceType === 'file' ? file?.rejection === null : promptSchema.safeParse(prompt).success;
+  return hasValidSource && focusSchema.safeParse(focus).success;
+}
+
+/** True if restoring another request would overwrite the learner's input. */
+export function hasDraftInput({ prompt, file, focus }: Draft): boolean {
+  return prompt.trim() !== '' || focus.trim() !== '' || file?.rejection === null;
+}

@@ -1,0 +1,32 @@
+import type { ErrorCode } from '@/data/api/generated';
+
+export type AppErrorCode =
+  | ErrorCode
+  | 'storage_read_failed'
+  | 'storage_write_failed'
+  | 'lesson_missing'
+  | 'data_corrupt'
+  | 'data_newer'
+  | 'source_missing'
+  | 'picker_failed'
+  | 'unexpected';
+
+export class AppError extends Error {
+  readonly code: AppErrorCode;
+  readonly retryAfterSeconds: number | undefined;
+
+  constructor(
+    code: AppErrorCode,
+    message: string,
+    options: { cause?: unknown; retryAfterSeconds?: number } = {},
+  ) {
+    super(message, { cause: options.cause });
+    this.name = 'AppError';
+    this.code = code;
+    this.retryAfterSeconds = options.retryAfterSeconds;
+  }
+}
+
+export function getErrorCode(error: unknown): AppErrorCode {
+  return error instanceof AppError ? error.code : 'unexpected';
+}

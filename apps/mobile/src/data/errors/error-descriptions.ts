@@ -1,0 +1,145 @@
+import { type AppErrorCode, getErrorCode } from './app-error';
+
+export interface ErrorDescription {
+  /** A few words, for a Library row. */
+  label: string;
+  /** What happened. */
+  message: string;
+  /** What the learner can do next. */
+  advice: string;
+  /** False when the same request would fail again. */
+  isRetryable: boolean;
+}
+
+const ERROR_DESCRIPTIONS: Record<AppErrorCode, ErrorDescription> = {
+  safety: {
+    label: 'Not suitable',
+    message: "This content can't be turned into a lesson",
+    advice: 'Try different wording or other material.',
+    isRetryable: false,
+  },
+  empty_source: {
+    label: 'Nothing to read',
+    message: 'We found nothing to read in this',
+    advice: 'Choose a file with text or pictures, or ask a fuller question.',
+    isRetryable: false,
+  },
+  password_protected: {
+    label: 'Needs a password',
+    message: 'This file is locked with a password',
+    advice: 'Save a copy without the password and choose that.',
+    isRetryable: false,
+  },
+  too_many_pages: {
+    label: 'Over 60 pages',
+    message: 'This PDF has more than 60 pages',
+    advice: 'Try just the chapter you need.',
+    isRetryable: false,
+  },
+  unreadable_file: {
+    label: 'Can’t open file',
+    message: 'We couldn’t open this file',
+    advice: 'It may be damaged. Download it again, or save it again as PDF or PPTX.',
+    isRetryable: false,
+  },
+  source_too_large: {
+    label: 'Too much material',
+    message: 'This is too much material for one lesson',
+    advice: 'Split it up, or try just the chapter you need.',
+    isRetryable: false,
+  },
+  invalid_request: {
+    label: 'Not accepted',
+    message: 'We couldn’t use this request',
+    advice: 'Change the text or file. If it keeps happening, update Panelwise.',
+    isRetryable: false,
+  },
+  source_missing: {
+    label: 'File is gone',
+    message: 'The file for this lesson is no longer here',
+    advice: 'Choose it again to make the lesson.',
+    isRetryable: false,
+  },
+  picker_failed: {
+    label: 'Can’t get file',
+    message: 'Your phone couldn’t hand over that file',
+    advice: 'If it’s in cloud storage, download it first and try again.',
+    isRetryable: true,
+  },
+  rate_limited: {
+    label: 'Too many requests',
+    message: 'Too many requests, try again in a minute',
+    advice: 'Nothing is lost.',
+    isRetryable: true,
+  },
+  daily_limit_exceeded: {
+    label: 'Daily limit',
+    message: 'Today’s limit is used up, try again tomorrow',
+    advice: 'Everything made so far is saved.',
+    isRetryable: true,
+  },
+  bad_output: {
+    label: 'Came out wrong',
+    message: 'That didn’t come out right',
+    advice: 'Another try usually fixes it.',
+    isRetryable: true,
+  },
+  unavailable: {
+    label: 'No connection',
+    message: 'We couldn’t reach Panelwise',
+    advice: 'Check your connection, or try again in a few minutes.',
+    isRetryable: true,
+  },
+  timeout: {
+    label: 'Took too long',
+    message: 'That took too long',
+    advice: 'Check your connection and try again.',
+    isRetryable: true,
+  },
+  storage_write_failed: {
+    label: 'Couldn’t save',
+    message: 'Your phone couldn’t save this',
+    advice: 'Free up some storage space and try again.',
+    isRetryable: true,
+  },
+  storage_read_failed: {
+    label: 'Couldn’t load',
+    message: 'Your phone’s storage couldn’t be read',
+    advice: 'Nothing has been deleted. Try again, or restart your phone.',
+    isRetryable: true,
+  },
+  lesson_missing: {
+    label: 'Deleted',
+    message: 'This lesson is no longer on this phone',
+    advice: 'It may have been deleted.',
+    isRetryable: false,
+  },
+  data_corrupt: {
+    label: 'Damaged',
+    message: 'What was saved here is damaged',
+    advice: 'Your other lessons aren’t affected.',
+    isRetryable: false,
+  },
+  data_newer: {
+    label: 'Needs an update',
+    message: 'This was saved by a newer version of Panelwise',
+    advice: 'Update the app to open it.',
+    isRetryable: false,
+  },
+  unexpected: {
+    label: 'Something went wrong',
+    message: 'Something went wrong',
+    advice: 'Please try again.',
+    isRetryable: true,
+  },
+};
+
+/** `code` is a string because a stored `errorCode` can come from another app version. */
+export function describeErrorCode(code: string | null): ErrorDescription {
+  const descriptions: Partial<Record<string, ErrorDescription>> = ERROR_DESCRIPTIONS;
+  return descriptions[code ?? 'unexpected'] ?? ERROR_DESCRIPTIONS.unexpected;
+}
+
+export function describeError(error: unknown): ErrorDescription {
+  return describeErrorCode(getErrorCode(error));
+}

@@ -1,0 +1,113 @@
+import type { DataContext } from '@/data/data-context';
+import { getErrorCode } from '@/data/errors/app-error';
+import {
+  hasStory,
+  type LessonContent,
+  type LessonRecord,
+  type Panel,
+  PROGRESS_STEPS,
+} from '@/data/lessons/lesson-schemas';
+
+import { type NewLesson, storeNewLesson } from './lesson-creation';
+import { createPanelDrawer } from './panel-drawer';
+import { createProgressTracker, type JobProgress } from './progress-tracker';
+import { requestStory } from './story-request';
+
+const GENERATION_TASK = 'generation';
+
+/** Runs generation jobs, independently of any screen. A job reports its outcome in the lesson's record. */
+export function createLessonGenerator(context: DataContext) {
+  const { repository, contentWriter, tasks } = context;
+  const progress = createProgressTracker();
+  const { drawPanels } = createPanelDrawer(context, progress);
+
+  function updateProgress(lessonId: string, changes: Partial<JobProgress>): void {
+    const jobProgress = progress.jobs.getValue(lessonId);
+    if (jobProgress) progress.jobs.setValue(lessonId, { ...jobProgress, ...changes });
+  }
+
+  /** The learner sees why the job stopped even if the write fails; the stored status is then still resumable. */
+  async function reportStop(lessonId: string, changes: Partial<LessonRecord>): Promise<void> {
+    try {
+      await repository.editRecord(lessonId, changes);
+    } catch {
+      const record = repository.records$.peek()[lessonId];
+      if (record) repository.records$.assign({ [lessonId]: { ...record, ...changes } });
+    }
+  }
+
+  async function generateStory(lessonId: string, signal: AbortSignal): Promise<LessonContent> {
+    const content = await requestStory(context, repository.getRecord(lessonId), signal, {
+      onUploadProgress: (uploadFraction) => updateProgress(lessonId, { uploadFraction }),
+      onStep: (step) => updateProgress(lessonId, { step: PROGRESS_STEPS[step] }),
+    });
+    await contentWriter.saveStory(lessonId, content);
+    return content;
+  }
+
+  async function runJob(lessonId: string, isFirstRun: boolean, signal: AbortSignal): Promise<void> {
+    const step = hasStory(repository.getRecord(lessonId)) ? PROGRESS_STEPS.drawing : PROGRESS_STEPS.reading;
+    progress.jobs.setValue(lessonId, { step, uploadFraction: 0, isFirstRun });
+    try {
+      await repository.editRecord(lessonId, { status: 'generating', errorCode: null, progressStep: step });
+      const content =
+        (await contentWriter.reconcileLesson(lessonId)) ?? (await generateStory(lessonId, signal));
+      updateProgress(lessonId, { step: PROGRESS_STEPS.drawing });
+      const pendingPanels = content.panels.filter((panel) => panel.imageStatus === 'pending');
+      await drawPanels(pendingPanels, { signal });
+      await repository.editRecord(lessonId, { status: 'ready', progressStep: PROGRESS_STEPS.complete });
+    } catch (error) {
+      await reportStop(lessonId, {
+        status: signal.aborted ? 'interrupted' : 'failed',
+        errorCode: signal.aborted ? null : getErrorCode(error),
+        progressStep: progress.jobs.getValue(lessonId)?.step ?? step,
+      });
+    } finally {
+      progress.jobs.setValue(lessonId, null);
+    }
+  }
+
+  /** Resolves with the lesson's ID once it is stored; its job continues. */
+  async function startLesson(newLesson: NewLesson): Promise<string> {
+    const lessonId = await storeNewLesson(context, newLesson);
+    void tasks.runTask(lessonId, GENERATION_TASK, (signal) => runJob(lessonId, true, signal));
+    return lessonId;
+  }
+
+  /** Retry and Resume. Resolves when the job ends, whatever its outcome. */
+  async function resumeLesson(lessonId: string): Promise<void> {
+    const status = repository.records$.peek()[lessonId]?.status;
+    if (status === undefined || status === 'ready') return;
+    await tasks.runTask(lessonId, GENERATION_TASK, (signal) => runJob(lessonId, false, signal));
+  }
+
+  /** Aborts the job and leaves the lesson `interrupted`. */
+  function stopLesson(lessonId: string): Promise<void> {
+    return tasks.abortTasks(lessonId, GENERATION_TASK);
+  }
+
+  /** Rejects if the image fails; the panel then keeps its previous image. */
+  function redrawPanel(panel: Panel, instruction = ''): Promise<void> {
+    return tasks.runTask(panel.lessonId, `redraw:${panel.id}`, async (signal) => {
+      const errors = await drawPanels([panel], {
+        signal,
+        redrawInstruction: instruction.trim() || undefined,
+      });
+      if (errors.length > 0) throw errors[0];
+    });
+  }
+
+  /** Tries every failed panel, then rejects with the first error, if any. */
+  function redrawFailedPanels(lessonId: string): Promise<void> {
+    return tasks.runTask(lessonId, 'redraw:failed', async (signal) => {
+      const { panels } = await repository.loadContent(lessonId);
+      const failedPanels = panels.filter((panel) => panel.imageStatus === 'failed');
+      const errors = await drawPanels(failedPanels, { signal });
+      if (errors.length > 0) throw errors[0];
+    });
+  }
+
+  return { progress, startLesson, resumeLesson, stopLesson, redrawPanel, redrawFailedPanels };
+}
+
+export type LessonGenerator = ReturnType<typeof createLessonGenerator>;

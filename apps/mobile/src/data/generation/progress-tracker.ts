@@ -1,0 +1,47 @@
+import { EventEmitter } from 'eventemitter3';
+
+/** The state of a running generation job. It is never stored. */
+export interface JobProgress {
+  /** One of `PROGRESS_STEPS`. */
+  step: number;
+  uploadFraction: number;
+  /** False for Retry and Resume, whose lesson Cancel keeps. */
+  isFirstRun: boolean;
+}
+
+export type PanelActivity = 'queued' | 'drawing';
+
+/** Publishes a value per ID to the subscribers of that ID only. */
+function createEventStore<Value>() {
+  const emitter = new EventEmitter();
+  const values = new Map<string, Value>();
+
+  return {
+    getValue: (id: string): Value | null => values.get(id) ?? null,
+
+    setValue(id: string, value: Value | null): void {
+      if (value === null) values.delete(id);
+      else values.set(id, value);
+      emitter.emit(id);
+    },
+
+    /** Returns the function that removes `listener`. */
+    addListener(id: string, listener: () => void): () => void {
+      emitter.on(id, listener);
+      return () => emitter.off(id, listener);
+    },
+  };
+}
+
+export type EventStore<Value> = ReturnType<typeof createEventStore<Value>>;
+
+export function createProgressTracker() {
+  return {
+    /** By lesson ID. */
+    jobs: createEventStore<JobProgress>(),
+    /** By panel ID. */
+    panels: createEventStore<PanelActivity>(),
+  };
+}
+
+export type ProgressTracker = ReturnType<typeof createProgressTracker>;

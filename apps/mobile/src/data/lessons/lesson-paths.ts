@@ -1,0 +1,33 @@
+/**
+ * `record`, `content` and `cards` hold data. The other two are markers that launch acts on:
+ * `tombstone` for an unfinished deletion, `dirty` for an unfinished write of files, content and record.
+ */
+type LessonKeyType = 'record' | 'content' | 'cards' | 'tombstone' | 'dirty';
+
+export const LESSONS_DIRECTORY = 'lessons';
+
+export function getLessonKey(lessonId: string, keyType: LessonKeyType): string {
+  return `lesson:${lessonId}:${keyType}`;
+}
+
+/** Returns the IDs of the lessons that have a key of `keyType`, or any key if it is omitted. */
+export function findLessonIds(keys: readonly string[], keyType?: LessonKeyType): string[] {
+  const lessonIds = new Set<string>();
+  for (const key of keys) {
+    const [namespace, lessonId, type] = key.split(':');
+    if (namespace === 'lesson' && lessonId && (!keyType || type === keyType)) lessonIds.add(lessonId);
+  }
+  return [...lessonIds];
+}
+
+export function getLessonDirectory(lessonId: string): string {
+  return `${LESSONS_DIRECTORY}/${lessonId}`;
+}
+
+export function getSourcePath(lessonId: string): string {
+  return `${getLessonDirectory(lessonId)}/source`;
+}
+
+export function getImagePath(lessonId: string, imageId: string): string {
+  return `${getLessonDirectory(lessonId)}/${imageId}.webp`;
+}

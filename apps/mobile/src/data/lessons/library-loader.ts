@@ -1,0 +1,67 @@
+import { batch, observable } from '@legendapp/state';
+
+import { AppError } from '@/data/errors/app-error';
+import type { Storage } from '@/data/storage/storage';
+
+import type { ContentWriter } from './content-writer';
+import type { LessonDeleter } from './lesson-deleter';
+import { findLessonIds, getLessonKey } from './lesson-paths';
+import type { LessonRepository, UnreadableLesson } from './lesson-repository';
+import { type LessonRecord, lessonRecordSchema } from './lesson-schemas';
+
+interface Dependencies {
+  repository: LessonRepository;
+  storage: Storage;
+  contentWriter: ContentWriter;
+  deleter: LessonDeleter;
+}
+
+/** Reads the records at launch, and completes whatever the previous process left unfinished. */
+export function createLibraryLoader({ repository, storage, contentWriter, deleter }: Dependencies) {
+  const loadStatus$ = observable<'loading' | 'loaded' | 'failed'>('loading');
+  let loadResult: Promise<void> | undefined;
+
+  async function readLibrary(): Promise<void> {
+    const keys = await storage.listKeys();
+    const deletedIds = findLessonIds(keys, 'tombstone');
+    const lessonIds = findLessonIds(keys, 'record').filter((lessonId) => !deletedIds.includes(lessonId));
+    const recordKeys = lessonIds.map((lessonId) => getLessonKey(lessonId, 'record'));
+    const values = await storage.readValues(recordKeys, lessonRecordSchema);
+
+    const records: LessonRecord[] = [];
+    const unreadableLessons: UnreadableLesson[] = [];
+    lessonIds.forEach((lessonId, index) => {
+      const value =
+        values[index] ?? new AppError('data_corrupt', `record of lessonId=${lessonId} is missing`);
+      if (value instanceof AppError) unreadableLessons.push({ lessonId, errorCode: value.code });
+      else if (value.status === 'draft') deletedIds.push(lessonId);
+      else records.push(value.status === 'generating' ? { ...value, status: 'interrupted' } : value);
+    });
+    records.sort((first, second) => second.sequenceNumber - first.sequenceNumber);
+
+    batch(() => {
+      repository.records$.set(Object.fromEntries(records.map((record) => [record.id, record])));
+      repository.lessonIds$.set(records.map((record) => record.id));
+      repository.unreadableLessons$.set(unreadableLessons);
+    });
+
+    // A failed step keeps its marker for the next launch, and must not block the other lessons.
+    await Promise.allSettled([
+      ...deletedIds.map(deleter.deleteLesson),
+      ...findLessonIds(keys, 'dirty').map(contentWriter.reconcileLesson),
+    ]);
+  }
+
+  /** Loads once; after a failure, the next call tries again. The outcome is in `loadStatus$`. */
+  function loadLibrary(): Promise<void> {
+    if (loadResult && loadStatus$.peek() !== 'failed') return loadResult;
+    loadStatus$.set('loading');
+    loadResult = readLibrary().then(
+      () => loadStatus$.set('loaded'),
+      () => loadStatus$.set('failed'),
+    );
+    return loadResult;
+  }
+
+  return { loadStatus$, loadLibrary };
+}

@@ -1,0 +1,46 @@
+interface Task {
+  lessonId: string;
+  name: string;
+  controller: AbortController;
+  result: Promise<void>;
+}
+
+/** The running network tasks of each lesson: at most one per name, each abortable. */
+export function createTaskRegistry() {
+  const tasks = new Set<Task>();
+
+  function findTasks(lessonId: string, name?: string): Task[] {
+    return [...tasks].filter((task) => task.lessonId === lessonId && (!name || task.name === name));
+  }
+
+  /** Joins the running task of that `name`, if there is one, instead of calling `operation`. */
+  function runTask(
+    lessonId: string,
+    name: string,
+    operation: (signal: AbortSignal) => Promise<void>,
+  ): Promise<void> {
+    const [runningTask] = findTasks(lessonId, name);
+    if (runningTask) return runningTask.result;
+
+    const controller = new AbortController();
+    const result = operation(controller.signal)
+      .catch((error: unknown) => {
+        if (!controller.signal.aborted) throw error;
+      })
+      .finally(() => tasks.delete(task));
+    const task: Task = { lessonId, name, controller, result };
+    tasks.add(task);
+    return result;
+  }
+
+  /** Aborts the task of that `name`, or all tasks of the lesson, and waits for them. They resolve. */
+  async function abortTasks(lessonId: string, name?: string): Promise<void> {
+    const matchingTasks = findTasks(lessonId, name);
+    for (const task of matchingTasks) task.controller.abort();
+    await Promise.allSettled(matchingTasks.map((task) => task.result));
+  }
+
+  return { runTask, abortTasks };
+}
+
+export type TaskRegistry = ReturnType<typeof createTaskRegistry>;

@@ -1,0 +1,58 @@
+import { observable } from '@legendapp/state';
+import pLimit from 'p-limit';
+import { z } from 'zod';
+
+import { getErrorCode } from '@/data/errors/app-error';
+import type { Storage } from '@/data/storage/storage';
+import { DEFAULT_THEME } from '@/data/themes/themes';
+
+export const SPEECH_RATES = [0.75, 1, 1.25, 1.5] as const;
+export const MIN_AUTOPLAY_SECONDS = 2;
+export const MAX_AUTOPLAY_SECONDS = 30;
+
+const SETTINGS_KEY = 'settings';
+
+const settingsSchema = z.object({
+  defaultThemeId: z.string(),
+  voiceId: z.string().nullable(),
+  speechRate: z.literal(SPEECH_RATES),
+  autoplaySeconds: z.int().min(MIN_AUTOPLAY_SECONDS).max(MAX_AUTOPLAY_SECONDS),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+const DEFAULT_SETTINGS: Settings = {
+  defaultThemeId: DEFAULT_THEME.id,
+  voiceId: null,
+  speechRate: 1,
+  autoplaySeconds: 6,
+};
+
+export function createSettingsStore(storage: Storage) {
+  const settings$ = observable({ ...DEFAULT_SETTINGS });
+  const runExclusive = pLimit(1);
+
+  async function readSettings(): Promise<Settings> {
+    try {
+      return (await storage.readValue(SETTINGS_KEY, settingsSchema)) ?? DEFAULT_SETTINGS;
+    } catch (error) {
+      if (getErrorCode(error) === 'data_corrupt') return DEFAULT_SETTINGS;
+      throw error;
+    }
+  }
+
+  function loadSettings(): Promise<void> {
+    return runExclusive(async () => settings$.set({ ...(await readSettings()) }));
+  }
+
+  /** Merges into the stored value, so that defaults shown after a failed read never overwrite it. */
+  function updateSettings(changes: Partial<Settings>): Promise<void> {
+    return runExclusive(async () => {
+      const settings = { ...(await readSettings()), ...changes };
+      await storage.writeValue(SETTINGS_KEY, settingsSchema, settings);
+      settings$.set(settings);
+    });
+  }
+
+  return { settings$, loadSettings, updateSettings };
+}

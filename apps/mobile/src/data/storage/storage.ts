@@ -1,0 +1,61 @@
+import type { z } from 'zod';
+
+import { AppError, type AppErrorCode } from '@/data/errors/app-error';
+import type { Services } from '@/services/services';
+
+import { parseStoredValue, serializeStoredValue } from './stored-value';
+
+function createOperationRunner(code: AppErrorCode) {
+  return async <Result>(description: string, operation: () => Promise<Result>): Promise<Result> => {
+    try {
+      return await operation();
+    } catch (cause) {
+      throw new AppError(code, `failed to ${description}`, { cause });
+    }
+  };
+}
+
+export const runRead = createOperationRunner('storage_read_failed');
+export const runWrite = createOperationRunner('storage_write_failed');
+
+/** Versioned values and files. Every failure is an `AppError`. */
+export function createStorage({ keyValueStore, fileStore }: Pick<Services, 'keyValueStore' | 'fileStore'>) {
+  /** Returns, per key, the value, `null` if it is missing, or the `AppError` that makes it unreadable. */
+  async function readValues<Value>(keys: string[], schema: z.ZodType<Value>) {
+    const texts = await runRead(`read keyCount=${keys.length}`, () => keyValueStore.readValues(keys));
+    return keys.map((key, index) => {
+      const text = texts[index] ?? null;
+      return text === null ? null : parseStoredValue(key, text, schema);
+    });
+  }
+
+  async function readValue<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | null> {
+    const [value = null] = await readValues([key], schema);
+    if (value instanceof AppError) throw value;
+    return value;
+  }
+
+  /** Validates first: a value that fails `schema` could never be read back. */
+  async function writeValue<Value>(key: string, schema: z.ZodType<Value>, value: Value): Promise<void> {
+    const text = serializeStoredValue(schema.parse(value));
+    await runWrite(`write key=${key}`, () => keyValueStore.writeValue(key, text));
+  }
+
+  return {
+    readValues,
+    readValue,
+    writeValue,
+    listKeys: () => runRead('list keys', () => keyValueStore.listKeys()),
+    deleteKey: (key: string) => runWrite(`delete key=${key}`, () => keyValueStore.deleteKey(key)),
+    listFiles: (path: string) => runRead(`list path=${path}`, () => fileStore.listFiles(path)),
+    readBytes: (path: string) => runRead(`read path=${path}`, () => fileStore.readBytes(path)),
+    readBase64: (path: string) => runRead(`read path=${path}`, () => fileStore.readBase64(path)),
+    writeBytes: (path: string, bytes: Uint8Array) =>
+      runWrite(`write path=${path}`, () => fileStore.writeBytes(path, bytes)),
+    copyFile: (sourcePath: string, destinationPath: string) =>
+      runWrite(`copy to path=${destinationPath}`, () => fileStore.copyFile(sourcePath, destinationPath)),
+    deletePath: (path: string) => runWrite(`delete path=${path}`, () => fileStore.deletePath(path)),
+  };
+}
+
+export type Storage = ReturnType<typeof createStorage>;

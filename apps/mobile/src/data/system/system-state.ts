@@ -1,0 +1,29 @@
+import { observable, when } from '@legendapp/state';
+
+import { rejectOnAbort } from '@/lib/abort';
+import type { SystemMonitor } from '@/services/system-monitor';
+
+/** Connection and foreground state. Requests are paused while the app lacks either. */
+export function createSystemState(monitor: SystemMonitor) {
+  const isOnline$ = observable(true);
+  const isForeground$ = observable(true);
+  let pauseCount = 0;
+
+  monitor.observeConnection((isOnline) => {
+    if (!isOnline) pauseCount += 1;
+    isOnline$.set(isOnline);
+  });
+  monitor.observeForeground((isForeground) => {
+    if (!isForeground) pauseCount += 1;
+    isForeground$.set(isForeground);
+  });
+
+  async function waitWhilePaused(signal: AbortSignal): Promise<void> {
+    const resumed = when(() => isOnline$.get() && isForeground$.get());
+    await rejectOnAbort(resumed, signal);
+  }
+
+  return { isOnline$, isForeground$, waitWhilePaused, getPauseCount: () => pauseCount };
+}
+
+export type SystemState = ReturnType<typeof createSystemState>;

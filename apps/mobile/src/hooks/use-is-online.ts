@@ -1,0 +1,7 @@
+import { useValue } from '@legendapp/state/react';
+
+import { useAppData } from './use-app-data';
+
+export function useIsOnline(): boolean {
+  return useValue(useAppData().system.isOnline$);
+}

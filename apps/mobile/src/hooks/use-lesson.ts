@@ -1,0 +1,77 @@
+import { useValue } from '@legendapp/state/react';
+import { useEffect, useState } from 'react';
+
+import { type AppErrorCode, getErrorCode } from '@/data/errors/app-error';
+import type { LessonContent, LessonRecord, Panel } from '@/data/lessons/lesson-schemas';
+import { getTheme, type Theme } from '@/data/themes/themes';
+
+import { useAppData } from './use-app-data';
+
+/** Renders again on every change of the record: each drawn panel and each saved reading position. */
+export function useLessonRecord(lessonId: string): LessonRecord | undefined {
+  const { lessons } = useAppData();
+  return useValue(() => lessons.records$[lessonId]?.get());
+}
+
+export function useLessonTitle(lessonId: string): string {
+  const { lessons } = useAppData();
+  return useValue(() => lessons.records$[lessonId]?.title.get() ?? '');
+}
+
+export function useLessonTheme(lessonId: string): Theme {
+  const { lessons } = useAppData();
+  return getTheme(useValue(() => lessons.records$[lessonId]?.themeId.get() ?? ''));
+}
+
+/** Renders again on every change of the content, including each drawn panel. */
+export function useLessonContent(lessonId: string): LessonContent | undefined {
+  const { lessons } = useAppData();
+  return useValue(() => lessons.contents$[lessonId]?.get());
+}
+
+export function usePanel(lessonId: string, panelIndex: number): Panel | undefined {
+  const { lessons } = useAppData();
+  return useValue(() => lessons.contents$[lessonId]?.panels[panelIndex]?.get());
+}
+
+/** Returns `null` unless the panel has an image. */
+export function usePanelImageUri(panel: Panel | undefined): string | null {
+  const { lessons } = useAppData();
+  return panel?.imageStatus === 'done' && panel.imagePath ? lessons.getImageUri(panel.imagePath) : null;
+}
+
+export type LessonLoadState =
+  | { status: 'loading' | 'loaded' | 'missing' | 'without_story' }
+  | { status: 'failed'; errorCode: AppErrorCode; retryLoad: () => void };
+
+/** Loads the lesson's content into memory. */
+export function useLessonLoadState(lessonId: string): LessonLoadState {
+  const { lessons } = useAppData();
+  const libraryStatus = useValue(lessons.loadStatus$);
+  const panelCount = useValue(() => lessons.records$[lessonId]?.panelCount.get());
+  const isLoaded = useValue(() => lessons.contents$[lessonId]?.languageTag.get() !== undefined);
+  const [failure, setFailure] = useState<{ lessonId: string; errorCode: AppErrorCode } | null>(null);
+  const errorCode = failure?.lessonId === lessonId ? failure.errorCode : null;
+  const shouldLoad = libraryStatus === 'loaded' && Boolean(panelCount) && !isLoaded && errorCode === null;
+
+  useEffect(() => {
+    if (!shouldLoad) return;
+    lessons.loadContent(lessonId).catch((error: unknown) => {
+      setFailure({ lessonId, errorCode: getErrorCode(error) });
+    });
+  }, [lessons, lessonId, shouldLoad]);
+
+  if (libraryStatus === 'loading') return { status: 'loading' };
+  if (libraryStatus === 'failed') {
+    return {
+      status: 'failed',
+      errorCode: 'storage_read_failed',
+      retryLoad: () => void lessons.loadLibrary(),
+    };
+  }
+  if (panelCount === undefined) return { status: 'missing' };
+  if (panelCount === 0) return { status: 'without_story' };
+  if (isLoaded) return { status: 'loaded' };
+  if (errorCode) return { status: 'failed', errorCode, retryLoad: () => setFailure(null) };
+  return { status: 'loading' };
+}

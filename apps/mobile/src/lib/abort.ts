@@ -1,0 +1,15 @@
+/** Settles like `promise`, but rejects with `signal.reason` as soon as `signal` aborts. */
+export function rejectOnAbort<Result>(promise: Promise<Result>, signal: AbortSignal): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const handleAbort = () => reject(signal.reason);
+    if (signal.aborted) handleAbort();
+    signal.addEventListener('abort', handleAbort);
+    promise.finally(() => signal.removeEventListener('abort', handleAbort)).then(resolve, reject);
+  });
+}
+
+export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
+  const { promise, resolve } = Promise.withResolvers<void>();
+  const timer = setTimeout(resolve, delayMs);
+  return rejectOnAbort(promise, signal).finally(() => clearTimeout(timer));
+}

@@ -1,0 +1,142 @@
+import { deferResponses, IMAGE_BYTES } from '@tests/support/fake-api-client';
+import { createFakeDisk, type DiskSnapshot } from '@tests/support/fake-disk';
+import {
+  generateLesson,
+  getRecord,
+  launchApp,
+  listRequestedPanelIndexes,
+  loadPanel,
+  PDF_FILE,
+  relaunchApp,
+  type TestApp,
+} from '@tests/support/test-app';
+
+/** Launches one app on each snapshot. */
+async function launchSnapshots(snapshots: DiskSnapshot[]) {
+  expect(snapshots.length).toBeGreaterThan(3);
+  return Promise.all(snapshots.map((snapshot) => launchApp({ disk: createFakeDisk(snapshot) })));
+}
+
+function findLessonId(app: TestApp) {
+  return app.data.lessons.lessonIds$.peek()[0];
+}
+
+async function loadPanels(app: TestApp, lessonId: string) {
+  return getRecord(app, lessonId)?.panelCount ? (await app.data.lessons.loadContent(lessonId)).panels : [];
+}
+
+async function listReferencedPaths(app: TestApp) {
+  const lessonId = findLessonId(app);
+  if (!lessonId) return new Set();
+  const panels = await loadPanels(app, lessonId);
+  if (panels.length === 0) return new Set([`lessons/${lessonId}/source`]);
+  return new Set(panels.flatMap((panel) => panel.imagePath ?? []));
+}
+
+describe('killed after any write of a generation', () => {
+  async function launchAfterEachWrite() {
+    const app = await launchApp();
+    return launchSnapshots(await app.disk.recordSnapshots(() => generateLesson(app, { file: PDF_FILE })));
+  }
+
+  it('leaves no orphaned file', async () => {
+    for (const app of await launchAfterEachWrite()) {
+      expect(new Set(app.disk.files.keys())).toEqual(await listReferencedPaths(app));
+    }
+  });
+
+  it('leaves no key of a lesson that is gone', async () => {
+    const emptyApps = (await launchAfterEachWrite()).filter((app) => !findLessonId(app));
+
+    expect(new Set(emptyApps.map((app) => app.disk.values.size))).toEqual(new Set([0]));
+  });
+
+  it('resumes to a lesson with 12 complete images', async () => {
+    for (const app of (await launchAfterEachWrite()).filter(findLessonId)) {
+      const lessonId = findLessonId(app)!;
+
+      await app.data.generator.resumeLesson(lessonId);
+
+      expect(getRecord(app, lessonId)).toMatchObject({ status: 'ready', drawnPanelCount: 12 });
+      expect([...app.disk.files.values()]).toEqual(Array(12).fill(IMAGE_BYTES));
+    }
+  });
+
+  it('requests no saved story again', async () => {
+    for (const app of (await launchAfterEachWrite()).filter(findLessonId)) {
+      const lessonId = findLessonId(app)!;
+      const expectedRequestCount = app.disk.values.has(`lesson:${lessonId}:content`) ? 0 : 1;
+
+      await app.data.generator.resumeLesson(lessonId);
+
+      expect(app.api.generateLesson).toHaveBeenCalledTimes(expectedRequestCount);
+    }
+  });
+
+  it('requests no done panel again', async () => {
+    for (const app of (await launchAfterEachWrite()).filter(findLessonId)) {
+      const lessonId = findLessonId(app)!;
+      const donePanels = (await loadPanels(app, lessonId)).filter((panel) => panel.imageStatus === 'done');
+
+      await app.data.generator.resumeLesson(lessonId);
+
+      expect(listRequestedPanelIndexes(app)).toHaveLength(12 - donePanels.length);
+    }
+  });
+});
+
+it('resends the whole file of a lesson that was killed before its story arrived', async () => {
+  const killedApp = await launchApp();
+  deferResponses(killedApp.api.generateLesson);
+  const lessonId = await generateLesson(killedApp, { file: PDF_FILE });
+  const app = await relaunchApp(killedApp);
+
+  await app.data.generator.resumeLesson(lessonId);
+
+  expect(app.api.generateLesson.mock.calls[0]?.[0].source).toEqual({
+    type: 'file',
+    mimeType: 'application/pdf',
+    dataBase64: btoa(PDF_FILE.content),
+  });
+});
+
+describe('killed after any write of a redraw', () => {
+  const newBytes = Uint8Array.of(1, 2, 3, 4);
+
+  async function launchAfterEachWrite() {
+    const app = await launchApp();
+    const panel = await loadPanel(app, await generateLesson(app), 0);
+    app.api.generateImage.mockResolvedValue(newBytes);
+    return launchSnapshots(await app.disk.recordSnapshots(() => app.data.generator.redrawPanel(panel)));
+  }
+
+  it('shows the complete old or new image in the panel and on the cover', async () => {
+    for (const app of await launchAfterEachWrite()) {
+      const { lessonId, imagePath } = await loadPanel(app, findLessonId(app)!, 0);
+
+      expect([IMAGE_BYTES, newBytes]).toContainEqual(app.disk.files.get(imagePath!));
+      expect(getRecord(app, lessonId)?.coverImagePath).toBe(imagePath);
+    }
+  });
+
+  it('leaves no orphaned file', async () => {
+    for (const app of await launchAfterEachWrite()) {
+      expect(new Set(app.disk.files.keys())).toEqual(await listReferencedPaths(app));
+    }
+  });
+});
+
+it('finishes a deletion that was killed after any write', async () => {
+  const killedApp = await launchApp();
+  const lessonId = await generateLesson(killedApp);
+
+  const snapshots = await killedApp.disk.recordSnapshots(() => killedApp.data.lessons.deleteLesson(lessonId));
+
+  for (const app of await launchSnapshots(snapshots)) {
+    expect([
+      ...app.data.lessons.lessonIds$.peek(),
+      ...app.disk.values.keys(),
+      ...app.disk.files.keys(),
+    ]).toEqual([]);
+  }
+});

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+
+import type { DocumentPicker } from '@/services/document-picker';
+import type { Services } from '@/services/services';
+import type { Sharing } from '@/services/sharing';
+import type { SpeechEngine } from '@/services/speech-engine';
+import type { SystemMonitor } from '@/services/system-monitor';
+
+import type { FakeDisk } from './fake-disk';
+
+const PICKER_CACHE_PATH = 'picker-cache/document';
+
+function createFakeDocumentPicker({ fileStore, files }: FakeDisk) {
+  let nextDocument: { name: string; bytes: Uint8Array } | null = null;
+
+  const picker: DocumentPicker = {
+    async pickDocument() {
+      if (!nextDocument) return null;
+      const { name, bytes } = nextDocument;
+      nextDocument = null;
+      files.set(PICKER_CACHE_PATH, bytes);
+      return {
+        name,
+        sizeBytes: bytes.length,
+        async moveToPath(path) {
+          await fileStore.copyFile(PICKER_CACHE_PATH, path);
+          await fileStore.deletePath(PICKER_CACHE_PATH);
+        },
+      };
+    },
+    clearCache: () => fileStore.deletePath(PICKER_CACHE_PATH),
+  };
+
+  function setNextDocument(name: string, content: string | Uint8Array): void {
+    nextDocument = { name, bytes: new Uint8Array(Buffer.from(content)) };
+  }
+
+  return { ...picker, setNextDocument };
+}
+
+export function createFakeSystemMonitor() {
+  let connectionListener: ((isOnline: boolean) => void) | undefined;
+  let foregroundListener: ((isForeground: boolean) => void) | undefined;
+
+  const monitor: SystemMonitor = {
+    observeConnection(listener) {
+      connectionListener = listener;
+    },
+    observeForeground(listener) {
+      foregroundListener = listener;
+    },
+  };
+
+  return {
+    ...monitor,
+    setOnline: (isOnline: boolean) => connectionListener?.(isOnline),
+    setForeground: (isForeground: boolean) => foregroundListener?.(isForeground),
+  };
+}
+
+function createFakeSpeechEngine(): jest.Mocked<SpeechEngine> {
+  return {
+    listVoices: jest.fn(async () => [{ id: 'samantha', name: 'Samantha', languageTag: 'en-US' }]),
+    speakUtterance: jest.fn((utterance) => utterance.onStart()),
+    stopSpeech: jest.fn(),
+  };
+}
+
+function createFakeSharing(): jest.Mocked<Sharing> {
+  return {
+    sharePdf: jest.fn().mockResolvedValue(undefined),
+    shareTextFile: jest.fn().mockResolvedValue(undefined),
+    composeEmail: jest.fn().mockResolvedValue(undefined),
+  };
+}
+
+export function createFakeServices(disk: FakeDisk, supportEmail: string | null) {
+  return {
+    apiUrl: 'http://127.0.0.1',
+    supportEmail,
+    keyValueStore: disk.keyValueStore,
+    fileStore: disk.fileStore,
+    documentPicker: createFakeDocumentPicker(disk),
+    speechEngine: createFakeSpeechEngine(),
+    systemMonitor: createFakeSystemMonitor(),
+    sharing: createFakeSharing(),
+    createUuid: () => randomUUID(),
+  } satisfies Services;
+}
