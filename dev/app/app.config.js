@@ -10,5 +10,5 @@ module.exports = {
   userInterfaceStyle,
   experiments,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: '../../apps/mobile/assets/images/icon.png' },
+  web: { output: 'single', favicon: require.resolve('../../apps/mobile/assets/images/icon.png') },
 };

@@ -3,6 +3,7 @@ import type { Services } from '@/services/services';
 import { createBrowserDocumentPicker } from '../browser/browser-document-picker';
 import type { BrowserServices } from '../browser/browser-services';
 import { createFakeSpeechEngine } from './fake-speech-engine';
+import { createFakeSystemMonitor } from './fake-system-monitor';
 import { injectStorageFaults } from './storage-faults';
 import type { SharedItems } from './test-harness';
 
@@ -29,6 +30,7 @@ export function attachTestHarness(services: BrowserServices): Services {
     apiUrl: harness.options.apiUrl,
     documentPicker: createBrowserDocumentPicker(stores.fileStore),
     speechEngine: speech,
+    systemMonitor: createFakeSystemMonitor(harness.options),
     sharing: {
       sharePdf: async (pdf) => void sharedItems.pdfs.push(pdf),
       shareTextFile: async (file) => void sharedItems.textFiles.push(file),

@@ -4,9 +4,11 @@ import type { Utterance, Voice } from '@/services/speech-engine';
 
 import type { BrowserFileStore } from '../browser/browser-file-store';
 
-/** Every option except `apiUrl` is read on use, so a test can change it while the app runs. */
+/** To change any option but `apiUrl` while the app runs, assign it and dispatch `harnessoptionschange`. */
 export interface HarnessOptions {
   apiUrl: string;
+  isOnline: boolean;
+  isForeground: boolean;
   /** Empty for a phone without a voice. */
   voices: Voice[];
   /** With `null`, an utterance lasts until `finishUtterance()`. */

@@ -1,0 +1,49 @@
+import { defineConfig } from '@playwright/test';
+
+import {
+  API_PORT,
+  API_URL,
+  findChromiumPath,
+  PREVIEW_PORT,
+  PREVIEW_URL,
+  REPOSITORY_ROOT,
+} from './e2e/support/environment';
+
+export default defineConfig({
+  testDir: 'e2e',
+  testIgnore: '**/e2e/screenshots/**',
+  // The fake API's faults are global to its process.
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 60_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 390, height: 844 },
+    isMobile: true,
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    permissions: ['screen-wake-lock'],
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromiumPath() },
+  },
+  webServer: [
+    {
+      name: 'API',
+      command: `apps/server/.venv/bin/uvicorn --app-dir dev/server --factory panelwise_dev.fake_app:create_fake_app --port ${API_PORT} --log-level warning`,
+      cwd: REPOSITORY_ROOT,
+      url: `${API_URL}/health`,
+    },
+    {
+      name: 'Preview',
+      command: `npx expo export dev/app --platform web && npx sirv dev/app/dist --single --quiet --etag --host 127.0.0.1 --port ${PREVIEW_PORT}`,
+      cwd: REPOSITORY_ROOT,
+      env: { EXPO_OFFLINE: '1' },
+      url: PREVIEW_URL,
+      timeout: 600_000,
+    },
+  ],
+});
