@@ -8,6 +8,7 @@ from panelwise.errors import (
     SourceTooLargeError,
     UnreadableFileError,
 )
+from panelwise.sources.deck.archive import validate_uncompressed_size
 from panelwise.sources.deck.reader import read_deck
 from panelwise.sources.file_format import PDF_SIGNATURE, detect_file_format
 from panelwise.sources.limits import MAX_FILE_BYTES, MAX_PARSE_SECONDS
@@ -19,8 +20,8 @@ from panelwise.sources.schemas import FileSource, Source
 # The model reads the PDF itself, so its text is not worth a long wait.
 MAX_PDF_EXTRACTION_SECONDS = 5
 
-# Separate pools, so that a page limit is refused at once while slow files are being extracted.
-_page_count_pool = ParserPool(process_count=1)
+# Separate pools, so that refusing a file past a limit never waits for slow extractions.
+_validation_pool = ParserPool(process_count=1)
 _extraction_pool = ParserPool(process_count=2)
 
 
@@ -51,12 +52,17 @@ def _decode_file(data_base64: str) -> bytes:
 
 async def _read_file(data: bytes) -> SourceMaterial:
     if detect_file_format(data) == "pptx":
-        return await _extraction_pool.run_parser(read_deck, data, MAX_PARSE_SECONDS)
+        return await _read_pptx(data)
     return await _read_pdf(data[data.index(PDF_SIGNATURE) :])
 
 
+async def _read_pptx(data: bytes) -> SourceMaterial:
+    await _validation_pool.run_parser(validate_uncompressed_size, data, MAX_PARSE_SECONDS)
+    return await _extraction_pool.run_parser(read_deck, data, MAX_PARSE_SECONDS)
+
+
 async def _read_pdf(data: bytes) -> SourceMaterial:
-    page_count = await _page_count_pool.run_parser(count_pdf_pages, data, MAX_PARSE_SECONDS)
+    page_count = await _validation_pool.run_parser(count_pdf_pages, data, MAX_PARSE_SECONDS)
     try:
         pages = await _extraction_pool.run_parser(
             extract_pdf_pages, data, MAX_PDF_EXTRACTION_SECONDS

@@ -19,6 +19,8 @@ from panelwise.sources.deck.ooxml import (
 )
 from panelwise.sources.deck.text import read_single_line
 
+MISSING_VALUE = "no value"
+
 # Values by point index. An empty cell has no entry.
 Points = dict[int, str]
 
@@ -45,7 +47,21 @@ def _read_name(element: Element) -> str:
 def _read_series(series: Element, epoch: datetime) -> str:
     categories = _read_dimension(series, "c:cat", epoch)
     values = _read_dimension(series, "c:val", epoch) or _read_coordinates(series, epoch)
+    for index, label in _read_custom_labels(series).items():
+        values[index] = f"{values.get(index, MISSING_VALUE)} ({label})"
     return _format_series(_read_name(series), categories, values)
+
+
+def _read_custom_labels(series: Element) -> Points:
+    """Reads the data labels that the author typed or took from cells."""
+    labels: Points = {}
+    for cache in find_elements(series, ".//{*}dlblRangeCache"):
+        labels |= _read_points(cache)
+    for label in find_elements(series, "c:dLbls/c:dLbl"):
+        # A label's fields hold only stand-in text, such as "[VALUE]".
+        if not find_elements(label, ".//a:fld") and (text := _read_name(label)):
+            labels[find_integer(label, "c:idx", "val")] = text
+    return labels
 
 
 def _read_coordinates(series: Element, epoch: datetime) -> Points:
@@ -113,6 +129,6 @@ def _merge_levels(levels: list[Points]) -> Points:
 def _format_series(name: str, categories: Points, values: Points) -> str:
     points = []
     for index in sorted(categories.keys() | values.keys()):
-        value = values.get(index, "no value")
+        value = values.get(index, MISSING_VALUE)
         points.append(f"{categories[index]} = {value}" if index in categories else value)
     return ": ".join(filter(None, [name, "; ".join(points)]))

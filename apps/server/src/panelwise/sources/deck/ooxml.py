@@ -23,6 +23,7 @@ NAMESPACES = {
 }
 TRUE_VALUES = ("1", "true", "on")
 FALSE_VALUES = ("0", "false", "off")
+RESOURCE_ERROR_CODES = (etree.ErrorTypes.ERR_NO_MEMORY, etree.ErrorTypes.ERR_RESOURCE_LIMIT)
 
 
 def get_local_name(element: Element) -> str:
@@ -57,29 +58,16 @@ def find_integer(element: Element, path: str, name: str, default: int = 0) -> in
         return default
 
 
+def parse_xml(xml: bytes) -> Element:
+    parser = etree.XMLParser(resolve_entities="internal", remove_comments=True, remove_pis=True)
+    try:
+        return etree.fromstring(xml, parser)
+    except etree.XMLSyntaxError as error:
+        # lxml reports a document that is too large as a malformed one.
+        if error.code in RESOURCE_ERROR_CODES:
+            raise MemoryError from None
+        raise
+
+
 def parse_part(part: Part) -> Element:
-    """Parses an XML part, keeping one branch of each `mc:AlternateContent`."""
-    parser = etree.XMLParser(resolve_entities=False, remove_comments=True, remove_pis=True)
-    root = etree.fromstring(part.blob, parser)
-    # Reversed, so that nested alternatives are resolved first.
-    for alternatives in reversed(find_elements(root, ".//mc:AlternateContent")):
-        _resolve_alternatives(alternatives)
-    return root
-
-
-def _resolve_alternatives(alternatives: Element) -> None:
-    # The fallback is usually a picture of the choice, so it serves only where we cannot read that.
-    choices = find_elements(alternatives, "mc:Choice")
-    branches = [
-        *filter(_has_readable_content, choices),
-        *find_elements(alternatives, "mc:Fallback"),
-        *choices,
-    ]
-    parent = alternatives.getparent()
-    if parent is not None and branches:
-        index = parent.index(alternatives)
-        parent[index : index + 1] = list(branches[0])
-
-
-def _has_readable_content(choice: Element) -> bool:
-    return any(find_elements(choice, path) for path in (".//a:t", ".//m:t", ".//cx:chart"))
+    return parse_xml(part.blob)

@@ -4,9 +4,15 @@ from io import BytesIO
 
 from PIL import Image, ImageOps, ImageStat
 
+from panelwise.sources.deck.metafiles import extract_metafile_bitmap
 from panelwise.sources.material import SourcePicture
 
-MAX_PICTURE_SIDE = 1280
+# The range for a downscaled picture's longer side. Most pictures reach it by an integer factor,
+# which is several times faster than resampling to an exact size.
+MIN_PICTURE_SIDE = 1000
+MAX_PICTURE_SIDE = 1536
+# Conversion and filtering copy the whole picture, which must fit in the parser's memory.
+MAX_FILTERED_SIDE = 4096
 JPEG_QUALITY = 80
 # Excludes formats such as EPS, which Pillow passes to an external program.
 RASTER_FORMATS = ("JPEG", "PNG", "GIF", "BMP", "DIB", "TIFF", "WEBP")
@@ -14,26 +20,37 @@ MIN_LIGHT_LUMINANCE = 240
 
 
 def encode_picture(data: bytes) -> SourcePicture:
-    with Image.open(BytesIO(data), formats=RASTER_FORMATS) as original:
-        image = _flatten_transparency(ImageOps.exif_transpose(_downscale_image(original)))
+    raster_data = extract_metafile_bitmap(data) or data
+    image = _downscale_image(Image.open(BytesIO(raster_data), formats=RASTER_FORMATS))
+    ImageOps.exif_transpose(image, in_place=True)
     buffer = BytesIO()
-    image.save(buffer, "JPEG", quality=JPEG_QUALITY, comment="")
+    _flatten_transparency(image).save(buffer, "JPEG", quality=JPEG_QUALITY, comment="")
     return SourcePicture(mime_type="image/jpeg", data=buffer.getvalue())
 
 
 def _downscale_image(image: Image.Image) -> Image.Image:
-    # Nearest-neighbor sampling needs no second full-size copy, unlike conversion and filtering.
-    image.thumbnail((3 * MAX_PICTURE_SIDE, 3 * MAX_PICTURE_SIDE), Image.Resampling.NEAREST)
+    factor = _get_reduction_factor(image)
+    # Makes the JPEG decoder produce the reduced size directly.
+    image.draft(None, (max(1, image.width // factor), max(1, image.height // factor)))
+    image.thumbnail((MAX_FILTERED_SIDE, MAX_FILTERED_SIDE), Image.Resampling.NEAREST)
     image = _convert_to_rgb(image)
-    image.thumbnail((MAX_PICTURE_SIDE, MAX_PICTURE_SIDE))
+    image = image.reduce(_get_reduction_factor(image))
+    image.thumbnail((MAX_PICTURE_SIDE, MAX_PICTURE_SIDE), Image.Resampling.HAMMING)
     return image
 
 
+def _get_reduction_factor(image: Image.Image) -> int:
+    return max(1, max(image.size) // MIN_PICTURE_SIDE)
+
+
 def _convert_to_rgb(image: Image.Image) -> Image.Image:
+    """Returns an RGB image, or an RGBA image if any pixel can be transparent."""
     if image.mode.startswith("I"):
         # convert() clips 16-bit gray levels at 255 instead of scaling them.
         image = image.convert("I").point(lambda level: level / 256).convert("L")
-    return image.convert("RGBA" if image.has_transparency_data else "RGB")
+    # Screenshots have an alpha channel that they do not use.
+    is_opaque = image.mode == "RGBA" and image.getchannel("A").getextrema() == (255, 255)
+    return image.convert("RGBA" if image.has_transparency_data and not is_opaque else "RGB")
 
 
 def _flatten_transparency(image: Image.Image) -> Image.Image:
@@ -42,4 +59,6 @@ def _flatten_transparency(image: Image.Image) -> Image.Image:
     # White line art made for a dark slide would vanish on white.
     darkest_luminance, _ = ImageStat.Stat(image.convert("L"), image.getchannel("A")).extrema[0]
     color = "black" if darkest_luminance >= MIN_LIGHT_LUMINANCE else "white"
-    return Image.alpha_composite(Image.new("RGBA", image.size, color), image).convert("RGB")
+    background = Image.new("RGB", image.size, color)
+    background.paste(image, mask=image)
+    return background

@@ -2,17 +2,19 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass
+from zipfile import ZipFile
 
 from pptx.opc.constants import RELATIONSHIP_TYPE
 from pptx.opc.package import Part
 
-from panelwise.sources.deck.charts import read_chart
+from panelwise.sources.deck.archive import read_member
 from panelwise.sources.deck.geometry import Bounds, apply_group_transform, read_shape_bounds
+from panelwise.sources.deck.graphic_frames import find_diagram_part, read_graphic_frame
+from panelwise.sources.deck.metafiles import extract_metafile_text
 from panelwise.sources.deck.ooxml import (
     FALSE_VALUES,
     Element,
     find_attribute,
-    find_element,
     find_elements,
     get_local_name,
     parse_part,
@@ -26,13 +28,10 @@ from panelwise.sources.deck.placeholders import (
     read_placeholder,
 )
 from panelwise.sources.deck.reading_order import TextBlock, join_in_reading_order
-from panelwise.sources.deck.smartart import read_smartart
-from panelwise.sources.deck.tables import read_table
 from panelwise.sources.deck.text import read_text_body
 from panelwise.sources.material import ContentLabel, add_label
 
 SHAPE_NAMES = ("sp", "grpSp", "graphicFrame", "pic", "cxnSp")
-GRAPHIC_PATH = "a:graphic/a:graphicData"
 
 
 @dataclass(frozen=True)
@@ -47,10 +46,10 @@ class SlideContent:
     pictures: tuple[PictureReference, ...] = ()
 
 
-def read_slide(slide_part: Part, layout_bounds: LayoutBounds) -> SlideContent:
-    slide = _SlideReader(slide_part, layout_bounds)
+def read_slide(archive: ZipFile, slide_part: Part, layout_bounds: LayoutBounds) -> SlideContent:
+    slide = _SlideReader(archive, slide_part, layout_bounds)
     notes_part = find_part_by_type(slide_part, RELATIONSHIP_TYPE.NOTES_SLIDE)
-    notes = _SlideReader(notes_part, layout_bounds={}).read_text() if notes_part else ""
+    notes = _SlideReader(archive, notes_part, {}).read_text() if notes_part else ""
     text = f"{slide.read_text()}\n{add_label(ContentLabel.SPEAKER_NOTES, notes)}".strip("\n")
     return SlideContent(
         text=add_label(ContentLabel.HIDDEN_SLIDE, text) if slide.is_hidden else text,
@@ -61,7 +60,8 @@ def read_slide(slide_part: Part, layout_bounds: LayoutBounds) -> SlideContent:
 class _SlideReader:
     """Reads the shape tree of a slide or of its notes page."""
 
-    def __init__(self, part: Part, layout_bounds: LayoutBounds) -> None:
+    def __init__(self, archive: ZipFile, part: Part, layout_bounds: LayoutBounds) -> None:
+        self._archive = archive
         self._part = part
         self._layout_bounds = layout_bounds
         self._root = parse_part(part)
@@ -78,13 +78,12 @@ class _SlideReader:
             if get_local_name(shape) == "grpSp":
                 continue
             bounds = self._get_slide_bounds(shape)
-            area = bounds.width * bounds.height
-            yield from _iterate_pictures(shape, self._part, area)
-            if diagram_part := self._find_diagram_part(shape):
-                yield from _iterate_pictures(parse_part(diagram_part), diagram_part, area)
+            for name in _list_picture_names(shape, self._part):
+                yield PictureReference(name, displayed_area=bounds.width * bounds.height)
         # A background is usually decoration, so it ranks below the pictures in front of it.
         for background in find_elements(self._root, "p:cSld/p:bg"):
-            yield from _iterate_pictures(background, self._part, displayed_area=0)
+            for name in _list_picture_names(background, self._part):
+                yield PictureReference(name, displayed_area=0)
 
     def _read_shapes(self, shapes: list[Element]) -> str:
         blocks = [
@@ -99,23 +98,18 @@ class _SlideReader:
             case "grpSp":
                 return self._read_shapes(_find_content_shapes(shape, "*"))
             case "graphicFrame":
-                return self._read_graphic_frame(shape)
+                return read_graphic_frame(shape, self._part) or self._read_picture_text(shape)
+            case "pic":
+                return self._read_picture_text(shape)
             case _:
                 return "\n".join(map(read_text_body, find_elements(shape, "p:txBody")))
 
-    def _read_graphic_frame(self, frame: Element) -> str:
-        if (table := find_element(frame, f"{GRAPHIC_PATH}/a:tbl")) is not None:
-            return add_label(ContentLabel.TABLE, read_table(table))
-        chart_id = find_attribute(frame, f"{GRAPHIC_PATH}/{{*}}chart", "r:id")
-        if chart_part := find_part_by_id(self._part, chart_id):
-            return add_label(ContentLabel.CHART, read_chart(parse_part(chart_part)))
-        if diagram_part := self._find_diagram_part(frame):
-            return add_label(ContentLabel.DIAGRAM, read_smartart(parse_part(diagram_part)))
-        return ""
-
-    def _find_diagram_part(self, shape: Element) -> Part | None:
-        diagram_id = find_attribute(shape, f"{GRAPHIC_PATH}/dgm:relIds", "r:dm")
-        return find_part_by_id(self._part, diagram_id)
+    def _read_picture_text(self, shape: Element) -> str:
+        names = [
+            name for name in _list_picture_names(shape, self._part) if name.lower().endswith(".emf")
+        ]
+        texts = (extract_metafile_text(read_member(self._archive, name)) for name in names)
+        return add_label(ContentLabel.PICTURE_TEXT, "\n".join(filter(None, texts)))
 
     def _get_slide_bounds(self, shape: Element) -> Bounds:
         bounds = read_shape_bounds(shape)
@@ -140,9 +134,13 @@ def _is_placeholder(shape: Element, types: tuple[str, ...]) -> bool:
     return placeholder is not None and placeholder.type in types
 
 
-def _iterate_pictures(
-    element: Element, part: Part, displayed_area: float
-) -> Iterator[PictureReference]:
-    for blip in find_elements(element, ".//{*}blipFill/a:blip"):
-        if image_part := find_part_by_id(part, find_attribute(blip, ".", "r:embed")):
-            yield PictureReference(image_part.partname.membername, displayed_area)
+def _list_picture_names(element: Element, part: Part) -> list[str]:
+    """Lists the archive members of the embedded pictures and picture fills in `element`."""
+    names = [
+        image_part.partname.membername
+        for blip in find_elements(element, ".//{*}blipFill/a:blip")
+        if (image_part := find_part_by_id(part, find_attribute(blip, ".", "r:embed")))
+    ]
+    if diagram_part := find_diagram_part(element, part):
+        names += _list_picture_names(parse_part(diagram_part), diagram_part)
+    return names
