@@ -1,15 +1,37 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
 from fastapi import FastAPI
 
 from panelwise.api import create_api
-from panelwise.database import create_engine
+from panelwise.database import create_database_engine
+from panelwise.logs import configure_logging
 from panelwise.progress.broker import ProgressBroker
 from panelwise.provider.protocol import Provider
 from panelwise.settings import Settings
+from panelwise.uploads.budget import UploadBudget
 
 
 def create_app(settings: Settings, provider: Provider) -> FastAPI:
-    app = create_api()
+    """Builds the API. It starts even if PostgreSQL is down, and connects when it can."""
+    configure_logging()
+    engine = create_database_engine(settings.sqlalchemy_url)
+    # A client needs one socket for each lesson that it may start.
+    progress_broker = ProgressBroker(engine, settings.client_text_requests_per_minute)
+
+    @asynccontextmanager
+    async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        async with asyncio.TaskGroup() as task_group:
+            listener_task = task_group.create_task(progress_broker.run_listener())
+            yield
+            listener_task.cancel()
+        await engine.dispose()
+
+    app = create_api(run_lifespan)
+    app.state.settings = settings
     app.state.provider = provider
-    app.state.engine = create_engine(settings.sqlalchemy_url)
-    app.state.progress_broker = ProgressBroker(app.state.engine)
+    app.state.engine = engine
+    app.state.progress_broker = progress_broker
+    app.state.upload_budget = UploadBudget()
     return app

@@ -43,6 +43,8 @@ class DatabaseSettings(EnvironmentSettings):
 
 class Settings(DatabaseSettings):
     rate_limit_secret: SecretStr = Field(min_length=MIN_SECRET_LENGTH)
+    # uvicorn reads the same variable to decide whose X-Forwarded-For it applies.
+    forwarded_allow_ips: str | None = None
 
     client_text_requests_per_minute: PositiveInt = 30
     client_text_requests_per_day: PositiveInt = 100

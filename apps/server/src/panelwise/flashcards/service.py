@@ -1,10 +1,15 @@
 from panelwise.errors import BadOutputError
 from panelwise.flashcards.schemas import Flashcard, FlashcardsRequest, FlashcardsResponse
 from panelwise.provider.protocol import Provider
+from panelwise.rate_limits.service import RequestQuota
 
 
-async def generate_flashcards(request: FlashcardsRequest, provider: Provider) -> FlashcardsResponse:
-    response = await provider.generate_flashcards(request)
+async def generate_flashcards(
+    request: FlashcardsRequest, provider: Provider, quota: RequestQuota
+) -> FlashcardsResponse:
+    await quota.count_client_request()
+    async with quota.count_provider_call():
+        response = await provider.generate_flashcards(request)
     validate_cards(response.cards, request)
     return response
 

@@ -1,11 +1,13 @@
 from typing import Literal
 
-from fastapi import APIRouter, Request
+from fastapi import APIRouter
 from sqlalchemy import select
 
 from panelwise.database import begin_transaction
+from panelwise.dependencies import EngineDependency
 from panelwise.error_responses import describe_error_responses
 from panelwise.errors import UnavailableError
+from panelwise.rate_limits.models import RequestCounter
 from panelwise.schemas import ApiModel
 
 router = APIRouter()
@@ -16,8 +18,8 @@ class HealthResponse(ApiModel):
 
 
 @router.get("/health", responses=describe_error_responses(UnavailableError))
-async def get_health(request: Request) -> HealthResponse:
+async def get_health(engine: EngineDependency) -> HealthResponse:
     """Succeeds when the database answers and is migrated."""
-    async with begin_transaction(request.app.state.engine) as connection:
-        await connection.execute(select(1))
+    async with begin_transaction(engine) as connection:
+        await connection.execute(select(RequestCounter).limit(0))
     return HealthResponse(status="ok")

@@ -2,17 +2,20 @@ from typing import get_args
 
 from fastapi import APIRouter, Request, Response
 
+from panelwise.dependencies import ProviderDependency
 from panelwise.error_responses import GENERATION_ERROR_TYPES, describe_error_responses
 from panelwise.generation import IMAGE_TIMEOUT_SECONDS, run_generation
+from panelwise.images import service
 from panelwise.images.schemas import ImageFormat, ImageRequest
-from panelwise.provider.dependencies import ProviderDependency
+from panelwise.rate_limits.dependencies import ImageQuotaDependency
+from panelwise.uploads.route_classes import BoundedBodyRoute
 
 IMAGE_CONTENT = {
     f"image/{image_format}": {"schema": {"type": "string", "format": "binary"}}
     for image_format in get_args(ImageFormat)
 }
 
-router = APIRouter()
+router = APIRouter(route_class=BoundedBodyRoute)
 
 
 @router.post(
@@ -24,8 +27,10 @@ router = APIRouter()
     },
 )
 async def generate_image(
-    body: ImageRequest, request: Request, provider: ProviderDependency
+    body: ImageRequest, request: Request, provider: ProviderDependency, quota: ImageQuotaDependency
 ) -> Response:
     """Draws one square panel, without lettering."""
-    image = await run_generation(request, provider.generate_image(body), IMAGE_TIMEOUT_SECONDS)
+    image = await run_generation(
+        request, service.generate_image(body, provider, quota), IMAGE_TIMEOUT_SECONDS
+    )
     return Response(image, media_type=f"image/{body.image_format}")

@@ -2,6 +2,7 @@ from functools import partial
 
 from fastapi import APIRouter, Request
 
+from panelwise.dependencies import ProgressBrokerDependency, ProviderDependency
 from panelwise.error_responses import GENERATION_ERROR_TYPES, describe_error_responses
 from panelwise.errors import (
     EmptySourceError,
@@ -12,10 +13,10 @@ from panelwise.errors import (
 from panelwise.generation import TEXT_TIMEOUT_SECONDS, run_generation
 from panelwise.lessons import service
 from panelwise.lessons.schemas import LessonRequest, LessonResponse
-from panelwise.progress.dependencies import ProgressBrokerDependency
-from panelwise.provider.dependencies import ProviderDependency
+from panelwise.rate_limits.dependencies import TextQuotaDependency
+from panelwise.uploads.route_classes import UploadRoute
 
-router = APIRouter()
+router = APIRouter(route_class=UploadRoute)
 
 
 @router.post(
@@ -32,10 +33,11 @@ async def generate_lesson(
     body: LessonRequest,
     request: Request,
     provider: ProviderDependency,
+    quota: TextQuotaDependency,
     progress_broker: ProgressBrokerDependency,
 ) -> LessonResponse:
     """Writes a lesson's sections and panels from a question, a text or a file."""
     report_step = partial(progress_broker.publish_step, body.progress_id)
     return await run_generation(
-        request, service.generate_lesson(body, provider, report_step), TEXT_TIMEOUT_SECONDS
+        request, service.generate_lesson(body, provider, quota, report_step), TEXT_TIMEOUT_SECONDS
     )

@@ -12,6 +12,7 @@ from panelwise.lessons.schemas import (
 )
 from panelwise.progress.schemas import ProgressStep
 from panelwise.provider.protocol import Provider
+from panelwise.rate_limits.service import RequestQuota
 from panelwise.sources.material import MIN_READABLE_CHARACTERS, SourceMaterial
 from panelwise.sources.service import read_source
 
@@ -19,13 +20,16 @@ from panelwise.sources.service import read_source
 async def generate_lesson(
     request: LessonRequest,
     provider: Provider,
+    quota: RequestQuota,
     report_step: Callable[[ProgressStep], Awaitable[None]],
 ) -> LessonResponse:
+    await quota.count_client_request()
     await report_step("reading")
     material = await read_source(request.source)
 
-    await report_step("structuring")
-    output = await provider.generate_lesson(request, material, partial(report_step, "writing"))
+    async with quota.count_provider_call():
+        await report_step("structuring")
+        output = await provider.generate_lesson(request, material, partial(report_step, "writing"))
 
     draft = require_draft(output, material)
     validate_panel_order(draft)

@@ -1,0 +1,64 @@
+"""Reads OpenAI's replies. `responses.parse` would hide why a reply is cut off, and quote it."""
+
+import binascii
+from base64 import b64decode
+
+from openai import AsyncStream
+from openai.types import ImagesResponse
+from openai.types.responses import Response, ResponseStreamEvent
+
+from panelwise.errors import BadOutputError, SafetyError, UnavailableError
+from panelwise.provider.openai_errors import convert_error_code
+from panelwise.provider.protocol import WritingCallback
+from panelwise.request_log import add_request_log_fields
+
+
+async def read_final_response(
+    stream: AsyncStream[ResponseStreamEvent], on_writing_started: WritingCallback | None
+) -> Response:
+    async for event in stream:
+        match event.type:
+            case "response.output_text.delta" if on_writing_started:
+                await on_writing_started()
+                on_writing_started = None
+            case "response.completed" | "response.incomplete" | "response.failed":
+                return event.response
+            case "error":
+                raise convert_error_code(event.code)
+    raise UnavailableError("the provider's stream ended without a final event")
+
+
+def extract_output_text(response: Response) -> str:
+    if usage := response.usage:
+        add_request_log_fields(input_tokens=usage.input_tokens, output_tokens=usage.output_tokens)
+
+    if response.status == "failed":
+        raise convert_error_code(response.error.code if response.error else None)
+    if has_refusal(response):
+        raise SafetyError("the model refused the request")
+    if response.status == "incomplete":
+        reason = response.incomplete_details.reason if response.incomplete_details else None
+        error_type = SafetyError if reason == "content_filter" else BadOutputError
+        raise error_type(f"the reply is incomplete with reason={reason}")
+    return response.output_text
+
+
+def has_refusal(response: Response) -> bool:
+    return any(
+        part.type == "refusal"
+        for item in response.output
+        if item.type == "message"
+        for part in item.content
+    )
+
+
+def extract_image(response: ImagesResponse) -> bytes:
+    if usage := response.usage:
+        add_request_log_fields(input_tokens=usage.input_tokens, output_tokens=usage.output_tokens)
+
+    if not response.data or not response.data[0].b64_json:
+        raise BadOutputError("the reply has no image data")
+    try:
+        return b64decode(response.data[0].b64_json, validate=True)
+    except binascii.Error as error:
+        raise BadOutputError("the reply's b64_json is not base64") from error

@@ -1,0 +1,32 @@
+import json
+
+from tests.support.factories import (
+    create_flashcards_request,
+    create_image_request,
+    create_lesson_request,
+)
+
+
+async def post_lesson(client, **overrides):
+    return await client.post("/v1/lesson", json=create_lesson_request(**overrides))
+
+
+async def post_image(client, **overrides):
+    return await client.post("/v1/image", json=create_image_request(**overrides))
+
+
+async def post_flashcards(client, **overrides):
+    return await client.post("/v1/flashcards", json=create_flashcards_request(**overrides))
+
+
+async def post_content(client, path, content, **headers):
+    headers = {"content-type": "application/json", **headers}
+    return await client.post(path, content=content, headers=headers)
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
+def parse_log(log_text):
+    return [json.loads(line) for line in log_text.splitlines()]

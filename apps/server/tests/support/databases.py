@@ -1,0 +1,54 @@
+"""Creates test databases on the server at DATABASE_URL."""
+
+from sqlalchemy import MetaData, NullPool, create_engine, select, text
+
+from panelwise.settings import DatabaseSettings
+
+
+class DatabaseServerSettings(DatabaseSettings):
+    database_url: str = "postgresql:///panelwise_dev"
+
+
+SERVER_URL = DatabaseServerSettings().sqlalchemy_url.set(database="postgres")
+
+
+def execute_sql(url, statement, **parameters):
+    engine = create_engine(url, poolclass=NullPool, isolation_level="AUTOCOMMIT")
+    with engine.connect() as connection:
+        result = connection.execute(text(statement), parameters)
+        return result.scalars().all() if result.returns_rows else None
+
+
+def create_database(name):
+    if not execute_sql(SERVER_URL, "SELECT 1 FROM pg_database WHERE datname = :name", name=name):
+        execute_sql(SERVER_URL, f"CREATE DATABASE {name}")
+    return SERVER_URL.set(database=name)
+
+
+def drop_database(url):
+    execute_sql(SERVER_URL, f"DROP DATABASE {url.database} WITH (FORCE)")
+
+
+def stop_database(url):
+    """Closes and refuses the connections to one database, as a stopped server would."""
+    execute_sql(SERVER_URL, f"ALTER DATABASE {url.database} ALLOW_CONNECTIONS false")
+    execute_sql(
+        SERVER_URL,
+        "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = :name",
+        name=url.database,
+    )
+
+
+def start_database(url):
+    execute_sql(SERVER_URL, f"ALTER DATABASE {url.database} ALLOW_CONNECTIONS true")
+
+
+def dump_tables(url):
+    metadata = MetaData()
+    with create_engine(url, poolclass=NullPool).connect() as connection:
+        metadata.reflect(connection)
+        return repr([connection.execute(select(table)).all() for table in metadata.sorted_tables])
+
+
+def render_url(url):
+    return url.render_as_string(hide_password=False)
