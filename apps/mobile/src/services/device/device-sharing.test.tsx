@@ -1,0 +1,77 @@
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Linking } from 'react-native';
+
+import { clearMockFileSystem, listFileNamesRecursively } from '@tests/support/mock-file-system';
+
+import { deviceSharing } from './device-sharing';
+
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+function getSharedFile() {
+  const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
+  const file = new File(uri);
+  return { name: file.name, text: file.textSync(), mimeType: options?.mimeType };
+}
+
+describe('deviceSharing', () => {
+  beforeEach(() => {
+    clearMockFileSystem();
+    jest.mocked(printToFileAsync).mockImplementation(async () => {
+      const file = new File(Paths.cache, 'generated-name.pdf');
+      await file.write('%PDF');
+      return { uri: file.uri, numberOfPages: 1 };
+    });
+  });
+
+  it('prints the HTML on A4 pages', async () => {
+    await deviceSharing.sharePdf({ fileName: 'Cells', html: '<h1>Cells</h1>' });
+
+    expect(printToFileAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ html: '<h1>Cells</h1>', width: 595, height: 842 }),
+    );
+  });
+
+  it('shares the PDF under a sanitized file name', async () => {
+    await deviceSharing.sharePdf({ fileName: 'AC/DC circuits?', html: '' });
+
+    expect(getSharedFile()).toEqual({
+      name: 'AC DC circuits.pdf',
+      text: '%PDF',
+      mimeType: 'application/pdf',
+    });
+  });
+
+  it('shares text as a plain text file', async () => {
+    await deviceSharing.shareTextFile({ fileName: 'Célula', text: '¿Qué es?\tUna célula' });
+
+    expect(getSharedFile()).toEqual({
+      name: 'Célula.txt',
+      text: '¿Qué es?\tUna célula',
+      mimeType: 'text/plain',
+    });
+  });
+
+  it('keeps only the latest export in the cache', async () => {
+    await deviceSharing.sharePdf({ fileName: 'First', html: '' });
+    await deviceSharing.shareTextFile({ fileName: 'Second', text: '' });
+
+    await deviceSharing.sharePdf({ fileName: 'Third', html: '' });
+
+    expect(listFileNamesRecursively(Paths.cache)).toEqual(['Third.pdf']);
+  });
+
+  it('percent-encodes the subject and body of an email', async () => {
+    await deviceSharing.composeEmail({
+      recipient: 'help@example.com',
+      subject: 'Q&A 1+1',
+      body: 'Line 1\nLine 2',
+    });
+
+    expect(Linking.openURL).toHaveBeenCalledWith(
+      'mailto:help@example.com?subject=Q%26A%201%2B1&body=Line%201%0ALine%202',
+    );
+  });
+});

@@ -1,0 +1,90 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const PROJECT_ROOT = path.resolve(__dirname, '../..');
+
+/** Evaluates the app config and its plugins as `expo prebuild` does, without writing files. */
+function introspectConfig(apiUrl: string) {
+  return spawnSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+    cwd: PROJECT_ROOT,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: apiUrl },
+    encoding: 'utf8',
+  });
+}
+
+describe('release configuration', () => {
+  const config = JSON.parse(introspectConfig('https://api.example.com').stdout);
+  const { android, ios } = config._internal.modResults;
+
+  it.each(['', 'http://api.example.com', 'api.example.com'])(
+    'fails with EXPO_PUBLIC_API_URL=%j',
+    (apiUrl) => {
+      const { status, stderr } = introspectConfig(apiUrl);
+
+      expect(status).toBe(1);
+      expect(stderr).toContain(`EXPO_PUBLIC_API_URL=${apiUrl} must be the API's https:// URL`);
+    },
+  );
+
+  it('has its own name and identifiers', () => {
+    expect(config).toMatchObject({
+      name: 'Panelwise',
+      ios: { bundleIdentifier: 'app.panelwise.mobile' },
+      android: { package: 'app.panelwise.mobile' },
+    });
+  });
+
+  it('refers to icon files that exist', () => {
+    const iconPaths: string[] = [config.icon, ...Object.values(config.android.adaptiveIcon)];
+
+    expect(iconPaths.filter((iconPath) => !existsSync(path.join(PROJECT_ROOT, iconPath)))).toEqual([]);
+  });
+
+  it.each([
+    ['light', 'colors', '#FFFFFF'],
+    ['dark', 'colorsNight', '#000000'],
+  ])('has a %s splash background', (_scheme, resourceName, expectedColor) => {
+    expect(android[resourceName].resources.color).toContainEqual({
+      $: { name: 'splashscreen_background' },
+      _: expectedColor,
+    });
+  });
+
+  it('supports tablets', () => {
+    expect(config.ios.supportsTablet).toBe(true);
+  });
+
+  it.each(['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW'])(
+    'removes %s from the merged Android manifest',
+    (permission) => {
+      expect(android.manifest.manifest['uses-permission']).toContainEqual({
+        $: { 'android:name': `android.permission.${permission}`, 'tools:node': 'remove' },
+      });
+    },
+  );
+
+  it('declares no Android foreground service', () => {
+    expect(JSON.stringify(android.manifest)).not.toContain('FOREGROUND_SERVICE');
+  });
+
+  it('declares no iOS permission or background mode', () => {
+    const permissionKeys = Object.keys(ios.infoPlist).filter((key) =>
+      /UsageDescription|BackgroundModes/.test(key),
+    );
+
+    expect(permissionKeys).toEqual([]);
+  });
+
+  it('raises the AsyncStorage limit on Android to 200 MB', () => {
+    expect(android.gradleProperties).toContainEqual({
+      type: 'property',
+      key: 'AsyncStorage_db_size_in_MB',
+      value: '200',
+    });
+  });
+
+  it('includes AsyncStorage in iOS backups', () => {
+    expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+  });
+});
