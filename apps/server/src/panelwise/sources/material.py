@@ -16,7 +16,6 @@ class ContentLabel(StrEnum):
     CHART = "[Chart]"
     DIAGRAM = "[Diagram]"
     HIDDEN_SLIDE = "[Hidden slide]"
-    PICTURE_TEXT = "[Text in a picture]"
     SPEAKER_NOTES = "[Speaker notes]"
     TABLE = "[Table]"
 

@@ -37,7 +37,7 @@ def _read_slides(archive: ZipFile) -> list[SlideContent]:
             slides.append(SlideContent())
             continue
         layout_part = find_part_by_type(slide_part, RELATIONSHIP_TYPE.SLIDE_LAYOUT)
-        slides.append(read_slide(archive, slide_part, get_layout_bounds(layout_part)))
+        slides.append(read_slide(slide_part, get_layout_bounds(layout_part)))
     return slides
 
 

@@ -2,15 +2,12 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass
-from zipfile import ZipFile
 
 from pptx.opc.constants import RELATIONSHIP_TYPE
 from pptx.opc.package import Part
 
-from panelwise.sources.deck.archive import read_member
 from panelwise.sources.deck.geometry import Bounds, apply_group_transform, read_shape_bounds
 from panelwise.sources.deck.graphic_frames import find_diagram_part, read_graphic_frame
-from panelwise.sources.deck.metafiles import extract_metafile_text
 from panelwise.sources.deck.ooxml import (
     FALSE_VALUES,
     Element,
@@ -46,10 +43,10 @@ class SlideContent:
     pictures: tuple[PictureReference, ...] = ()
 
 
-def read_slide(archive: ZipFile, slide_part: Part, layout_bounds: LayoutBounds) -> SlideContent:
-    slide = _SlideReader(archive, slide_part, layout_bounds)
+def read_slide(slide_part: Part, layout_bounds: LayoutBounds) -> SlideContent:
+    slide = _SlideReader(slide_part, layout_bounds)
     notes_part = find_part_by_type(slide_part, RELATIONSHIP_TYPE.NOTES_SLIDE)
-    notes = _SlideReader(archive, notes_part, {}).read_text() if notes_part else ""
+    notes = _SlideReader(notes_part, layout_bounds={}).read_text() if notes_part else ""
     text = f"{slide.read_text()}\n{add_label(ContentLabel.SPEAKER_NOTES, notes)}".strip("\n")
     return SlideContent(
         text=add_label(ContentLabel.HIDDEN_SLIDE, text) if slide.is_hidden else text,
@@ -60,8 +57,7 @@ def read_slide(archive: ZipFile, slide_part: Part, layout_bounds: LayoutBounds) 
 class _SlideReader:
     """Reads the shape tree of a slide or of its notes page."""
 
-    def __init__(self, archive: ZipFile, part: Part, layout_bounds: LayoutBounds) -> None:
-        self._archive = archive
+    def __init__(self, part: Part, layout_bounds: LayoutBounds) -> None:
         self._part = part
         self._layout_bounds = layout_bounds
         self._root = parse_part(part)
@@ -98,18 +94,9 @@ class _SlideReader:
             case "grpSp":
                 return self._read_shapes(_find_content_shapes(shape, "*"))
             case "graphicFrame":
-                return read_graphic_frame(shape, self._part) or self._read_picture_text(shape)
-            case "pic":
-                return self._read_picture_text(shape)
+                return read_graphic_frame(shape, self._part)
             case _:
                 return "\n".join(map(read_text_body, find_elements(shape, "p:txBody")))
-
-    def _read_picture_text(self, shape: Element) -> str:
-        names = [
-            name for name in _list_picture_names(shape, self._part) if name.lower().endswith(".emf")
-        ]
-        texts = (extract_metafile_text(read_member(self._archive, name)) for name in names)
-        return add_label(ContentLabel.PICTURE_TEXT, "\n".join(filter(None, texts)))
 
     def _get_slide_bounds(self, shape: Element) -> Bounds:
         bounds = read_shape_bounds(shape)

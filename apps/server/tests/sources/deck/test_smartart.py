@@ -1,0 +1,45 @@
+from tests.sources.decks import (
+    XMLNS,
+    add_part,
+    append_shapes,
+    create_graphic_frame,
+    create_paragraph,
+)
+
+
+def add_diagram(deck, texts, children_by_parent):
+    """A point's ID is its text; the root point, "document", has no text."""
+    points = "".join(
+        f'<dgm:pt modelId="{text}"><dgm:t>{create_paragraph(text)}</dgm:t></dgm:pt>'
+        for text in texts
+    )
+    connections = sorted(
+        f'<dgm:cxn srcId="{parent}" destId="{child}" srcOrd="{index}"/>'
+        for parent, children in children_by_parent.items()
+        for index, child in enumerate(children)
+    )
+    data_model = (
+        f'<dgm:dataModel {XMLNS}><dgm:ptLst><dgm:pt modelId="document" type="doc"/>{points}'
+        f"</dgm:ptLst><dgm:cxnLst>{''.join(connections)}</dgm:cxnLst></dgm:dataModel>"
+    )
+    slide = deck.add_slide()
+    diagram_id = add_part(slide.part, "/ppt/diagrams/data1.xml", data_model.encode())
+    append_shapes(slide, create_graphic_frame(f'<dgm:relIds r:dm="{diagram_id}"/>'))
+
+
+def test_lists_nodes_in_the_order_shown(deck):
+    add_diagram(deck, ["Larva", "Adult", "Egg"], {"document": ["Egg", "Larva", "Adult"]})
+
+    assert deck.read_lines() == ["[Diagram]", "Egg", "Larva", "Adult"]
+
+
+def test_indents_a_node_under_its_parent(deck):
+    add_diagram(deck, ["Fish", "Birds", "Cod"], {"document": ["Fish", "Birds"], "Fish": ["Cod"]})
+
+    assert deck.read_lines() == ["[Diagram]", "Fish", "  Cod", "Birds"]
+
+
+def test_lists_each_node_of_a_cycle_once(deck):
+    add_diagram(deck, ["Hen", "Egg"], {"Hen": ["Egg"], "Egg": ["Hen"]})
+
+    assert deck.read_lines() == ["[Diagram]", "Hen", "  Egg"]

@@ -1,0 +1,127 @@
+import asyncio
+from io import BytesIO
+
+import pytest
+from PIL import Image
+from pypdf import PdfWriter
+
+from panelwise.sources import service
+from panelwise.sources.limits import MEBIBYTE
+from panelwise.sources.parser_pool import ParserPool
+from tests.sources.decks import (
+    DeckBuilder,
+    create_picture,
+    create_text_box,
+    read_members,
+    save_image,
+    write_members,
+)
+from tests.sources.provider_requests import get_sent_text, list_sent_files, list_sent_pictures
+from tests.support.api import get_error, post_lesson
+from tests.support.factories import (
+    PPTX_MIME_TYPE,
+    SOURCE_DIRECTORY,
+    create_file_source,
+    load_file_source,
+)
+from tests.support.servers import WAIT_TIMEOUT_SECONDS
+
+
+def create_padded_pdf(padding_byte_count):
+    writer = PdfWriter(clone_from=SOURCE_DIRECTORY / "water-cycle.pdf")
+    writer.add_attachment("padding", bytes(padding_byte_count))
+    _, buffer = writer.write(BytesIO())
+    return buffer.getvalue()
+
+
+def create_pdf_with_size(byte_count):
+    overhead_byte_count = len(create_padded_pdf(byte_count)) - byte_count
+    return create_file_source(create_padded_pdf(byte_count - overhead_byte_count))
+
+
+def create_deck_with_length(character_count):
+    deck = DeckBuilder()
+    deck.add_slide(create_text_box("Content"))
+    members = read_members(deck.build_file())
+    text = ("é" * character_count).encode()
+    members["ppt/slides/slide1.xml"] = members["ppt/slides/slide1.xml"].replace(b"Content", text)
+    return create_file_source(write_members(members), PPTX_MIME_TYPE)
+
+
+def create_deck_with_uncompressed_size(byte_count):
+    members = read_members((SOURCE_DIRECTORY / "forces.pptx").read_bytes())
+    members["ppt/media/video.mp4"] = bytes(byte_count - sum(map(len, members.values())))
+    return create_file_source(write_members(members), PPTX_MIME_TYPE)
+
+
+def create_deck_with_picture_slides(slide_count):
+    deck = DeckBuilder()
+    for index in range(slide_count):
+        deck.add_picture_slide(create_picture(width=index + 1))
+    return create_file_source(deck.build_file(), PPTX_MIME_TYPE)
+
+
+@pytest.mark.parametrize(
+    ("create_source", "size"),
+    [
+        (create_deck_with_length, 400_001),
+        (create_deck_with_length, 11_000_000),
+        (create_deck_with_uncompressed_size, 200 * MEBIBYTE + 1),
+        (create_deck_with_picture_slides, 61),
+    ],
+)
+async def test_refuses_a_deck_past_a_limit(client, mock_openai, create_source, size):
+    response = await post_lesson(client, source=create_source(size))
+
+    assert get_error(response) == (413, "source_too_large")
+    assert mock_openai.requests == []
+
+
+async def test_sends_a_file_of_20_mebibytes(client, mock_openai):
+    await post_lesson(client, source=create_pdf_with_size(20 * MEBIBYTE))
+
+    assert [len(data) for data in list_sent_files(mock_openai)] == [20 * MEBIBYTE]
+
+
+async def test_sends_a_deck_of_400_000_characters_whole(client, mock_openai):
+    await post_lesson(client, source=create_deck_with_length(400_000))
+
+    assert get_sent_text(mock_openai).count("é") == 400_000
+
+
+async def test_reads_a_deck_of_200_mebibytes_uncompressed(client, mock_openai):
+    await post_lesson(client, source=create_deck_with_uncompressed_size(200 * MEBIBYTE))
+
+    assert "Friction opposes sliding" in get_sent_text(mock_openai)
+
+
+async def test_sends_a_picture_for_each_of_60_slides_without_text(client, mock_openai):
+    await post_lesson(client, source=create_deck_with_picture_slides(60))
+
+    assert len(list_sent_pictures(mock_openai)) == 60
+
+
+async def test_sends_a_48_megapixel_picture_within_the_memory_limit(client, mock_openai, deck):
+    deck.add_picture_slide(save_image(Image.new("RGB", (8000, 6000)), compress_level=1))
+
+    await post_lesson(client, source=create_file_source(deck.build_file(), PPTX_MIME_TYPE))
+
+    assert len(list_sent_pictures(mock_openai)) == 1
+
+
+async def test_refuses_a_deck_that_exceeds_the_parse_timeout(client, mock_openai, monkeypatch):
+    monkeypatch.setattr(service, "MAX_PARSE_SECONDS", 0)
+
+    response = await post_lesson(client, source=load_file_source("forces.pptx"))
+
+    assert get_error(response) == (413, "source_too_large")
+    assert mock_openai.requests == []
+
+
+async def test_refuses_the_page_limit_without_a_free_extraction_process(client, monkeypatch):
+    monkeypatch.setattr(service, "_extraction_pool", ParserPool(process_count=0))
+
+    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
+        response = await post_lesson(client, source=load_file_source("pages-61.pdf"))
+
+    assert get_error(response) == (422, "too_many_pages")

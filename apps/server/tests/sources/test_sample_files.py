@@ -1,0 +1,94 @@
+import re
+
+import pytest
+
+from tests.sources.provider_requests import get_sent_text, list_sent_files, list_sent_pictures
+from tests.support.api import get_error, post_lesson
+from tests.support.factories import SOURCE_DIRECTORY, load_file_source
+
+FORCES_SLIDES = [
+    "An unbalanced force causes acceleration\n[Speaker notes]\nStress that inertia is not a force.",
+    "Quantity | Unit\nForce | newton\nEnergy | joule",
+    "Friction opposes sliding",
+    "Metres per second squared: Moon = 1.62; Mars = 3.71; Earth = 9.81",
+    "Doubling the speed quadruples the energy: E=(1/2)mv²",
+    "Light travels at 3 x 10⁸ metres per second",
+]
+
+
+def load_text_source(file_name):
+    return {"type": "text", "text": (SOURCE_DIRECTORY / file_name).read_bytes().decode()}
+
+
+@pytest.mark.parametrize(
+    "file_name",
+    [
+        "water-cycle.pdf",
+        "pages-60.pdf",
+        "copy-restricted.pdf",
+        "scanned.pdf",
+        "typed-cover-then-scans.pdf",
+    ],
+)
+async def test_makes_a_lesson_from_the_whole_pdf(client, mock_openai, file_name):
+    response = await post_lesson(client, source=load_file_source(file_name))
+
+    assert response.status_code == 200
+    assert list_sent_files(mock_openai) == [(SOURCE_DIRECTORY / file_name).read_bytes()]
+
+
+@pytest.mark.parametrize(
+    ("file_name", "expected_code"),
+    [
+        ("blank.pdf", "empty_source"),
+        ("blank.pptx", "empty_source"),
+        ("pages-61.pdf", "too_many_pages"),
+        ("password.pdf", "password_protected"),
+        ("login-page.pdf", "unreadable_file"),
+        ("truncated.pptx", "unreadable_file"),
+    ],
+)
+async def test_refuses_a_file_without_a_provider_request(
+    client, mock_openai, file_name, expected_code
+):
+    response = await post_lesson(client, source=load_file_source(file_name))
+
+    assert get_error(response) == (422, expected_code)
+    assert mock_openai.requests == []
+
+
+async def test_refuses_whitespace_without_a_provider_request(client, mock_openai):
+    response = await post_lesson(client, source=load_text_source("whitespace.txt"))
+
+    assert get_error(response) == (422, "empty_source")
+    assert mock_openai.requests == []
+
+
+async def test_sends_text_under_50_characters(client, mock_openai):
+    source = load_text_source("short.txt")
+
+    await post_lesson(client, source=source)
+
+    assert source["text"].strip() in get_sent_text(mock_openai)
+
+
+@pytest.mark.parametrize("file_name", ["celula.md", "CELULA-WINDOWS.TXT"])
+async def test_sends_the_same_accented_text_for_any_line_ending(client, mock_openai, file_name):
+    expected = load_text_source("celula.md")["text"].strip()
+
+    await post_lesson(client, source=load_text_source(file_name))
+
+    assert f"\n{expected}\n" in get_sent_text(mock_openai)
+
+
+async def test_sends_the_content_of_each_slide_in_order(client, mock_openai):
+    await post_lesson(client, source=load_file_source("forces.pptx"))
+
+    slide_pattern = "|".join(map(re.escape, FORCES_SLIDES))
+    assert re.findall(slide_pattern, get_sent_text(mock_openai)) == FORCES_SLIDES
+
+
+async def test_sends_the_pictures_of_a_deck_without_text(client, mock_openai):
+    await post_lesson(client, source=load_file_source("pictures-only.pptx"))
+
+    assert len(set(list_sent_pictures(mock_openai))) == 3
