@@ -6,6 +6,7 @@ CHARACTERS = [
     {"name": "Miso", "role": "guide", "appearance": "A calico kitten."},
     {"name": "Bean", "role": "learner", "appearance": "A grey kitten."},
 ]
+THEME_FIELDS = {"themeId": "pirates", "storyVoice": "Bold", "characters": CHARACTERS}
 PROMPT_SOURCE = {"type": "prompt", "text": "Explain photosynthesis"}
 
 
@@ -19,8 +20,7 @@ def put_faults(client, *faults, **delays):
 
 
 def post_lesson(client, source=PROMPT_SOURCE, **fields):
-    body = {"source": source, "themeId": "pirates", "storyVoice": "Bold", "characters": CHARACTERS}
-    return client.post("/v1/lesson", json=body | fields)
+    return client.post("/v1/lesson", json={"source": source, **THEME_FIELDS, **fields})
 
 
 def post_image(client, **fields):

@@ -1,14 +1,23 @@
 from io import BytesIO
-from uuid import uuid4
+from unittest.mock import AsyncMock
 
 import pytest
 from PIL import Image
 
+from panelwise.lessons.schemas import LessonRequest
 from panelwise.schemas import Character
 from panelwise.sources.material import SourceMaterial, SourcePage
-from panelwise_dev.fake_provider import build_lesson_output
+from panelwise_dev.fake_provider import FakeProvider, build_lesson_output
 from panelwise_dev.scene_images import SCENE_DIRECTORY
-from tests.support import CHARACTERS, create_material, post_flashcards, post_image, post_lesson
+from tests.support import (
+    CHARACTERS,
+    PROMPT_SOURCE,
+    THEME_FIELDS,
+    create_material,
+    post_flashcards,
+    post_image,
+    post_lesson,
+)
 
 CAST = [Character(**character) for character in CHARACTERS]
 
@@ -55,14 +64,15 @@ def test_blank_source_is_unreadable():
     assert not output.is_source_readable
 
 
-def test_lesson_reports_every_progress_step(client):
-    progress_id = str(uuid4())
+async def test_lesson_reports_the_start_of_writing_once():
+    request = LessonRequest(source=PROMPT_SOURCE, **THEME_FIELDS)
+    on_writing_started = AsyncMock()
+    provider = FakeProvider()
+    provider.fault_configuration.text_delay_seconds = 0
 
-    with client.websocket_connect(f"/v1/progress/{progress_id}") as websocket:
-        post_lesson(client, progressId=progress_id).raise_for_status()
-        steps = [websocket.receive_json()["step"] for _ in range(3)]
+    await provider.generate_lesson(request, create_material("Tides"), on_writing_started)
 
-    assert steps == ["reading", "structuring", "writing"]
+    on_writing_started.assert_awaited_once_with()
 
 
 def test_edited_sample_lesson_returns_cards_from_the_edited_text(client):
