@@ -1,0 +1,125 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { Flashcard, LessonResponse } from '@/data/api/generated';
+import { createLessonRecord } from '@/data/generation/lesson-creation';
+import { createLessonContent } from '@/data/generation/story-request';
+import { getImagePath, getLessonKey } from '@/data/lessons/lesson-paths';
+import {
+  type LessonContent,
+  type LessonRecord,
+  type Panel,
+  PROGRESS_STEPS,
+} from '@/data/lessons/lesson-schemas';
+import { serializeStoredValue } from '@/data/storage/stored-value';
+import { createSampleStory } from '@tests/support/sample-story';
+
+import type { Device } from './device';
+import { REPOSITORY_ROOT } from './environment';
+
+const DEV_SERVER_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/server/panelwise_dev');
+
+type SampleName = 'photosynthesis' | 'blue-sky' | 'inflation' | 'vaccines' | 'fall-of-rome' | 'how-to-study';
+
+export interface LessonSeed {
+  sampleName?: SampleName;
+  themeId?: string;
+  /** Overrides fields of the sample's story. */
+  story?: Partial<LessonResponse>;
+  /** Overrides fields of the record, which is `ready` by default. */
+  record?: Partial<LessonRecord>;
+  getImageStatus?: (panelIndex: number) => Panel['imageStatus'];
+  hasStory?: boolean;
+}
+
+export interface SeededLesson {
+  id: string;
+  record: LessonRecord;
+  content: LessonContent;
+}
+
+export function readSampleLesson(sampleName: SampleName): {
+  prompt: string;
+  lesson: LessonResponse;
+  cards: Flashcard[];
+} {
+  return JSON.parse(
+    readFileSync(path.join(DEV_SERVER_DIRECTORY, `sample_lessons/${sampleName}.json`), 'utf8'),
+  );
+}
+
+function readScenes(themeId: string): Buffer[] {
+  const directory = path.join(DEV_SERVER_DIRECTORY, 'scenes', themeId);
+  return readdirSync(directory).map((fileName) => readFileSync(path.join(directory, fileName)));
+}
+
+export function createSeededLesson(seed: LessonSeed, sequenceNumber: number): SeededLesson {
+  const {
+    sampleName = 'photosynthesis',
+    themeId = 'pirates',
+    getImageStatus = () => 'done',
+    hasStory = true,
+  } = seed;
+  const id = `lesson-${sequenceNumber}`;
+  const { prompt, lesson } = readSampleLesson(sampleName);
+  const content = createLessonContent(id, createSampleStory(themeId, { ...lesson, ...seed.story }));
+  const record = createLessonRecord(id, sequenceNumber, {
+    source: { type: 'prompt', text: prompt },
+    themeId,
+    focus: null,
+  });
+  if (!hasStory) return { id, content, record: { ...record, ...seed.record } };
+
+  const panels = content.panels.map((panel) => {
+    const imageStatus = getImageStatus(panel.order);
+    return { ...panel, imageStatus, imagePath: imageStatus === 'done' ? getImagePath(id, panel.id) : null };
+  });
+  return {
+    id,
+    content: { ...content, panels },
+    record: {
+      ...record,
+      title: content.generatedTitle,
+      status: 'ready',
+      progressStep: PROGRESS_STEPS.complete,
+      panelCount: panels.length,
+      drawnPanelCount: panels.filter((panel) => panel.imagePath).length,
+      coverImagePath: panels[0]?.imagePath ?? null,
+      ...seed.record,
+    },
+  };
+}
+
+export function serializeLesson({ id, record, content }: SeededLesson): Record<string, string> {
+  return {
+    [getLessonKey(id, 'record')]: serializeStoredValue(record),
+    ...(record.panelCount > 0 && { [getLessonKey(id, 'content')]: serializeStoredValue(content) }),
+  };
+}
+
+/** Stores a lesson with the theme's scenes as its images. The app reads it at its next launch. */
+export async function seedLesson(
+  device: Device,
+  seed: LessonSeed = {},
+  sequenceNumber = 1,
+): Promise<SeededLesson> {
+  const lesson = createSeededLesson(seed, sequenceNumber);
+  const scenes = readScenes(lesson.record.themeId);
+  for (const [sceneIndex, bytes] of scenes.entries()) {
+    const panels = lesson.content.panels.filter((panel) => panel.order % scenes.length === sceneIndex);
+    await device.writeFiles(
+      panels.flatMap((panel) => panel.imagePath ?? []),
+      bytes,
+    );
+  }
+  await device.writeValues(serializeLesson(lesson));
+  return lesson;
+}
+
+/** The Library lists the lessons in the order of `seeds`. */
+export async function seedLessons(device: Device, seeds: LessonSeed[]): Promise<SeededLesson[]> {
+  const lessons: SeededLesson[] = [];
+  for (const [index, seed] of seeds.entries())
+    lessons.push(await seedLesson(device, seed, seeds.length - index));
+  return lessons;
+}
