@@ -1,0 +1,79 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
+
+import { Text } from '@/components/ui/text';
+import { FIXED_COLORS } from '@/constants/colors';
+import { useLayoutSize } from '@/hooks/use-layout-size';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { getBubbleMetrics } from '@/lib/comic/bubble-metrics';
+import { BUBBLE_OVERFLOW, BUBBLE_STROKE_WIDTH, createBubblePath } from '@/lib/comic/bubble-path';
+import type { BubbleTail } from '@/lib/comic/bubble-tail';
+import type { Size } from '@/lib/geometry';
+
+// A native Svg clips to its bounds, so the canvas is larger than the bubble on every side.
+function BubbleShape({ size, path }: { size: Size; path: string }) {
+  const width = size.width + 2 * BUBBLE_OVERFLOW;
+  const height = size.height + 2 * BUBBLE_OVERFLOW;
+  return (
+    <View aria-hidden style={styles.canvas}>
+      <Svg
+        width={width}
+        height={height}
+        viewBox={`${-BUBBLE_OVERFLOW} ${-BUBBLE_OVERFLOW} ${width} ${height}`}
+      >
+        <Path
+          d={path}
+          fill={FIXED_COLORS.bubbleFill}
+          stroke={FIXED_COLORS.outline}
+          strokeWidth={BUBBLE_STROKE_WIDTH}
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+}
+
+interface SpeechBubbleProps extends Pick<ViewProps, 'style' | 'testID'> {
+  text: string;
+  /** Receives the bubble's measured size. The tail takes no space in the layout. */
+  getTail: (size: Size) => BubbleTail;
+  /** A line above the text, such as the speaker's name. */
+  overline?: { text: string; color: string };
+}
+
+export function SpeechBubble({ text, getTail, overline, style, testID }: SpeechBubbleProps) {
+  const { pageWidth, fontScale } = usePageMetrics();
+  const { size, onLayout } = useLayoutSize();
+  const metrics = getBubbleMetrics(text, pageWidth, fontScale);
+  const { variant, maxTextWidth, paddingHorizontal, paddingVertical } = metrics;
+
+  return (
+    <View
+      testID={testID}
+      onLayout={onLayout}
+      style={[{ maxWidth: maxTextWidth + 2 * paddingHorizontal }, style]}
+    >
+      {size && <BubbleShape size={size} path={createBubblePath(size, metrics, getTail(size))} />}
+      <View style={{ paddingHorizontal, paddingVertical }}>
+        {overline && (
+          <Text variant="overline" align="center" style={{ color: overline.color }}>
+            {overline.text}
+          </Text>
+        )}
+        <Text
+          variant={variant}
+          color="outline"
+          align="center"
+          textBreakStrategy="balanced"
+          lineBreakStrategyIOS="standard"
+        >
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { position: 'absolute', top: -BUBBLE_OVERFLOW, left: -BUBBLE_OVERFLOW, pointerEvents: 'none' },
+});

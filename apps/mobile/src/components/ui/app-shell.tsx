@@ -1,0 +1,45 @@
+import { useFonts } from 'expo-font';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import * as SystemUI from 'expo-system-ui';
+import { useEffect, type PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { FONT_SOURCES } from '@/constants/fonts';
+import { useColors, useScheme } from '@/hooks/use-colors';
+
+import { ToastHost } from './toast';
+
+/** Loads the fonts, hides the splash screen, and applies the color scheme to the system UI and navigators. */
+export function AppShell({ children }: PropsWithChildren) {
+  const { background } = useColors();
+  const baseTheme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  // After a font error, text renders in the system font.
+  const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    void SystemUI.setBackgroundColorAsync(background);
+  }, [background]);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
+        <StatusBar style="auto" />
+        {children}
+        <ToastHost />
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, overflow: 'hidden' },
+});

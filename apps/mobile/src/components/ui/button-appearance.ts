@@ -1,0 +1,49 @@
+import type { ViewStyle } from 'react-native';
+
+import type { Colors, ColorToken } from '@/constants/colors';
+import { getFloatingStyle } from '@/constants/shadows';
+
+export type ButtonVariant =
+  'primary' | 'tonal' | 'strong' | 'floating' | 'plain' | 'destructive' | 'known' | 'again' | 'hint';
+
+interface ButtonAppearance {
+  containerStyle?: ViewStyle;
+  contentColor: ColorToken;
+}
+
+export function getButtonAppearance(
+  variant: ButtonVariant,
+  isDisabled: boolean,
+  colors: Colors,
+): ButtonAppearance {
+  const createFilled = (fill: ColorToken, contentColor: ColorToken): ButtonAppearance => ({
+    containerStyle: { backgroundColor: colors[fill] },
+    contentColor,
+  });
+  const createOutlined = (fill: ColorToken): ButtonAppearance => ({
+    containerStyle: { backgroundColor: colors[fill], borderWidth: 2, borderColor: colors.outline },
+    contentColor: 'outline',
+  });
+
+  if (variant === 'plain') return { contentColor: isDisabled ? 'borderStrong' : 'textPrimary' };
+  if (isDisabled) return createFilled('surface', 'borderStrong');
+
+  switch (variant) {
+    case 'primary':
+      return createFilled('textPrimary', 'textInverse');
+    case 'tonal':
+      return createFilled('surface', 'textPrimary');
+    case 'strong':
+      return createFilled('surfaceStrong', 'textPrimary');
+    case 'destructive':
+      return createFilled('destructiveFill', 'textOnColor');
+    case 'floating':
+      return { containerStyle: getFloatingStyle(colors), contentColor: 'textPrimary' };
+    case 'known':
+      return createOutlined('knownFill');
+    case 'again':
+      return createOutlined('againFill');
+    case 'hint':
+      return createOutlined('captionFill');
+  }
+}

@@ -1,0 +1,113 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import type { Theme } from '@/data/themes/themes';
+import { CAPSULE_BAR_HEIGHT, useBottomInsets } from '@/hooks/use-bottom-insets';
+import { useColors } from '@/hooks/use-colors';
+import { playHaptic } from '@/lib/haptics';
+
+import { BottomFade } from './bottom-fade';
+import { FloatingSurface } from './floating-surface';
+import { PressableScale } from './pressable-scale';
+import { SelectionIndicator } from './selection-indicator';
+import { Text } from './text';
+import { Transition } from './transition';
+
+const SIDE_MARGIN = SPACING.xl;
+const DEFAULT_MAX_WIDTH = MAX_CONTENT_WIDTH - 2 * SIDE_MARGIN;
+
+interface CapsuleBarProps<Value> {
+  /** The accessible name of the tab list. */
+  label: string;
+  options: readonly { value: Value; label: string; icon: LucideIcon }[];
+  value: Value;
+  /** Also called when the selected option is pressed again. */
+  onSelect: (value: Value) => void;
+  /** Fills the selection with the theme's color. */
+  theme?: Theme;
+  maxWidth?: number;
+  isVisible?: boolean;
+}
+
+/** A tab list that floats over the bottom of its parent. */
+export function CapsuleBar<Value extends string>({
+  label,
+  options,
+  value,
+  onSelect,
+  theme,
+  maxWidth = DEFAULT_MAX_WIDTH,
+  isVisible = true,
+}: CapsuleBarProps<Value>) {
+  const colors = useColors();
+  const { barOffset } = useBottomInsets();
+  const selectedColor = theme ? 'textOnColor' : 'textPrimary';
+
+  function selectValue(nextValue: Value): void {
+    if (nextValue !== value) playHaptic('selection');
+    onSelect(nextValue);
+  }
+
+  return (
+    <Transition
+      isVisible={isVisible}
+      hiddenOffset={CAPSULE_BAR_HEIGHT}
+      durationName="scrim"
+      style={[styles.container, { paddingBottom: barOffset }]}
+    >
+      <BottomFade style={styles.fade} />
+      <FloatingSurface style={[styles.bar, { maxWidth, backgroundColor: colors.surfaceElevated }]}>
+        <View role="tablist" aria-label={label} style={styles.tabs}>
+          <SelectionIndicator
+            selectedIndex={options.findIndex((option) => option.value === value)}
+            optionCount={options.length}
+            style={{ backgroundColor: theme?.primaryColor ?? colors.surfaceStrong }}
+          />
+          {options.map(({ icon: Icon, ...option }) => {
+            const isSelected = option.value === value;
+            const color = isSelected ? selectedColor : 'textSecondary';
+            return (
+              <PressableScale
+                key={option.value}
+                role="tab"
+                aria-selected={isSelected}
+                disabled={!isVisible}
+                onPress={() => selectValue(option.value)}
+                style={styles.tab}
+              >
+                <Icon size={22} color={colors[color]} />
+                <Text
+                  variant="tabLabel"
+                  color={color}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                >
+                  {option.label}
+                </Text>
+              </PressableScale>
+            );
+          })}
+        </View>
+      </FloatingSurface>
+    </Transition>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: 'center',
+    paddingTop: SPACING.sm,
+    paddingHorizontal: SIDE_MARGIN,
+    pointerEvents: 'box-none',
+  },
+  fade: { top: 0, bottom: 0 },
+  bar: { width: '100%', height: CAPSULE_BAR_HEIGHT, padding: SPACING.xs },
+  tabs: { flex: 1, flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+});

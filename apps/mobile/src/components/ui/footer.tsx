@@ -1,0 +1,35 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PAGE_MARGIN, SPACING } from '@/constants/layout';
+import { useBottomInsets } from '@/hooks/use-bottom-insets';
+import { useKeyboardVisible } from '@/hooks/use-keyboard-visible';
+
+import { BottomFade } from './bottom-fade';
+
+const FADE_HEIGHT = SPACING.xl;
+
+interface FooterProps extends PropsWithChildren {
+  isAboveTabBar?: boolean;
+  /** Fades out the scrolling content above. */
+  hasFade?: boolean;
+}
+
+/** Pins a screen's main actions. Render it as the last child of Screen, after content with `flex: 1`. */
+export function Footer({ isAboveTabBar = false, hasFade = true, children }: FooterProps) {
+  const { pageInset, barInset } = useBottomInsets();
+  const isKeyboardVisible = useKeyboardVisible();
+  const bottomInset = isAboveTabBar ? barInset : pageInset;
+
+  return (
+    <View style={[styles.footer, { paddingBottom: isKeyboardVisible ? SPACING.md : bottomInset }]}>
+      {hasFade && <BottomFade style={styles.fade} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: PAGE_MARGIN },
+  fade: { top: -FADE_HEIGHT, height: FADE_HEIGHT },
+});

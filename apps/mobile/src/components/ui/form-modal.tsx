@@ -1,0 +1,147 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/layout';
+import { useModal } from '@/hooks/use-modal';
+import { playHaptic } from '@/lib/haptics';
+import { countCharacters } from '@/lib/text';
+
+import { Banner } from './banner';
+import { Button } from './button';
+import { ButtonRow } from './button-row';
+import { ConfirmDialog } from './confirm-dialog';
+import { Dialog } from './dialog';
+import { Sheet } from './sheet';
+import { Text } from './text';
+import { TextField } from './text-field';
+
+const MULTILINE_MIN_HEIGHT = 104;
+
+export interface FormField<Name extends string = string> {
+  name: Name;
+  label: string;
+  initialValue: string;
+  maxCharacterCount: number;
+  placeholder?: string;
+  multiline?: boolean;
+  isOptional?: boolean;
+  isLabelHidden?: boolean;
+}
+
+interface FormModalProps<Name extends string> {
+  presentation?: 'sheet' | 'dialog';
+  title: string;
+  description?: string;
+  fields: FormField<Name>[];
+  saveLabel?: string;
+  /** Receives the trimmed values. If it rejects, the form stays open and shows the failure. */
+  onSave: (values: Record<Name, string>) => Promise<unknown> | void;
+  onClose: () => void;
+}
+
+function isValueValid(field: FormField, value: string): boolean {
+  return value === '' ? Boolean(field.isOptional) : countCharacters(value) <= field.maxCharacterCount;
+}
+
+/** A form of text fields with Cancel and Save. It asks before discarding changes. */
+export function FormModal<Name extends string>({
+  presentation = 'sheet',
+  title,
+  description,
+  fields,
+  saveLabel = 'Save',
+  onSave,
+  onClose,
+}: FormModalProps<Name>) {
+  const modal = useModal(onClose);
+  const [editedValues, setEditedValues] = useState<Record<string, string>>({});
+  const [saveStatus, setSaveStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  const getTrimmedValue = (field: FormField) => (editedValues[field.name] ?? field.initialValue).trim();
+  const isValid = fields.every((field) => isValueValid(field, getTrimmedValue(field)));
+  const hasChanges = fields.some((field) => getTrimmedValue(field) !== field.initialValue.trim());
+  const isSaving = saveStatus === 'saving';
+
+  async function saveValues(): Promise<void> {
+    if (!isValid || isSaving) return;
+    const values = Object.fromEntries(fields.map((field) => [field.name, getTrimmedValue(field)]));
+    setSaveStatus('saving');
+    try {
+      await onSave(values as Record<Name, string>);
+      modal.dismiss();
+    } catch {
+      playHaptic('error');
+      setSaveStatus('failed');
+    }
+  }
+
+  function requestClose(): void {
+    if (isSaving) return;
+    if (hasChanges) setIsConfirmingDiscard(true);
+    else modal.dismiss();
+  }
+
+  const Container = presentation === 'dialog' ? Dialog : Sheet;
+  const footer = (
+    <View style={styles.footer}>
+      {saveStatus === 'failed' && (
+        <Banner
+          tone="danger"
+          title="Couldn’t save your changes"
+          message="Your text is still here. Check that your phone has free space, then try again."
+        />
+      )}
+      <ButtonRow>
+        <Button label="Cancel" variant="tonal" size="dialog" onPress={requestClose} />
+        <Button
+          label={saveLabel}
+          size="dialog"
+          disabled={!isValid}
+          isLoading={isSaving}
+          onPress={() => void saveValues()}
+        />
+      </ButtonRow>
+    </View>
+  );
+
+  return (
+    <Container modal={modal} title={title} footer={footer} onRequestClose={requestClose}>
+      {description ? (
+        <Text variant="callout" color="textSecondary" align="center">
+          {description}
+        </Text>
+      ) : null}
+      {fields.map(({ name, initialValue, ...fieldProps }) => (
+        <TextField
+          key={name}
+          {...fieldProps}
+          value={editedValues[name] ?? initialValue}
+          error={
+            !fieldProps.isOptional && editedValues[name]?.trim() === '' ? 'This can’t be empty.' : undefined
+          }
+          minHeight={fieldProps.multiline ? MULTILINE_MIN_HEIGHT : undefined}
+          autoFocus={fields.length === 1}
+          enterKeyHint={fieldProps.multiline ? undefined : 'done'}
+          onChangeText={(value) => setEditedValues((current) => ({ ...current, [name]: value }))}
+          onSubmitEditing={fieldProps.multiline ? undefined : () => void saveValues()}
+        />
+      ))}
+      {/* iOS presents a second modal only from inside the first. */}
+      {isConfirmingDiscard && (
+        <ConfirmDialog
+          title="Discard your changes?"
+          message="What you typed won’t be saved."
+          cancelLabel="Keep editing"
+          confirmLabel="Discard"
+          onConfirm={modal.dismiss}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: SPACING.md },
+});

@@ -1,0 +1,73 @@
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { RADII, SPACING } from '@/constants/layout';
+import { DURATIONS_MS } from '@/constants/motion';
+import { useColors } from '@/hooks/use-colors';
+
+const MAX_WIDE_GAP_SEGMENT_COUNT = 16;
+const MAX_SEPARATED_SEGMENT_COUNT = 40;
+
+export interface ProgressSegment {
+  /** From 0 to 1. */
+  progress: number;
+  color: string;
+}
+
+interface BarProps extends Pick<ViewProps, 'style'> {
+  /** The accessible name. */
+  label: string;
+  trackColor?: string;
+}
+
+function Segment({ progress, color, trackColor }: ProgressSegment & { trackColor: string }) {
+  const widthStyle = useAnimatedStyle(() => ({
+    width: withTiming(`${progress * 100}%` as const, { duration: DURATIONS_MS.fade }),
+  }));
+  return (
+    <View style={[styles.track, { backgroundColor: trackColor }]}>
+      <Animated.View style={[styles.fill, { backgroundColor: color }, widthStyle]} />
+    </View>
+  );
+}
+
+function getSegmentGap(segmentCount: number): number {
+  if (segmentCount > MAX_SEPARATED_SEGMENT_COUNT) return 0;
+  return segmentCount > MAX_WIDE_GAP_SEGMENT_COUNT ? 2 : SPACING.xs;
+}
+
+export function SegmentedProgressBar({
+  segments,
+  label,
+  trackColor,
+  style,
+}: BarProps & { segments: ProgressSegment[] }) {
+  const colors = useColors();
+  const meanProgress = segments.reduce((sum, segment) => sum + segment.progress / segments.length, 0);
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(meanProgress * 100)}
+      style={[styles.bar, { gap: getSegmentGap(segments.length) }, style]}
+    >
+      {segments.map((segment, segmentIndex) => (
+        <Segment key={segmentIndex} {...segment} trackColor={trackColor ?? colors.track} />
+      ))}
+    </View>
+  );
+}
+
+export function ProgressBar({ progress, color, ...barProps }: BarProps & ProgressSegment) {
+  return <SegmentedProgressBar {...barProps} segments={[{ progress, color }]} />;
+}
+
+const styles = StyleSheet.create({
+  bar: { height: 4, flexDirection: 'row' },
+  track: { flex: 1, borderRadius: RADII.round, overflow: 'hidden' },
+  fill: { height: '100%', borderRadius: RADII.round },
+});

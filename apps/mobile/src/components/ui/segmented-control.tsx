@@ -1,0 +1,98 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { DISABLED_OPACITY, MIN_TOUCH_TARGET, RADII } from '@/constants/layout';
+import { SEGMENT_SHADOW } from '@/constants/shadows';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { useColors } from '@/hooks/use-colors';
+import { playHaptic } from '@/lib/haptics';
+
+import { PressableScale } from './pressable-scale';
+import { SelectionIndicator } from './selection-indicator';
+import { Text } from './text';
+
+const TRACK_PADDING = 3;
+
+interface SegmentedControlProps<Value> extends Pick<ViewProps, 'style'> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly { value: Value; label: string; icon?: LucideIcon }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** For use on a `surface`, as in a ListRow: a contrasting track and smaller labels. */
+  isInset?: boolean;
+  disabled?: boolean;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  isInset = false,
+  disabled = false,
+  style,
+}: SegmentedControlProps<Value>) {
+  const colors = useColors();
+  const backgroundColor = isInset ? colors.surfaceInset : colors.surface;
+
+  function selectValue(nextValue: Value): void {
+    if (nextValue === value) return;
+    playHaptic('selection');
+    onChange(nextValue);
+  }
+
+  return (
+    <View style={[styles.track, { backgroundColor }, disabled && styles.disabled, style]}>
+      <View role="radiogroup" aria-label={label} style={styles.segments}>
+        <SelectionIndicator
+          selectedIndex={options.findIndex((option) => option.value === value)}
+          optionCount={options.length}
+          style={{
+            backgroundColor: colors.surfaceSelected,
+            boxShadow: SEGMENT_SHADOW,
+            marginVertical: TRACK_PADDING,
+          }}
+        />
+        {options.map(({ icon: Icon, ...option }) => {
+          const isSelected = option.value === value;
+          const color = isSelected ? 'textPrimary' : 'textSecondary';
+          return (
+            <PressableScale
+              key={option.value}
+              role="radio"
+              aria-checked={isSelected}
+              disabled={disabled}
+              onPress={() => selectValue(option.value)}
+              style={styles.segment}
+            >
+              {Icon && <Icon size={18} color={colors[color]} />}
+              <Text
+                variant={isInset ? 'chipLabel' : 'label'}
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
+                {option.label}
+              </Text>
+            </PressableScale>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { paddingHorizontal: TRACK_PADDING, borderRadius: RADII.round },
+  disabled: { opacity: DISABLED_OPACITY },
+  segments: { flexDirection: 'row' },
+  segment: {
+    flex: 1,
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+});

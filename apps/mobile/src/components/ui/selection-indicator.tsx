@@ -1,0 +1,29 @@
+import { useEffect } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+
+import { RADII } from '@/constants/layout';
+import { SPRING_CONFIG } from '@/constants/motion';
+
+interface SelectionIndicatorProps {
+  selectedIndex: number;
+  optionCount: number;
+  style: ViewStyle;
+}
+
+/** The capsule behind the selected option. Its parent is an unpadded row of equally wide options. */
+export function SelectionIndicator({ selectedIndex, optionCount, style }: SelectionIndicatorProps) {
+  const widthPercent = 100 / optionCount;
+  const position = useSharedValue(selectedIndex);
+  const positionStyle = useAnimatedStyle(() => ({ left: `${position.get() * widthPercent}%` as const }));
+
+  useEffect(() => {
+    position.set(withSpring(selectedIndex, SPRING_CONFIG));
+  }, [position, selectedIndex]);
+
+  return <Animated.View style={[styles.indicator, { width: `${widthPercent}%` }, style, positionStyle]} />;
+}
+
+const styles = StyleSheet.create({
+  indicator: { position: 'absolute', top: 0, bottom: 0, borderRadius: RADII.round },
+});

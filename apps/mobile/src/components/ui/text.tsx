@@ -1,0 +1,58 @@
+import { Children, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorToken } from '@/constants/colors';
+import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/constants/typography';
+import { useColors } from '@/hooks/use-colors';
+import { hasNonLatinLetters } from '@/lib/text';
+import { getDirectionStyle, getLetteringShadowStyle, getSystemHeadingStyle } from '@/lib/text-style';
+
+const HEADING_VARIANTS: TextVariant[] = ['display', 'title1', 'title2', 'lettering'];
+
+interface TextSpanProps extends NativeTextProps {
+  color?: ColorToken;
+}
+
+interface TextProps extends TextSpanProps {
+  variant?: TextVariant;
+  /** Defaults to the side on which the text's script starts. */
+  align?: 'left' | 'center' | 'right';
+}
+
+function getPlainText(children: ReactNode): string {
+  return Children.toArray(children)
+    .map((child) => (isValidElement<PropsWithChildren>(child) ? getPlainText(child.props.children) : child))
+    .join('');
+}
+
+export function Text({ variant = 'body', color, align, style, children, ...textProps }: TextProps) {
+  const colors = useColors();
+  const plainText = getPlainText(children);
+  const isLettering = variant === 'lettering';
+  const fontSize = StyleSheet.flatten(style)?.fontSize ?? TEXT_STYLES[variant].fontSize;
+  const needsSystemFont = HEADING_VARIANTS.includes(variant) && hasNonLatinLetters(plainText);
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant === 'display' ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        TEXT_STYLES[variant],
+        { color: colors[color ?? (isLettering ? 'textOnColor' : 'textPrimary')] },
+        getDirectionStyle(plainText),
+        align && { textAlign: align },
+        isLettering && getLetteringShadowStyle(fontSize),
+        style,
+        needsSystemFont && getSystemHeadingStyle(fontSize),
+      ]}
+    >
+      {children}
+    </NativeText>
+  );
+}
+
+/** A run inside a Text. It inherits every style that it does not set. */
+export function TextSpan({ color, style, ...textProps }: TextSpanProps) {
+  const colors = useColors();
+  return <NativeText {...textProps} style={[color && { color: colors[color] }, style]} />;
+}

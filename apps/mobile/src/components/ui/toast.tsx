@@ -1,0 +1,96 @@
+import { EventEmitter } from 'eventemitter3';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_CONTENT_WIDTH, PAGE_MARGIN, RADII, SPACING } from '@/constants/layout';
+import { DURATIONS_MS } from '@/constants/motion';
+import { useBottomInsets } from '@/hooks/use-bottom-insets';
+import { useColors } from '@/hooks/use-colors';
+import { announceMessage } from '@/lib/announce';
+
+import { Text } from './text';
+import { Transition } from './transition';
+
+const TOAST_TONES = {
+  success: { icon: Check, durationMs: 2600 },
+  error: { icon: CircleAlert, durationMs: 5200 },
+};
+
+interface Toast {
+  message: string;
+  tone: keyof typeof TOAST_TONES;
+  isVisible: boolean;
+}
+
+const toastEvents = new EventEmitter<{ show: [Toast] }>();
+
+/** Replaces the current toast. An open Sheet or Dialog covers it, so use a Banner inside those. */
+export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
+  announceMessage(message);
+  toastEvents.emit('show', { message, tone, isVisible: true });
+}
+
+export function ToastHost() {
+  const colors = useColors();
+  const { barInset } = useBottomInsets();
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    toastEvents.on('show', setToast);
+    return () => {
+      toastEvents.off('show', setToast);
+    };
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timeoutId = toast.isVisible
+      ? setTimeout(() => setToast({ ...toast, isVisible: false }), TOAST_TONES[toast.tone].durationMs)
+      : setTimeout(() => setToast(null), DURATIONS_MS.fade);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  if (!toast) return null;
+  const Icon = TOAST_TONES[toast.tone].icon;
+  return (
+    <Transition
+      isVisible={toast.isVisible}
+      hiddenOffset={SPACING.lg}
+      style={[styles.container, { bottom: barInset - SPACING.sm }]}
+    >
+      <View role="status" style={[styles.toast, { backgroundColor: colors.textPrimary }]}>
+        <View>
+          <Icon size={18} color={colors.textInverse} />
+        </View>
+        <Text variant="label" color="textInverse" style={styles.message}>
+          {toast.message}
+        </Text>
+      </View>
+    </Transition>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: PAGE_MARGIN,
+    right: PAGE_MARGIN,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    flexShrink: 1,
+    minHeight: 44,
+    maxWidth: MAX_CONTENT_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.xl,
+    borderRadius: RADII.card,
+  },
+  message: { flexShrink: 1 },
+});

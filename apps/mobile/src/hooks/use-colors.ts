@@ -1,0 +1,21 @@
+import { createContext, use } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { PAGE_COLORS, type Colors, type ColorScheme } from '@/constants/colors';
+import type { Theme } from '@/data/themes/themes';
+import { getThemeColors, type ThemeColors } from '@/lib/theme-colors';
+
+export const PaletteContext = createContext(PAGE_COLORS);
+
+export function useScheme(): ColorScheme {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+export function useColors(): Colors {
+  const scheme = useScheme();
+  return use(PaletteContext)[scheme];
+}
+
+export function useThemeColors(theme: Theme): ThemeColors {
+  return getThemeColors(theme, useScheme());
+}

@@ -1,0 +1,41 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
+const LOCALE = 'en-US';
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
+const GIGABYTE = 1024 * MEGABYTE;
+
+const numberFormat = new Intl.NumberFormat(LOCALE, { maximumFractionDigits: 1 });
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** Uses binary units, as the file size limit does. */
+export function formatByteSize(byteCount: number): string {
+  if (byteCount >= GIGABYTE) return `${formatNumber(byteCount / GIGABYTE)} GB`;
+  if (byteCount >= MEGABYTE) return `${formatNumber(byteCount / MEGABYTE)} MB`;
+  return `${formatNumber(Math.ceil(byteCount / KILOBYTE))} KB`;
+}
+
+export function formatRelativeTime(isoTimestamp: string, now: Date): string {
+  const date = new Date(isoTimestamp);
+  const minuteCount = differenceInMinutes(now, date);
+  const hourCount = differenceInHours(now, date);
+  const dayCount = differenceInCalendarDays(now, date);
+
+  if (minuteCount < 1) return 'Just now';
+  if (hourCount < 1) return `${minuteCount} min ago`;
+  if (hourCount < 24 || dayCount === 0) return `${formatCount(hourCount, 'hour')} ago`;
+  if (dayCount === 1) return 'Yesterday';
+  if (dayCount < 7) return `${dayCount} days ago`;
+  if (dayCount < 14) return 'Last week';
+  const year = date.getFullYear() === now.getFullYear() ? undefined : 'numeric';
+  return date.toLocaleDateString(LOCALE, { month: 'short', day: 'numeric', year });
+}

@@ -1,0 +1,42 @@
+import { I18nManager, type TextStyle } from 'react-native';
+
+import { FIXED_COLORS } from '@/constants/colors';
+
+import { getTextDirection } from './text';
+
+const LETTERING_SHADOW_RATIO = 0.06;
+/** Arabic, Thai and Devanagari marks are clipped at the line heights of the Latin headings. */
+export const NON_LATIN_LINE_HEIGHT_RATIO = 1.3;
+
+export function getDirectionStyle(text: string): TextStyle | undefined {
+  if (getTextDirection(text) === 'ltr') return undefined;
+  return {
+    writingDirection: 'rtl',
+    // React Native swaps 'left' and 'right' in a right-to-left layout.
+    textAlign: I18nManager.isRTL ? 'left' : 'right',
+    // Letter spacing disconnects Arabic letters.
+    letterSpacing: 0,
+  };
+}
+
+export function getSystemHeadingStyle(fontSize: number): TextStyle {
+  return {
+    fontFamily: 'System',
+    fontWeight: '700',
+    letterSpacing: 0,
+    lineHeight: fontSize * NON_LATIN_LINE_HEIGHT_RATIO,
+  };
+}
+
+export function getLetteringShadowStyle(fontSize: number): TextStyle {
+  const offset = fontSize * LETTERING_SHADOW_RATIO;
+  return {
+    textShadowColor: FIXED_COLORS.outline,
+    textShadowOffset: { width: offset, height: offset },
+    // Android draws no shadow at radius 0.
+    textShadowRadius: 0.1,
+    // iOS clips the shadow to the text's frame.
+    paddingRight: offset,
+    paddingBottom: offset,
+  };
+}
