@@ -14,3 +14,8 @@ jest
   .default.measure.mockImplementation((callback: (...frame: number[]) => void) =>
     callback(0, 0, 390, 200, 0, 0),
   );
+
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: jest.requireActual('./support/fake-modal').FakeModal,
+}));

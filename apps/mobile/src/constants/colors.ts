@@ -17,6 +17,7 @@ const LIGHT_COLORS = {
   surfaceElevated: '#FFFFFF',
   surfaceStrong: '#E4E4E9',
   surfaceSelected: '#FFFFFF',
+  surfaceInset: '#E4E4E9',
   floatingFill: '#FFFFFF',
   floatingBorder: 'rgba(0, 0, 0, 0.06)',
   floatingShadow: 'rgba(0, 0, 0, 0.09)',
@@ -46,6 +47,7 @@ const DARK_COLORS: Colors = {
   surfaceElevated: '#222226',
   surfaceStrong: '#343439',
   surfaceSelected: '#343439',
+  surfaceInset: '#222226',
   floatingFill: 'rgba(255, 255, 255, 0.11)',
   floatingBorder: 'rgba(255, 255, 255, 0.1)',
   floatingShadow: 'rgba(0, 0, 0, 0.4)',
@@ -71,7 +73,6 @@ export const MODAL_COLORS: Record<ColorScheme, Colors> = {
   dark: {
     ...DARK_COLORS,
     surface: DARK_COLORS.surfaceStrong,
-    surfaceStrong: DARK_COLORS.surfaceElevated,
     surfaceSelected: '#4A4A51',
     border: '#4A4A51',
   },

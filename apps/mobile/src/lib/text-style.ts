@@ -4,7 +4,7 @@ import { FIXED_COLORS } from '@/constants/colors';
 
 import { getTextDirection } from './text';
 
-const LETTERING_SHADOW_RATIO = 0.06;
+const LETTERING_SHADOW_RATIO = 0.07;
 /** Arabic, Thai and Devanagari marks are clipped at the line heights of the Latin headings. */
 export const NON_LATIN_LINE_HEIGHT_RATIO = 1.3;
 

@@ -4,7 +4,7 @@ import type { Colors, ColorToken } from '@/constants/colors';
 import { getFloatingStyle } from '@/constants/shadows';
 
 export type ButtonVariant =
-  'primary' | 'tonal' | 'strong' | 'floating' | 'plain' | 'destructive' | 'known' | 'again' | 'hint';
+  'primary' | 'tonal' | 'inset' | 'floating' | 'plain' | 'destructive' | 'known' | 'again' | 'hint';
 
 interface ButtonAppearance {
   containerStyle?: ViewStyle;
@@ -33,8 +33,8 @@ export function getButtonAppearance(
       return createFilled('textPrimary', 'textInverse');
     case 'tonal':
       return createFilled('surface', 'textPrimary');
-    case 'strong':
-      return createFilled('surfaceStrong', 'textPrimary');
+    case 'inset':
+      return createFilled('surfaceInset', 'textPrimary');
     case 'destructive':
       return createFilled('destructiveFill', 'textOnColor');
     case 'floating':

@@ -40,7 +40,7 @@ export function ListRow({
     <>
       {Icon && <Icon size={20} color={colors[color]} />}
       <View style={styles.content}>
-        <View style={styles.labels}>
+        <View style={[styles.labels, Boolean(description) && styles.describedLabels]}>
           <Text variant="rowLabel" color={color}>
             {label}
           </Text>
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
   labels: { flexGrow: 1, flexShrink: 1, paddingVertical: 6 },
+  describedLabels: { flexBasis: '50%' },
   value: { flexShrink: 1, fontWeight: '400' },
   chevron: { marginStart: -SPACING.sm },
 });

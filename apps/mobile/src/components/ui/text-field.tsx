@@ -133,6 +133,7 @@ const styles = StyleSheet.create({
   box: { borderWidth: BORDER_WIDTH, borderRadius: RADII.card },
   input: {
     flexGrow: 1,
+    minHeight: 52 - 2 * BORDER_WIDTH,
     paddingVertical: 14 - BORDER_WIDTH,
     paddingHorizontal: SPACING.lg - BORDER_WIDTH,
     fontSize: TEXT_STYLES.body.fontSize,

@@ -9,6 +9,7 @@ export const BUBBLE_STROKE_WIDTH = 2.25;
 export const BUBBLE_OVERFLOW = Math.ceil(TAIL_LENGTH + BUBBLE_STROKE_WIDTH);
 
 const TAIL_BASE_WIDTHS: Record<BubbleVariant, number> = { bubble: 22, exclamation: 32 };
+const LEFT_TAIL_BASE_WIDTH = 16;
 const TAIL_CONTROL_ACROSS = 0.15;
 const TAIL_CONTROL_ALONG = 0.65;
 const SMOOTH_SEGMENT_COUNT = 120;
@@ -80,7 +81,7 @@ export function createBubblePath(size: Size, metrics: BubbleMetrics, tail: Bubbl
   const isLeftTail = tail.edge === 'left';
   const shape = isLeftTail ? { width: size.height, height: size.width, exponent } : { ...size, exponent };
   const baseX = tail.basePosition - shape.width / 2;
-  const halfBaseWidth = TAIL_BASE_WIDTHS[metrics.variant] / 2;
+  const halfBaseWidth = (isLeftTail ? LEFT_TAIL_BASE_WIDTH : TAIL_BASE_WIDTHS[metrics.variant]) / 2;
   const arc = {
     shape,
     startAngle: getBottomAngleAtX(shape, baseX - halfBaseWidth),

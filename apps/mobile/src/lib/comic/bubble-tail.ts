@@ -9,6 +9,7 @@ const MAX_BASE_RATIO = 0.7;
 const MAX_TIP_OFFSET = 18;
 const OUTER_BASE_INSET = 52;
 const OUTER_TIP_OFFSET = 14;
+const LEFT_BASE_OFFSET = 2;
 const LEFT_TIP_OFFSET = 8;
 
 export interface BubbleTail {
@@ -56,5 +57,5 @@ export function getOuterTail(outerSide: 'left' | 'right', bubbleWidth: number): 
 
 /** Returns a tail that points to an avatar at the bubble's left. */
 export function getLeftTail({ height }: Size): BubbleTail {
-  return { edge: 'left', basePosition: height / 2, tipOffset: LEFT_TIP_OFFSET };
+  return { edge: 'left', basePosition: height / 2 + LEFT_BASE_OFFSET, tipOffset: LEFT_TIP_OFFSET };
 }

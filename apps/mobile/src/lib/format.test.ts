@@ -1,0 +1,33 @@
+import { formatByteSize, formatCount, formatRelativeTime } from './format';
+
+it.each([
+  [0, '0 cards'],
+  [1, '1 card'],
+  [1200, '1,200 cards'],
+])('formats a count of %d as "%s"', (count, expected) => {
+  expect(formatCount(count, 'card')).toBe(expected);
+});
+
+it.each([
+  [0, '0 KB'],
+  [12, '1 KB'],
+  [2.4 * 2 ** 20, '2.4 MB'],
+  [25 * 2 ** 20, '25 MB'],
+  [1.5 * 2 ** 30, '1.5 GB'],
+])('formats %d bytes as "%s"', (byteCount, expected) => {
+  expect(formatByteSize(byteCount)).toBe(expected);
+});
+
+it.each([
+  ['2027-03-20T12:05:00', 'Just now'],
+  ['2027-03-20T11:59:30', 'Just now'],
+  ['2027-03-20T11:40:00', '20 min ago'],
+  ['2027-03-20T11:00:00', '1 hour ago'],
+  ['2027-03-19T09:00:00', 'Yesterday'],
+  ['2027-03-18T23:00:00', '2 days ago'],
+  ['2027-03-12T12:00:00', 'Last week'],
+  ['2027-02-02T12:00:00', 'Feb 2'],
+  ['2026-12-24T12:00:00', 'Dec 24, 2026'],
+])('formats %s as "%s" at noon on 2027-03-20', (timestamp, expected) => {
+  expect(formatRelativeTime(timestamp, new Date('2027-03-20T12:00:00'))).toBe(expected);
+});
