@@ -61,8 +61,8 @@ export function CapsuleBar<Value extends string>({
       <FloatingSurface style={[styles.bar, { maxWidth, backgroundColor: colors.surfaceElevated }]}>
         <View role="tablist" aria-label={label} style={styles.tabs}>
           <SelectionIndicator
-            selectedIndex={options.findIndex((option) => option.value === value)}
-            optionCount={options.length}
+            options={options}
+            value={value}
             style={{ backgroundColor: theme?.primaryColor ?? colors.surfaceStrong }}
           />
           {options.map(({ icon: Icon, ...option }) => {

@@ -54,7 +54,7 @@ export function ModalFrame({ modal, label, onRequestClose, style, children }: Mo
             testID="modal-scrim"
             tabIndex={-1}
             onPress={requestClose}
-            style={[styles.fill, { backgroundColor: colors.scrim }]}
+            style={[styles.scrim, { backgroundColor: colors.scrim }]}
           />
         </Transition>
         <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
@@ -72,6 +72,7 @@ export function ModalFrame({ modal, label, onRequestClose, style, children }: Mo
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  scrim: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   overlay: { flex: 1, pointerEvents: 'box-none' },
   content: { alignItems: 'center', padding: SPACING.sm },
 });

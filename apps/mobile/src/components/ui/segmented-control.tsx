@@ -46,8 +46,8 @@ export function SegmentedControl<Value extends string | number>({
     <View style={[styles.track, { backgroundColor }, disabled && styles.disabled, style]}>
       <View role="radiogroup" aria-label={label} style={styles.segments}>
         <SelectionIndicator
-          selectedIndex={options.findIndex((option) => option.value === value)}
-          optionCount={options.length}
+          options={options}
+          value={value}
           style={{
             backgroundColor: colors.surfaceSelected,
             boxShadow: SEGMENT_SHADOW,

@@ -5,15 +5,16 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { RADII } from '@/constants/layout';
 import { SPRING_CONFIG } from '@/constants/motion';
 
-interface SelectionIndicatorProps {
-  selectedIndex: number;
-  optionCount: number;
+interface SelectionIndicatorProps<Value> {
+  options: readonly { value: Value }[];
+  value: Value;
   style: ViewStyle;
 }
 
 /** The capsule behind the selected option. Its parent is an unpadded row of equally wide options. */
-export function SelectionIndicator({ selectedIndex, optionCount, style }: SelectionIndicatorProps) {
-  const widthPercent = 100 / optionCount;
+export function SelectionIndicator<Value>({ options, value, style }: SelectionIndicatorProps<Value>) {
+  const selectedIndex = options.findIndex((option) => option.value === value);
+  const widthPercent = 100 / options.length;
   const position = useSharedValue(selectedIndex);
   const positionStyle = useAnimatedStyle(() => ({ left: `${position.get() * widthPercent}%` as const }));
 
