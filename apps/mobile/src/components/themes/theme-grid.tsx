@@ -1,0 +1,77 @@
+import { useEffect, useRef, useState } from 'react';
+import { type LayoutRectangle, ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
+
+import { PAGE_MARGIN, SPACING } from '@/constants/layout';
+import { THEMES } from '@/data/themes/themes';
+import { useLayoutSize } from '@/hooks/use-layout-size';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { playHaptic } from '@/lib/haptics';
+
+import { ThemeCard } from './theme-card';
+
+const COLUMN_GAP = SPACING.lg;
+
+interface ThemeGridProps {
+  selectedThemeId: string;
+  onSelect: (themeId: string) => void;
+  /** Extra space after the last row, for a screen without a Footer. */
+  bottomInset?: number;
+}
+
+/** All themes in two scrolling columns. It opens with the selected theme in view. */
+export function ThemeGrid({ selectedThemeId, onSelect, bottomInset = 0 }: ThemeGridProps) {
+  const { pageWidth } = usePageMetrics();
+  const cardWidth = Math.floor((pageWidth - 2 * PAGE_MARGIN - COLUMN_GAP) / 2);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const hasScrolled = useRef(false);
+  const { size: viewportSize, onLayout } = useLayoutSize();
+  const [initialThemeId] = useState(selectedThemeId);
+  const [initialCardLayout, setInitialCardLayout] = useState<LayoutRectangle | null>(null);
+
+  useEffect(() => {
+    if (!viewportSize || !initialCardLayout || hasScrolled.current) return;
+    hasScrolled.current = true;
+    const { y, height } = initialCardLayout;
+    if (y + height <= viewportSize.height) return;
+    scrollViewRef.current?.scrollTo({ y: y - (viewportSize.height - height) / 2, animated: false });
+  }, [initialCardLayout, viewportSize]);
+
+  function selectTheme(themeId: string): void {
+    playHaptic('selection');
+    onSelect(themeId);
+  }
+
+  return (
+    <ScrollView ref={scrollViewRef} onLayout={onLayout} style={styles.scrollView}>
+      <View role="radiogroup" aria-label="Theme" style={[styles.grid, { marginBottom: bottomInset }]}>
+        {THEMES.map((theme) => (
+          <ThemeCard
+            key={theme.id}
+            theme={theme}
+            width={cardWidth}
+            isSelected={theme.id === selectedThemeId}
+            onPress={() => selectTheme(theme.id)}
+            onLayout={
+              theme.id === initialThemeId
+                ? (event) => setInitialCardLayout(event.nativeEvent.layout)
+                : undefined
+            }
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: SPACING.xl,
+    paddingTop: 14,
+    paddingBottom: SPACING.xl,
+    paddingHorizontal: PAGE_MARGIN,
+  },
+});
