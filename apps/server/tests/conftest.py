@@ -74,6 +74,15 @@ def mock_openai():
 
 
 @pytest.fixture
+def provider(mock_openai):
+    http_client = httpx2.AsyncClient(transport=httpx2.MockTransport(mock_openai.handle_request))
+    return OpenAIProvider(
+        AsyncOpenAI(api_key="test", base_url="http://127.0.0.1/v1", http_client=http_client),
+        OpenAISettings.model_construct(),
+    )
+
+
+@pytest.fixture
 def clock():
     return SimpleNamespace(now=datetime(2030, 1, 1, 12, 0, 15, tzinfo=UTC))
 
@@ -84,18 +93,13 @@ def log_stream():
 
 
 @pytest.fixture
-def start_app(exit_stack, database_url, mock_openai, clock, log_stream):
+def start_app(exit_stack, database_url, provider, clock, log_stream):
     async def start_app(url=database_url, **setting_overrides):
         settings = Settings(
             _env_file=None,
             database_url=render_url(url),
             rate_limit_secret=RATE_LIMIT_SECRET,
             **setting_overrides,
-        )
-        http_client = httpx2.AsyncClient(transport=httpx2.MockTransport(mock_openai.handle_request))
-        provider = OpenAIProvider(
-            AsyncOpenAI(api_key="test", base_url="http://127.0.0.1/v1", http_client=http_client),
-            OpenAISettings.model_construct(),
         )
         with redirect_stderr(log_stream):
             app = create_app(settings, provider)

@@ -72,6 +72,7 @@ class MockOpenAI:
 
     def __init__(self):
         self.reply = None
+        self.delay_seconds = 0
         self.requests = []
         self.cancelled_count = 0
         self.may_reply = asyncio.Event()
@@ -88,6 +89,7 @@ class MockOpenAI:
     async def handle_request(self, request):
         self.requests.append(request)
         try:
+            await asyncio.sleep(self.delay_seconds)
             await self.may_reply.wait()
         except asyncio.CancelledError:
             self.cancelled_count += 1

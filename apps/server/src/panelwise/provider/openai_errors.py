@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from http import HTTPStatus
+from json import JSONDecodeError
 
 import openai
 
@@ -61,6 +62,8 @@ def convert_status_error(error: openai.APIStatusError) -> PanelwiseError:
 def translate_openai_errors() -> Iterator[None]:
     try:
         yield
+    except JSONDecodeError as error:
+        raise UnavailableError("the provider's reply is not JSON") from error
     except openai.APITimeoutError as error:
         raise DeadlineExceededError("the connection to the provider timed out") from error
     except openai.APIError as error:

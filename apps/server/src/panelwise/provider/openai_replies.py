@@ -52,7 +52,10 @@ def has_refusal(response: Response) -> bool:
     )
 
 
-def extract_image(response: ImagesResponse) -> bytes:
+def extract_image(response: ImagesResponse | str) -> bytes:
+    # The SDK returns the body as text when its content type is not JSON.
+    if isinstance(response, str):
+        raise UnavailableError("the provider's reply has a content type other than JSON")
     if usage := response.usage:
         add_request_log_fields(input_tokens=usage.input_tokens, output_tokens=usage.output_tokens)
 

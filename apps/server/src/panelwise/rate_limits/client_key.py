@@ -8,6 +8,7 @@ from starlette.requests import HTTPConnection
 
 # One subscriber usually controls a whole /64.
 IPV6_PREFIX_LENGTH = 64
+LOOPBACK_ADDRESS = "127.0.0.1"
 UNKNOWN_ADDRESS = "unknown"
 
 
@@ -17,7 +18,7 @@ def get_client_address(connection: HTTPConnection, *, has_trusted_proxy: bool) -
     host = connection.client.host
     # Even with FORWARDED_ALLOW_IPS unset, uvicorn applies a loopback peer's X-Forwarded-For.
     is_forwarded = any(host in value for value in connection.headers.getlist("x-forwarded-for"))
-    return UNKNOWN_ADDRESS if is_forwarded and not has_trusted_proxy else host
+    return LOOPBACK_ADDRESS if is_forwarded and not has_trusted_proxy else host
 
 
 def normalize_address(host: str) -> str:

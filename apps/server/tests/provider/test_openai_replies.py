@@ -1,0 +1,112 @@
+import httpx2
+import pytest
+
+from tests.support.api import get_error, parse_log, post_flashcards, post_image, post_lesson
+from tests.support.mock_openai import (
+    create_error_reply,
+    create_failed_reply,
+    create_incomplete_reply,
+    create_refusal_reply,
+    create_stream_reply,
+    create_text_reply,
+)
+
+SAFETY = (422, "safety")
+RATE_LIMITED = (429, "rate_limited")
+BAD_OUTPUT = (502, "bad_output")
+UNAVAILABLE = (503, "unavailable")
+
+REQUEST_FAILURES = {
+    "invalid_prompt": (create_error_reply(400, "invalid_prompt"), SAFETY),
+    "bio_policy": (create_error_reply(400, "bio_policy"), SAFETY),
+    "image policy": (create_error_reply(400, "image_content_policy_violation"), SAFETY),
+    "moderation_blocked": (create_error_reply(400, "moderation_blocked"), SAFETY),
+    "rate_limit_exceeded": (create_error_reply(429, "rate_limit_exceeded"), RATE_LIMITED),
+    "slow_down": (create_error_reply(429, "slow_down"), RATE_LIMITED),
+    "out of credit": (create_error_reply(429, type="insufficient_quota"), UNAVAILABLE),
+    "invalid key": (create_error_reply(401, "invalid_api_key"), UNAVAILABLE),
+    "server error": (create_error_reply(500), UNAVAILABLE),
+    "HTML error page": (httpx2.Response(502, html="<h1>Bad Gateway</h1>"), UNAVAILABLE),
+    "HTML page with status 200": (httpx2.Response(200, html="<h1>Sign in</h1>"), UNAVAILABLE),
+    "connection refused": (httpx2.ConnectError("refused"), UNAVAILABLE),
+    "connection timeout": (httpx2.ConnectTimeout("timed out"), (504, "timeout")),
+}
+STREAM_FAILURES = {
+    "refusal": (create_refusal_reply(), SAFETY),
+    "content filter": (create_incomplete_reply("content_filter"), SAFETY),
+    "output limit": (create_incomplete_reply("max_output_tokens"), BAD_OUTPUT),
+    "text that is not JSON": (create_text_reply("Here is your lesson"), BAD_OUTPUT),
+    "failed status": (create_failed_reply("server_error"), UNAVAILABLE),
+    "failed status by policy": (create_failed_reply("bio_policy"), SAFETY),
+    "error event": (create_stream_reply({"type": "error", "code": "slow_down"}), RATE_LIMITED),
+    "nested error event": (
+        create_stream_reply({"type": "error", "error": {"code": "invalid_prompt"}}),
+        SAFETY,
+    ),
+    "no final event": (create_stream_reply({"type": "response.created"}), UNAVAILABLE),
+    "event that is not JSON": (httpx2.Response(200, text="data: {\n\n"), UNAVAILABLE),
+}
+
+
+@pytest.mark.parametrize("post_request", [post_lesson, post_image])
+@pytest.mark.parametrize(("reply", "expected"), REQUEST_FAILURES.values(), ids=REQUEST_FAILURES)
+async def test_maps_a_failed_request(client, mock_openai, post_request, reply, expected):
+    mock_openai.reply = reply
+
+    response = await post_request(client)
+
+    assert get_error(response) == expected
+
+
+@pytest.mark.parametrize("post_request", [post_lesson, post_flashcards])
+@pytest.mark.parametrize(("reply", "expected"), STREAM_FAILURES.values(), ids=STREAM_FAILURES)
+async def test_maps_a_failed_stream(client, mock_openai, post_request, reply, expected):
+    mock_openai.reply = reply
+
+    response = await post_request(client)
+
+    assert get_error(response) == expected
+
+
+@pytest.mark.parametrize(
+    ("code", "expected"),
+    [
+        ("context_length_exceeded", (413, "source_too_large")),
+        ("invalid_file", (422, "unreadable_file")),
+    ],
+)
+async def test_maps_a_rejected_source(client, mock_openai, code, expected):
+    mock_openai.reply = create_error_reply(400, code)
+
+    response = await post_lesson(client)
+
+    assert get_error(response) == expected
+
+
+@pytest.mark.parametrize("data", [None, [], [{}], [{"b64_json": "not base64"}]])
+async def test_a_reply_without_an_image_is_bad_output(client, mock_openai, data):
+    mock_openai.reply = httpx2.Response(200, json={"data": data})
+
+    response = await post_image(client)
+
+    assert get_error(response) == BAD_OUTPUT
+
+
+@pytest.mark.parametrize(("headers", "expected"), [({"retry-after": "7"}, "7"), ({}, "20")])
+async def test_a_rate_limit_has_retry_after(client, mock_openai, headers, expected):
+    mock_openai.reply = create_error_reply(429, "rate_limit_exceeded", headers)
+
+    response = await post_image(client)
+
+    assert response.headers["retry-after"] == expected
+
+
+async def test_only_the_operator_learns_that_the_account_has_no_credit(
+    client, mock_openai, log_stream
+):
+    mock_openai.reply = create_error_reply(429, type="insufficient_quota")
+
+    response = await post_lesson(client)
+
+    assert parse_log(log_stream.getvalue())[-1]["provider_error_type"] == "insufficient_quota"
+    assert "insufficient_quota" not in response.text

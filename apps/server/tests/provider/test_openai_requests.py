@@ -1,0 +1,112 @@
+import io
+from base64 import b64decode
+from email import message_from_bytes
+
+import pytest
+from PIL import Image
+
+from tests.support.api import post_flashcards, post_image, post_lesson
+from tests.support.factories import load_file_source
+from tests.support.mock_openai import create_error_reply
+
+
+def parse_form(request):
+    header = f"Content-Type: {request.headers['content-type']}\r\n\r\n".encode()
+    return {
+        part.get_param("name", header="content-disposition"): part.get_payload(decode=True)
+        for part in message_from_bytes(header + request.content).get_payload()
+    }
+
+
+@pytest.mark.parametrize("post_request", [post_lesson, post_flashcards])
+async def test_asks_openai_not_to_store_the_response(client, mock_openai, post_request):
+    await post_request(client)
+
+    assert mock_openai.last_body["store"] is False
+
+
+async def test_asks_for_streamed_output_in_a_strict_schema(client, mock_openai):
+    await post_lesson(client)
+
+    output_format = mock_openai.last_body["text"]["format"]
+    assert mock_openai.last_body["stream"] is True
+    assert output_format["strict"] is True
+    assert output_format["schema"]["required"] == ["isSourceReadable", "lesson"]
+
+
+async def test_the_deck_schema_fixes_the_card_count(client, mock_openai):
+    await post_flashcards(client, cardCount=20)
+
+    cards_schema = mock_openai.last_body["text"]["format"]["schema"]["properties"]["cards"]
+    assert (cards_schema["minItems"], cards_schema["maxItems"]) == (20, 20)
+
+
+@pytest.mark.parametrize("post_request", [post_lesson, post_image, post_flashcards])
+async def test_does_not_retry(client, mock_openai, post_request):
+    mock_openai.reply = create_error_reply(500)
+
+    await post_request(client)
+
+    assert len(mock_openai.requests) == 1
+
+
+@pytest.mark.parametrize("file_name", ["water-cycle.pdf", "copy-restricted.pdf", "scanned.pdf"])
+async def test_sends_the_whole_pdf(client, mock_openai, file_name):
+    source = load_file_source(file_name)
+
+    await post_lesson(client, source=source)
+
+    file_data = mock_openai.last_message_parts[0]["file_data"]
+    assert file_data == f"data:application/pdf;base64,{source['dataBase64']}"
+
+
+@pytest.mark.parametrize(
+    ("file_name", "expected_detail"),
+    [("water-cycle.pdf", "low"), ("scanned.pdf", "high"), ("typed-cover-then-scans.pdf", "high")],
+)
+async def test_only_a_pdf_with_scans_gets_high_detail(
+    client, mock_openai, file_name, expected_detail
+):
+    await post_lesson(client, source=load_file_source(file_name))
+
+    assert mock_openai.last_message_parts[0]["detail"] == expected_detail
+
+
+async def test_sends_each_slide_picture_after_its_slide_number(client, mock_openai):
+    await post_lesson(client, source=load_file_source("pictures-only.pptx"))
+
+    attachments = mock_openai.last_message_parts[:-1]
+    labels = [part["text"] for part in attachments[::2]]
+    pictures = {b64decode(part["image_url"].split(",")[1]) for part in attachments[1::2]}
+    assert labels == ["Picture on slide 1:", "Picture on slide 2:", "Picture on slide 3:"]
+    assert len(pictures) == 3
+
+
+async def test_attaches_the_themes_reference_at_512_pixels(client, mock_openai):
+    await post_image(client, themeId="pirates")
+
+    request = mock_openai.requests[0]
+    assert request.url.path == "/v1/images/edits"
+    assert Image.open(io.BytesIO(parse_form(request)["image[]"])).size == (512, 512)
+
+
+async def test_each_theme_has_its_own_reference(client, mock_openai):
+    await post_image(client, themeId="pirates")
+    await post_image(client, themeId="space")
+
+    assert len({parse_form(request)["image[]"] for request in mock_openai.requests}) == 2
+
+
+@pytest.mark.parametrize("theme_id", [None, "newer-theme", "../references/pirates"])
+async def test_draws_without_a_reference_for_an_unknown_theme(client, mock_openai, theme_id):
+    await post_image(client, themeId=theme_id)
+
+    assert mock_openai.requests[0].url.path == "/v1/images/generations"
+
+
+@pytest.mark.parametrize(("image_format", "expected_compression"), [("png", None), ("webp", 85)])
+async def test_compresses_only_webp(client, mock_openai, image_format, expected_compression):
+    await post_image(client, imageFormat=image_format)
+
+    assert mock_openai.last_body["output_format"] == image_format
+    assert mock_openai.last_body.get("output_compression") == expected_compression
