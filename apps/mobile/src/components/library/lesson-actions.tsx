@@ -1,0 +1,108 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
+import { FormModal } from '@/components/ui/form-modal';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/layout';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { hasStory, type LessonRecord, MAX_TITLE_LENGTH } from '@/data/lessons/lesson-schemas';
+import { getTheme } from '@/data/themes/themes';
+import { useAppData } from '@/hooks/use-app-data';
+import { useLessonRecord } from '@/hooks/use-lesson';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { formatCount, formatRelativeTime } from '@/lib/format';
+
+import { DeleteLessonDialog } from './delete-lesson-dialog';
+import { RecordCover } from './record-cover';
+
+function SheetHeader({ record }: { record: LessonRecord }) {
+  const currentTime = useCurrentTime();
+  const details = [
+    getTheme(record.themeId).name,
+    ...(hasStory(record) ? [formatCount(record.panelCount, 'panel')] : []),
+    formatRelativeTime(record.createdAt, currentTime),
+  ];
+
+  return (
+    <View style={styles.header}>
+      <RecordCover record={record} />
+      <View style={styles.headerText}>
+        <Text variant="title2" role="heading" numberOfLines={3} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {record.title}
+        </Text>
+        <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {details.join(' · ')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+interface LessonActionsProps {
+  lessonId: string;
+  extraActions?: SheetAction[];
+  onDeleted?: () => void;
+  /** Called once the sheet, and any dialog that it opened, has closed. It must unmount this component. */
+  onClose: () => void;
+}
+
+/** A lesson's action sheet and its dialogs. Open while mounted. */
+export function LessonActions({ lessonId, extraActions = [], onDeleted, onClose }: LessonActionsProps) {
+  const { lessons } = useAppData();
+  const record = useLessonRecord(lessonId);
+  const [openModal, setOpenModal] = useState<'sheet' | 'rename' | 'delete' | null>('sheet');
+  const closeModal = () => setOpenModal(null);
+  const isClosed = openModal === null || !record;
+
+  // The sheet closes before its action opens a dialog, so only a rendered `null` means that all is closed.
+  useEffect(() => {
+    if (isClosed) onClose();
+  }, [isClosed, onClose]);
+
+  if (isClosed) return null;
+
+  if (openModal === 'delete') {
+    return <DeleteLessonDialog lessonId={lessonId} onDeleted={onDeleted} onClose={closeModal} />;
+  }
+
+  if (openModal === 'rename') {
+    return (
+      <FormModal
+        presentation="dialog"
+        title="Rename lesson"
+        fields={[
+          {
+            name: 'title',
+            label: 'Lesson title',
+            initialValue: record.title,
+            maxCharacterCount: MAX_TITLE_LENGTH,
+            isLabelHidden: true,
+          },
+        ]}
+        onSave={({ title }) => (title === record.title ? undefined : lessons.renameLesson(lessonId, title))}
+        onClose={closeModal}
+      />
+    );
+  }
+
+  return (
+    <ActionSheet
+      title={record.title}
+      header={<SheetHeader record={record} />}
+      actions={[
+        { label: 'Rename', icon: Pencil, onPress: () => setOpenModal('rename') },
+        ...extraActions,
+        { label: 'Delete', icon: Trash2, isDestructive: true, onPress: () => setOpenModal('delete') },
+      ]}
+      onClose={closeModal}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, padding: SPACING.xs },
+  headerText: { flex: 1, gap: SPACING.xs },
+});

@@ -1,0 +1,21 @@
+import { LessonCover } from '@/components/art/lesson-cover';
+import type { LessonRecord } from '@/data/lessons/lesson-schemas';
+import { getTheme } from '@/data/themes/themes';
+import { useAppData } from '@/hooks/use-app-data';
+
+export const ROW_COVER_WIDTH = 62;
+
+/** The cover of a stored lesson. */
+export function RecordCover({ record, width = ROW_COVER_WIDTH }: { record: LessonRecord; width?: number }) {
+  const { lessons } = useAppData();
+  const { title, themeId, sequenceNumber, coverImagePath } = record;
+  return (
+    <LessonCover
+      theme={getTheme(themeId)}
+      title={title}
+      width={width}
+      issueNumber={sequenceNumber}
+      imageSource={coverImagePath && lessons.getImageUri(coverImagePath)}
+    />
+  );
+}
