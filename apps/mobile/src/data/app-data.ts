@@ -5,6 +5,7 @@ import type { DataContext } from './data-context';
 import { createDraftStore } from './draft/draft-store';
 import { createLessonGenerator } from './generation/lesson-generator';
 import { createLessonStore } from './lessons/lesson-store';
+import { createProblemReporter } from './lessons/problem-report';
 import { createSettingsStore } from './settings/settings-store';
 import { createStorage } from './storage/storage';
 import { createSystemState } from './system/system-state';
@@ -34,6 +35,7 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
     contents$: repository.contents$,
     unreadableLessons$: repository.unreadableLessons$,
     loadContent: repository.loadContent,
+    reportProblem: createProblemReporter(services, repository),
     deleteLesson: deleter.deleteLesson,
     deleteAllLessons: () => deleter.deleteAllLessons().then(draft.removeFile),
     getImageUri: (imagePath: string) => services.fileStore.getUri(imagePath),

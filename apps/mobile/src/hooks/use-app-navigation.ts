@@ -25,6 +25,7 @@ export function useAppNavigation() {
   return {
     pushRoute: (href: Href) => throttleNavigation(() => router.push(href)),
     replaceRoute: (href: Href) => throttleNavigation(() => router.replace(href)),
+    goToLibrary: () => throttleNavigation(() => router.dismissTo('/')),
     /** Opens the Library when there is no history, as after a deep link. */
     goBack: () => throttleNavigation(() => (router.canGoBack() ? router.back() : router.replace('/'))),
   };

@@ -50,6 +50,9 @@ export function useLessonLoadState(lessonId: string): LessonLoadState {
   const libraryStatus = useValue(lessons.loadStatus$);
   const panelCount = useValue(() => lessons.records$[lessonId]?.panelCount.get());
   const isLoaded = useValue(() => lessons.contents$[lessonId]?.languageTag.get() !== undefined);
+  const unreadableLesson = useValue(() =>
+    lessons.unreadableLessons$.get().find((lesson) => lesson.lessonId === lessonId),
+  );
   const [failure, setFailure] = useState<{ lessonId: string; errorCode: AppErrorCode } | null>(null);
   const errorCode = failure?.lessonId === lessonId ? failure.errorCode : null;
   const shouldLoad = libraryStatus === 'loaded' && Boolean(panelCount) && !isLoaded && errorCode === null;
@@ -62,10 +65,10 @@ export function useLessonLoadState(lessonId: string): LessonLoadState {
   }, [lessons, lessonId, shouldLoad]);
 
   if (libraryStatus === 'loading') return { status: 'loading' };
-  if (libraryStatus === 'failed') {
+  if (libraryStatus === 'failed' || unreadableLesson) {
     return {
       status: 'failed',
-      errorCode: 'storage_read_failed',
+      errorCode: unreadableLesson?.errorCode ?? 'storage_read_failed',
       retryLoad: () => void lessons.loadLibrary(),
     };
   }

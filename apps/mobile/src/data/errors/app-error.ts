@@ -4,6 +4,7 @@ export type AppErrorCode =
   | ErrorCode
   | 'storage_read_failed'
   | 'storage_write_failed'
+  | 'mail_unavailable'
   | 'lesson_missing'
   | 'data_corrupt'
   | 'data_newer'

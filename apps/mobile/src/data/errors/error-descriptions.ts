@@ -108,6 +108,12 @@ const ERROR_DESCRIPTIONS: Record<AppErrorCode, ErrorDescription> = {
     advice: 'Nothing has been deleted. Try again, or restart your phone.',
     isRetryable: true,
   },
+  mail_unavailable: {
+    label: 'No mail app',
+    message: 'Your mail app didn’t open',
+    advice: 'Set up mail on this phone and try again.',
+    isRetryable: true,
+  },
   lesson_missing: {
     label: 'Deleted',
     message: 'This lesson is no longer on this phone',

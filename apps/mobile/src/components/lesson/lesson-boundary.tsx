@@ -1,0 +1,77 @@
+import BookDashed from 'lucide-react-native/icons/book-dashed';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { MessageBlock } from '@/components/ui/message-block';
+import { Screen } from '@/components/ui/screen';
+import { TopBar } from '@/components/ui/top-bar';
+import { describeErrorCode } from '@/data/errors/error-descriptions';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useBottomInsets } from '@/hooks/use-bottom-insets';
+import { type LessonLoadState, useLessonLoadState } from '@/hooks/use-lesson';
+
+import { LessonSkeleton } from './lesson-skeleton';
+
+function UnavailableLesson({ lessonId, loadState }: { lessonId: string; loadState: LessonLoadState }) {
+  const { replaceRoute, goToLibrary } = useAppNavigation();
+
+  if (loadState.status === 'without_story') {
+    return (
+      <MessageBlock
+        icon={PenLine}
+        title="This story isn’t written yet"
+        message="You can start reading as soon as it is."
+      >
+        <Button label="See progress" onPress={() => replaceRoute(`/lesson/${lessonId}/generating`)} />
+      </MessageBlock>
+    );
+  }
+
+  const hasFailed = loadState.status === 'failed';
+  const { message, advice, isRetryable } = describeErrorCode(
+    hasFailed ? loadState.errorCode : 'lesson_missing',
+  );
+  return (
+    <MessageBlock
+      icon={hasFailed ? CircleAlert : BookDashed}
+      isError={hasFailed}
+      title={message}
+      message={advice}
+    >
+      {hasFailed && isRetryable ? (
+        <Button label="Try again" icon={RefreshCw} onPress={loadState.retryLoad} />
+      ) : (
+        <Button label="Go to Library" onPress={goToLibrary} />
+      )}
+    </MessageBlock>
+  );
+}
+
+/** Renders `children` once the lesson's content is in memory, and otherwise a screen that says why not. */
+export function LessonBoundary({ lessonId, children }: PropsWithChildren<{ lessonId: string }>) {
+  const loadState = useLessonLoadState(lessonId);
+  const { goBack } = useAppNavigation();
+  const { barInset } = useBottomInsets();
+
+  if (loadState.status === 'loaded') return children;
+  return (
+    <Screen testID="lesson-boundary-screen">
+      <TopBar onBack={goBack} />
+      {loadState.status === 'loading' ? (
+        <LessonSkeleton />
+      ) : (
+        <ScrollView contentContainerStyle={[styles.message, { paddingBottom: barInset }]}>
+          <UnavailableLesson lessonId={lessonId} loadState={loadState} />
+        </ScrollView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { flexGrow: 1, justifyContent: 'center' },
+});
