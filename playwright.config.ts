@@ -33,7 +33,8 @@ export default defineConfig({
   webServer: [
     {
       name: 'API',
-      command: `apps/server/.venv/bin/uvicorn --app-dir dev/server --factory panelwise_dev.fake_app:create_fake_app --port ${API_PORT} --log-level warning`,
+      // grep drops the log line of each request and keeps warnings and startup errors.
+      command: `apps/server/.venv/bin/uvicorn --app-dir dev/server --factory panelwise_dev.fake_app:create_fake_app --port ${API_PORT} --log-level warning 2>&1 | grep --line-buffered -v '"level": "info"' >&2`,
       cwd: REPOSITORY_ROOT,
       url: `${API_URL}/health`,
     },

@@ -71,8 +71,8 @@ export class Device {
   async writeFiles(paths: string[], bytes: Uint8Array): Promise<void> {
     const controls = await this.getControls();
     await controls.evaluate(
-      ({ fileStore }, file) => Promise.all(file.paths.map((path) => fileStore.writeBytes(path, file.bytes))),
-      { paths, bytes: new Uint8Array(bytes) },
+      ({ fileStore }, file) => fileStore.writeCopies(file.paths, Uint8Array.fromBase64(file.base64)),
+      { paths, base64: Buffer.from(bytes).toString('base64') },
     );
   }
 

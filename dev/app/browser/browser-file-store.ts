@@ -1,11 +1,18 @@
-import { createStore, get, keys, promisifyRequest, set } from 'idb-keyval';
+import { createStore, get, keys, promisifyRequest, setMany } from 'idb-keyval';
 
 import type { FileStore } from '@/services/file-store';
 
 const URL_PREFIX = '/file-store/';
 
+interface FileEntry {
+  path: string;
+  blob: Blob;
+}
+
 export interface BrowserFileStore extends FileStore {
   listAllPaths(): Promise<string[]>;
+  /** Stores `bytes` at each of `paths` in one transaction. */
+  writeCopies(paths: string[], bytes: Uint8Array): Promise<void>;
 }
 
 /** getUri() is synchronous, and a service worker lets it be so without reading every file at launch. */
@@ -33,21 +40,24 @@ function getDescendantRange(directoryPath: string): IDBKeyRange {
   return IDBKeyRange.bound(`${directoryPath}/`, `${directoryPath}/\uffff`);
 }
 
-/** Keeps each file as a `File` named by its path, in IndexedDB. */
 export async function createBrowserFileStore(): Promise<BrowserFileStore> {
   await startServiceWorker();
   const withStore = createStore('panelwise-files', 'files');
 
   async function readBytes(path: string): Promise<Uint8Array> {
-    const file = await get<File>(path, withStore);
+    const file = await get<FileEntry>(path, withStore);
     if (!file) {
       throw new Error(`No file exists at path=${path}`);
     }
-    return new Uint8Array(await file.arrayBuffer());
+    return new Uint8Array(await file.blob.arrayBuffer());
   }
 
-  function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
-    return set(path, new File([new Uint8Array(bytes)], path), withStore);
+  function writeCopies(paths: string[], bytes: Uint8Array): Promise<void> {
+    const blob = new Blob([new Uint8Array(bytes)]);
+    return setMany(
+      paths.map((path) => [path, { path, blob } satisfies FileEntry]),
+      withStore,
+    );
   }
 
   return {
@@ -55,8 +65,10 @@ export async function createBrowserFileStore(): Promise<BrowserFileStore> {
     getUri: (path) => location.origin + URL_PREFIX + encodeURI(path),
     readBytes,
     readBase64: async (path) => (await readBytes(path)).toBase64(),
-    writeBytes,
-    copyFile: async (sourcePath, destinationPath) => writeBytes(destinationPath, await readBytes(sourcePath)),
+    writeCopies,
+    writeBytes: (path, bytes) => writeCopies([path], bytes),
+    copyFile: async (sourcePath, destinationPath) =>
+      writeCopies([destinationPath], await readBytes(sourcePath)),
 
     deletePath: (path) =>
       withStore('readwrite', (store) => {
@@ -67,11 +79,11 @@ export async function createBrowserFileStore(): Promise<BrowserFileStore> {
 
     async listFiles(directoryPath) {
       const descendants = await withStore('readonly', (store) =>
-        promisifyRequest<File[]>(store.getAll(getDescendantRange(directoryPath))),
+        promisifyRequest<FileEntry[]>(store.getAll(getDescendantRange(directoryPath))),
       );
       return descendants
-        .filter((file) => file.name.lastIndexOf('/') === directoryPath.length)
-        .map((file) => ({ path: file.name, sizeBytes: file.size }));
+        .filter((file) => file.path.lastIndexOf('/') === directoryPath.length)
+        .map((file) => ({ path: file.path, sizeBytes: file.blob.size }));
     },
   };
 }

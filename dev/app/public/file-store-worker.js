@@ -15,9 +15,9 @@ async function createFileResponse(path) {
   const openRequest = indexedDB.open(DATABASE_NAME);
   openRequest.onupgradeneeded = () => openRequest.result.createObjectStore(STORE_NAME);
   const database = await promisifyRequest(openRequest);
-  const blob = await promisifyRequest(database.transaction(STORE_NAME).objectStore(STORE_NAME).get(path));
+  const entry = await promisifyRequest(database.transaction(STORE_NAME).objectStore(STORE_NAME).get(path));
   database.close();
-  return new Response(blob, { status: blob ? 200 : 404, headers: { 'Cache-Control': 'no-store' } });
+  return new Response(entry?.blob, { status: entry ? 200 : 404, headers: { 'Cache-Control': 'no-store' } });
 }
 
 self.addEventListener('install', () => self.skipWaiting());
