@@ -5,7 +5,7 @@ import sys
 import pytest
 
 from panelwise.errors import SourceTooLargeError, UnreadableFileError
-from panelwise.sources.parser_pool import ParserPool
+from panelwise.sources.parser_pool import MIN_LARGE_FILE_BYTES, ParserPool
 from tests.sources import parsers
 from tests.support.servers import wait_until
 
@@ -29,6 +29,17 @@ async def test_starts_no_more_processes_than_process_count():
     )
 
     assert len(set(process_ids)) == 2
+
+
+async def test_parses_large_files_one_at_a_time():
+    pool = ParserPool(process_count=2)
+    data = bytes(MIN_LARGE_FILE_BYTES)
+
+    process_ids = await asyncio.gather(
+        *(pool.run_parser(parsers.get_process_id, data, TIMEOUT_SECONDS) for _ in range(3))
+    )
+
+    assert len(set(process_ids)) == 1
 
 
 async def test_excludes_queue_time_from_the_timeout(pool):

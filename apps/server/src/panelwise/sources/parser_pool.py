@@ -4,7 +4,8 @@ import asyncio
 import gc
 import logging
 import sys
-from collections.abc import Callable
+from collections.abc import AsyncIterator, Callable
+from contextlib import AsyncExitStack, asynccontextmanager
 from typing import TypeVar
 
 from anyio import BrokenWorkerProcess, CapacityLimiter, to_process
@@ -14,23 +15,28 @@ from panelwise.errors import PanelwiseError, SourceTooLargeError, UnreadableFile
 from panelwise.sources.limits import MEBIBYTE
 
 MAX_PARSER_MEMORY_BYTES = 320 * MEBIBYTE
+# Large uploads already hold hundreds of megabytes in the server process, which leaves room under
+# 1 GB for only one parser at its memory limit.
+MIN_LARGE_FILE_BYTES = 10 * MEBIBYTE
 
 ResultT = TypeVar("ResultT")
 
 
 class ParserPool:
-    """Runs at most `process_count` parsers at once and queues the others."""
+    """Runs at most `process_count` parsers at once, at most one of them on a large file."""
 
     def __init__(self, process_count: int) -> None:
         self._process_count = process_count
-        self._limiter = RunVar[CapacityLimiter]("parser_limiter")
+        # A limiter belongs to one event loop.
+        self._process_limiter = RunVar[CapacityLimiter]("process_limiter")
+        self._large_file_limiter = RunVar[CapacityLimiter]("large_file_limiter")
 
     async def run_parser(
         self, parser: Callable[[bytes], ResultT], data: bytes, timeout_seconds: float
     ) -> ResultT:
         """`timeout_seconds` excludes queue time, so that load never makes a file too large."""
         try:
-            async with self._get_limiter(), asyncio.timeout(timeout_seconds):
+            async with self._reserve_process(len(data)), asyncio.timeout(timeout_seconds):
                 # AnyIO's default limiter would add a second queue, inside the timeout.
                 return await to_process.run_sync(
                     _run_in_worker, parser, data, cancellable=True, limiter=CapacityLimiter(1)
@@ -42,11 +48,19 @@ class ParserPool:
         except BrokenWorkerProcess as error:
             raise UnreadableFileError("The parser process exited without a result") from error
 
-    def _get_limiter(self) -> CapacityLimiter:
-        # A limiter belongs to one event loop.
-        if self._limiter.get(None) is None:
-            self._limiter.set(CapacityLimiter(self._process_count))
-        return self._limiter.get()
+    @asynccontextmanager
+    async def _reserve_process(self, byte_count: int) -> AsyncIterator[None]:
+        async with AsyncExitStack() as stack:
+            if byte_count >= MIN_LARGE_FILE_BYTES:
+                await stack.enter_async_context(_get_limiter(self._large_file_limiter, capacity=1))
+            async with _get_limiter(self._process_limiter, self._process_count):
+                yield
+
+
+def _get_limiter(variable: RunVar[CapacityLimiter], capacity: int) -> CapacityLimiter:
+    if variable.get(None) is None:
+        variable.set(CapacityLimiter(capacity))
+    return variable.get()
 
 
 def _run_in_worker(parser: Callable[[bytes], ResultT], data: bytes) -> ResultT:
