@@ -109,6 +109,21 @@ async def test_sends_a_48_megapixel_picture_within_the_memory_limit(client, mock
     assert len(list_sent_pictures(mock_openai)) == 1
 
 
+async def test_reads_a_deck_with_60_mebibytes_of_freeform_outlines(client, mock_openai):
+    members = read_members((SOURCE_DIRECTORY / "forces.pptx").read_bytes())
+    segment = b'<a:lnTo><a:pt x="1000" y="1000"/></a:lnTo>'
+    outline = b"<a:custGeom>" + segment * (10 * MEBIBYTE // len(segment)) + b"</a:custGeom>"
+    for slide_number in range(1, 7):
+        name = f"ppt/slides/slide{slide_number}.xml"
+        members[name] = members[name].replace(
+            b"</p:spTree>", b"<p:sp>%b</p:sp></p:spTree>" % outline
+        )
+
+    await post_lesson(client, source=create_file_source(write_members(members), PPTX_MIME_TYPE))
+
+    assert "Friction opposes sliding" in get_sent_text(mock_openai)
+
+
 async def test_refuses_a_deck_that_exceeds_the_parse_timeout(client, mock_openai, monkeypatch):
     monkeypatch.setattr(service, "MAX_PARSE_SECONDS", 0)
 

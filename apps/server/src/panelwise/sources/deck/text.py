@@ -20,6 +20,7 @@ from panelwise.sources.deck.ooxml import (
 )
 
 LEVEL_INDENT = "  "
+MAX_LIST_LEVEL = 8
 # Decks converted from PDF shift ordinary text by a few percent.
 MIN_SCRIPT_OFFSET_PERCENT = 5
 
@@ -41,7 +42,7 @@ def _iterate_lines(body: Element) -> Iterator[str]:
         text = _read_paragraph(paragraph).strip()
         if not text or text == find_text(paragraph, "a:fld[@type='slidenum']/a:t"):
             continue
-        level = find_integer(paragraph, "a:pPr", "lvl")
+        level = min(find_integer(paragraph, "a:pPr", "lvl"), MAX_LIST_LEVEL)
         for line in (numbering.create_marker(paragraph, level) + text).splitlines():
             if line.strip():
                 yield LEVEL_INDENT * level + line.strip()
