@@ -1,0 +1,35 @@
+import { createLessonContent } from '@/data/generation/story-request';
+import { createSampleStory } from '@tests/support/sample-story';
+
+import { estimateReadingMinutes, formatSourcePages, getChapters } from './lesson-outline';
+
+const { sections, panels } = createLessonContent('lesson', createSampleStory());
+
+it('groups panel indexes by section', () => {
+  const chapters = getChapters(sections, panels);
+
+  expect(chapters.map((chapter) => chapter.panelIndexes.join())).toEqual([
+    '0,1',
+    '2,3,4,5',
+    '6,7,8',
+    '9,10,11',
+  ]);
+});
+
+it.each([
+  { panelCount: 1, expectedMinutes: 1 },
+  { panelCount: 12, expectedMinutes: 4 },
+])('estimates $expectedMinutes min for $panelCount panels', ({ panelCount, expectedMinutes }) => {
+  expect(estimateReadingMinutes(panels.slice(0, panelCount))).toBe(expectedMinutes);
+});
+
+it.each([
+  [[3], 'notes.pdf', 'Page 3'],
+  [[1, 2], 'notes.pdf', 'Pages 1–2'],
+  [[10, 2, 9, 2, 1, 5], 'notes.pdf', 'Pages 1–2, 5, 9–10'],
+  [[4, 5, 6], 'Deck.PPTX', 'Slides 4–6'],
+  [[], 'notes.pdf', null],
+  [[1], null, null],
+])('formats sourcePages=%j of %s as %s', (sourcePages, sourceName, expectedLabel) => {
+  expect(formatSourcePages(sourcePages, sourceName)).toBe(expectedLabel);
+});

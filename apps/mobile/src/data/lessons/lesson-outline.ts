@@ -1,0 +1,49 @@
+import { getFileExtension } from '@/data/draft/source-files';
+
+import type { Panel, Section } from './lesson-schemas';
+
+const SECONDS_PER_PICTURE = 8;
+const CHARACTERS_PER_SECOND = 15;
+
+export interface Chapter {
+  section: Section;
+  panelIndexes: number[];
+}
+
+export function getChapters(sections: Section[], panels: Panel[]): Chapter[] {
+  return sections.map((section) => ({
+    section,
+    panelIndexes: panels.filter((panel) => panel.sectionId === section.id).map((panel) => panel.order),
+  }));
+}
+
+export function estimateReadingMinutes(panels: Panel[]): number {
+  const texts = panels.flatMap((panel) => [panel.caption, ...panel.bubbles.map((bubble) => bubble.text)]);
+  const seconds = panels.length * SECONDS_PER_PICTURE + texts.join('').length / CHARACTERS_PER_SECOND;
+  return Math.ceil(seconds / 60);
+}
+
+/** Returns the panel's position and lettering, one item per line. */
+export function describePanel({ order, caption, bubbles }: Panel, panelCount: number): string {
+  const dialogue = bubbles.map(({ speaker, text }) => `${speaker}: ${text}`);
+  return [`Panel ${order + 1} of ${panelCount}.`, caption, ...dialogue].join('\n');
+}
+
+/** For example, "Page 3" or "Pages 1–2, 5". */
+export function formatNumberRanges(noun: string, numbers: number[]): string {
+  const sortedNumbers = [...new Set(numbers)].sort((first, second) => first - second);
+  const ranges: { start: number; end: number }[] = [];
+  for (const number of sortedNumbers) {
+    const lastRange = ranges.at(-1);
+    if (lastRange?.end === number - 1) lastRange.end = number;
+    else ranges.push({ start: number, end: number });
+  }
+  const labels = ranges.map(({ start, end }) => (start === end ? start : `${start}–${end}`));
+  return `${sortedNumbers.length === 1 ? noun : `${noun}s`} ${labels.join(', ')}`;
+}
+
+/** Returns `null` when the section cites no page of a file. */
+export function formatSourcePages(sourcePages: number[], sourceName: string | null): string | null {
+  if (sourceName === null || sourcePages.length === 0) return null;
+  return formatNumberRanges(getFileExtension(sourceName) === 'pptx' ? 'Slide' : 'Page', sourcePages);
+}
