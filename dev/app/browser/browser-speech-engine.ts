@@ -14,6 +14,8 @@ async function loadVoices(): Promise<SpeechSynthesisVoice[]> {
 }
 
 export const browserSpeechEngine: SpeechEngine = {
+  systemLanguageTag: navigator.language,
+
   async listVoices() {
     const voices = await loadVoices();
     return voices.map(({ voiceURI, name, lang }) => ({ id: voiceURI, name, languageTag: lang }));

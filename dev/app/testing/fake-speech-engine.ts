@@ -23,6 +23,7 @@ export function createFakeSpeechEngine(options: HarnessOptions): SpeechEngine & 
     isSpeaking: () => activeUtterance !== null,
     finishUtterance,
     stopSpeech,
+    systemLanguageTag: 'en-US',
     listVoices: async () => options.voices,
 
     speakUtterance(utterance) {

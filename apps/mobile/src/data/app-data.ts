@@ -7,6 +7,7 @@ import { createLessonGenerator } from './generation/lesson-generator';
 import { createLessonStore } from './lessons/lesson-store';
 import { createProblemReporter } from './lessons/problem-report';
 import { createSettingsStore } from './settings/settings-store';
+import { createSpeechController } from './speech/speech-controller';
 import { createStorage } from './storage/storage';
 import { createSystemState } from './system/system-state';
 
@@ -26,6 +27,7 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
   const generator = createLessonGenerator(context);
   const draft = createDraftStore(context, generator, services.documentPicker);
   const settings = createSettingsStore(storage);
+  const speech = createSpeechController(services.speechEngine, system, settings.settings$);
 
   const lessons = {
     ...loader,
@@ -52,6 +54,7 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
     generator,
     draft,
     settings,
+    speech,
     system,
   };
 }

@@ -16,6 +16,8 @@ export interface Utterance {
 }
 
 export interface SpeechEngine {
+  /** The language of the phone's default voice. */
+  systemLanguageTag: string;
   listVoices(): Promise<Voice[]>;
   /** A native failure can fire no callback at all. */
   speakUtterance(utterance: Utterance): void;

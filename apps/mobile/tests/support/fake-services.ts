@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import type { DocumentPicker } from '@/services/document-picker';
 import type { Services } from '@/services/services';
 import type { Sharing } from '@/services/sharing';
-import type { SpeechEngine } from '@/services/speech-engine';
 import type { SystemMonitor } from '@/services/system-monitor';
 
 import type { FakeDisk } from './fake-disk';
+import { createFakeSpeechEngine } from './fake-speech-engine';
 
 const PICKER_CACHE_PATH = 'picker-cache/document';
 
@@ -55,14 +55,6 @@ export function createFakeSystemMonitor() {
     ...monitor,
     setOnline: (isOnline: boolean) => connectionListener?.(isOnline),
     setForeground: (isForeground: boolean) => foregroundListener?.(isForeground),
-  };
-}
-
-function createFakeSpeechEngine(): jest.Mocked<SpeechEngine> {
-  return {
-    listVoices: jest.fn(async () => [{ id: 'samantha', name: 'Samantha', languageTag: 'en-US' }]),
-    speakUtterance: jest.fn((utterance) => utterance.onStart()),
-    stopSpeech: jest.fn(),
   };
 }
 

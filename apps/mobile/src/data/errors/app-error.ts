@@ -9,6 +9,8 @@ export type AppErrorCode =
   | 'data_corrupt'
   | 'data_newer'
   | 'source_missing'
+  | 'speech_failed'
+  | 'voice_missing'
   | 'picker_failed'
   | 'unexpected';
 

@@ -114,6 +114,18 @@ const ERROR_DESCRIPTIONS: Record<AppErrorCode, ErrorDescription> = {
     advice: 'Set up mail on this phone and try again.',
     isRetryable: true,
   },
+  speech_failed: {
+    label: 'Couldn’t speak',
+    message: 'Your phone couldn’t read this aloud',
+    advice: 'Press play to try again, or choose another voice in Settings.',
+    isRetryable: true,
+  },
+  voice_missing: {
+    label: 'No voice',
+    message: 'No voice on this phone',
+    advice: 'Add a text-to-speech voice in your phone’s settings to listen.',
+    isRetryable: false,
+  },
   lesson_missing: {
     label: 'Deleted',
     message: 'This lesson is no longer on this phone',

@@ -6,13 +6,13 @@ import type { SpeechEngine, Utterance, Voice } from '../speech-engine';
 
 // Google's "-network" voices send the text to a server and fail offline.
 const ANDROID_NETWORK_VOICE_SUFFIX = '-network';
-// Sound effects and legacy synthesizers, such as Bells and Zarvox.
-const IOS_NOVELTY_VOICE_PREFIX = 'com.apple.speech.synthesis.voice.';
+// Sound effects and legacy synthesizers, such as Bells, Zarvox and Grandpa.
+const IOS_NOVELTY_VOICE_PATTERN = /^com\.apple\.(?:speech\.synthesis\.voice|eloquence)\./;
 // Above the default, an iOS voice speeds up about three times as much as its rate does.
 const IOS_FAST_RATE_GAIN = 3;
 
 function isNarrationVoice({ id }: Voice): boolean {
-  return !id.endsWith(ANDROID_NETWORK_VOICE_SUFFIX) && !id.startsWith(IOS_NOVELTY_VOICE_PREFIX);
+  return !id.endsWith(ANDROID_NETWORK_VOICE_SUFFIX) && !IOS_NOVELTY_VOICE_PATTERN.test(id);
 }
 
 /** Android lists voices in no fixed order and names each by its identifier, such as "en-us-x-sfg-local". */
@@ -39,6 +39,8 @@ export function createDeviceSpeechEngine(): SpeechEngine {
   }
 
   return {
+    systemLanguageTag: new Intl.DateTimeFormat().resolvedOptions().locale,
+
     async listVoices() {
       const nativeVoices = await Speech.getAvailableVoicesAsync();
       const voices = nativeVoices

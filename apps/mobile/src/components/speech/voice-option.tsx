@@ -1,0 +1,74 @@
+import Check from 'lucide-react-native/icons/check';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { ListRow } from '@/components/ui/list-row';
+import { SPACING } from '@/constants/layout';
+import { useAppData } from '@/hooks/use-app-data';
+import { useColors } from '@/hooks/use-colors';
+import { usePlayer } from '@/hooks/use-player';
+import { getLocaleName, isSameLanguage } from '@/lib/language-tags';
+import type { Voice } from '@/services/speech-engine';
+
+import { PlaybackErrorBanner } from './playback-error-banner';
+
+const PREVIEW_BUTTON_SIZE = 36;
+const ENGLISH_PREVIEW_TEXT = 'This is how your lessons will sound.';
+// Every voice reads digits in its own language.
+const NEUTRAL_PREVIEW_TEXT = '1, 2, 3, 4, 5';
+
+export const DEFAULT_VOICE_NAME = 'Phone default';
+export const VOICE_LABEL_INSET = PREVIEW_BUTTON_SIZE + 2 * SPACING.md;
+
+interface VoiceOptionProps {
+  /** `null` is the phone's default voice. */
+  voice: Voice | null;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+export function VoiceOption({ voice, isSelected, onSelect }: VoiceOptionProps) {
+  const colors = useColors();
+  const { speech } = useAppData();
+  const name = voice?.name ?? DEFAULT_VOICE_NAME;
+  const languageTag = voice?.languageTag ?? speech.systemLanguageTag;
+  const preview = usePlayer({
+    texts: [isSameLanguage(languageTag, 'en') ? ENGLISH_PREVIEW_TEXT : NEUTRAL_PREVIEW_TEXT],
+    languageTag,
+    voiceId: voice?.id ?? null,
+  });
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <IconButton
+          icon={preview.isPlaying ? Square : Play}
+          label={preview.isPlaying ? `Stop preview of ${name}` : `Preview ${name}`}
+          variant="inset"
+          size={PREVIEW_BUTTON_SIZE}
+          iconSize={14}
+          isIconFilled
+          onPress={preview.togglePlayback}
+        />
+        <ListRow
+          role="radio"
+          aria-checked={isSelected}
+          label={name}
+          description={voice ? getLocaleName(languageTag) : 'Follows your phone’s settings'}
+          trailing={isSelected && <Check size={20} strokeWidth={2.5} color={colors.textPrimary} />}
+          onPress={onSelect}
+          style={styles.radio}
+        />
+      </View>
+      <PlaybackErrorBanner errorCode={preview.errorCode} style={styles.banner} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingStart: SPACING.md },
+  radio: { flex: 1, minHeight: 64, paddingStart: SPACING.md },
+  banner: { marginHorizontal: SPACING.md, marginBottom: SPACING.md },
+});

@@ -1,0 +1,65 @@
+import type { Observable } from '@legendapp/state';
+
+import { AppError } from '@/data/errors/app-error';
+import type { Settings } from '@/data/settings/settings-store';
+import type { SystemState } from '@/data/system/system-state';
+import { waitForDelay } from '@/lib/abort';
+import type { SpeechEngine } from '@/services/speech-engine';
+
+import { createPlayer, type Player, type PlayerOptions } from './player';
+import { runUtterance } from './utterance-runner';
+import { createVoiceCatalog } from './voice-catalog';
+import { selectVoice } from './voice-selection';
+
+interface VoiceOptions {
+  languageTag: string;
+  /** Defaults to the saved `voiceId`. */
+  voiceId?: string | null;
+}
+
+export type SpeechPlayerOptions = PlayerOptions & VoiceOptions;
+
+/** Shares the speech engine among the slideshow, the audio player and voice previews: one plays at a time. */
+export function createSpeechController(
+  engine: SpeechEngine,
+  system: SystemState,
+  settings$: Observable<Settings>,
+) {
+  const { systemLanguageTag } = engine;
+  const { voices$, refreshVoices, getVoices } = createVoiceCatalog(engine, system);
+  let activePlayer: Player | null = null;
+
+  async function speakSentence(text: string, options: VoiceOptions, signal: AbortSignal): Promise<void> {
+    // Android cannot stop an utterance that was queued before its engine listed the voices.
+    const voices = await getVoices();
+    const { languageTag, voiceId = settings$.voiceId.peek() } = options;
+    const voice = selectVoice(voices, { languageTag, systemLanguageTag, preferredVoiceId: voiceId });
+    if (!voice) throw new AppError('voice_missing', `no voice for languageTag=${languageTag}`);
+    await runUtterance(engine, { text, ...voice, rate: settings$.speechRate.peek() }, signal);
+  }
+
+  function createSpeechPlayer(options: SpeechPlayerOptions): Player {
+    const player = createPlayer(options, {
+      acquireEngine() {
+        if (activePlayer !== player) activePlayer?.pausePlayback();
+        activePlayer = player;
+      },
+      speakSentence: (sentence, signal) => speakSentence(sentence, options, signal),
+      waitForAutoplay: (signal) => waitForDelay(settings$.autoplaySeconds.peek() * 1_000, signal),
+    });
+    return player;
+  }
+
+  // The app has no background audio mode, and Android suspends its timers in the background.
+  system.isForeground$.onChange(({ value: isForeground }) => {
+    if (!isForeground) activePlayer?.pausePlayback();
+  });
+
+  // An utterance cannot change its rate, so the sentence starts again.
+  settings$.speechRate.onChange(() => {
+    const state = activePlayer?.state$.peek();
+    if (state?.isPlaying && state.isNarrated) activePlayer?.startPlayback();
+  });
+
+  return { systemLanguageTag, voices$, refreshVoices, createSpeechPlayer };
+}
