@@ -3,6 +3,7 @@ import type { Services } from '@/services/services';
 import { type ApiClient, createApiClient } from './api/api-client';
 import type { DataContext } from './data-context';
 import { createDraftStore } from './draft/draft-store';
+import { createFlashcardStore } from './flashcards/flashcard-store';
 import { createLessonGenerator } from './generation/lesson-generator';
 import { createLessonStore } from './lessons/lesson-store';
 import { createProblemReporter } from './lessons/problem-report';
@@ -26,6 +27,7 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
 
   const generator = createLessonGenerator(context);
   const draft = createDraftStore(context, generator, services.documentPicker);
+  const flashcards = createFlashcardStore(context, services.sharing);
   const settings = createSettingsStore(storage);
   const speech = createSpeechController(services.speechEngine, system, settings.settings$);
 
@@ -53,6 +55,7 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
     lessons,
     generator,
     draft,
+    flashcards,
     settings,
     speech,
     system,

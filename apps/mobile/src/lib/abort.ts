@@ -8,8 +8,8 @@ export function rejectOnAbort<Result>(promise: Promise<Result>, signal: AbortSig
   });
 }
 
-export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
+export function waitForDelay(delayMs: number, signal?: AbortSignal): Promise<void> {
   const { promise, resolve } = Promise.withResolvers<void>();
   const timer = setTimeout(resolve, delayMs);
-  return rejectOnAbort(promise, signal).finally(() => clearTimeout(timer));
+  return signal ? rejectOnAbort(promise, signal).finally(() => clearTimeout(timer)) : promise;
 }

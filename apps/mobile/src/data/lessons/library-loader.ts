@@ -1,6 +1,7 @@
-import { batch, observable } from '@legendapp/state';
+import { batch } from '@legendapp/state';
 
 import { AppError } from '@/data/errors/app-error';
+import { createLoadTracker } from '@/data/storage/load-tracker';
 import type { Storage } from '@/data/storage/storage';
 
 import type { ContentWriter } from './content-writer';
@@ -18,9 +19,6 @@ interface Dependencies {
 
 /** Reads the records at launch, and completes whatever the previous process left unfinished. */
 export function createLibraryLoader({ repository, storage, contentWriter, deleter }: Dependencies) {
-  const loadStatus$ = observable<'loading' | 'loaded' | 'failed'>('loading');
-  let loadResult: Promise<void> | undefined;
-
   async function readLibrary(): Promise<void> {
     const keys = await storage.listKeys();
     const deletedIds = findLessonIds(keys, 'tombstone');
@@ -52,16 +50,6 @@ export function createLibraryLoader({ repository, storage, contentWriter, delete
     ]);
   }
 
-  /** Loads once; after a failure, the next call tries again. The outcome is in `loadStatus$`. */
-  function loadLibrary(): Promise<void> {
-    if (loadResult && loadStatus$.peek() !== 'failed') return loadResult;
-    loadStatus$.set('loading');
-    loadResult = readLibrary().then(
-      () => loadStatus$.set('loaded'),
-      () => loadStatus$.set('failed'),
-    );
-    return loadResult;
-  }
-
-  return { loadStatus$, loadLibrary };
+  const { loadStatus$, loadData } = createLoadTracker(readLibrary);
+  return { loadStatus$, loadLibrary: loadData };
 }

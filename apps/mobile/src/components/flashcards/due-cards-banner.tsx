@@ -1,0 +1,120 @@
+import { useValue } from '@legendapp/state/react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { PressableScale } from '@/components/ui/pressable-scale';
+import { Text } from '@/components/ui/text';
+import { RADII, SPACING } from '@/constants/layout';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { listDueCards } from '@/data/flashcards/due-cards';
+import { estimateStudyMinutes } from '@/data/flashcards/study-session';
+import { useAppData } from '@/hooks/use-app-data';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useColors } from '@/hooks/use-colors';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useLessonTheme } from '@/hooks/use-lesson';
+import { formatCount, formatNumber } from '@/lib/format';
+
+import { useAllDecks } from './use-all-decks';
+
+const ICON_LAYOUTS = [
+  { left: 3, top: 3, transform: [{ rotate: '-12deg' }] },
+  { left: 11, top: 1 },
+  { left: 19, top: 3, transform: [{ rotate: '12deg' }] },
+];
+
+function CardIcon({ lessonId, layoutIndex }: { lessonId: string; layoutIndex: number }) {
+  const { surface } = useColors();
+  const { primaryColor } = useLessonTheme(lessonId);
+  return (
+    <View
+      style={[
+        styles.icon,
+        ICON_LAYOUTS[layoutIndex],
+        { backgroundColor: primaryColor, borderColor: surface },
+      ]}
+    >
+      {layoutIndex === ICON_LAYOUTS.length - 1 && (
+        <Text variant="exclamation" color="textOnColor" allowFontScaling={false}>
+          ?
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Opens the review of all due cards. Renders nothing when none is due. */
+export function DueCardsBanner({ style }: Pick<ViewProps, 'style'>) {
+  const { flashcards } = useAppData();
+  const { pushRoute } = useAppNavigation();
+  const { loadStatus, retryLoad } = useAllDecks();
+  const colors = useColors();
+  const now = useCurrentTime();
+  // Observing during the load would count all cards again for each deck.
+  const dueCards = useValue(() =>
+    loadStatus === 'loading' ? [] : listDueCards(flashcards.deckStates$.get(), now),
+  );
+
+  if (dueCards.length === 0) {
+    return loadStatus === 'failed' ? (
+      <Banner tone="warning" title="We couldn’t check which cards are due" style={style}>
+        <Button label="Try again" size="small" onPress={retryLoad} />
+      </Banner>
+    ) : null;
+  }
+
+  const lessonIds = [...new Set(dueCards.map((card) => card.lessonId))];
+  const title = `${formatCount(dueCards.length, 'card')} due`;
+  const origin = `From ${formatCount(lessonIds.length, 'lesson')}`;
+  const minuteCount = estimateStudyMinutes(dueCards.length);
+
+  return (
+    <PressableScale
+      aria-label={`Review ${title}. ${origin}, about ${formatCount(minuteCount, 'minute')}`}
+      onPress={() => pushRoute('/review')}
+      style={[styles.banner, { backgroundColor: colors.surface }, style]}
+    >
+      <View aria-hidden style={styles.icons}>
+        {ICON_LAYOUTS.map((_, index) => (
+          <CardIcon key={index} lessonId={lessonIds[index % lessonIds.length] ?? ''} layoutIndex={index} />
+        ))}
+      </View>
+      <View style={styles.text}>
+        <Text variant="headline">{title}</Text>
+        <Text variant="footnote" color="textSecondary">
+          {`${origin} · ${formatNumber(minuteCount)} min`}
+        </Text>
+      </View>
+      <View style={[styles.action, { backgroundColor: colors.textPrimary }]}>
+        <Text variant="label" color="textInverse" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          Review
+        </Text>
+      </View>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: 68,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.card,
+  },
+  icons: { width: 50, height: 42 },
+  icon: {
+    position: 'absolute',
+    width: 29,
+    height: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: 6,
+  },
+  text: { flex: 1 },
+  action: { minHeight: 36, justifyContent: 'center', paddingHorizontal: 14, borderRadius: RADII.round },
+});

@@ -1,0 +1,71 @@
+import { observable } from '@legendapp/state';
+
+import type { FlashcardsResponse } from '@/data/api/generated';
+import { sendWithRetries } from '@/data/api/retry-policy';
+import type { DataContext } from '@/data/data-context';
+import { AppError, type AppErrorCode, getErrorCode } from '@/data/errors/app-error';
+import type { Section } from '@/data/lessons/lesson-schemas';
+
+import type { DeckRepository } from './deck-repository';
+import type { CardCount, Deck, Flashcard } from './flashcard-schemas';
+
+const TASK_NAME = 'flashcards';
+
+export type DeckGeneration =
+  | { status: 'running'; cardCount: CardCount }
+  | { status: 'failed'; cardCount: CardCount; errorCode: AppErrorCode };
+
+export function createDeck(deckId: string, sections: Section[], response: FlashcardsResponse): Deck {
+  const cards = response.cards.map(({ sectionIndex, ...text }, order): Flashcard => {
+    const section = sections[sectionIndex];
+    if (!section) throw new AppError('bad_output', `no section at sectionIndex=${sectionIndex}`);
+    return {
+      ...text,
+      id: `${deckId}-card-${order}`,
+      lessonId: section.lessonId,
+      sectionId: section.id,
+      order,
+      lastResult: null,
+      schedule: null,
+    };
+  });
+  return { id: deckId, cards };
+}
+
+/** A generation continues when its screen closes, so its state is kept here. */
+export function createDeckGenerator(context: DataContext, decks: DeckRepository) {
+  const { api, system, repository, tasks, createUuid } = context;
+  /** By lesson ID. A successful or cancelled generation has no entry. */
+  const generations$ = observable<Record<string, DeckGeneration>>({});
+
+  async function requestDeck(lessonId: string, cardCount: CardCount, signal: AbortSignal): Promise<Deck> {
+    const { summary, sections } = await repository.loadContent(lessonId);
+    const sectionTexts = sections.map(({ heading, bodyText }) => ({ heading, bodyText }));
+    const sendRequest = () => api.generateFlashcards({ summary, sections: sectionTexts, cardCount }, signal);
+    const response = await sendWithRetries(sendRequest, { requestType: 'text', system, signal });
+    return createDeck(createUuid(), sections, response);
+  }
+
+  /** Replaces the lesson's deck in one write. A failure keeps the deck, and is reported in `generations$`. */
+  function generateDeck(lessonId: string, cardCount: CardCount): Promise<void> {
+    return tasks.runTask(lessonId, TASK_NAME, async (signal) => {
+      const generation$ = generations$[lessonId];
+      generation$?.set({ status: 'running', cardCount });
+      try {
+        await decks.replaceDeck(lessonId, await requestDeck(lessonId, cardCount, signal));
+        generation$?.delete();
+      } catch (error) {
+        if (signal.aborted) generation$?.delete();
+        else generation$?.set({ status: 'failed', cardCount, errorCode: getErrorCode(error) });
+      }
+    });
+  }
+
+  /** Aborts a running generation, or clears a failed one. */
+  async function cancelGeneration(lessonId: string): Promise<void> {
+    await tasks.abortTasks(lessonId, TASK_NAME);
+    generations$[lessonId]?.delete();
+  }
+
+  return { generations$, generateDeck, cancelGeneration };
+}

@@ -1,0 +1,40 @@
+import type { DataContext } from '@/data/data-context';
+import { AppError } from '@/data/errors/app-error';
+import { findLessonIds } from '@/data/lessons/lesson-paths';
+import { createLoadTracker } from '@/data/storage/load-tracker';
+import { waitForDelay } from '@/lib/abort';
+
+import type { DeckRepository } from './deck-repository';
+
+const DECKS_PER_BATCH = 5;
+
+/**
+ * Reads every stored deck, for spaced review. Launch does not wait for it.
+ * A `failed` status means that more cards can be due than those in memory.
+ */
+export function createDeckLoader({ loader, storage }: DataContext, decks: DeckRepository) {
+  function hasReadFailure(lessonId: string): boolean {
+    const deckState = decks.deckStates$.peek()[lessonId];
+    return deckState?.status === 'failed' && deckState.errorCode === 'storage_read_failed';
+  }
+
+  async function readAllDecks(): Promise<void> {
+    await loader.loadLibrary();
+    if (loader.loadStatus$.peek() === 'failed') {
+      throw new AppError('storage_read_failed', 'failed to read the lesson records');
+    }
+
+    const lessonIds = findLessonIds(await storage.listKeys(), 'cards');
+    for (let startIndex = 0; startIndex < lessonIds.length; startIndex += DECKS_PER_BATCH) {
+      // A timer, unlike a promise, lets touches and renders run between batches.
+      if (startIndex > 0) await waitForDelay(0);
+      await Promise.all(lessonIds.slice(startIndex, startIndex + DECKS_PER_BATCH).map(decks.loadDeck));
+    }
+
+    const failedCount = lessonIds.filter(hasReadFailure).length;
+    if (failedCount > 0) throw new AppError('storage_read_failed', `failed to read deckCount=${failedCount}`);
+  }
+
+  const { loadStatus$, loadData } = createLoadTracker(readAllDecks);
+  return { loadStatus$, loadAllDecks: loadData };
+}

@@ -1,0 +1,41 @@
+import { subHours } from 'date-fns/subHours';
+
+import type { FlashcardsResponse } from '@/data/api/generated';
+import { createDeck } from '@/data/flashcards/deck-generator';
+import type { Deck, Flashcard } from '@/data/flashcards/flashcard-schemas';
+import { scheduleCard } from '@/data/flashcards/scheduler';
+import { getLessonKey } from '@/data/lessons/lesson-paths';
+import { serializeStoredValue } from '@/data/storage/stored-value';
+import { SAMPLE_CARDS } from '@tests/support/sample-story';
+
+import type { Device } from './device';
+import type { SeededLesson } from './seed-lessons';
+
+interface DeckSeed {
+  /** Defaults to the photosynthesis cards. */
+  cards?: FlashcardsResponse['cards'];
+  cardCount?: number;
+  /** The first `dueCount` cards were marked Again an hour ago. */
+  dueCount?: number;
+}
+
+export function createSeededDeck(lesson: SeededLesson, seed: DeckSeed): Deck {
+  const { cards = SAMPLE_CARDS, cardCount = 10, dueCount = 0 } = seed;
+  const deck = createDeck(`${lesson.id}-deck`, lesson.content.sections, { cards: cards.slice(0, cardCount) });
+  const reviewTime = subHours(new Date(), 1);
+  return {
+    ...deck,
+    cards: deck.cards.map((card) => (card.order < dueCount ? scheduleCard(card, 'again', reviewTime) : card)),
+  };
+}
+
+/** Stores a deck for `lesson`. The app reads it at its next launch. */
+export async function seedCards(
+  device: Device,
+  lesson: SeededLesson,
+  seed: DeckSeed = {},
+): Promise<Flashcard[]> {
+  const deck = createSeededDeck(lesson, seed);
+  await device.writeValues({ [getLessonKey(lesson.id, 'cards')]: serializeStoredValue(deck) });
+  return deck.cards;
+}
