@@ -1,10 +1,13 @@
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 
+import { RootErrorBoundary, ScreenErrorBoundary } from '@/components/recovery/error-boundaries';
 import { AppShell } from '@/components/ui/app-shell';
 import { useMotion } from '@/hooks/use-motion';
+import { getScreenTransition } from '@/lib/screen-transitions';
 
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: ScreenErrorBoundary };
+export const ErrorBoundary = RootErrorBoundary;
 
 // AppShell hides the splash screen.
 void SplashScreen.preventAutoHideAsync();
@@ -13,7 +16,9 @@ export default function RootLayout() {
   const { isReduced } = useMotion();
   return (
     <AppShell>
-      <Stack screenOptions={{ headerShown: false, animation: isReduced ? 'fade' : 'default' }} />
+      <Stack
+        screenOptions={({ route }) => ({ headerShown: false, ...getScreenTransition(route.name, isReduced) })}
+      />
     </AppShell>
   );
 }

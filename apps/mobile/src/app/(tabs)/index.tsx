@@ -1,5 +1,39 @@
-import { Text } from 'react-native';
+import { useValue } from '@legendapp/state/react';
+
+import { EmptyLibrary } from '@/components/library/empty-library';
+import { LessonList } from '@/components/library/lesson-list';
+import { LibraryReadError } from '@/components/library/library-read-error';
+import { SkeletonRows } from '@/components/library/skeleton-rows';
+import { CenteredScrollView } from '@/components/ui/centered-scroll-view';
+import { Screen } from '@/components/ui/screen';
+import { ScreenTitle } from '@/components/ui/top-bar';
+import { useAppData } from '@/hooks/use-app-data';
 
 export default function LibraryScreen() {
-  return <Text role="heading">Library</Text>;
+  const { lessons } = useAppData();
+  const loadStatus = useValue(lessons.loadStatus$);
+  const lessonIds = useValue(lessons.lessonIds$);
+  const unreadableLessons = useValue(lessons.unreadableLessons$);
+  const items = [...lessonIds, ...unreadableLessons];
+
+  if (loadStatus === 'loaded' && items.length > 0) {
+    return (
+      <Screen testID="library-screen">
+        <LessonList items={items} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen testID="library-screen">
+      <ScreenTitle title="Library" />
+      {loadStatus === 'loading' ? (
+        <SkeletonRows label="Loading your lessons" />
+      ) : (
+        <CenteredScrollView>
+          {loadStatus === 'failed' ? <LibraryReadError /> : <EmptyLibrary />}
+        </CenteredScrollView>
+      )}
+    </Screen>
+  );
 }

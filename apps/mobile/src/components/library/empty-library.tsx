@@ -1,0 +1,97 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Halftone } from '@/components/art/halftone';
+import { LessonCover } from '@/components/art/lesson-cover';
+import { SpeechBubble } from '@/components/art/speech-bubble';
+import { Button } from '@/components/ui/button';
+import { MessageBlock } from '@/components/ui/message-block';
+import { SPACING } from '@/constants/layout';
+import { getThemeArt } from '@/constants/theme-art';
+import { getTheme } from '@/data/themes/themes';
+import { useThemeColors } from '@/hooks/use-colors';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
+
+/** Back to front. `scale` and `offset` are relative to the width of the front cover. */
+const SAMPLE_COVERS = [
+  { themeId: 'space', title: 'How Black Holes Form', issueNumber: 2, scale: 0.76, offset: -0.66, angle: -10 },
+  { themeId: 'tiny-cats', title: 'Supply and Demand', issueNumber: 3, scale: 0.76, offset: 0.66, angle: 10 },
+  {
+    themeId: 'pirates',
+    title: 'The Treasure of Photosynthesis',
+    issueNumber: 1,
+    scale: 1,
+    offset: 0,
+    angle: 0,
+  },
+];
+
+const COVER_WIDTH_RATIO = 0.42;
+const MIN_COVER_WIDTH = 72;
+/** The window height that the bars, the text and the button need. */
+const RESERVED_HEIGHT = 470;
+const BUBBLE_HEIGHT = 120;
+const MIN_WINDOW_HEIGHT_WITH_BUBBLE = 740;
+
+/** Shrinks on a short screen, so that the button below it stays in view. */
+function CoverIllustration() {
+  const { pageWidth } = usePageMetrics();
+  const { height: windowHeight } = useWindowDimensions();
+  const { themeText } = useThemeColors(getTheme('pirates'));
+  const hasBubble = windowHeight >= MIN_WINDOW_HEIGHT_WITH_BUBBLE;
+  const availableHeight = windowHeight - RESERVED_HEIGHT - (hasBubble ? BUBBLE_HEIGHT : 0);
+  const coverWidth = Math.max(
+    MIN_COVER_WIDTH,
+    Math.min(COVER_WIDTH_RATIO * pageWidth, availableHeight / 1.5),
+  );
+
+  return (
+    <View style={[styles.illustration, hasBubble && styles.illustrationWithBubble]}>
+      <View style={[styles.halftone, { height: 2 * coverWidth }]}>
+        <Halftone direction="center" color={themeText} pitch={10} />
+      </View>
+      {hasBubble && (
+        <SpeechBubble
+          text={'You bring the notes.\nWe’ll bring the story.'}
+          getTail={({ width }) => ({ edge: 'bottom', basePosition: 0.42 * width, tipOffset: -18 })}
+        />
+      )}
+      <View style={styles.covers}>
+        {SAMPLE_COVERS.map(({ themeId, scale, offset, angle, ...coverProps }) => (
+          <LessonCover
+            key={themeId}
+            {...coverProps}
+            theme={getTheme(themeId)}
+            imageSource={getThemeArt(getTheme(themeId)).sample}
+            width={scale * coverWidth}
+            style={{
+              position: offset === 0 ? 'relative' : 'absolute',
+              transform: [{ translateX: offset * coverWidth }, { rotate: `${angle}deg` }],
+            }}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function EmptyLibrary() {
+  return (
+    <MessageBlock
+      title="No lessons yet"
+      titleVariant="title1"
+      message="Upload your notes or ask a question, and get a comic that explains it step by step."
+      illustration={<CoverIllustration />}
+    >
+      <Button label="Create a lesson" icon={Plus} onPress={() => router.navigate('/create')} />
+    </MessageBlock>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: { alignSelf: 'stretch', alignItems: 'center', gap: SPACING.xxl },
+  illustrationWithBubble: { paddingBottom: SPACING.xxl },
+  halftone: { position: 'absolute', left: 0, right: 0, bottom: -SPACING.lg },
+  covers: { alignItems: 'center', justifyContent: 'center' },
+});

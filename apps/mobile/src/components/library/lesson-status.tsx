@@ -1,0 +1,74 @@
+import Brush from 'lucide-react-native/icons/brush';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { StyleSheet, View } from 'react-native';
+
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { SPACING } from '@/constants/layout';
+import { describeErrorCode } from '@/data/errors/error-descriptions';
+import { hasStory, type LessonRecord, PROGRESS_STEPS } from '@/data/lessons/lesson-schemas';
+import { getTheme } from '@/data/themes/themes';
+import { useColors, useThemeColors } from '@/hooks/use-colors';
+import { useJobProgress } from '@/hooks/use-generation-progress';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { formatCount } from '@/lib/format';
+
+import { StatusLine } from './row-lines';
+
+const STEP_LABELS = ['Reading', 'Structuring', 'Writing story', 'Drawing panels'];
+
+function GeneratingStatus({ record }: { record: LessonRecord }) {
+  const { warning } = useColors();
+  const { themeText } = useThemeColors(getTheme(record.themeId));
+  const isOnline = useIsOnline();
+  const step = useJobProgress(record.id)?.step ?? record.progressStep;
+  const { drawnPanelCount, panelCount } = record;
+
+  return (
+    <>
+      {isOnline ? (
+        <StatusLine
+          icon={step === PROGRESS_STEPS.drawing ? Brush : PenLine}
+          color={themeText}
+          label={STEP_LABELS[step] ?? ''}
+          detail={hasStory(record) ? `${drawnPanelCount}/${panelCount}` : undefined}
+        />
+      ) : (
+        <StatusLine icon={WifiOff} color={warning} label="Paused" detail="You’re offline" />
+      )}
+      <View aria-hidden style={styles.progress}>
+        <ProgressBar
+          label="Panels drawn"
+          progress={hasStory(record) ? drawnPanelCount / panelCount : 0}
+          color={isOnline ? themeText : warning}
+        />
+      </View>
+    </>
+  );
+}
+
+export function LessonStatus({ record }: { record: LessonRecord }) {
+  const colors = useColors();
+  const { status, errorCode, drawnPanelCount, panelCount } = record;
+
+  if (status === 'ready') {
+    const detail = formatCount(panelCount, 'panel');
+    return <StatusLine icon={CircleCheck} color={colors.textSecondary} label="Ready" detail={detail} />;
+  }
+  if (status === 'interrupted') {
+    const detail = hasStory(record) ? `${drawnPanelCount}/${panelCount}` : undefined;
+    return <StatusLine icon={CirclePause} color={colors.warning} label="Interrupted" detail={detail} />;
+  }
+  if (status === 'failed') {
+    const detail = describeErrorCode(errorCode).label;
+    return <StatusLine icon={CircleAlert} color={colors.danger} label="Failed" detail={detail} />;
+  }
+  return <GeneratingStatus record={record} />;
+}
+
+const styles = StyleSheet.create({
+  progress: { paddingTop: SPACING.xs, paddingEnd: SPACING.xs },
+});

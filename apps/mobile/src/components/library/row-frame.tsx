@@ -1,0 +1,64 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Divider } from '@/components/ui/divider';
+import { IconButton } from '@/components/ui/icon-button';
+import { PressableScale } from '@/components/ui/pressable-scale';
+import { PAGE_MARGIN, SPACING } from '@/constants/layout';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
+
+import { ROW_COVER_WIDTH } from './record-cover';
+
+export const ROW_HEIGHT = 112;
+export const ROW_COVER_HEIGHT = 93;
+
+const TEXT_INSET = ROW_COVER_WIDTH + SPACING.lg;
+const MORE_BUTTON_SIZE = 32;
+/** Below this page width, at font scale 1, a button beside the text leaves the text too little room. */
+const MIN_INLINE_BUTTON_PAGE_WIDTH = 360;
+
+interface RowFrameProps extends PropsWithChildren {
+  /** Names the more button. */
+  title: string;
+  cover: ReactNode;
+  button?: ReactNode;
+  onPress: () => void;
+  onShowActions: () => void;
+}
+
+/** The layout of a row in the Library or in search results. `children` are its lines of text. */
+export function RowFrame({ title, cover, button, onPress, onShowActions, children }: RowFrameProps) {
+  const { pageWidth, fontScale } = usePageMetrics();
+  const isButtonInline = pageWidth / fontScale >= MIN_INLINE_BUTTON_PAGE_WIDTH;
+
+  return (
+    <View testID="lesson-row" style={styles.frame}>
+      <View style={styles.row}>
+        <PressableScale onPress={onPress} onLongPress={onShowActions} style={styles.pressable}>
+          {cover}
+          <View style={styles.text}>{children}</View>
+        </PressableScale>
+        {isButtonInline && button}
+        <IconButton
+          icon={Ellipsis}
+          label={`More actions for ${title}`}
+          variant="plain"
+          size={MORE_BUTTON_SIZE}
+          iconColor="textSecondary"
+          onPress={onShowActions}
+        />
+      </View>
+      {button && !isButtonInline ? <View style={styles.stackedButton}>{button}</View> : null}
+      <Divider inset={TEXT_INSET} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { paddingHorizontal: PAGE_MARGIN },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  pressable: { flex: 1, minHeight: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  text: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.sm },
+  stackedButton: { alignItems: 'flex-start', paddingStart: TEXT_INSET, paddingBottom: SPACING.md },
+});
