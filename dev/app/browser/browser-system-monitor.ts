@@ -11,4 +11,7 @@ export const browserSystemMonitor: SystemMonitor = {
     document.addEventListener('visibilitychange', () => listener(document.visibilityState === 'visible'));
     listener(document.visibilityState === 'visible');
   },
+
+  // Browsers do not expose whether a screen reader is running.
+  observeScreenReader: (listener) => listener(false),
 };

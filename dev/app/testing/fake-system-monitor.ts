@@ -17,5 +17,6 @@ export function createFakeSystemMonitor(options: HarnessOptions): SystemMonitor 
   return {
     observeConnection: (listener) => observeOption('isOnline', listener),
     observeForeground: (listener) => observeOption('isForeground', listener),
+    observeScreenReader: (listener) => listener(false),
   };
 }

@@ -6,6 +6,7 @@ import { createDraftStore } from './draft/draft-store';
 import { createFlashcardStore } from './flashcards/flashcard-store';
 import { createLessonGenerator } from './generation/lesson-generator';
 import { createLessonStore } from './lessons/lesson-store';
+import { createPanelRedrawer } from './lessons/panel-redrawer';
 import { createProblemReporter } from './lessons/problem-report';
 import { createSettingsStore } from './settings/settings-store';
 import { createSpeechController } from './speech/speech-controller';
@@ -42,6 +43,7 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
     reportProblem: createProblemReporter(services, repository),
     deleteLesson: deleter.deleteLesson,
     deleteAllLessons: () => deleter.deleteAllLessons().then(draft.removeFile),
+    getReadingPosition: (lessonId: string) => repository.records$.peek()[lessonId]?.lastPanelIndex ?? 0,
     getImageUri: (imagePath: string) => services.fileStore.getUri(imagePath),
   };
 
@@ -54,6 +56,7 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
     loadStoredData,
     lessons,
     generator,
+    redrawer: createPanelRedrawer(generator),
     draft,
     flashcards,
     settings,

@@ -20,3 +20,12 @@ export function useJobProgress(lessonId: string): JobProgress | null {
 export function usePanelActivity(panelId: string): PanelActivity | null {
   return useEventValue(useAppData().generator.progress.panels, panelId);
 }
+
+/** Unlike `usePanelActivity`, does not render again when the panel leaves the queue. */
+export function useIsPanelRequested(panelId: string): boolean {
+  const { panels } = useAppData().generator.progress;
+  return useSyncExternalStore(
+    (listener) => panels.addListener(panelId, listener),
+    () => panels.getValue(panelId) !== null,
+  );
+}

@@ -2,6 +2,7 @@ import { useValue } from '@legendapp/state/react';
 import { useEffect, useState } from 'react';
 
 import { type AppErrorCode, getErrorCode } from '@/data/errors/app-error';
+import { type Chapter, getChapters } from '@/data/lessons/lesson-outline';
 import type { LessonContent, LessonRecord, Panel } from '@/data/lessons/lesson-schemas';
 import { getTheme, type Theme } from '@/data/themes/themes';
 
@@ -27,6 +28,20 @@ export function useLessonTheme(lessonId: string): Theme {
 export function useLessonContent(lessonId: string): LessonContent | undefined {
   const { lessons } = useAppData();
   return useValue(() => lessons.contents$[lessonId]?.get());
+}
+
+/** Does not track the panels, whose order and sections never change. */
+export function useChapters(lessonId: string): Chapter[] {
+  const { lessons } = useAppData();
+  return useValue(() => {
+    const content$ = lessons.contents$[lessonId];
+    return getChapters(content$?.sections.get() ?? [], content$?.panels.peek() ?? []);
+  });
+}
+
+export function usePanelCount(lessonId: string): number {
+  const { lessons } = useAppData();
+  return useValue(() => lessons.records$[lessonId]?.panelCount.get() ?? 0);
 }
 
 export function usePanel(lessonId: string, panelIndex: number): Panel | undefined {

@@ -9,6 +9,7 @@ export interface Point {
 }
 
 export function clampValue(value: number, min: number, max: number): number {
+  'worklet';
   return Math.min(max, Math.max(min, value));
 }
 

@@ -1,4 +1,4 @@
-import { I18nManager, type TextStyle } from 'react-native';
+import { I18nManager, type TextStyle, type ViewStyle } from 'react-native';
 
 import { FIXED_COLORS } from '@/constants/colors';
 
@@ -17,6 +17,12 @@ export function getDirectionStyle(text: string): TextStyle | undefined {
     // Letter spacing disconnects Arabic letters.
     letterSpacing: 0,
   };
+}
+
+/** Returns the style of a row whose first child is on the side where `text` starts. */
+export function getRowDirectionStyle(text: string): ViewStyle {
+  const isRightToLeft = getTextDirection(text) === 'rtl';
+  return { flexDirection: isRightToLeft && !I18nManager.isRTL ? 'row-reverse' : 'row' };
 }
 
 export function getSystemHeadingStyle(fontSize: number): TextStyle {

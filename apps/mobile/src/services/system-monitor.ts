@@ -2,4 +2,5 @@
 export interface SystemMonitor {
   observeConnection(listener: (isOnline: boolean) => void): void;
   observeForeground(listener: (isForeground: boolean) => void): void;
+  observeScreenReader(listener: (isEnabled: boolean) => void): void;
 }

@@ -41,6 +41,7 @@ function createFakeDocumentPicker({ fileStore, files }: FakeDisk) {
 export function createFakeSystemMonitor() {
   let connectionListener: ((isOnline: boolean) => void) | undefined;
   let foregroundListener: ((isForeground: boolean) => void) | undefined;
+  let screenReaderListener: ((isEnabled: boolean) => void) | undefined;
 
   const monitor: SystemMonitor = {
     observeConnection(listener) {
@@ -49,12 +50,16 @@ export function createFakeSystemMonitor() {
     observeForeground(listener) {
       foregroundListener = listener;
     },
+    observeScreenReader(listener) {
+      screenReaderListener = listener;
+    },
   };
 
   return {
     ...monitor,
     setOnline: (isOnline: boolean) => connectionListener?.(isOnline),
     setForeground: (isForeground: boolean) => foregroundListener?.(isForeground),
+    setScreenReaderEnabled: (isEnabled: boolean) => screenReaderListener?.(isEnabled),
   };
 }
 

@@ -4,7 +4,17 @@ import type { Colors, ColorToken } from '@/constants/colors';
 import { getFloatingStyle } from '@/constants/shadows';
 
 export type ButtonVariant =
-  'primary' | 'tonal' | 'inset' | 'floating' | 'plain' | 'destructive' | 'known' | 'again' | 'hint';
+  | 'primary'
+  | 'tonal'
+  | 'inset'
+  | 'floating'
+  | 'plain'
+  | 'onColor'
+  | 'scrim'
+  | 'destructive'
+  | 'known'
+  | 'again'
+  | 'hint';
 
 interface ButtonAppearance {
   containerStyle?: ViewStyle;
@@ -35,6 +45,10 @@ export function getButtonAppearance(
       return createFilled('surface', 'textPrimary');
     case 'inset':
       return createFilled('surfaceInset', 'textPrimary');
+    case 'onColor':
+      return createFilled('textOnColor', 'outline');
+    case 'scrim':
+      return createFilled('scrim', 'textOnColor');
     case 'destructive':
       return createFilled('destructiveFill', 'textOnColor');
     case 'floating':

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View, type ViewStyl
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MODAL_COLORS } from '@/constants/colors';
+import { type ColorToken, MODAL_COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { PaletteContext, useColors } from '@/hooks/use-colors';
 import type { ModalController } from '@/hooks/use-modal';
@@ -25,9 +25,17 @@ interface ModalFrameProps extends PropsWithChildren {
   label: string;
   onRequestClose: () => void;
   style: ViewStyle;
+  scrimColor?: ColorToken;
 }
 
-export function ModalFrame({ modal, label, onRequestClose, style, children }: ModalFrameProps) {
+export function ModalFrame({
+  modal,
+  label,
+  onRequestClose,
+  style,
+  scrimColor = 'scrim',
+  children,
+}: ModalFrameProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const requestClose = () => onRequestClose();
@@ -54,7 +62,7 @@ export function ModalFrame({ modal, label, onRequestClose, style, children }: Mo
             testID="modal-scrim"
             tabIndex={-1}
             onPress={requestClose}
-            style={[styles.scrim, { backgroundColor: colors.scrim }]}
+            style={[styles.scrim, { backgroundColor: colors[scrimColor] }]}
           />
         </Transition>
         <KeyboardAvoidingView behavior="padding" style={styles.overlay}>

@@ -1,16 +1,24 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
+import { DURATIONS_MS } from '@/constants/motion';
 import type { Theme } from '@/data/themes/themes';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
 
-function ThemeGradient({ theme, height }: { theme: Theme; height: number }) {
+const OPACITY_TRANSITION = { transitionProperty: 'opacity', transitionDuration: DURATIONS_MS.fade } as const;
+
+function ThemeGradient({ theme, height, isVisible }: { theme: Theme; height: number; isVisible: boolean }) {
   const { background } = useColors();
   const { themeGradient } = useThemeColors(theme);
-  return <LinearGradient colors={[themeGradient, background]} style={[styles.gradient, { height }]} />;
+  return (
+    <Animated.View style={[styles.gradient, OPACITY_TRANSITION, { opacity: isVisible ? 1 : 0 }]}>
+      <LinearGradient colors={[themeGradient, background]} style={{ height }} />
+    </Animated.View>
+  );
 }
 
 interface ScreenProps extends PropsWithChildren {
@@ -18,6 +26,7 @@ interface ScreenProps extends PropsWithChildren {
   /** Tints the top of the page. */
   theme?: Theme;
   gradientHeight?: number;
+  isGradientVisible?: boolean;
   /** Shrinks the content to the area above the keyboard. */
   avoidsKeyboard?: boolean;
 }
@@ -27,6 +36,7 @@ export function Screen({
   testID,
   theme,
   gradientHeight = 320,
+  isGradientVisible = true,
   avoidsKeyboard = false,
   children,
 }: ScreenProps) {
@@ -43,7 +53,7 @@ export function Screen({
         { backgroundColor: colors.background, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      {theme && <ThemeGradient theme={theme} height={gradientHeight} />}
+      {theme && <ThemeGradient theme={theme} height={gradientHeight} isVisible={isGradientVisible} />}
       <View style={[styles.content, { marginTop: Math.max(insets.top, SPACING.sm) }]}>{children}</View>
     </KeyboardAvoidingView>
   );

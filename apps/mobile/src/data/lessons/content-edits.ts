@@ -13,13 +13,18 @@ export function updatePanel(
   return { ...content, panels };
 }
 
-/** Rebuilds `slideCaption` and `narration`, which can repeat the corrected mistake. Drops blank bubbles. */
+export function joinPanelText({ caption, bubbles }: PanelText): string {
+  return [caption, ...bubbles.map((bubble) => bubble.text)].join('\n');
+}
+
+/** Changed text replaces `slideCaption` and `narration`, which can repeat the mistake. Drops blank bubbles. */
 export function applyPanelText(panel: Panel, text: PanelText): Panel {
   const caption = text.caption.trim();
   const bubbles = text.bubbles
     .map((bubble) => ({ ...bubble, text: bubble.text.trim() }))
     .filter((bubble) => bubble.text !== '');
-  const narration = [caption, ...bubbles.map((bubble) => bubble.text)].join('\n');
+  const narration = joinPanelText({ caption, bubbles });
+  if (narration === joinPanelText(panel)) return { ...panel, caption, bubbles };
   return { ...panel, caption, bubbles, slideCaption: caption, narration };
 }
 

@@ -1,5 +1,6 @@
 import { getFileExtension } from '@/data/draft/source-files';
 
+import { joinPanelText } from './content-edits';
 import type { Panel, Section } from './lesson-schemas';
 
 const SECONDS_PER_PICTURE = 8;
@@ -18,8 +19,8 @@ export function getChapters(sections: Section[], panels: Panel[]): Chapter[] {
 }
 
 export function estimateReadingMinutes(panels: Panel[]): number {
-  const texts = panels.flatMap((panel) => [panel.caption, ...panel.bubbles.map((bubble) => bubble.text)]);
-  const seconds = panels.length * SECONDS_PER_PICTURE + texts.join('').length / CHARACTERS_PER_SECOND;
+  const characterCount = panels.map(joinPanelText).join('').length;
+  const seconds = panels.length * SECONDS_PER_PICTURE + characterCount / CHARACTERS_PER_SECOND;
   return Math.ceil(seconds / 60);
 }
 

@@ -3,10 +3,11 @@ import { observable, when } from '@legendapp/state';
 import { rejectOnAbort } from '@/lib/abort';
 import type { SystemMonitor } from '@/services/system-monitor';
 
-/** Connection and foreground state. Requests are paused while the app lacks either. */
+/** The phone's state. Requests are paused while the app is offline or in the background. */
 export function createSystemState(monitor: SystemMonitor) {
   const isOnline$ = observable(true);
   const isForeground$ = observable(true);
+  const isScreenReaderEnabled$ = observable(false);
   let pauseCount = 0;
 
   monitor.observeConnection((isOnline) => {
@@ -17,13 +18,20 @@ export function createSystemState(monitor: SystemMonitor) {
     if (!isForeground) pauseCount += 1;
     isForeground$.set(isForeground);
   });
+  monitor.observeScreenReader((isEnabled) => isScreenReaderEnabled$.set(isEnabled));
 
   async function waitWhilePaused(signal: AbortSignal): Promise<void> {
     const resumed = when(() => isOnline$.get() && isForeground$.get());
     await rejectOnAbort(resumed, signal);
   }
 
-  return { isOnline$, isForeground$, waitWhilePaused, getPauseCount: () => pauseCount };
+  return {
+    isOnline$,
+    isForeground$,
+    isScreenReaderEnabled$,
+    waitWhilePaused,
+    getPauseCount: () => pauseCount,
+  };
 }
 
 export type SystemState = ReturnType<typeof createSystemState>;

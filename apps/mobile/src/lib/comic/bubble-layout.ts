@@ -43,7 +43,7 @@ export function getBubbleLayouts(
   const topCount = Math.ceil(bubbles.length / 2);
   const margins = {
     stacked: { marginTop: 0, marginBottom: STACKED_BUBBLE_GAP },
-    top: { marginTop: 0, marginBottom: TAIL_CLEARANCE - Math.floor(TOP_OVERLAP_RATIO * imageSize) },
+    top: { marginTop: 0, marginBottom: TAIL_CLEARANCE - getTopOverlap(imageSize) },
     bottom: { marginTop: TAIL_CLEARANCE - Math.floor(BOTTOM_OVERLAP_RATIO * imageSize), marginBottom: 0 },
   };
 
@@ -61,6 +61,11 @@ export function getBubbleLayouts(
     });
   }
   return { topBubbles: layouts.slice(0, topCount), bottomBubbles: layouts.slice(topCount) };
+}
+
+/** Returns how far a top bubble, with its tail, reaches into the art. */
+export function getTopOverlap(imageSize: number): number {
+  return Math.floor(TOP_OVERLAP_RATIO * imageSize);
 }
 
 function getBubblePosition(bubbleIndex: number, topCount: number): BubbleLayout['position'] {

@@ -1,5 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
 import type { SystemMonitor } from '../system-monitor';
 
@@ -44,5 +44,10 @@ export const deviceSystemMonitor: SystemMonitor = {
 
     AppState.addEventListener('change', (status) => notifyListener(isForeground(status)));
     notifyListener(isForeground(AppState.currentState));
+  },
+
+  observeScreenReader(listener) {
+    AccessibilityInfo.addEventListener('screenReaderChanged', listener);
+    void AccessibilityInfo.isScreenReaderEnabled().then(listener);
   },
 };

@@ -1,0 +1,42 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { LessonBoundary } from '@/components/lesson/lesson-boundary';
+import { LessonViewer } from '@/components/lesson/lesson-viewer';
+import { LessonActions } from '@/components/library/lesson-actions';
+import { useReportActions } from '@/components/lesson/use-report-problem';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+
+export default function LessonScreen() {
+  const { lessonId, mode, sectionId } = useLocalSearchParams<{
+    lessonId: string;
+    mode?: string;
+    sectionId?: string;
+  }>();
+  const { goToLibrary } = useAppNavigation();
+  const reportActions = useReportActions(lessonId);
+  const [areActionsOpen, setAreActionsOpen] = useState(false);
+
+  return (
+    <>
+      <LessonBoundary lessonId={lessonId}>
+        <LessonViewer
+          key={lessonId}
+          lessonId={lessonId}
+          mode={mode === 'summary' || mode === 'transcript' ? mode : 'comic'}
+          sectionId={sectionId}
+          onOpenActions={() => setAreActionsOpen(true)}
+        />
+      </LessonBoundary>
+      {/* Outside the boundary, which unmounts its children when the lesson is deleted. */}
+      {areActionsOpen && (
+        <LessonActions
+          lessonId={lessonId}
+          extraActions={reportActions}
+          onDeleted={goToLibrary}
+          onClose={() => setAreActionsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

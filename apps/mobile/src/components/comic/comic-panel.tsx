@@ -1,0 +1,91 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { describePanel } from '@/data/lessons/lesson-outline';
+import type { Panel } from '@/data/lessons/lesson-schemas';
+import { useIsPanelRequested } from '@/hooks/use-generation-progress';
+import { usePanelCount } from '@/hooks/use-lesson';
+import { PANEL_GAP } from '@/lib/comic/panel-frame';
+import { playHaptic } from '@/lib/haptics';
+
+import { FailedArt } from './failed-art';
+import { LetteredPanel } from './lettered-panel';
+import type { PanelModal } from './panel-modals';
+import { PendingArt } from './pending-art';
+import { PinchableView } from './pinchable-view';
+import { RedrawIndicator } from './redraw-indicator';
+
+/** An image that cannot be decoded shows as failed, and a failed panel as pending during its redraw. */
+function getDisplayedStatus(panel: Panel, isUnreadable: boolean, isRequested: boolean): Panel['imageStatus'] {
+  if (panel.imageStatus !== 'failed' && !isUnreadable) return panel.imageStatus;
+  return isRequested ? 'pending' : 'failed';
+}
+
+interface ComicPanelProps {
+  panel: Panel;
+  onPress: () => void;
+  onOpenModal: (modal: PanelModal) => void;
+}
+
+export function ComicPanel({ panel, onPress, onOpenModal }: ComicPanelProps) {
+  const { lessonId, order: panelIndex } = panel;
+  const panelCount = usePanelCount(lessonId);
+  const isRequested = useIsPanelRequested(panel.id);
+  const [unreadablePath, setUnreadablePath] = useState<Panel['imagePath']>();
+  const imageStatus = getDisplayedStatus(panel, unreadablePath === panel.imagePath, isRequested);
+
+  function openActions(): void {
+    onOpenModal({ type: 'actions', panelIndex });
+  }
+
+  function handleLongPress(): void {
+    playHaptic('medium');
+    openActions();
+  }
+
+  const actionsButton = (
+    <IconButton
+      icon={Ellipsis}
+      label={`Options for panel ${panelIndex + 1}`}
+      variant="scrim"
+      size={26}
+      iconSize={16}
+      onPress={openActions}
+    />
+  );
+
+  return (
+    <PinchableView
+      testID={`comic-panel-${panelIndex + 1}`}
+      onZoom={(transform) => {
+        if (imageStatus === 'done') onOpenModal({ type: 'zoom', panelIndex, transform });
+      }}
+    >
+      {/* A sibling of the buttons: iOS hides the descendants of an accessible element. */}
+      <Pressable
+        role="img"
+        aria-label={describePanel(panel, panelCount)}
+        onPress={onPress}
+        onLongPress={handleLongPress}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.panel}>
+        <LetteredPanel
+          panel={{ ...panel, imageStatus }}
+          cornerButton={actionsButton}
+          onImageError={() => setUnreadablePath(panel.imagePath)}
+        >
+          {imageStatus === 'pending' && <PendingArt lessonId={lessonId} isRequested={isRequested} />}
+          {imageStatus === 'failed' && <FailedArt panel={panel} />}
+          {imageStatus === 'done' && isRequested && <RedrawIndicator />}
+        </LetteredPanel>
+      </View>
+    </PinchableView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: PANEL_GAP / 2, pointerEvents: 'box-none' },
+});

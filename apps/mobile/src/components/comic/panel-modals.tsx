@@ -1,0 +1,44 @@
+import { usePanel } from '@/hooks/use-lesson';
+import { IDENTITY_TRANSFORM, ZOOM_STEP, type ZoomTransform } from '@/lib/comic/zoom';
+
+import { PanelActionSheet } from './panel-action-sheet';
+import { PanelRedrawForm, PanelTextForm } from './panel-forms';
+import { PanelZoomModal } from './panel-zoom-modal';
+
+const ENLARGED_TRANSFORM = { ...IDENTITY_TRANSFORM, scale: ZOOM_STEP };
+
+export type PanelModal =
+  | { type: 'actions' | 'edit' | 'redraw'; panelIndex: number }
+  | { type: 'zoom'; panelIndex: number; transform: ZoomTransform };
+
+interface PanelModalsProps {
+  lessonId: string;
+  modal: PanelModal;
+  onChange: (modal: PanelModal | null) => void;
+}
+
+/** Rendered outside the list, which can unmount a panel while its form is open. */
+export function PanelModals({ lessonId, modal, onChange }: PanelModalsProps) {
+  const { panelIndex } = modal;
+  const panel = usePanel(lessonId, panelIndex);
+  if (!panel) return null;
+
+  const modalProps = { panel, onClose: () => onChange(null) };
+  switch (modal.type) {
+    case 'actions':
+      return (
+        <PanelActionSheet
+          {...modalProps}
+          onEnlarge={() => onChange({ type: 'zoom', panelIndex, transform: ENLARGED_TRANSFORM })}
+          onEdit={() => onChange({ type: 'edit', panelIndex })}
+          onRedraw={() => onChange({ type: 'redraw', panelIndex })}
+        />
+      );
+    case 'edit':
+      return <PanelTextForm {...modalProps} />;
+    case 'redraw':
+      return <PanelRedrawForm {...modalProps} />;
+    case 'zoom':
+      return <PanelZoomModal {...modalProps} initialTransform={modal.transform} />;
+  }
+}

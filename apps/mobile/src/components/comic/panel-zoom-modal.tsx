@@ -1,0 +1,119 @@
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { FloatingSurface } from '@/components/ui/floating-surface';
+import { IconButton } from '@/components/ui/icon-button';
+import { ModalFrame } from '@/components/ui/modal-frame';
+import { Text } from '@/components/ui/text';
+import { TopBar } from '@/components/ui/top-bar';
+import { Transition } from '@/components/ui/transition';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { describePanel } from '@/data/lessons/lesson-outline';
+import type { Panel } from '@/data/lessons/lesson-schemas';
+import { usePanelCount } from '@/hooks/use-lesson';
+import { useModal } from '@/hooks/use-modal';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { PANEL_GAP } from '@/lib/comic/panel-frame';
+import { MIN_ZOOM_SCALE, ZOOM_STEP, type ZoomTransform } from '@/lib/comic/zoom';
+
+import { LetteredPanel } from './lettered-panel';
+import { useZoom } from './use-zoom';
+
+const DOUBLE_TAP_SCALE = 2.5;
+
+interface PanelZoomModalProps {
+  panel: Panel;
+  initialTransform: ZoomTransform;
+  onClose: () => void;
+}
+
+export function PanelZoomModal({ panel, initialTransform, onClose }: PanelZoomModalProps) {
+  const modal = useModal(onClose);
+  const { pageWidth } = usePageMetrics();
+  const panelCount = usePanelCount(panel.lessonId);
+  const zoom = useZoom(initialTransform);
+  const { transform, scaleContent, animateScale, translateContent, resetZoom } = zoom;
+  const title = `Panel ${panel.order + 1}`;
+
+  const pinchGesture = usePinchGesture({
+    onUpdate: (event) => {
+      scaleContent(event.scaleChange, { x: event.focalX, y: event.focalY });
+    },
+  });
+  const panGesture = usePanGesture({
+    averageTouches: true,
+    onUpdate: (event) => {
+      translateContent(event.changeX, event.changeY);
+    },
+  });
+  const doubleTapGesture = useTapGesture({
+    numberOfTaps: 2,
+    maxDistance: 24,
+    onActivate: ({ x, y }) => {
+      if (transform.get().scale > MIN_ZOOM_SCALE) resetZoom();
+      else animateScale(DOUBLE_TAP_SCALE, { x, y });
+    },
+  });
+  const gesture = useSimultaneousGestures(pinchGesture, panGesture, doubleTapGesture);
+
+  const zoomButtons = (
+    <FloatingSurface>
+      <IconButton
+        icon={ZoomOut}
+        label="Zoom out"
+        variant="plain"
+        onPress={() => animateScale(1 / ZOOM_STEP)}
+      />
+      <IconButton icon={ZoomIn} label="Zoom in" variant="plain" onPress={() => animateScale(ZOOM_STEP)} />
+    </FloatingSurface>
+  );
+
+  return (
+    <ModalFrame
+      modal={modal}
+      label={`${title}, enlarged`}
+      scrimColor="background"
+      onRequestClose={modal.dismiss}
+      style={styles.frame}
+    >
+      <Transition isVisible={modal.phase === 'open'} durationName="scrim" style={styles.page}>
+        <TopBar backVariant="close" onBack={modal.dismiss} trailing={zoomButtons}>
+          <Text
+            variant="headline"
+            role="heading"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >{`${title} of ${panelCount}`}</Text>
+        </TopBar>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} onLayout={zoom.onViewportLayout} style={styles.viewport}>
+            <Animated.View
+              accessible
+              role="img"
+              aria-label={describePanel(panel, panelCount)}
+              onLayout={zoom.onContentLayout}
+              style={[styles.content, { width: pageWidth }, zoom.contentStyle]}
+            >
+              <LetteredPanel panel={panel} />
+            </Animated.View>
+          </View>
+        </GestureDetector>
+      </Transition>
+    </ModalFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { padding: 0 },
+  page: { flex: 1, alignSelf: 'stretch' },
+  viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  content: { paddingVertical: PANEL_GAP / 2 },
+});

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Halftone } from '@/components/art/halftone';
+import { NumberBox } from '@/components/art/number-box';
+import { Text } from '@/components/ui/text';
+import { FIXED_COLORS } from '@/constants/colors';
+import { PAGE_MARGIN, SPACING } from '@/constants/layout';
+import type { Section } from '@/data/lessons/lesson-schemas';
+import { useLessonTheme } from '@/hooks/use-lesson';
+import { FRAME_STROKE_WIDTH } from '@/lib/comic/panel-frame';
+import { getRowDirectionStyle } from '@/lib/text-style';
+
+// The band is wider than the page, so that its rotated ends are clipped.
+const BAND_OVERHANG = 24;
+
+export function SectionHeading({ section }: { section: Section }) {
+  const { primaryColor } = useLessonTheme(section.lessonId);
+
+  return (
+    <View style={styles.clip}>
+      <View style={[styles.band, getRowDirectionStyle(section.heading), { backgroundColor: primaryColor }]}>
+        <Halftone pitch={7} />
+        <NumberBox value={section.order + 1} />
+        <Text variant="lettering" role="heading" style={styles.title}>
+          {section.heading}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  clip: { paddingVertical: 14, overflow: 'hidden' },
+  band: {
+    minHeight: 56,
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginHorizontal: -BAND_OVERHANG,
+    paddingHorizontal: BAND_OVERHANG + PAGE_MARGIN,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: FRAME_STROKE_WIDTH,
+    borderBottomWidth: FRAME_STROKE_WIDTH,
+    borderColor: FIXED_COLORS.outline,
+    transform: [{ rotate: '-3deg' }],
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,86 @@
+import {
+  LegendList,
+  type LegendListProps,
+  type LegendListRenderItemProps,
+} from '@legendapp/list/react-native';
+import type { Observable } from '@legendapp/state';
+import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useBottomInsets } from '@/hooks/use-bottom-insets';
+import { applyScrollEvent, createScrollState, type ScrollState } from '@/lib/scroll-state';
+
+import { LessonHeader } from './lesson-header';
+
+/** The props that the viewer passes to each mode. */
+export interface ModeProps {
+  lessonId: string;
+  /** The section to open at. */
+  sectionId: string | undefined;
+  scrollState$: Observable<ScrollState>;
+}
+
+export interface LessonListOptions extends Omit<ModeProps, 'sectionId'> {
+  /** The row to open at. Below 1, the list opens at the lesson's header. */
+  initialIndex?: number;
+  /** Shown between the lesson's header and the rows. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  onEndChange?: (isAtEnd: boolean) => void;
+}
+
+type ForwardedProp =
+  'alwaysRender' | 'estimatedItemSize' | 'drawDistance' | 'viewabilityConfig' | 'onViewableItemsChanged';
+
+interface LessonListProps<Item> extends LessonListOptions, Pick<LegendListProps<Item>, ForwardedProp> {
+  data: Item[];
+  renderItem: (props: LegendListRenderItemProps<Item>) => ReactNode;
+}
+
+/** The scrolling page of a mode. Rows are keyed by index: a lesson never adds or reorders them. */
+export function LessonList<Item>({
+  lessonId,
+  scrollState$,
+  initialIndex = 0,
+  onEndChange,
+  header,
+  footer,
+  ...listProps
+}: LessonListProps<Item>) {
+  const { barInset } = useBottomInsets();
+  const isReady = useRef(false);
+
+  useLayoutEffect(() => {
+    scrollState$.set(createScrollState(initialIndex > 0));
+  }, [initialIndex, scrollState$]);
+
+  return (
+    <LegendList
+      {...listProps}
+      keyExtractor={(_item, index) => String(index)}
+      recycleItems={false}
+      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+      ListHeaderComponent={
+        <View>
+          <LessonHeader lessonId={lessonId} />
+          {header}
+        </View>
+      }
+      ListFooterComponent={<View style={{ paddingBottom: barInset }}>{footer}</View>}
+      onReady={() => {
+        isReady.current = true;
+      }}
+      onScroll={(event) => {
+        // The scroll to initialIndex is not the learner's.
+        if (!isReady.current) return;
+        scrollState$.set((state) => applyScrollEvent(state, event.nativeEvent));
+        onEndChange?.(scrollState$.isAtEnd.peek());
+      }}
+      style={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+});
