@@ -26,6 +26,10 @@ export function useAppNavigation() {
     pushRoute: (href: Href) => throttleNavigation(() => router.push(href)),
     replaceRoute: (href: Href) => throttleNavigation(() => router.replace(href)),
     goToLibrary: () => throttleNavigation(() => router.dismissTo('/')),
+    goToCreate: () =>
+      throttleNavigation(() =>
+        router.canDismiss() ? router.dismissTo('/create') : router.navigate('/create'),
+      ),
     /** Opens the Library when there is no history, as after a deep link. */
     goBack: () => throttleNavigation(() => (router.canGoBack() ? router.back() : router.replace('/'))),
   };

@@ -1,10 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
-import { type LayoutRectangle, ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
 
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { THEMES } from '@/data/themes/themes';
-import { useLayoutSize } from '@/hooks/use-layout-size';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { useScrollIntoView } from '@/hooks/use-scroll-into-view';
 import { playHaptic } from '@/lib/haptics';
 
 import { ThemeCard } from './theme-card';
@@ -22,27 +22,18 @@ interface ThemeGridProps {
 export function ThemeGrid({ selectedThemeId, onSelect, bottomInset = 0 }: ThemeGridProps) {
   const { pageWidth } = usePageMetrics();
   const cardWidth = Math.floor((pageWidth - 2 * PAGE_MARGIN - COLUMN_GAP) / 2);
-  const scrollViewRef = useRef<ScrollViewInstance>(null);
-  const hasScrolled = useRef(false);
-  const { size: viewportSize, onLayout } = useLayoutSize();
   const [initialThemeId] = useState(selectedThemeId);
   const [initialCardLayout, setInitialCardLayout] = useState<LayoutRectangle | null>(null);
-
-  useEffect(() => {
-    if (!viewportSize || !initialCardLayout || hasScrolled.current) return;
-    hasScrolled.current = true;
-    const { y, height } = initialCardLayout;
-    if (y + height <= viewportSize.height) return;
-    scrollViewRef.current?.scrollTo({ y: y - (viewportSize.height - height) / 2, animated: false });
-  }, [initialCardLayout, viewportSize]);
+  const scrollViewProps = useScrollIntoView(initialCardLayout, { isAnimated: false });
 
   function selectTheme(themeId: string): void {
+    setInitialCardLayout(null);
     playHaptic('selection');
     onSelect(themeId);
   }
 
   return (
-    <ScrollView ref={scrollViewRef} onLayout={onLayout} style={styles.scrollView}>
+    <ScrollView {...scrollViewProps} style={styles.scrollView}>
       <View role="radiogroup" aria-label="Theme" style={[styles.grid, { marginBottom: bottomInset }]}>
         {THEMES.map((theme) => (
           <ThemeCard

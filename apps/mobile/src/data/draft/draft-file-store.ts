@@ -24,7 +24,7 @@ export function createDraftFileStore(storage: Storage, picker: DocumentPicker) {
       await deleteFile();
       const rejection = validateFileMetadata(document) ?? (await moveAndValidate(document));
       isAccepted = rejection === null;
-      return { name: document.name, sizeBytes: document.sizeBytes, rejection };
+      return { name: document.name, sizeBytes: document.sizeBytes, rejection, previousErrorCode: null };
     } finally {
       if (!isAccepted) await deleteFile();
       await clearPickerCache();
@@ -32,13 +32,13 @@ export function createDraftFileStore(storage: Storage, picker: DocumentPicker) {
   }
 
   /** Returns `null` for a prompt lesson, and once the source has been deleted. */
-  async function importLessonSource({ id, sourceName }: LessonRecord): Promise<DraftFile | null> {
+  async function importLessonSource({ id, sourceName, errorCode }: LessonRecord): Promise<DraftFile | null> {
     await deleteFile();
     const files = await storage.listFiles(getLessonDirectory(id));
     const source = files.find((file) => file.path === getSourcePath(id));
     if (!source || sourceName === null) return null;
     await storage.copyFile(source.path, DRAFT_FILE_PATH);
-    return { name: sourceName, sizeBytes: source.sizeBytes, rejection: null };
+    return { name: sourceName, sizeBytes: source.sizeBytes, rejection: null, previousErrorCode: errorCode };
   }
 
   return { importDocument, importLessonSource, deleteFile, clearPickerCache };

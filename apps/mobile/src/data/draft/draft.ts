@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { countCharacters } from '@/lib/text';
+
 import type { FileRejection } from './source-files';
 
 export const MIN_PROMPT_LENGTH = 3;
@@ -11,6 +13,8 @@ export interface DraftFile {
   sizeBytes: number;
   /** A rejected file is displayed, but no copy of it is kept. */
   rejection: FileRejection | null;
+  /** The `errorCode` of the lesson that this file was restored from. */
+  previousErrorCode: string | null;
 }
 
 /** The request that Create and the Theme Picker edit. */
@@ -25,8 +29,8 @@ export interface Draft {
   replacedLessonId: string | null;
 }
 
-const promptSchema = z.string().max(MAX_PROMPT_LENGTH).trim().min(MIN_PROMPT_LENGTH);
-const focusSchema = z.string().max(MAX_FOCUS_LENGTH);
+const promptSchema = z.string().trim().min(MIN_PROMPT_LENGTH).max(MAX_PROMPT_LENGTH);
+const focusSchema = z.string().trim().max(MAX_FOCUS_LENGTH);
 
 export function createEmptyDraft(sourceType: Draft['sourceType']): Draft {
   return { sourceType, prompt: '', file: null, focus: '', themeId: null, replacedLessonId: null };
@@ -38,7 +42,20 @@ export function isDraftValid({ sourceType, prompt, file, focus }: Draft): boolea
   return hasValidSource && focusSchema.safeParse(focus).success;
 }
 
+/** False for an empty prompt, which needs no error message. */
+export function isPromptTooShort(prompt: string): boolean {
+  const characterCount = countCharacters(prompt.trim());
+  return characterCount > 0 && characterCount < MIN_PROMPT_LENGTH;
+}
+
 /** True if restoring another request would overwrite the learner's input. */
 export function hasDraftInput({ prompt, file, focus }: Draft): boolean {
   return prompt.trim() !== '' || focus.trim() !== '' || file?.rejection === null;
+}
+
+/** Appends `topic` to `focus` as a sentence of its own. */
+export function appendFocusTopic(focus: string, topic: string): string {
+  const text = focus.trim();
+  if (text === '') return `${topic}.`;
+  return /[.!?,;:。！？]$/.test(text) ? `${text} ${topic}.` : `${text}. ${topic}.`;
 }

@@ -1,3 +1,5 @@
+import type { FileRejection } from '@/data/draft/source-files';
+
 import { type AppErrorCode, getErrorCode } from './app-error';
 
 export interface ErrorDescription {
@@ -150,6 +152,26 @@ const ERROR_DESCRIPTIONS: Record<AppErrorCode, ErrorDescription> = {
     advice: 'Please try again.',
     isRetryable: true,
   },
+};
+
+export const FILE_REJECTION_DESCRIPTIONS: Record<
+  FileRejection,
+  Pick<ErrorDescription, 'message' | 'advice'>
+> = {
+  too_large: { message: 'This file is over the 20 MB limit', advice: 'Try just the chapter you need.' },
+  unsupported_type: {
+    message: 'We can’t read this kind of file',
+    advice: 'Save or export it as PDF, PPTX, TXT or MD.',
+  },
+  empty: {
+    message: 'This file is empty',
+    advice: 'Check that your notes are saved in it, or choose another.',
+  },
+  not_utf8: {
+    message: 'We can’t read the text in this file',
+    advice: 'Save the file as UTF-8 (look for Encoding under Save As), then choose it again.',
+  },
+  too_much_text: ERROR_DESCRIPTIONS.source_too_large,
 };
 
 /** `code` is a string because a stored `errorCode` can come from another app version. */

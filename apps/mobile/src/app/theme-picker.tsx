@@ -1,0 +1,68 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+
+import { OfflineBanner } from '@/components/create/offline-banner';
+import { useDraftSubmission } from '@/components/create/use-draft-submission';
+import { ThemeGrid } from '@/components/themes/theme-grid';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { ErrorBanner } from '@/components/ui/error-banner';
+import { Footer } from '@/components/ui/footer';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { TopBar } from '@/components/ui/top-bar';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { isDraftValid } from '@/data/draft/draft';
+import { getTheme } from '@/data/themes/themes';
+import { useAppData } from '@/hooks/use-app-data';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useSettings } from '@/hooks/use-settings';
+
+export default function ThemePickerScreen() {
+  const { updateDraft } = useAppData().draft;
+  const { goToCreate } = useAppNavigation();
+  const { draft, isSubmitting, error, generateLesson } = useDraftSubmission();
+  const { defaultThemeId } = useSettings();
+  const isOnline = useIsOnline();
+  const isValid = isDraftValid(draft);
+  const theme = getTheme(draft.themeId ?? defaultThemeId);
+
+  return (
+    <Screen testID="theme-picker-screen">
+      <TopBar
+        title="Choose a theme"
+        titleVariant="title2"
+        subtitle={draft.sourceType === 'file' ? draft.file?.name : draft.prompt.trim()}
+        onBack={goToCreate}
+      />
+      <ThemeGrid selectedThemeId={theme.id} onSelect={(themeId) => updateDraft({ themeId })} />
+      <Footer>
+        {!isValid && (
+          <Banner
+            tone="warning"
+            title="There’s nothing to generate yet"
+            message="Go back to choose a file or ask a question."
+          />
+        )}
+        {!isOnline && <OfflineBanner />}
+        {isOnline && error !== null && <ErrorBanner error={error} />}
+        <Text
+          variant="footnote"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          Your material is sent to OpenAI to make the lesson.
+        </Text>
+        <Button
+          label="Generate"
+          suffix={`with ${theme.name}`}
+          icon={Sparkles}
+          isLoading={isSubmitting}
+          disabled={!isOnline || !isValid}
+          onPress={() => void generateLesson(theme.id)}
+        />
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,128 @@
+import FileUp from 'lucide-react-native/icons/file-up';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { TextField } from '@/components/ui/text-field';
+import { DISABLED_OPACITY, PAGE_MARGIN, SPACING } from '@/constants/layout';
+import { isPromptTooShort, MAX_FOCUS_LENGTH, MAX_PROMPT_LENGTH, MIN_PROMPT_LENGTH } from '@/data/draft/draft';
+import type { Theme } from '@/data/themes/themes';
+import { useAppData } from '@/hooks/use-app-data';
+import { useDraft } from '@/hooks/use-draft';
+
+import { FileSource } from './file-source';
+import { FocusTopics } from './focus-topics';
+import { PromptSuggestions } from './prompt-suggestions';
+import { useFieldScroll } from './use-field-scroll';
+
+const TEXT_AREA_HEIGHT = 132;
+
+const SOURCE_OPTIONS = [
+  { value: 'file', label: 'Upload file', icon: FileUp },
+  { value: 'prompt', label: 'Ask', icon: MessageCircleQuestionMark },
+] as const;
+
+function FormRow({ disabled, style, ...viewProps }: ViewProps & { disabled: boolean }) {
+  return (
+    <View aria-disabled={disabled} {...viewProps} style={[styles.row, disabled && styles.disabled, style]} />
+  );
+}
+
+interface CreateFormProps {
+  /** Scrolls with the fields, so that it leaves them room above the keyboard. */
+  header: ReactNode;
+  theme: Theme;
+  disabled: boolean;
+}
+
+export function CreateForm({ header, theme, disabled }: CreateFormProps) {
+  const { updateDraft } = useAppData().draft;
+  const { sourceType, prompt, file, focus } = useDraft();
+  const { scrollViewProps, storeFieldLayout, editedField, setEditedField } = useFieldScroll();
+  const [wasFocusEdited, setWasFocusEdited] = useState(false);
+  const hasAcceptedFile = sourceType === 'file' && file?.rejection === null;
+  const isFocusExpanded = wasFocusEdited || hasAcceptedFile || focus !== '';
+  const hasShortPrompt = editedField !== 'prompt' && isPromptTooShort(prompt);
+
+  return (
+    <ScrollView
+      {...scrollViewProps}
+      testID="create-form"
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      {header}
+      <SegmentedControl
+        label="Source"
+        options={SOURCE_OPTIONS}
+        value={sourceType}
+        onChange={(value) => updateDraft({ sourceType: value })}
+        disabled={disabled}
+        style={styles.row}
+      />
+      {sourceType === 'file' && (
+        <FormRow disabled={disabled}>
+          <FileSource theme={theme} disabled={disabled} />
+        </FormRow>
+      )}
+      {sourceType === 'prompt' && (
+        <>
+          <FormRow disabled={disabled} onLayout={(event) => storeFieldLayout('prompt', event)}>
+            <TextField
+              label="Question or notes"
+              isLabelHidden
+              placeholder="Ask a question or paste your notes"
+              multiline
+              minHeight={TEXT_AREA_HEIGHT}
+              maxCharacterCount={MAX_PROMPT_LENGTH}
+              error={hasShortPrompt ? `Type at least ${MIN_PROMPT_LENGTH} characters.` : undefined}
+              readOnly={disabled}
+              value={prompt}
+              onChangeText={(text) => updateDraft({ prompt: text })}
+              onFocus={() => setEditedField('prompt')}
+              onBlur={() => setEditedField(null)}
+            />
+          </FormRow>
+          <FormRow disabled={disabled}>
+            <PromptSuggestions theme={theme} disabled={disabled} />
+          </FormRow>
+        </>
+      )}
+      <FormRow disabled={disabled} onLayout={(event) => storeFieldLayout('focus', event)}>
+        <TextField
+          label="Focus"
+          isOptional
+          placeholder="Anything to spend more time on?"
+          multiline
+          numberOfLines={isFocusExpanded ? undefined : 1}
+          minHeight={isFocusExpanded ? TEXT_AREA_HEIGHT : undefined}
+          maxCharacterCount={MAX_FOCUS_LENGTH}
+          readOnly={disabled}
+          value={focus}
+          onChangeText={(text) => updateDraft({ focus: text })}
+          onFocus={() => {
+            setEditedField('focus');
+            setWasFocusEdited(true);
+          }}
+          onBlur={() => setEditedField(null)}
+        />
+      </FormRow>
+      {isFocusExpanded && (
+        <FormRow disabled={disabled} style={styles.topics}>
+          <FocusTopics theme={theme} disabled={disabled} />
+        </FormRow>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
+  content: { paddingBottom: SPACING.xl },
+  row: { gap: SPACING.sm, marginTop: SPACING.lg, marginHorizontal: PAGE_MARGIN },
+  topics: { marginTop: SPACING.sm },
+  disabled: { opacity: DISABLED_OPACITY },
+});

@@ -1,0 +1,57 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PanelThumbnail } from '@/components/art/panel-thumbnail';
+import { Text } from '@/components/ui/text';
+import { FIXED_COLORS } from '@/constants/colors';
+import { RADII, SPACING } from '@/constants/layout';
+import { getHardShadow } from '@/constants/shadows';
+import { getThemeArt } from '@/constants/theme-art';
+import type { Theme } from '@/data/themes/themes';
+import { useColors } from '@/hooks/use-colors';
+
+import { DocumentIcon } from './document-icon';
+
+/** The state before a file is chosen. `children` is the button that opens the picker. */
+export function UploadCard({ theme, children }: PropsWithChildren<{ theme: Theme }>) {
+  const colors = useColors();
+  return (
+    <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.borderStrong }]}>
+      <View style={styles.illustration}>
+        <DocumentIcon formatLabel="PDF" color={colors.outline} width={64} />
+        <ArrowRight size={22} strokeWidth={2.5} color={colors.textPrimary} />
+        <PanelThumbnail
+          theme={theme}
+          imageSource={getThemeArt(theme).celebration}
+          size={88}
+          style={styles.panel}
+        />
+      </View>
+      {children}
+      <Text variant="footnote" color="textSecondary" align="center">
+        {'PDF, PPTX, TXT or MD\nUp to 20 MB, and 60 pages for a PDF'}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 260,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: RADII.card,
+  },
+  illustration: { flexDirection: 'row', alignItems: 'center', gap: 14, marginBottom: SPACING.sm },
+  panel: {
+    borderWidth: 2,
+    borderColor: FIXED_COLORS.outline,
+    boxShadow: getHardShadow(4),
+    transform: [{ rotate: '4deg' }],
+  },
+});

@@ -1,0 +1,101 @@
+import { useIsFocused, useRouter } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Footer } from '@/components/ui/footer';
+import { KeepAwake } from '@/components/ui/keep-awake';
+import { Screen } from '@/components/ui/screen';
+import { TopBar } from '@/components/ui/top-bar';
+import { PAGE_MARGIN, SPACING } from '@/constants/layout';
+import { hasDraftInput } from '@/data/draft/draft';
+import { type GenerationState, isJobActive } from '@/data/generation/generation-state';
+import { hasStory } from '@/data/lessons/lesson-schemas';
+import { getTheme } from '@/data/themes/themes';
+import { useAppData } from '@/hooks/use-app-data';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useLessonContent } from '@/hooks/use-lesson';
+
+import { DiscardDialog } from './discard-dialog';
+import { GenerationActions } from './generation-actions';
+import { PagePreview } from './page-preview';
+import { StatusMessage } from './status-message';
+import { describeSteps } from './step-descriptions';
+import { StepList } from './step-list';
+import { useGenerationHaptics } from './use-generation-haptics';
+
+interface GenerationViewProps {
+  state: GenerationState;
+  isDiscarding: boolean;
+  onDiscard: () => void;
+}
+
+export function GenerationView({ state, isDiscarding, onDiscard }: GenerationViewProps) {
+  const { record, phase } = state;
+  const { draft, generator } = useAppData();
+  const router = useRouter();
+  const { goBack } = useAppNavigation();
+  const isFocused = useIsFocused();
+  const content = useLessonContent(record.id);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const theme = getTheme(record.themeId);
+  useGenerationHaptics(state);
+
+  const shouldOpenLesson = phase === 'ready' && isFocused && !isConfirming && !isDiscarding;
+  useEffect(() => {
+    if (shouldOpenLesson) router.replace(`/lesson/${record.id}`);
+  }, [record.id, router, shouldOpenLesson]);
+
+  function cancelJob(): void {
+    if (!state.isFirstRun) void generator.stopLesson(record.id);
+    else if (hasStory(record) || hasDraftInput(draft.draft$.peek())) setIsConfirming(true);
+    else onDiscard();
+  }
+
+  return (
+    <Screen testID="generating-screen" theme={theme} gradientHeight={420}>
+      {isFocused && isJobActive(state) && <KeepAwake />}
+      <TopBar
+        backVariant="collapse"
+        onBack={goBack}
+        trailing={
+          isJobActive(state) && (
+            <Button
+              label="Cancel"
+              variant="floating"
+              size="medium"
+              isLoading={isDiscarding}
+              onPress={cancelJob}
+            />
+          )
+        }
+      />
+      <ScrollView tabIndex={0} style={styles.scrollView} contentContainerStyle={styles.content}>
+        <PagePreview
+          title={record.title}
+          theme={theme}
+          panels={content?.panels}
+          isRunning={phase === 'running'}
+        />
+        <StatusMessage state={state} />
+        <StepList steps={describeSteps(state, content?.sections.length ?? 0)} theme={theme} />
+      </ScrollView>
+      <Footer>
+        <GenerationActions state={state} />
+      </Footer>
+      {isConfirming && (
+        <DiscardDialog record={record} onConfirm={onDiscard} onClose={() => setIsConfirming(false)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
+  content: {
+    alignItems: 'center',
+    paddingTop: 18,
+    paddingBottom: SPACING.xl,
+    paddingHorizontal: PAGE_MARGIN,
+  },
+});

@@ -1,0 +1,59 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { StyleSheet, View } from 'react-native';
+
+import { Halftone } from '@/components/art/halftone';
+import { PanelThumbnail } from '@/components/art/panel-thumbnail';
+import { Spinner } from '@/components/ui/progress-ring';
+import { Text } from '@/components/ui/text';
+import { FIXED_COLORS } from '@/constants/colors';
+import type { Panel } from '@/data/lessons/lesson-schemas';
+import type { Theme } from '@/data/themes/themes';
+import { usePanelActivity } from '@/hooks/use-generation-progress';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { usePanelImageUri } from '@/hooks/use-lesson';
+import { applyAlpha } from '@/lib/theme-colors';
+
+interface PanelTileProps {
+  panel: Panel;
+  theme: Theme;
+  size: number;
+}
+
+export function PanelTile({ panel, theme, size }: PanelTileProps) {
+  const imageUri = usePanelImageUri(panel);
+  const activity = usePanelActivity(panel.id);
+  const isOnline = useIsOnline();
+  const tileSize = { width: size, height: size };
+
+  if (imageUri)
+    return <PanelThumbnail theme={theme} imageSource={imageUri} size={size} style={styles.outline} />;
+  if (activity === 'drawing' && isOnline) {
+    return (
+      <View style={[styles.tile, styles.outline, tileSize, { backgroundColor: theme.tintColor }]}>
+        <Halftone size={tileSize} color={theme.primaryColor} direction="bottomRight" pitch={7} />
+        <Spinner color={theme.primaryColor} strokeWidth={3} />
+      </View>
+    );
+  }
+  if (panel.imageStatus === 'failed') {
+    return (
+      <View style={[styles.tile, styles.outline, tileSize, { backgroundColor: theme.primaryColor }]}>
+        <ImageOff size={22} color={FIXED_COLORS.textOnColor} />
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.tile, styles.pending, tileSize]}>
+      <Text variant="bubble" allowFontScaling={false} style={styles.number}>
+        {panel.order + 1}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  outline: { borderWidth: 2, borderColor: FIXED_COLORS.outline },
+  pending: { borderWidth: 1, borderStyle: 'dashed', borderColor: applyAlpha(FIXED_COLORS.outline, 0.35) },
+  number: { color: applyAlpha(FIXED_COLORS.outline, 0.62) },
+});

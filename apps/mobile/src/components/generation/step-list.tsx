@@ -1,0 +1,99 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { RADII } from '@/constants/layout';
+import type { Theme } from '@/data/themes/themes';
+import { useColors, useThemeColors } from '@/hooks/use-colors';
+
+import { STEP_STATUS_LABELS, type StepDescription } from './step-descriptions';
+import { STEP_ICON_SIZE, StepIcon } from './step-icon';
+
+const CONNECTOR_WIDTH = 2;
+
+function getAccessibleLabel({ label, status, detail }: StepDescription): string {
+  const statusLabel = STEP_STATUS_LABELS[status];
+  return detail && detail !== statusLabel
+    ? `${label}: ${statusLabel}, ${detail}`
+    : `${label}: ${statusLabel}`;
+}
+
+interface StepRowProps {
+  step: StepDescription;
+  theme: Theme;
+  hasConnector: boolean;
+}
+
+function StepRow({ step, theme, hasConnector }: StepRowProps) {
+  const colors = useColors();
+  const { themeText } = useThemeColors(theme);
+  const isPending = step.status === 'pending';
+  const isCurrent = !isPending && step.status !== 'done';
+  const detailColors = {
+    done: colors.textSecondary,
+    pending: colors.textSecondary,
+    running: themeText,
+    paused: colors.warning,
+    interrupted: colors.warning,
+    failed: colors.danger,
+  };
+
+  return (
+    <View accessible role="listitem" aria-label={getAccessibleLabel(step)}>
+      {hasConnector && (
+        <View
+          style={[styles.connector, { backgroundColor: isPending ? colors.border : colors.textPrimary }]}
+        />
+      )}
+      <View style={styles.row}>
+        <StepIcon step={step} ringColor={themeText} />
+        <View style={styles.text}>
+          <Text
+            variant={isCurrent ? 'headline' : 'rowLabel'}
+            color={isPending ? 'textSecondary' : 'textPrimary'}
+          >
+            {step.label}
+          </Text>
+          {step.detail ? (
+            <Text
+              variant={isCurrent ? 'label' : 'footnote'}
+              style={[styles.detail, { color: detailColors[step.status] }]}
+            >
+              {step.detail}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+export function StepList({ steps, theme }: { steps: StepDescription[]; theme: Theme }) {
+  return (
+    <View role="list" style={styles.list}>
+      {steps.map((step, index) => (
+        <StepRow key={step.label} step={step} theme={theme} hasConnector={index > 0} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { width: '100%', maxWidth: 322 },
+  connector: {
+    width: CONNECTOR_WIDTH,
+    height: 14,
+    marginVertical: 4,
+    marginLeft: (STEP_ICON_SIZE - CONNECTOR_WIDTH) / 2,
+    borderRadius: RADII.round,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  detail: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,59 @@
+import { chooseFile, enterPrompt, openCreateTab } from '../support/create-lesson';
+import { expect, test } from '../support/fixtures';
+
+const MEBIBYTE = 1024 * 1024;
+const LONG_FILE_NAME =
+  'Lecture 12 - Oxidative phosphorylation and the electron transport chain (final).markdown';
+
+test('create with a file', async ({ page, device, captureScreen }) => {
+  await openCreateTab(page);
+  await expect(page.getByRole('button', { name: 'Choose a file' })).toBeVisible();
+  await captureScreen('create-upload');
+
+  await chooseFile(page, device, { name: 'Biology textbook.pdf', buffer: Buffer.alloc(25 * MEBIBYTE) });
+  await captureScreen('create-rejected');
+
+  await chooseFile(page, device, { name: LONG_FILE_NAME, buffer: Buffer.from('Notes', 'utf16le') });
+  await captureScreen('create-not-utf8');
+
+  await chooseFile(page, device, { name: 'Biology chapter 8.pdf', buffer: Buffer.alloc(2.5 * MEBIBYTE) });
+  await page
+    .getByRole('textbox', { name: 'Focus' })
+    .fill('The light reactions. I keep mixing up ATP and NADPH.');
+  await page.getByRole('button', { name: 'Add Keep it simple' }).click();
+  await captureScreen('create-file');
+});
+
+test('create with a prompt', async ({ page, device, captureScreen }) => {
+  await enterPrompt(page, 'Explain photosynthesis');
+  await captureScreen('create-ask');
+
+  await enterPrompt(page, 'Plants turn light, water and carbon dioxide into sugar. '.repeat(40));
+  await captureScreen('create-over-limit');
+
+  await page.getByRole('button', { name: 'What is inflation?' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen('create-replace-text');
+  await page.getByRole('button', { name: 'Keep mine' }).click();
+
+  await enterPrompt(page, '');
+  await device.setOnline(false);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen('create-offline');
+});
+
+test('theme picker', async ({ page, device, captureScreen }) => {
+  await enterPrompt(page, 'Explain photosynthesis');
+  await page.getByRole('button', { name: 'Choose a theme' }).click();
+  await page.getByRole('radio', { name: 'Pirates' }).click();
+  await captureScreen('theme-picker');
+
+  await device.setOptions({ shouldFailWrites: true });
+  await page.getByRole('button', { name: 'Generate' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen('theme-picker-error');
+
+  await device.setOnline(false);
+  await expect(page.getByRole('button', { name: 'Generate' })).toBeDisabled();
+  await captureScreen('theme-picker-offline');
+});

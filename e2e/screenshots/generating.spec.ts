@@ -1,0 +1,62 @@
+import { startFileLesson, startPromptLesson } from '../support/create-lesson';
+import { expect, test } from '../support/fixtures';
+import { seedLesson } from '../support/seed-lessons';
+
+const STRESS_TITLES = {
+  'long-title': 'The Extraordinary Adventures of Photosynthesis and the Electron Transport Chains',
+  japanese: '光合成のひみつと海賊たちの大冒険',
+  arabic: 'كنز التمثيل الضوئي',
+};
+
+test('generating the story', async ({ page, api, captureScreen }) => {
+  await api.setFaults({ faults: [{ route: 'lesson', kind: 'slow_reply' }] });
+  await startPromptLesson(page, 'How do vaccines work?', 'Superheroes');
+  await expect(page.getByRole('heading', { name: 'Planning your lesson' })).toBeVisible();
+  await captureScreen('generating-story');
+});
+
+test('generating the panels', async ({ page, api, device, captureScreen }) => {
+  await api.setFaults({
+    faults: [{ route: 'image', kind: 'slow_reply', minPanelIndex: 7, requestCount: 99 }],
+  });
+  await startPromptLesson(page);
+  await expect(page.getByRole('listitem', { name: '7/12' })).toBeVisible();
+  await captureScreen('generating-panels');
+
+  await device.setOnline(false);
+  await expect(page.getByRole('heading', { name: 'Paused while offline' })).toBeVisible();
+  await captureScreen('generating-paused');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen('generating-discard');
+});
+
+test('generating after a failure', async ({ page, api, captureScreen }) => {
+  await api.setFaults({ faults: [{ route: 'lesson', kind: 'rate_limited' }] });
+  await startPromptLesson(page, 'What is inflation?', 'Tiny Cats');
+  await expect(page.getByRole('heading', { name: 'We couldn’t finish' })).toBeVisible();
+  await captureScreen('generating-failed');
+});
+
+test('generating after a refusal', async ({ page, device, captureScreen }) => {
+  await startFileLesson(page, device, 'password.pdf');
+  await expect(page.getByRole('heading', { name: 'We couldn’t finish' })).toBeVisible();
+  await captureScreen('generating-refused');
+
+  await page.getByRole('button', { name: 'Edit request' }).click();
+  await expect(page.getByRole('button', { name: 'Choose another file' })).toBeVisible();
+  await captureScreen('create-edit-request');
+});
+
+for (const [name, title] of Object.entries(STRESS_TITLES)) {
+  test(`generating after an interruption: ${name}`, async ({ page, device, captureScreen }) => {
+    const { id } = await seedLesson(device, {
+      record: { title, status: 'interrupted', progressStep: 3 },
+      getImageStatus: (panelIndex) => (['done', 'failed', 'done', 'done'] as const)[panelIndex] ?? 'pending',
+    });
+    await page.goto(`/lesson/${id}/generating`);
+    await expect(page.getByRole('button', { name: 'Resume' })).toBeVisible();
+    await captureScreen(`generating-interrupted-${name}`);
+  });
+}
