@@ -1,7 +1,9 @@
 import type { Services } from '@/services/services';
 
+import { browserAssetStore } from './browser-asset-store';
 import { createBrowserDocumentPicker } from './browser-document-picker';
 import { type BrowserFileStore, createBrowserFileStore } from './browser-file-store';
+import { browserImageEncoder } from './browser-image-encoder';
 import { createBrowserKeyValueStore } from './browser-key-value-store';
 import { browserSharing } from './browser-sharing';
 import { browserSpeechEngine } from './browser-speech-engine';
@@ -20,6 +22,8 @@ export async function createBrowserServices(
     ...settings,
     keyValueStore: createBrowserKeyValueStore(),
     fileStore,
+    assetStore: browserAssetStore,
+    imageEncoder: browserImageEncoder,
     documentPicker: createBrowserDocumentPicker(fileStore),
     speechEngine: browserSpeechEngine,
     systemMonitor: browserSystemMonitor,

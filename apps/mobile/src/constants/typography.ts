@@ -9,9 +9,16 @@ export const FONT_FAMILIES = {
   comicExtraBold: 'ShantellSans_800ExtraBold',
 } as const;
 
+export type FontFamily = (typeof FONT_FAMILIES)[keyof typeof FONT_FAMILIES];
+
 export const MAX_FONT_SCALE = 2;
 /** The limit for `display` text and for labels in bars. */
 export const MAX_BAR_FONT_SCALE = 1.3;
+
+/** The offset of the hard shadow behind `lettering`, as a fraction of the font size. */
+export const LETTERING_SHADOW_RATIO = 0.07;
+/** Arabic, Thai and Devanagari marks are clipped at the line heights of the Latin headings. */
+export const NON_LATIN_LINE_HEIGHT_RATIO = 1.3;
 
 export const TEXT_STYLES = {
   display: { fontFamily: FONT_FAMILIES.headingBold, fontSize: 36, lineHeight: 40, letterSpacing: -1 },

@@ -8,6 +8,7 @@ import { createLessonGenerator } from './generation/lesson-generator';
 import { createLessonStore } from './lessons/lesson-store';
 import { createPanelRedrawer } from './lessons/panel-redrawer';
 import { createProblemReporter } from './lessons/problem-report';
+import { createPdfExporter } from './pdf/pdf-exporter';
 import { createSettingsStore } from './settings/settings-store';
 import { createSpeechController } from './speech/speech-controller';
 import { createStorage } from './storage/storage';
@@ -59,6 +60,7 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
     redrawer: createPanelRedrawer(generator),
     draft,
     flashcards,
+    pdf: createPdfExporter(services, repository),
     settings,
     speech,
     system,

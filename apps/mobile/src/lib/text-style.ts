@@ -1,12 +1,9 @@
 import { I18nManager, type TextStyle, type ViewStyle } from 'react-native';
 
 import { FIXED_COLORS } from '@/constants/colors';
+import { LETTERING_SHADOW_RATIO, NON_LATIN_LINE_HEIGHT_RATIO } from '@/constants/typography';
 
 import { getTextDirection } from './text';
-
-const LETTERING_SHADOW_RATIO = 0.07;
-/** Arabic, Thai and Devanagari marks are clipped at the line heights of the Latin headings. */
-export const NON_LATIN_LINE_HEIGHT_RATIO = 1.3;
 
 export function getDirectionStyle(text: string): TextStyle | undefined {
   if (getTextDirection(text) === 'ltr') return undefined;

@@ -1,5 +1,7 @@
+import type { AssetStore } from './asset-store';
 import type { DocumentPicker } from './document-picker';
 import type { FileStore } from './file-store';
+import type { ImageEncoder } from './image-encoder';
 import type { KeyValueStore } from './key-value-store';
 import type { Sharing } from './sharing';
 import type { SpeechEngine } from './speech-engine';
@@ -11,6 +13,8 @@ export interface Services {
   supportEmail: string | null;
   keyValueStore: KeyValueStore;
   fileStore: FileStore;
+  assetStore: AssetStore;
+  imageEncoder: ImageEncoder;
   documentPicker: DocumentPicker;
   speechEngine: SpeechEngine;
   systemMonitor: SystemMonitor;

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import type { AssetStore } from '@/services/asset-store';
 import type { DocumentPicker } from '@/services/document-picker';
+import type { ImageEncoder } from '@/services/image-encoder';
 import type { Services } from '@/services/services';
 import type { Sharing } from '@/services/sharing';
 import type { SystemMonitor } from '@/services/system-monitor';
@@ -63,6 +65,14 @@ export function createFakeSystemMonitor() {
   };
 }
 
+function createFakeAssetStore(): jest.Mocked<AssetStore> {
+  return { readFontBase64: jest.fn(async (fontFamily) => btoa(fontFamily)) };
+}
+
+function createFakeImageEncoder(): jest.Mocked<ImageEncoder> {
+  return { encodeJpegBase64: jest.fn(async (uri) => btoa(uri)) };
+}
+
 function createFakeSharing(): jest.Mocked<Sharing> {
   return {
     sharePdf: jest.fn().mockResolvedValue(undefined),
@@ -77,6 +87,8 @@ export function createFakeServices(disk: FakeDisk, supportEmail: string | null) 
     supportEmail,
     keyValueStore: disk.keyValueStore,
     fileStore: disk.fileStore,
+    assetStore: createFakeAssetStore(),
+    imageEncoder: createFakeImageEncoder(),
     documentPicker: createFakeDocumentPicker(disk),
     speechEngine: createFakeSpeechEngine(),
     systemMonitor: createFakeSystemMonitor(),

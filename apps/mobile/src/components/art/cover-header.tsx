@@ -3,14 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { FIXED_COLORS } from '@/constants/colors';
 import { Text } from '@/components/ui/text';
 import type { Theme } from '@/data/themes/themes';
-import { fitTitle, TITLE_LETTER_SPACING_EM } from '@/lib/comic/cover-title';
-import { getTextDirection, hasNonLatinLetters } from '@/lib/text';
-import { NON_LATIN_LINE_HEIGHT_RATIO } from '@/lib/text-style';
+import { fitTitle, getTitleLineHeightRatio, TITLE_LETTER_SPACING_EM } from '@/lib/comic/cover-title';
+import { getTextDirection } from '@/lib/text';
 
 import { Halftone } from './halftone';
 
 const MIN_WIDTH_WITH_OVERLINE = 110;
-const LATIN_LINE_HEIGHT_RATIO = 1.04;
 
 /** Fractions of the cover's width. */
 const RATIOS = {
@@ -54,7 +52,7 @@ export function CoverHeader({ theme, title, width, issueNumber }: CoverHeaderPro
   const size = { width, height: RATIOS.height * width };
   const textWidth = RATIOS.textWidth * width;
   const hasOverline = width >= MIN_WIDTH_WITH_OVERLINE;
-  const lineHeightRatio = hasNonLatinLetters(title) ? NON_LATIN_LINE_HEIGHT_RATIO : LATIN_LINE_HEIGHT_RATIO;
+  const lineHeightRatio = getTitleLineHeightRatio(title);
   const { fontSize, lines } = fitTitle(title, {
     width: textWidth,
     height: (RATIOS.textHeight - (hasOverline ? RATIOS.overlineHeight : 0)) * width,

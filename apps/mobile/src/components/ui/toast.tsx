@@ -10,12 +10,15 @@ import { useBottomInsets } from '@/hooks/use-bottom-insets';
 import { useColors } from '@/hooks/use-colors';
 import { announceMessage } from '@/lib/announce';
 
+import { Spinner } from './progress-ring';
 import { Text } from './text';
 import { Transition } from './transition';
 
 const TOAST_TONES = {
   success: { icon: Check, durationMs: 2600 },
   error: { icon: CircleAlert, durationMs: 5200 },
+  /** Its owner calls `hideToast` when the work ends, so this duration is only an upper limit. */
+  progress: { icon: Spinner, durationMs: 60_000 },
 };
 
 interface Toast {
@@ -24,12 +27,16 @@ interface Toast {
   isVisible: boolean;
 }
 
-const toastEvents = new EventEmitter<{ show: [Toast] }>();
+const toastEvents = new EventEmitter<{ change: [Toast | null] }>();
 
 /** Replaces the current toast. An open Sheet or Dialog covers it, so use a Banner inside those. */
 export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
   announceMessage(message);
-  toastEvents.emit('show', { message, tone, isVisible: true });
+  toastEvents.emit('change', { message, tone, isVisible: true });
+}
+
+export function hideToast(): void {
+  toastEvents.emit('change', null);
 }
 
 export function ToastHost() {
@@ -38,9 +45,9 @@ export function ToastHost() {
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
-    toastEvents.on('show', setToast);
+    toastEvents.on('change', setToast);
     return () => {
-      toastEvents.off('show', setToast);
+      toastEvents.off('change', setToast);
     };
   }, []);
 

@@ -5,6 +5,7 @@ export type AppErrorCode =
   | 'storage_read_failed'
   | 'storage_write_failed'
   | 'mail_unavailable'
+  | 'pdf_failed'
   | 'lesson_missing'
   | 'data_corrupt'
   | 'data_newer'

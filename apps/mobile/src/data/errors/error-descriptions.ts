@@ -116,6 +116,12 @@ const ERROR_DESCRIPTIONS: Record<AppErrorCode, ErrorDescription> = {
     advice: 'Set up mail on this phone and try again.',
     isRetryable: true,
   },
+  pdf_failed: {
+    label: 'Couldn’t share',
+    message: 'Your phone couldn’t make the PDF',
+    advice: 'Check that it has free storage space and try again.',
+    isRetryable: true,
+  },
   speech_failed: {
     label: 'Couldn’t speak',
     message: 'Your phone couldn’t read this aloud',

@@ -1,8 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '../services';
+import { deviceAssetStore } from './device-asset-store';
 import { createDeviceDocumentPicker } from './device-document-picker';
 import { deviceFileStore } from './device-file-store';
+import { deviceImageEncoder } from './device-image-encoder';
 import { deviceKeyValueStore } from './device-key-value-store';
 import { deviceSharing } from './device-sharing';
 import { createDeviceSpeechEngine } from './device-speech-engine';
@@ -13,6 +15,8 @@ export function createDeviceServices(settings: Pick<Services, 'apiUrl' | 'suppor
     ...settings,
     keyValueStore: deviceKeyValueStore,
     fileStore: deviceFileStore,
+    assetStore: deviceAssetStore,
+    imageEncoder: deviceImageEncoder,
     documentPicker: createDeviceDocumentPicker(),
     speechEngine: createDeviceSpeechEngine(),
     systemMonitor: deviceSystemMonitor,

@@ -1,0 +1,19 @@
+import { useValue } from '@legendapp/state/react';
+
+import { showErrorToast } from '@/components/ui/error-toast';
+import { hideToast, showToast } from '@/components/ui/toast';
+import { useAppData } from '@/hooks/use-app-data';
+
+/** Progress and errors appear in a toast, so the caller may unmount while the PDF is made. */
+export function useSharePdf(lessonId: string): { sharePdf: () => void; isSharing: boolean } {
+  const { pdf } = useAppData();
+  const isSharing = useValue(pdf.isSharing$);
+
+  function sharePdf(): void {
+    if (pdf.isSharing$.peek()) return;
+    showToast('Making your PDF…', 'progress');
+    pdf.sharePdf(lessonId).then(hideToast, showErrorToast);
+  }
+
+  return { sharePdf, isSharing };
+}

@@ -1,0 +1,13 @@
+import type { LessonContent, LessonRecord, Panel } from '@/data/lessons/lesson-schemas';
+import type { Theme } from '@/data/themes/themes';
+
+export interface PrintablePanel extends Panel {
+  /** A data URI, because a printing web view cannot read the app's files. `null` without a picture. */
+  imageUri: string | null;
+}
+
+export interface PrintableLesson extends LessonContent {
+  record: LessonRecord;
+  theme: Theme;
+  panels: PrintablePanel[];
+}
