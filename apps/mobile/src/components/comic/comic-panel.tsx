@@ -49,7 +49,7 @@ export function ComicPanel({ panel, onPress, onOpenModal }: ComicPanelProps) {
     <IconButton
       icon={Ellipsis}
       label={`Options for panel ${panelIndex + 1}`}
-      variant="scrim"
+      variant="overlay"
       size={26}
       iconSize={16}
       onPress={openActions}

@@ -22,23 +22,26 @@ function RedrawAllButton({ lessonId }: { lessonId: string }) {
   if (failedCount < 2) return null;
   return (
     <Button
-      label={`Redraw all ${failedCount}`}
-      variant="scrim"
+      label="Redraw all"
+      suffix={String(failedCount)}
+      variant="overlay"
       size="medium"
       onPress={() => void generator.redrawFailedPanels(lessonId).catch(showErrorToast)}
     />
   );
 }
 
-export function FailedArt({ panel }: { panel: Panel }) {
+export function FailedArt({ panel, hasCaption = true }: { panel: Panel; hasCaption?: boolean }) {
   const isOnline = useIsOnline();
   const redrawPanel = useRedrawPanel(panel);
 
   return (
     <View style={styles.content}>
-      <Text aria-hidden variant="slideCaption" color="textOnColor" align="center">
-        {panel.caption}
-      </Text>
+      {hasCaption && (
+        <Text aria-hidden variant="slideCaption" color="textOnColor" align="center">
+          {panel.caption}
+        </Text>
+      )}
       <View style={styles.buttons}>
         <Button
           label="Redraw"
@@ -61,7 +64,7 @@ const styles = StyleSheet.create({
   content: {
     alignSelf: 'stretch',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.xxxl,
+    paddingHorizontal: SPACING.xxl,
     pointerEvents: 'box-none',
   },
   buttons: {

@@ -3,10 +3,12 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Layers from 'lucide-react-native/icons/layers';
 import List from 'lucide-react-native/icons/list';
+import Share from 'lucide-react-native/icons/share';
 import { StyleSheet, View } from 'react-native';
 
 import { CaptionBox } from '@/components/art/caption-box';
 import { Halftone } from '@/components/art/halftone';
+import { useSharePdf } from '@/components/lesson/use-share-pdf';
 import { Button } from '@/components/ui/button';
 import { PressableScale } from '@/components/ui/pressable-scale';
 import { Spinner } from '@/components/ui/progress-ring';
@@ -56,6 +58,7 @@ export function LessonEnd({ lessonId, onShowSummary, onReadAgain }: LessonEndPro
   const theme = useLessonTheme(lessonId);
   const panelCount = usePanelCount(lessonId);
   const { pushRoute } = useAppNavigation();
+  const { sharePdf, isSharing } = useSharePdf(lessonId);
 
   return (
     <View testID="lesson-end" style={styles.block}>
@@ -84,6 +87,7 @@ export function LessonEnd({ lessonId, onShowSummary, onReadAgain }: LessonEndPro
       <View style={styles.actions}>
         <EndAction label="Summary" icon={List} onPress={onShowSummary} />
         <EndAction label="Listen" icon={Headphones} onPress={() => pushRoute(`/lesson/${lessonId}/audio`)} />
+        <EndAction label="Share PDF" icon={Share} isLoading={isSharing} onPress={sharePdf} />
         <EndAction label="Read again" icon={ArrowUp} onPress={onReadAgain} />
       </View>
     </View>

@@ -44,7 +44,12 @@ export function LetteredPanel({ panel, cornerButton, onImageError, children }: L
           {imageUri ? (
             <PanelImage uri={imageUri} imageSize={imageSize} theme={theme} onError={onImageError} />
           ) : (
-            <Halftone color={hasFailed ? undefined : themeText} direction="bottomRight" pitch={10} />
+            <Halftone
+              color={hasFailed ? undefined : themeText}
+              direction="bottomRight"
+              pitch={10}
+              opacity={0.18}
+            />
           )}
         </FrameBox>
         {hasFailed ? (

@@ -23,6 +23,7 @@ export function ReadingProgressIndicator({
 }: ReadingProgressIndicatorProps) {
   const { barOffset } = useBottomInsets();
   const panelNumber = panelIndex + 1;
+  const label = `${panelNumber} / ${panelCount}`;
 
   return (
     <Transition
@@ -32,12 +33,12 @@ export function ReadingProgressIndicator({
       style={[styles.indicator, { bottom: barOffset }]}
     >
       <PressableScale
-        aria-label={`Panel ${panelNumber} of ${panelCount}. Show modes`}
+        aria-label={`Panel ${label}. Show modes`}
         disabled={!isVisible}
         hitSlop={getHitSlop(STATUS_PILL_HEIGHT)}
         onPress={onPress}
       >
-        <StatusPill label={`${panelNumber} / ${panelCount}`}>
+        <StatusPill label={label}>
           <ProgressRing {...STATUS_PILL_ICON_PROPS} progress={panelNumber / panelCount} />
         </StatusPill>
       </PressableScale>

@@ -20,7 +20,9 @@ export function SectionHeading({ section }: { section: Section }) {
     <View style={styles.clip}>
       <View style={[styles.band, getRowDirectionStyle(section.heading), { backgroundColor: primaryColor }]}>
         <Halftone pitch={7} />
-        <NumberBox value={section.order + 1} />
+        <View style={styles.number}>
+          <NumberBox value={section.order + 1} />
+        </View>
         <Text variant="lettering" role="heading" style={styles.title}>
           {section.heading}
         </Text>
@@ -43,5 +45,7 @@ const styles = StyleSheet.create({
     borderColor: FIXED_COLORS.outline,
     transform: [{ rotate: '-3deg' }],
   },
+  // NumberBox has its own tilt.
+  number: { transform: [{ rotate: '3deg' }] },
   title: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import type { ViewStyle } from 'react-native';
 
 import type { Colors, ColorToken } from '@/constants/colors';
 import { getFloatingStyle } from '@/constants/shadows';
+import { applyAlpha } from '@/lib/theme-colors';
 
 export type ButtonVariant =
   | 'primary'
@@ -10,7 +11,7 @@ export type ButtonVariant =
   | 'floating'
   | 'plain'
   | 'onColor'
-  | 'scrim'
+  | 'overlay'
   | 'destructive'
   | 'known'
   | 'again'
@@ -47,8 +48,15 @@ export function getButtonAppearance(
       return createFilled('surfaceInset', 'textPrimary');
     case 'onColor':
       return createFilled('textOnColor', 'outline');
-    case 'scrim':
-      return createFilled('scrim', 'textOnColor');
+    case 'overlay':
+      return {
+        containerStyle: {
+          backgroundColor: applyAlpha(colors.outline, 0.75),
+          borderWidth: 1,
+          borderColor: applyAlpha(colors.textOnColor, 0.6),
+        },
+        contentColor: 'textOnColor',
+      };
     case 'destructive':
       return createFilled('destructiveFill', 'textOnColor');
     case 'floating':
