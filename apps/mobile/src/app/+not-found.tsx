@@ -1,13 +1,13 @@
-import { router } from 'expo-router';
-
 import { Avatar } from '@/components/art/avatar';
 import { Button } from '@/components/ui/button';
 import { CenteredScrollView } from '@/components/ui/centered-scroll-view';
 import { MessageBlock } from '@/components/ui/message-block';
 import { Screen } from '@/components/ui/screen';
 import { getTheme } from '@/data/themes/themes';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 export default function NotFoundScreen() {
+  const { goToLibrary } = useAppNavigation();
   return (
     <Screen testID="not-found-screen">
       <CenteredScrollView>
@@ -17,7 +17,7 @@ export default function NotFoundScreen() {
           message="This link doesn’t lead anywhere in Panelwise. Your lessons are in the Library."
           illustration={<Avatar theme={getTheme('detective')} size={132} />}
         >
-          <Button label="Go to Library" onPress={() => router.dismissTo('/')} />
+          <Button label="Go to Library" onPress={goToLibrary} />
         </MessageBlock>
       </CenteredScrollView>
     </Screen>

@@ -9,6 +9,7 @@ import { createLessonStore } from './lessons/lesson-store';
 import { createPanelRedrawer } from './lessons/panel-redrawer';
 import { createProblemReporter } from './lessons/problem-report';
 import { createPdfExporter } from './pdf/pdf-exporter';
+import { createSearchIndex } from './search/search-index';
 import { createSettingsStore } from './settings/settings-store';
 import { createSpeechController } from './speech/speech-controller';
 import { createStorage } from './storage/storage';
@@ -61,6 +62,7 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
     draft,
     flashcards,
     pdf: createPdfExporter(services, repository),
+    search: createSearchIndex(context),
     settings,
     speech,
     system,

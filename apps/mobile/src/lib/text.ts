@@ -16,3 +16,10 @@ export function getTextDirection(text: string): 'ltr' | 'rtl' {
   const firstLetter = LETTER_PATTERN.exec(text)?.[0] ?? '';
   return RIGHT_TO_LEFT_PATTERN.test(firstLetter) ? 'rtl' : 'ltr';
 }
+
+/** Returns at most `maxCharacterCount` code points, the last being an ellipsis if `text` was longer. */
+export function truncateText(text: string, maxCharacterCount: number): string {
+  const characters = Array.from(text);
+  if (characters.length <= maxCharacterCount) return text;
+  return `${characters.slice(0, maxCharacterCount - 1).join('')}…`;
+}

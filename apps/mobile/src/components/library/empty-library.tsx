@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { MessageBlock } from '@/components/ui/message-block';
 import { SPACING } from '@/constants/layout';
 import { getThemeArt } from '@/constants/theme-art';
 import { getTheme } from '@/data/themes/themes';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useThemeColors } from '@/hooks/use-colors';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 
@@ -77,6 +77,7 @@ function CoverIllustration() {
 }
 
 export function EmptyLibrary() {
+  const { goToCreate } = useAppNavigation();
   return (
     <MessageBlock
       title="No lessons yet"
@@ -84,7 +85,7 @@ export function EmptyLibrary() {
       message="Upload your notes or ask a question, and get a comic that explains it step by step."
       illustration={<CoverIllustration />}
     >
-      <Button label="Create a lesson" icon={Plus} onPress={() => router.navigate('/create')} />
+      <Button label="Create a lesson" icon={Plus} onPress={goToCreate} />
     </MessageBlock>
   );
 }

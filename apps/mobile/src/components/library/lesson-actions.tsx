@@ -1,8 +1,10 @@
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useSharePdf } from '@/components/lesson/use-share-pdf';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { FormModal } from '@/components/ui/form-modal';
 import { Text } from '@/components/ui/text';
@@ -11,8 +13,8 @@ import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { hasStory, type LessonRecord, MAX_TITLE_LENGTH } from '@/data/lessons/lesson-schemas';
 import { getTheme } from '@/data/themes/themes';
 import { useAppData } from '@/hooks/use-app-data';
-import { useLessonRecord } from '@/hooks/use-lesson';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useLessonRecord } from '@/hooks/use-lesson';
 import { formatCount, formatRelativeTime } from '@/lib/format';
 
 import { DeleteLessonDialog } from './delete-lesson-dialog';
@@ -53,6 +55,7 @@ interface LessonActionsProps {
 export function LessonActions({ lessonId, extraActions = [], onDeleted, onClose }: LessonActionsProps) {
   const { lessons } = useAppData();
   const record = useLessonRecord(lessonId);
+  const { sharePdf, isSharing } = useSharePdf(lessonId);
   const [openModal, setOpenModal] = useState<'sheet' | 'rename' | 'delete' | null>('sheet');
   const closeModal = () => setOpenModal(null);
   const isClosed = openModal === null || !record;
@@ -94,6 +97,9 @@ export function LessonActions({ lessonId, extraActions = [], onDeleted, onClose 
       header={<SheetHeader record={record} />}
       actions={[
         { label: 'Rename', icon: Pencil, onPress: () => setOpenModal('rename') },
+        ...(hasStory(record)
+          ? [{ label: 'Share as PDF', icon: Share, disabled: isSharing, onPress: sharePdf }]
+          : []),
         ...extraActions,
         { label: 'Delete', icon: Trash2, isDestructive: true, onPress: () => setOpenModal('delete') },
       ]}

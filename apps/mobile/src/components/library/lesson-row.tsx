@@ -1,3 +1,6 @@
+import type { ReactNode } from 'react';
+
+import { EditRequestButton } from '@/components/generation/edit-request-button';
 import { Button } from '@/components/ui/button';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
 import { hasStory, type LessonRecord } from '@/data/lessons/lesson-schemas';
@@ -11,11 +14,25 @@ import { RecordCover } from './record-cover';
 import { RowFrame } from './row-frame';
 import { ThemeLine, TitleLine } from './row-lines';
 
-function getRecoveryLabel(record: LessonRecord): 'Resume' | 'Retry' | 'Edit' | null {
-  if (record.status === 'interrupted') return 'Resume';
-  if (record.status !== 'failed') return null;
-  if (describeErrorCode(record.errorCode).isRetryable) return 'Retry';
-  return hasStory(record) ? null : 'Edit';
+/** Returns `null` unless the lesson stopped and the learner can continue it. */
+function renderRecoveryButton(record: LessonRecord, resumeLesson: () => void): ReactNode {
+  const { id, title, status, errorCode } = record;
+  if (status !== 'interrupted' && status !== 'failed') return null;
+
+  if (status === 'interrupted' || describeErrorCode(errorCode).isRetryable) {
+    const label = status === 'interrupted' ? 'Resume' : 'Retry';
+    return <Button label={label} aria-label={`${label} ${title}`} size="small" onPress={resumeLesson} />;
+  }
+  if (hasStory(record)) return null;
+  return (
+    <EditRequestButton
+      key={id}
+      lessonId={id}
+      label="Edit"
+      aria-label={`Edit request for ${title}`}
+      size="small"
+    />
+  );
 }
 
 interface LessonRowProps {
@@ -29,24 +46,12 @@ export function LessonRow({ lessonId, onShowActions }: LessonRowProps) {
   const record = useLessonRecord(lessonId);
   if (!record) return null;
 
-  const recoveryLabel = getRecoveryLabel(record);
-  const openLesson = () => pushRoute(getLessonHref(record));
-
   return (
     <RowFrame
       title={record.title}
       cover={<RecordCover record={record} />}
-      button={
-        recoveryLabel && (
-          <Button
-            label={recoveryLabel}
-            aria-label={`${recoveryLabel} ${record.title}`}
-            size="small"
-            onPress={recoveryLabel === 'Edit' ? openLesson : () => void generator.resumeLesson(lessonId)}
-          />
-        )
-      }
-      onPress={openLesson}
+      button={renderRecoveryButton(record, () => void generator.resumeLesson(lessonId))}
+      onPress={() => pushRoute(getLessonHref(record))}
       onShowActions={() => onShowActions(lessonId)}
     >
       <TitleLine>{record.title}</TitleLine>

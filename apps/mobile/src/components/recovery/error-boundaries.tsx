@@ -1,4 +1,4 @@
-import { type ErrorBoundaryProps, router, useCanDismiss } from 'expo-router';
+import { type ErrorBoundaryProps, useCanDismiss } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { PropsWithChildren } from 'react';
@@ -9,6 +9,7 @@ import { CenteredScrollView } from '@/components/ui/centered-scroll-view';
 import { MessageBlock } from '@/components/ui/message-block';
 import { Screen } from '@/components/ui/screen';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 function RecoveryScreen({ retry, children }: PropsWithChildren<Pick<ErrorBoundaryProps, 'retry'>>) {
   const { message, advice } = describeErrorCode('unexpected');
@@ -32,10 +33,11 @@ function RecoveryScreen({ retry, children }: PropsWithChildren<Pick<ErrorBoundar
 
 /** Replaces one screen that failed to render. The navigator and the other screens stay mounted. */
 export function ScreenErrorBoundary({ retry }: ErrorBoundaryProps) {
+  const { goToLibrary } = useAppNavigation();
   const isAboveTabs = useCanDismiss();
   return (
     <RecoveryScreen retry={retry}>
-      {isAboveTabs && <Button label="Go to Library" variant="tonal" onPress={() => router.dismissTo('/')} />}
+      {isAboveTabs && <Button label="Go to Library" variant="tonal" onPress={goToLibrary} />}
     </RecoveryScreen>
   );
 }

@@ -1,0 +1,45 @@
+import { foldText } from './fold-text';
+import type { SearchQuery } from './search-query';
+
+/** A character with all that composes with it: marks, Hangul jamo and half-width voicing marks. */
+const CLUSTER_PATTERN = /.[\p{Mark}\u1160-\u11FF\uFF9E\uFF9F]*/gsu;
+
+export interface TextSegment {
+  text: string;
+  isMatch: boolean;
+}
+
+/** Returns, for each index of `foldedText`, whether it is inside the phrase or, without that, a term. */
+function createMatchMask(foldedText: string, { terms, phrase }: SearchQuery): boolean[] {
+  const mask = Array<boolean>(foldedText.length).fill(false);
+  const substrings = terms.length > 1 && foldedText.includes(phrase) ? [phrase] : terms;
+  for (const substring of substrings) {
+    let index = foldedText.indexOf(substring);
+    while (index !== -1) {
+      mask.fill(true, index, index + substring.length);
+      index = foldedText.indexOf(substring, index + substring.length);
+    }
+  }
+  return mask;
+}
+
+export function splitClusters(text: string): string[] {
+  return text.match(CLUSTER_PATTERN) ?? [];
+}
+
+/** Splits `text` into matching and other runs. Folding changes lengths, so offsets are mapped per cluster. */
+export function splitByMatches(text: string, query: SearchQuery): TextSegment[] {
+  const mask = createMatchMask(foldText(text), query);
+  const segments: TextSegment[] = [];
+  let startIndex = 0;
+  for (const cluster of splitClusters(text)) {
+    const endIndex = startIndex + foldText(cluster).length;
+    const isMatch = mask.slice(startIndex, endIndex).includes(true);
+    const isIgnored = endIndex === startIndex;
+    const lastSegment = segments.at(-1);
+    if (lastSegment && (isIgnored || lastSegment.isMatch === isMatch)) lastSegment.text += cluster;
+    else segments.push({ text: cluster, isMatch });
+    startIndex = endIndex;
+  }
+  return segments;
+}
