@@ -115,12 +115,22 @@ export class Device {
 
   /** Waits for an utterance to start, then ends it. */
   async finishUtterance(): Promise<void> {
-    await this.page.waitForFunction(() => window.testHarness?.controls?.speech.isSpeaking());
+    await this.waitForUtterance();
     await this.evaluate(({ speech }) => speech.finishUtterance());
+  }
+
+  /** Waits for an utterance to start, then reports an engine error for it. */
+  async failUtterance(): Promise<void> {
+    await this.waitForUtterance();
+    await this.evaluate(({ speech }) => speech.failUtterance());
   }
 
   getSharedItems() {
     return this.evaluate(({ sharedItems }) => sharedItems);
+  }
+
+  private async waitForUtterance(): Promise<void> {
+    await this.page.waitForFunction(() => window.testHarness?.controls?.speech.isSpeaking());
   }
 
   private async evaluate<Result>(

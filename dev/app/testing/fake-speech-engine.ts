@@ -12,16 +12,17 @@ export function createFakeSpeechEngine(options: HarnessOptions): SpeechEngine & 
     activeUtterance = null;
   }
 
-  function finishUtterance() {
-    const finishedUtterance = activeUtterance;
+  function endUtterance(callbackName: 'onDone' | 'onError') {
+    const endedUtterance = activeUtterance;
     stopSpeech();
-    finishedUtterance?.onDone();
+    endedUtterance?.[callbackName]();
   }
 
   return {
     utterances,
     isSpeaking: () => activeUtterance !== null,
-    finishUtterance,
+    finishUtterance: () => endUtterance('onDone'),
+    failUtterance: () => endUtterance('onError'),
     stopSpeech,
     systemLanguageTag: 'en-US',
     listVoices: async () => options.voices,
@@ -35,7 +36,7 @@ export function createFakeSpeechEngine(options: HarnessOptions): SpeechEngine & 
       activeUtterance = utterance;
       queueMicrotask(utterance.onStart);
       if (options.utteranceDurationMs !== null) {
-        finishTimer = window.setTimeout(finishUtterance, options.utteranceDurationMs);
+        finishTimer = window.setTimeout(() => endUtterance('onDone'), options.utteranceDurationMs);
       }
     },
   };

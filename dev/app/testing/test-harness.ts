@@ -22,6 +22,7 @@ export interface SpeechControls {
   utterances: Pick<Utterance, 'text' | 'voiceId' | 'languageTag' | 'rate'>[];
   isSpeaking(): boolean;
   finishUtterance(): void;
+  failUtterance(): void;
 }
 
 export interface SharedItems {

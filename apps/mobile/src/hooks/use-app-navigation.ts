@@ -25,6 +25,8 @@ export function useAppNavigation() {
   return {
     pushRoute: (href: Href) => throttleNavigation(() => router.push(href)),
     replaceRoute: (href: Href) => throttleNavigation(() => router.replace(href)),
+    /** Returns to `href` if it is in the stack, and otherwise replaces the current screen with it. */
+    dismissToRoute: (href: Href) => throttleNavigation(() => router.dismissTo(href)),
     goToLibrary: () => throttleNavigation(() => router.dismissTo('/')),
     goToCreate: () =>
       throttleNavigation(() =>

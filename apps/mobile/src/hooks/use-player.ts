@@ -18,6 +18,7 @@ export function usePlayer(options: SpeechPlayerOptions) {
   return {
     ...player,
     ...state,
+    sentences: player.segments[state.segmentIndex] ?? [],
     hasEnded: state.segmentIndex === player.segments.length,
     togglePlayback: state.isPlaying ? player.pausePlayback : player.startPlayback,
   };

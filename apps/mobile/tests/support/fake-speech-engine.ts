@@ -22,6 +22,7 @@ export function createFakeSpeechEngine() {
       queue.length = 0;
     },
     finishUtterance: () => queue.shift()?.onDone(),
+    failUtterance: () => queue.shift()?.onError(),
     listQueuedTexts: () => queue.map(({ text }) => text),
   };
 }

@@ -7,7 +7,7 @@ import { useThemeColors } from '@/hooks/use-colors';
 import { CoverHeader, type CoverHeaderProps } from './cover-header';
 import { PanelThumbnail, type PanelThumbnailProps } from './panel-thumbnail';
 
-const HEIGHT_RATIO = 1.5;
+export const COVER_HEIGHT_RATIO = 1.5;
 const SPINE_WIDTH_RATIO = 0.085;
 const CORNER_RADIUS_RATIO = 0.045;
 const SPINE_CORNER_RADIUS = 2;
@@ -27,7 +27,7 @@ export function LessonCover({ imageSource, style, ...headerProps }: LessonCoverP
   const { themeShadow } = useThemeColors(theme);
   const shapeStyle = {
     width,
-    height: HEIGHT_RATIO * width,
+    height: COVER_HEIGHT_RATIO * width,
     borderRadius: SPINE_CORNER_RADIUS,
     borderTopRightRadius: CORNER_RADIUS_RATIO * width,
     borderBottomRightRadius: CORNER_RADIUS_RATIO * width,

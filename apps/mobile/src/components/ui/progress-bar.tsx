@@ -1,5 +1,12 @@
+import { useEffect } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { RADII, SPACING } from '@/constants/layout';
 import { DURATIONS_MS } from '@/constants/motion';
@@ -12,6 +19,8 @@ export interface ProgressSegment {
   /** From 0 to 1. */
   progress: number;
   color: string;
+  /** Fills at a constant speed from `startProgress` to `progress`, as a timer. */
+  timing?: { startProgress: number; durationMs: number };
 }
 
 interface BarProps extends Pick<ViewProps, 'style'> {
@@ -20,13 +29,30 @@ interface BarProps extends Pick<ViewProps, 'style'> {
   trackColor?: string;
 }
 
-function Segment({ progress, color, trackColor }: ProgressSegment & { trackColor: string }) {
-  const widthStyle = useAnimatedStyle(() => ({
-    width: withTiming(`${progress * 100}%` as const, { duration: DURATIONS_MS.fade }),
+function Segment({ progress, color, timing, trackColor }: ProgressSegment & { trackColor: string }) {
+  const { startProgress = progress, durationMs } = timing ?? {};
+  const displayedProgress = useSharedValue(startProgress);
+  // A transform animates without a layout pass on each frame.
+  const fillStyle = useAnimatedStyle(() => ({
+    // Pixel rounding would leave an edge of the fill in an empty track.
+    opacity: displayedProgress.get() > 0 ? 1 : 0,
+    transform: [{ translateX: `${(displayedProgress.get() - 1) * 100}%` as const }],
   }));
+
+  useEffect(() => {
+    displayedProgress.set(
+      durationMs === undefined
+        ? withTiming(progress, { duration: DURATIONS_MS.fade })
+        : withSequence(
+            withTiming(startProgress, { duration: 0 }),
+            withTiming(progress, { duration: durationMs, easing: Easing.linear }),
+          ),
+    );
+  }, [displayedProgress, durationMs, progress, startProgress]);
+
   return (
     <View style={[styles.track, { backgroundColor: trackColor }]}>
-      <Animated.View style={[styles.fill, { backgroundColor: color }, widthStyle]} />
+      <Animated.View style={[styles.fill, { backgroundColor: color }, fillStyle]} />
     </View>
   );
 }

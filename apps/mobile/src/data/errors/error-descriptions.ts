@@ -130,7 +130,7 @@ const ERROR_DESCRIPTIONS: Record<AppErrorCode, ErrorDescription> = {
   },
   voice_missing: {
     label: 'No voice',
-    message: 'No voice on this phone',
+    message: 'This phone has no voice for this language',
     advice: 'Add a text-to-speech voice in your phone’s settings to listen.',
     isRetryable: false,
   },

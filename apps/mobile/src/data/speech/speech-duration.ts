@@ -10,3 +10,13 @@ export function estimateSpeechDurationMs(text: string, rate: number): number {
   const characterCount = text.length - syllableCount;
   return (characterCount * CHARACTER_DURATION_MS + syllableCount * SYLLABLE_DURATION_MS) / rate;
 }
+
+/** Returns the share of the text that precedes `sentenceIndex`, from 0 to 1. */
+export function getSpokenFraction(sentences: string[], sentenceIndex: number): number {
+  return sentences.slice(0, sentenceIndex).join('').length / sentences.join('').length;
+}
+
+export function describeRemainingTime(remainingSentences: string[], rate: number): string {
+  const minutes = estimateSpeechDurationMs(remainingSentences.join(''), rate) / 60_000;
+  return minutes < 1 ? 'Under 1 min left' : `About ${Math.round(minutes)} min left`;
+}

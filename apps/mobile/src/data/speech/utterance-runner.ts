@@ -13,7 +13,7 @@ type UtteranceOptions = Omit<Utterance, 'onStart' | 'onDone' | 'onError'>;
  * Resolves when the utterance ends. A native failure or an audio interruption can fire no callback,
  * so both the start and the end have a timeout.
  */
-export function runUtterance(
+export async function runUtterance(
   engine: SpeechEngine,
   options: UtteranceOptions,
   signal: AbortSignal,
@@ -42,17 +42,18 @@ export function runUtterance(
   const handleAbort = () => cancelUtterance(signal.reason);
   signal.addEventListener('abort', handleAbort);
 
-  // A stopped utterance can still fire these, so they must not affect the engine's next one.
-  engine.speakUtterance({
-    ...options,
-    onStart: () => clearTimeout(startTimer),
-    onDone: () => resolve(),
-    onError: () => reject(new AppError('speech_failed', `engine error for voiceId=${options.voiceId}`)),
-  });
-
-  return promise.finally(() => {
+  try {
+    // A stopped utterance can still fire these, so they must not affect the engine's next one.
+    engine.speakUtterance({
+      ...options,
+      onStart: () => clearTimeout(startTimer),
+      onDone: () => resolve(),
+      onError: () => reject(new AppError('speech_failed', `engine error for voiceId=${options.voiceId}`)),
+    });
+    await promise;
+  } finally {
     clearTimeout(startTimer);
     clearTimeout(endTimer);
     signal.removeEventListener('abort', handleAbort);
-  });
+  }
 }

@@ -1,0 +1,118 @@
+import SkipBack from 'lucide-react-native/icons/skip-back';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import VolumeOff from 'lucide-react-native/icons/volume-off';
+import { StyleSheet, View } from 'react-native';
+
+import { getPlayButtonProps } from '@/components/speech/play-button-props';
+import { PlaybackErrorBanner } from '@/components/speech/playback-error-banner';
+import { PlaybackProgress } from '@/components/speech/playback-progress';
+import { SpeechRateControl } from '@/components/speech/speech-rate-control';
+import type { MissingVoice } from '@/components/speech/use-missing-voice';
+import { Banner } from '@/components/ui/banner';
+import { Footer } from '@/components/ui/footer';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/layout';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { describeRemainingTime } from '@/data/speech/speech-duration';
+import type { Theme } from '@/data/themes/themes';
+import type { PlayerHandle } from '@/hooks/use-player';
+import { useSettings } from '@/hooks/use-settings';
+
+const SKIP_BUTTON_PROPS = { variant: 'tonal', size: 56, iconSize: 22, isIconFilled: true } as const;
+const STATUS_TEXT_PROPS = {
+  variant: 'footnote',
+  color: 'textSecondary',
+  maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+} as const;
+
+function MissingVoiceBanner({ languageName }: MissingVoice) {
+  return (
+    <Banner
+      tone="warning"
+      icon={VolumeOff}
+      title={languageName ? `No ${languageName} voice on this phone` : 'No voice on this phone'}
+      message="Add a text-to-speech voice in your phone’s settings to listen. You can still read along."
+      style={styles.banner}
+    />
+  );
+}
+
+function PlaybackStatus({ player, hasVoice }: { player: PlayerHandle; hasVoice: boolean }) {
+  const { speechRate } = useSettings();
+  const { segments, segmentIndex, sentenceIndex, hasEnded } = player;
+  const remainingSentences = segments.slice(segmentIndex).flat().slice(sentenceIndex);
+
+  return (
+    <View style={styles.status}>
+      <Text {...STATUS_TEXT_PROPS}>
+        {hasEnded ? 'Finished' : `Chapter ${segmentIndex + 1} of ${segments.length}`}
+      </Text>
+      {hasVoice && !hasEnded && (
+        <Text {...STATUS_TEXT_PROPS}>{describeRemainingTime(remainingSentences, speechRate)}</Text>
+      )}
+    </View>
+  );
+}
+
+interface AudioControlsProps {
+  player: PlayerHandle;
+  theme: Theme;
+  missingVoice: MissingVoice | null;
+}
+
+export function AudioControls({ player, theme, missingVoice }: AudioControlsProps) {
+  const { segments, segmentIndex, sentenceIndex, seekToSegment } = player;
+  const hasVoice = missingVoice === null;
+
+  return (
+    <Footer>
+      <View style={styles.controls}>
+        {missingVoice ? (
+          <MissingVoiceBanner {...missingVoice} />
+        ) : (
+          <PlaybackErrorBanner errorCode={player.errorCode} style={styles.banner} />
+        )}
+        <PlaybackProgress label="Audio progress" player={player} theme={theme} />
+        <PlaybackStatus player={player} hasVoice={hasVoice} />
+        <View style={styles.transport}>
+          <IconButton
+            {...SKIP_BUTTON_PROPS}
+            icon={SkipBack}
+            label="Previous chapter"
+            disabled={segmentIndex === 0 && sentenceIndex === 0}
+            onPress={() => seekToSegment(segmentIndex - 1)}
+          />
+          <IconButton
+            {...getPlayButtonProps(player)}
+            variant="primary"
+            size={72}
+            iconSize={28}
+            disabled={!hasVoice}
+          />
+          <IconButton
+            {...SKIP_BUTTON_PROPS}
+            icon={SkipForward}
+            label="Next chapter"
+            disabled={segmentIndex >= segments.length - 1}
+            onPress={() => seekToSegment(segmentIndex + 1)}
+          />
+        </View>
+        <SpeechRateControl disabled={!hasVoice} />
+      </View>
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: SPACING.sm },
+  banner: { marginBottom: SPACING.lg },
+  status: { flexDirection: 'row', justifyContent: 'space-between', marginVertical: SPACING.sm },
+  transport: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 28,
+    marginBottom: SPACING.lg,
+  },
+});

@@ -1,0 +1,98 @@
+import { Children, type PropsWithChildren, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useMotion } from '@/hooks/use-motion';
+
+const ACTIVATION_DISTANCE = 12;
+// A drag turns the page if its velocity would carry it past the middle within this time.
+const PROJECTION_SECONDS = 0.3;
+const OVERSCROLL_RATIO = 0.3;
+// Critically damped: an overshoot would show the following page.
+const PAGE_SPRING_CONFIG = { duration: 300, dampingRatio: 1 };
+
+interface PageProps extends PropsWithChildren {
+  width: number;
+  isCurrent: boolean;
+}
+
+/** With Reduce Motion the pager's springs end at once, and the page fades in instead. */
+function Page({ width, isCurrent, children }: PageProps) {
+  const { isReduced, timingConfig } = useMotion();
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isCurrent || !isReduced ? 1 : 0, timingConfig),
+  }));
+  return (
+    <Animated.View
+      testID={isCurrent ? 'current-slide' : undefined}
+      aria-hidden={!isCurrent}
+      style={[{ width }, fadeStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+interface SlidePagerProps extends PropsWithChildren {
+  pageIndex: number;
+  pageWidth: number;
+  onPageChange: (pageIndex: number) => void;
+}
+
+/** A controlled carousel with one page per child. Only the current page and its neighbors are mounted. */
+export function SlidePager({ pageIndex, pageWidth, onPageChange, children }: SlidePagerProps) {
+  const lastIndex = Children.count(children) - 1;
+  const pagePosition = useSharedValue(pageIndex);
+  const dragOffset = useSharedValue(0);
+
+  useEffect(() => {
+    pagePosition.set(withSpring(pageIndex, PAGE_SPRING_CONFIG));
+  }, [pageIndex, pagePosition]);
+
+  const panGesture = usePanGesture({
+    testID: 'slide-pan',
+    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onUpdate: ({ translationX }) => {
+      const isOverscroll = pageIndex === (translationX > 0 ? 0 : lastIndex);
+      dragOffset.set(isOverscroll ? translationX * OVERSCROLL_RATIO : translationX);
+    },
+    onDeactivate: ({ translationX, velocityX, canceled }) => {
+      const projectedPages = canceled ? 0 : (translationX + velocityX * PROJECTION_SECONDS) / pageWidth;
+      const targetIndex = clamp(pageIndex - Math.sign(Math.round(projectedPages)), 0, lastIndex);
+      dragOffset.set(withSpring(0, PAGE_SPRING_CONFIG));
+      pagePosition.set(withSpring(targetIndex, PAGE_SPRING_CONFIG));
+      if (targetIndex !== pageIndex) scheduleOnRN(onPageChange, targetIndex);
+    },
+  });
+
+  const trackStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: dragOffset.get() - pagePosition.get() * pageWidth }],
+  }));
+
+  return (
+    <GestureDetector gesture={panGesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.viewport}>
+        <Animated.View style={[styles.track, { width: (lastIndex + 1) * pageWidth }, trackStyle]}>
+          {Children.map(children, (child, index) => (
+            <Page width={pageWidth} isCurrent={index === pageIndex}>
+              {Math.abs(index - pageIndex) <= 1 && child}
+            </Page>
+          ))}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flexGrow: 1, overflow: 'hidden' },
+  track: { flexGrow: 1, flexDirection: 'row' },
+});

@@ -1,0 +1,39 @@
+import { expect, test } from '../support/fixtures';
+
+const MANY_VOICES = [
+  'en-US',
+  'es-ES',
+  'es-MX',
+  'ar-001',
+  'zh-CN',
+  'fr-FR',
+  'de-DE',
+  'hi-IN',
+  'ja-JP',
+].flatMap((languageTag) =>
+  [1, 2].map((number) => ({ id: `${languageTag}-${number}`, name: `Voice ${number}`, languageTag })),
+);
+
+test('settings-voice', async ({ page, captureScreen }) => {
+  await page.goto('/settings');
+  await page.getByRole('button', { name: 'Voice' }).click();
+  await expect(page.getByRole('radio', { name: 'Phone default' })).toBeChecked();
+  await captureScreen('settings-voice');
+});
+
+test('settings-voice-languages', async ({ page, device, captureScreen }) => {
+  await device.setOptions({ voices: MANY_VOICES, utteranceDurationMs: null });
+  await page.goto('/settings');
+  await page.getByRole('button', { name: 'Voice' }).click();
+  await page.getByRole('button', { name: 'Chinese' }).click();
+  await page.getByRole('radio', { name: 'Voice 2 Chinese' }).click();
+  await page.getByRole('button', { name: 'Preview Voice 2' }).last().click();
+  await captureScreen('settings-voice-languages');
+});
+
+test('settings-no-voice', async ({ page, device, captureScreen }) => {
+  await device.setOptions({ voices: [] });
+  await page.goto('/settings');
+  await expect(page.getByText('Add a voice')).toBeVisible();
+  await captureScreen('settings-no-voice');
+});
