@@ -1,0 +1,53 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { ComicList } from '@/components/comic/comic-list';
+import { ComicPanel } from '@/components/comic/comic-panel';
+import { deferResponses, IMAGE_BYTES } from '@tests/support/fake-api-client';
+import { generateLesson, getRecord, launchApp } from '@tests/support/test-app';
+import { flushUpdates, openLesson, renderViewer, scrollToPanel } from '@tests/support/viewer-screen';
+
+// Each mock runs the real component, so its calls are that component's renders.
+jest.mock('@/components/comic/comic-list', () => ({
+  ComicList: jest.fn(jest.requireActual('@/components/comic/comic-list').ComicList),
+}));
+jest.mock('@/components/comic/comic-panel', () => ({
+  ComicPanel: jest.fn(jest.requireActual('@/components/comic/comic-panel').ComicPanel),
+}));
+
+function listRenderedPanelIndexes() {
+  return [...new Set(jest.mocked(ComicPanel).mock.calls.map(([props]) => props.panel.order))];
+}
+
+it('renders only the panels near the viewport when a lesson opens', async () => {
+  await openLesson();
+
+  expect(listRenderedPanelIndexes()).toContain(0);
+  expect(listRenderedPanelIndexes()).not.toContain(11);
+});
+
+it('renders only the finished panel again', async () => {
+  const app = await launchApp();
+  const responses = deferResponses(app.api.generateImage);
+  await renderViewer(app, await generateLesson(app));
+  await scrollToPanel(2);
+  jest.clearAllMocks();
+
+  await act(() => responses[1]?.resolve(IMAGE_BYTES));
+  await flushUpdates();
+
+  expect(screen.getAllByTestId(/comic-panel-/).length).toBeGreaterThan(3);
+  expect(listRenderedPanelIndexes()).toEqual([1]);
+  expect(ComicList).not.toHaveBeenCalled();
+});
+
+it('renders neither the list nor a mounted panel again when scrolling saves the position', async () => {
+  const { app, lessonId } = await openLesson();
+  const mountedIndexes = listRenderedPanelIndexes();
+  jest.clearAllMocks();
+
+  await scrollToPanel(2);
+
+  expect(getRecord(app, lessonId)?.lastPanelIndex).toBe(1);
+  expect(listRenderedPanelIndexes().filter((index) => mountedIndexes.includes(index))).toEqual([]);
+  expect(ComicList).not.toHaveBeenCalled();
+});

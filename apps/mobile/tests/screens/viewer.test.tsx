@@ -1,0 +1,181 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { getLessonKey } from '@/data/lessons/lesson-paths';
+import { createSampleStory } from '@tests/support/sample-story';
+import { generateLesson, getRecord, launchApp, relaunchApp } from '@tests/support/test-app';
+import { createApiError } from '@tests/support/fake-api-client';
+import {
+  getPanel,
+  openLesson,
+  pressControl,
+  renderViewer,
+  scrollToEnd,
+  scrollToPanel,
+} from '@tests/support/viewer-screen';
+
+const INCLUDE_HIDDEN = { includeHiddenElements: true };
+
+describe('header and modes', () => {
+  it('shows the title, theme and length', async () => {
+    await openLesson();
+
+    expect(screen.getByRole('heading', { name: 'The Treasure of Photosynthesis' })).toBeOnTheScreen();
+    expect(screen.getByText('Pirates')).toBeOnTheScreen();
+    expect(screen.getByText('12 panels · 4 min read')).toBeOnTheScreen();
+  });
+
+  it.each(['Flashcards', 'Audio'])('opens %s', async (name) => {
+    const { router, lessonId } = await openLesson();
+
+    await pressControl('button', name);
+
+    expect(router.getPathname()).toBe(`/lesson/${lessonId}/${name.toLowerCase()}`);
+  });
+
+  it('opens the slideshow at the current panel', async () => {
+    const { router, lessonId } = await openLesson();
+    await scrollToPanel(3);
+
+    await fireEvent.press(getPanel(3).getByRole('img'));
+    await pressControl('tab', 'Slideshow');
+
+    expect(router.getPathnameWithParams()).toBe(`/lesson/${lessonId}/slideshow?panelIndex=2`);
+  });
+
+  it('swaps the mode switcher for the progress indicator on a scroll down', async () => {
+    await openLesson();
+
+    await scrollToPanel(3);
+
+    expect(screen.getByText('3 / 12')).toBeOnTheScreen();
+    expect(screen.queryByRole('tab', { name: 'Comic' })).toBeNull();
+  });
+
+  it('keeps the mode switcher for a screen reader', async () => {
+    const { app } = await openLesson();
+    await act(() => app.services.systemMonitor.setScreenReaderEnabled(true));
+
+    await scrollToPanel(3);
+
+    expect(screen.getByRole('tab', { name: 'Comic' })).toBeOnTheScreen();
+  });
+
+  it('opens a chapter of the summary at its first panel', async () => {
+    await openLesson('?mode=summary');
+
+    await pressControl('button', /Building the sugar/);
+
+    expect(screen.getByText('7 / 12', INCLUDE_HIDDEN)).toBeOnTheScreen();
+  });
+
+  it('opens Audio at a section of the transcript', async () => {
+    const { router, lessonId } = await openLesson('?mode=transcript');
+
+    await pressControl('button', 'Listen from here', within(screen.getAllByTestId('transcript-section')[1]!));
+
+    expect(router.getPathnameWithParams()).toBe(`/lesson/${lessonId}/audio?sectionId=${lessonId}-section-1`);
+  });
+
+  it('cites the slides of a deck in the transcript', async () => {
+    const app = await launchApp();
+    const story = createSampleStory();
+    const sections = story.sections.map((section, index) => ({
+      ...section,
+      sourcePages: [index + 1, index + 2],
+    }));
+    app.api.generateLesson.mockResolvedValue({ ...story, sections });
+    const lessonId = await generateLesson(app, { file: { name: 'Leaves.pptx', content: 'PK deck' } });
+
+    await renderViewer(app, lessonId, '?mode=transcript');
+
+    expect(screen.getByText('Slides 1–2')).toBeOnTheScreen();
+  });
+
+  it('returns to the Library after deleting the lesson', async () => {
+    const { router } = await openLesson();
+
+    await pressControl('button', 'Lesson options');
+    await pressControl('button', 'Delete');
+    await pressControl('button', 'Delete');
+
+    await waitFor(() => expect(router.getPathname()).toBe('/'));
+  });
+});
+
+describe('reading position', () => {
+  it('saves the panel that the learner scrolls to', async () => {
+    const { app, lessonId } = await openLesson();
+
+    await scrollToPanel(3);
+
+    expect(getRecord(app, lessonId)?.lastPanelIndex).toBe(2);
+  });
+
+  it('clears the position at the end', async () => {
+    const { app, lessonId } = await openLesson();
+    await scrollToPanel(3);
+
+    await scrollToEnd();
+
+    expect(getRecord(app, lessonId)?.lastPanelIndex).toBeNull();
+  });
+
+  it('does not mark a lesson as unfinished when it is only opened', async () => {
+    const { app, lessonId } = await openLesson();
+
+    expect(getRecord(app, lessonId)?.lastPanelIndex).toBeNull();
+  });
+
+  it('reopens at the saved panel', async () => {
+    const app = await launchApp();
+    const lessonId = await generateLesson(app);
+    await app.data.lessons.saveReadingPosition(lessonId, 7);
+
+    await renderViewer(await relaunchApp(app), lessonId);
+
+    expect(screen.getByText('8 / 12', INCLUDE_HIDDEN)).toBeOnTheScreen();
+    expect(getPanel(8).getByRole('img')).toBeOnTheScreen();
+  });
+
+  it('prefers a linked section to the saved panel', async () => {
+    const app = await launchApp();
+    const lessonId = await generateLesson(app);
+    await app.data.lessons.saveReadingPosition(lessonId, 7);
+
+    await renderViewer(app, lessonId, `?sectionId=${lessonId}-section-1`);
+
+    expect(screen.getByText('3 / 12', INCLUDE_HIDDEN)).toBeOnTheScreen();
+  });
+});
+
+describe('unavailable lesson', () => {
+  it('says that a deleted lesson is gone', async () => {
+    await renderViewer(await launchApp(), 'deleted');
+
+    expect(screen.getByText('This lesson is no longer on this phone')).toBeOnTheScreen();
+  });
+
+  it('leads to the progress of a lesson without a story', async () => {
+    const app = await launchApp();
+    app.api.generateLesson.mockRejectedValue(createApiError('rate_limited'));
+    const lessonId = await generateLesson(app);
+    const router = await renderViewer(app, lessonId);
+
+    await pressControl('button', 'See progress');
+
+    expect(router.getPathname()).toBe(`/lesson/${lessonId}/generating`);
+  });
+
+  it('opens the lesson on "Try again" after a failed read', async () => {
+    const previousApp = await launchApp();
+    const lessonId = await generateLesson(previousApp);
+    const app = await relaunchApp(previousApp);
+    app.disk.faults.read = (key) => key === getLessonKey(lessonId, 'content');
+    await renderViewer(app, lessonId);
+    delete app.disk.faults.read;
+
+    await pressControl('button', 'Try again');
+
+    expect(getPanel(1).getByRole('img')).toBeOnTheScreen();
+  });
+});
