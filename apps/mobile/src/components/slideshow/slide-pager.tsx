@@ -1,13 +1,7 @@
 import { Children, type PropsWithChildren, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useMotion } from '@/hooks/use-motion';
@@ -66,7 +60,7 @@ export function SlidePager({ pageIndex, pageWidth, onPageChange, children }: Sli
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       const projectedPages = canceled ? 0 : (translationX + velocityX * PROJECTION_SECONDS) / pageWidth;
-      const targetIndex = clamp(pageIndex - Math.sign(Math.round(projectedPages)), 0, lastIndex);
+      const targetIndex = Math.min(lastIndex, Math.max(0, pageIndex - Math.sign(Math.round(projectedPages))));
       dragOffset.set(withSpring(0, PAGE_SPRING_CONFIG));
       pagePosition.set(withSpring(targetIndex, PAGE_SPRING_CONFIG));
       if (targetIndex !== pageIndex) scheduleOnRN(onPageChange, targetIndex);

@@ -32,7 +32,7 @@ export function SlidePlaceholder({ panel, theme, minHeight, isCurrent }: SlidePl
       {isCurrent && (
         <Transition>
           {hasFailed ? (
-            <FailedArt panel={panel} />
+            <FailedArt panel={panel} hasCaption={false} />
           ) : (
             <PendingArt lessonId={panel.lessonId} isRequested={isRequested} />
           )}

@@ -1,0 +1,160 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { deferResponses, failImages } from '@tests/support/fake-api-client';
+import { pressButton } from '@tests/support/press-button';
+import { renderApp } from '@tests/support/render-app';
+import { finishUtterances } from '@tests/support/speech-player';
+import { generateLesson, launchApp, loadPanel, type TestApp } from '@tests/support/test-app';
+
+jest.mock('expo-keep-awake');
+
+let app: TestApp;
+let engine: TestApp['services']['speechEngine'];
+
+beforeEach(async () => {
+  app = await launchApp();
+  engine = app.services.speechEngine;
+});
+
+async function openSlideshow(panelIndex: number | string = 0) {
+  await renderApp(app, `/lesson/${await generateLesson(app)}/slideshow?panelIndex=${panelIndex}`);
+}
+
+async function startNarration() {
+  await fireEvent.press(screen.getByRole('switch'));
+  await pressButton('Play');
+}
+
+describe('navigation', () => {
+  it.each([
+    [2, 'Slide 3 of 12'],
+    [99, 'Slide 12 of 12'],
+    ['abc', 'Slide 1 of 12'],
+  ])('opens panelIndex=%s as "%s"', async (panelIndex, expectedLabel) => {
+    await openSlideshow(panelIndex);
+
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Next slide', 'Food is made inside chloroplasts'],
+    ['Previous slide', 'Plants make their own food from light'],
+  ])('changes the caption on "%s"', async (buttonName, expectedCaption) => {
+    await openSlideshow(1);
+
+    await pressButton(buttonName);
+
+    expect(screen.getByTestId('current-slide')).toHaveTextContent(expectedCaption);
+  });
+
+  it.each([
+    ['a long drag to the left', { translationX: -400, velocityX: 0 }, 'Slide 3 of 12'],
+    ['a flick to the right', { translationX: 40, velocityX: 1_500 }, 'Slide 1 of 12'],
+    ['a short drag', { translationX: -40, velocityX: 0 }, 'Slide 2 of 12'],
+  ])('settles on the right slide after %s', async (_, event, expectedLabel) => {
+    await openSlideshow(1);
+
+    await act(() => fireGestureHandler(getByGestureTestId('slide-pan'), [event]));
+
+    expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('replays from the first slide after the last', async () => {
+    await openSlideshow(11);
+    await pressButton('Next slide');
+
+    await pressButton('Replay');
+
+    expect(screen.getByText('Slide 1 of 12')).toBeOnTheScreen();
+  });
+});
+
+describe('autoplay', () => {
+  it('advances after autoplaySeconds', async () => {
+    await app.data.settings.updateSettings({ autoplaySeconds: 3 });
+    await openSlideshow();
+    await pressButton('Autoplay 3 s');
+
+    await act(() => jest.advanceTimersByTimeAsync(3_000));
+
+    expect(screen.getByText('Slide 2 of 12')).toBeOnTheScreen();
+  });
+
+  it('keeps the screen awake once it starts', async () => {
+    await openSlideshow();
+    expect(useKeepAwake).not.toHaveBeenCalled();
+
+    await pressButton(/Autoplay/);
+
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
+});
+
+describe('narration', () => {
+  it('advances when the speech of a slide ends', async () => {
+    await openSlideshow();
+    await startNarration();
+
+    await act(() => finishUtterances(app, 2));
+
+    expect(screen.getByText('Slide 2 of 12')).toBeOnTheScreen();
+  });
+
+  it('speaks the corrected text of an edited panel', async () => {
+    const lessonId = await generateLesson(app);
+    const panel = await loadPanel(app, lessonId, 0);
+    await app.data.lessons.editPanel(lessonId, panel.id, { caption: 'Corrected', bubbles: [] });
+    await renderApp(app, `/lesson/${lessonId}/slideshow`);
+
+    await startNarration();
+
+    expect(engine.listQueuedTexts()).toEqual(['Corrected']);
+  });
+
+  it('stops speaking on Close', async () => {
+    await openSlideshow();
+    await startNarration();
+
+    await pressButton('Close');
+
+    expect(engine.queue).toEqual([]);
+  });
+
+  it('reports speech that fails', async () => {
+    await openSlideshow();
+    await startNarration();
+
+    await act(async () => engine.failUtterance());
+
+    expect(screen.getByText('Your phone couldn’t read this aloud')).toBeOnTheScreen();
+  });
+
+  it('is disabled and says why without a voice', async () => {
+    engine.listVoices.mockResolvedValue([]);
+    await openSlideshow();
+
+    await act(() => jest.advanceTimersByTimeAsync(2_000));
+
+    expect(screen.getByRole('switch', { name: /Add a voice in your phone’s settings/ })).toBeDisabled();
+  });
+});
+
+describe('a slide without an image', () => {
+  it('says that it is being drawn', async () => {
+    deferResponses(app.api.generateImage);
+
+    await openSlideshow();
+
+    expect(screen.getByText('Drawing this panel…')).toBeOnTheScreen();
+  });
+
+  it('offers Redraw after a failure', async () => {
+    failImages(app.api, [0]);
+
+    await openSlideshow();
+
+    expect(screen.getByRole('button', { name: 'Redraw' })).toBeEnabled();
+  });
+});
