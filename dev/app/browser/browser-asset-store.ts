@@ -1,6 +1,7 @@
 import { Asset } from 'expo-asset';
 
 import { FONT_SOURCES } from '@/constants/fonts';
+import { LICENSES_SOURCE } from '@/constants/licenses';
 import type { AssetStore } from '@/services/asset-store';
 
 function fetchAsset(moduleId: number): Promise<Response> {
@@ -12,4 +13,6 @@ export const browserAssetStore: AssetStore = {
     const response = await fetchAsset(FONT_SOURCES[fontFamily]);
     return (await response.bytes()).toBase64();
   },
+
+  readLicensesJson: async () => (await fetchAsset(LICENSES_SOURCE)).text(),
 };

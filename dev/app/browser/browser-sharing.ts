@@ -24,5 +24,8 @@ export const browserSharing: Sharing = {
     URL.revokeObjectURL(link.href);
   },
 
+  // The preview keeps no copy of an export.
+  clearCache: () => Promise.resolve(),
+
   composeEmail: deviceSharing.composeEmail,
 };

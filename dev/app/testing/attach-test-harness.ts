@@ -32,6 +32,7 @@ export function attachTestHarness(services: BrowserServices): Services {
     speechEngine: speech,
     systemMonitor: createFakeSystemMonitor(harness.options),
     sharing: {
+      ...services.sharing,
       sharePdf: async (pdf) => void sharedItems.pdfs.push(pdf),
       shareTextFile: async (file) => void sharedItems.textFiles.push(file),
       composeEmail: async (email) => void sharedItems.emails.push(email),

@@ -10,7 +10,9 @@ import { createPanelRedrawer } from './lessons/panel-redrawer';
 import { createProblemReporter } from './lessons/problem-report';
 import { createPdfExporter } from './pdf/pdf-exporter';
 import { createSearchIndex } from './search/search-index';
+import { loadLicenses } from './settings/licenses';
 import { createSettingsStore } from './settings/settings-store';
+import { measureStorageUsage } from './settings/storage-usage';
 import { createSpeechController } from './speech/speech-controller';
 import { createStorage } from './storage/storage';
 import { createSystemState } from './system/system-state';
@@ -44,8 +46,10 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
     loadContent: repository.loadContent,
     reportProblem: createProblemReporter(services, repository),
     deleteLesson: deleter.deleteLesson,
-    deleteAllLessons: () => deleter.deleteAllLessons().then(draft.removeFile),
+    deleteAllLessons: () =>
+      deleter.deleteAllLessons().then(draft.removeFile).then(services.sharing.clearCache),
     getReadingPosition: (lessonId: string) => repository.records$.peek()[lessonId]?.lastPanelIndex ?? 0,
+    measureStorageUsage: (signal: AbortSignal) => measureStorageUsage(context, signal),
     getImageUri: (imagePath: string) => services.fileStore.getUri(imagePath),
   };
 
@@ -56,6 +60,7 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
 
   return {
     loadStoredData,
+    loadLicenses: () => loadLicenses(services.assetStore),
     lessons,
     generator,
     redrawer: createPanelRedrawer(generator),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 
 import type { AssetStore } from '@/services/asset-store';
 import type { DocumentPicker } from '@/services/document-picker';
@@ -11,6 +12,7 @@ import type { FakeDisk } from './fake-disk';
 import { createFakeSpeechEngine } from './fake-speech-engine';
 
 const PICKER_CACHE_PATH = 'picker-cache/document';
+const LICENSES_PATH = require.resolve('@assets/licenses.yaml');
 
 function createFakeDocumentPicker({ fileStore, files }: FakeDisk) {
   let nextDocument: { name: string; bytes: Uint8Array } | null = null;
@@ -66,7 +68,10 @@ export function createFakeSystemMonitor() {
 }
 
 function createFakeAssetStore(): jest.Mocked<AssetStore> {
-  return { readFontBase64: jest.fn(async (fontFamily) => btoa(fontFamily)) };
+  return {
+    readFontBase64: jest.fn(async (fontFamily) => btoa(fontFamily)),
+    readLicensesJson: jest.fn(async () => readFileSync(LICENSES_PATH, 'utf8')),
+  };
 }
 
 function createFakeImageEncoder(): jest.Mocked<ImageEncoder> {
@@ -77,6 +82,7 @@ function createFakeSharing(): jest.Mocked<Sharing> {
   return {
     sharePdf: jest.fn().mockResolvedValue(undefined),
     shareTextFile: jest.fn().mockResolvedValue(undefined),
+    clearCache: jest.fn().mockResolvedValue(undefined),
     composeEmail: jest.fn().mockResolvedValue(undefined),
   };
 }

@@ -7,7 +7,7 @@ import { useColors } from '@/hooks/use-colors';
 import { Divider } from './divider';
 import { Text } from './text';
 
-const ROW_LABEL_INSET = 48;
+export const ROW_LABEL_INSET = 48;
 
 interface ListGroupProps extends PropsWithChildren {
   title?: string;

@@ -2,13 +2,14 @@ import { SPACING } from '@/constants/layout';
 import type { Section } from '@/data/lessons/lesson-schemas';
 import { getTextDirection } from '@/lib/text';
 
+import { renderEndMark } from './end-mark';
 import { type Markup, markup } from './markup';
 import { PANELS_PER_ROW, renderPanelRow, ROW_WIDTH } from './panel-row';
 import type { PrintableLesson } from './printable-lesson';
 import { renderSectionBand } from './section-band';
 import { type Graphic, PAGE_HEIGHT_RATIO, renderSvgPage, translateElements } from './svg-elements';
 
-const ROW_GAP = SPACING.lg;
+const ROW_GAP = SPACING.xxl;
 /** Keeps the outer half of a stroke on the page. */
 const PAGE_PADDING = SPACING.xs;
 /** A page shrinks this far to hold another row. Bubble text is then about 7.5 points. */
@@ -60,5 +61,7 @@ function renderComicPage({ width, height, elements }: Graphic): Markup {
 
 export function renderComicPages(lesson: PrintableLesson): Markup[] {
   const rows = lesson.sections.flatMap((section) => renderSectionRows(section, lesson));
-  return paginateRows(rows).map(renderComicPage);
+  const pages = paginateRows(rows);
+  const endMark = renderEndMark(lesson.theme, ROW_WIDTH);
+  return pages.map((page) => renderComicPage(page === pages.at(-1) ? stackGraphics(page, endMark) : page));
 }

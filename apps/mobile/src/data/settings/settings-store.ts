@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { getErrorCode } from '@/data/errors/app-error';
 import type { Storage } from '@/data/storage/storage';
 import { DEFAULT_THEME } from '@/data/themes/themes';
+import { clampValue } from '@/lib/geometry';
 
 export const SPEECH_RATES = [0.75, 1, 1.25, 1.5] as const;
 export const MIN_AUTOPLAY_SECONDS = 2;
@@ -46,13 +47,25 @@ export function createSettingsStore(storage: Storage) {
   }
 
   /** Merges into the stored value, so that defaults shown after a failed read never overwrite it. */
-  function updateSettings(changes: Partial<Settings>): Promise<void> {
+  function applyChanges(getChanges: (storedSettings: Settings) => Partial<Settings>): Promise<void> {
     return runExclusive(async () => {
-      const settings = { ...(await readSettings()), ...changes };
+      const storedSettings = await readSettings();
+      const settings = { ...storedSettings, ...getChanges(storedSettings) };
       await storage.writeValue(SETTINGS_KEY, settingsSchema, settings);
       settings$.set(settings);
     });
   }
 
-  return { settings$, loadSettings, updateSettings };
+  function updateSettings(changes: Partial<Settings>): Promise<void> {
+    return applyChanges(() => changes);
+  }
+
+  /** Relative to the stored value, so that a call made while another is being written still counts. */
+  function adjustAutoplaySeconds(deltaSeconds: number): Promise<void> {
+    return applyChanges(({ autoplaySeconds }) => ({
+      autoplaySeconds: clampValue(autoplaySeconds + deltaSeconds, MIN_AUTOPLAY_SECONDS, MAX_AUTOPLAY_SECONDS),
+    }));
+  }
+
+  return { settings$, loadSettings, updateSettings, adjustAutoplaySeconds };
 }

@@ -36,8 +36,12 @@ const TYPEFACE_WIDTHS: Record<Typeface, CharacterWidths> = {
   ],
 };
 
-/** A line may break after a space, after a CJK character with its closing punctuation, and after 24 characters of one word. */
-const SEGMENT_PATTERN = /(?:[^ \u2E80-\u9FFF]{1,24}\p{Mark}*|[「『]?\S[、。，！？」』）ー]{0,2}) ?/gu;
+/**
+ * A line may break after a space, after 24 characters of one word, and between CJK characters
+ * except before closing punctuation or a small kana.
+ */
+const SEGMENT_PATTERN =
+  /(?:[^ \u2E80-\u9FFF]{1,24}\p{Mark}*|[「『]?\S[、。，：！？」』）ーっゃゅょッャュョ]{0,2}) ?/gu;
 
 export interface TextLine {
   text: string;

@@ -2,6 +2,7 @@ import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 
 import { FONT_SOURCES } from '@/constants/fonts';
+import { LICENSES_SOURCE } from '@/constants/licenses';
 
 import type { AssetStore } from '../asset-store';
 
@@ -14,4 +15,5 @@ async function getAssetFile(moduleId: number): Promise<File> {
 
 export const deviceAssetStore: AssetStore = {
   readFontBase64: async (fontFamily) => (await getAssetFile(FONT_SOURCES[fontFamily])).base64(),
+  readLicensesJson: async () => new TextDecoder().decode(await (await getAssetFile(LICENSES_SOURCE)).bytes()),
 };

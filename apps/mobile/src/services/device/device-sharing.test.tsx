@@ -26,6 +26,14 @@ describe('deviceSharing', () => {
     });
   });
 
+  it('deletes the last export on clearCache', async () => {
+    await deviceSharing.sharePdf({ fileName: 'Cells', html: '<h1>Cells</h1>' });
+
+    await deviceSharing.clearCache();
+
+    expect(listFileNamesRecursively(Paths.cache)).toEqual([]);
+  });
+
   it('prints the HTML on A4 pages', async () => {
     await deviceSharing.sharePdf({ fileName: 'Cells', html: '<h1>Cells</h1>' });
 

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
@@ -9,10 +9,14 @@ import { createParentDirectory, deleteIfExists } from './file-system';
 
 const EXPORT_CACHE_DIRECTORY = 'exports';
 
+function deleteExports(): void {
+  deleteIfExists(new Directory(Paths.cache, EXPORT_CACHE_DIRECTORY));
+}
+
 /** The receiving app can read a file after shareAsync() resolves, so each export deletes the previous one. */
 function prepareExportFile(safeFileName: string): File {
   const file = new File(Paths.cache, EXPORT_CACHE_DIRECTORY, safeFileName);
-  deleteIfExists(file.parentDirectory);
+  deleteExports();
   createParentDirectory(file);
   return file;
 }
@@ -43,6 +47,8 @@ export const deviceSharing: Sharing = {
     await file.write(text);
     await shareAsync(file.uri, { mimeType: 'text/plain', UTI: 'public.plain-text' });
   },
+
+  clearCache: async () => deleteExports(),
 
   async composeEmail({ recipient, subject, body }) {
     // URLSearchParams encodes a space as "+", which mail apps show literally.

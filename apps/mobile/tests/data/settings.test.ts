@@ -1,0 +1,96 @@
+import { getLessonKey } from '@/data/lessons/lesson-paths';
+import { MIN_AUTOPLAY_SECONDS } from '@/data/settings/settings-store';
+import { LESSONS_PER_BATCH } from '@/data/settings/storage-usage';
+import { IMAGE_BYTES } from '@tests/support/fake-api-client';
+import { flushPromises, generateLesson, launchApp, relaunchApp, type TestApp } from '@tests/support/test-app';
+
+import packageJson from '../../package.json';
+
+const LESSON_SIZE_BYTES = 12 * IMAGE_BYTES.length;
+
+function measureUsage(app: TestApp) {
+  return app.data.lessons.measureStorageUsage(new AbortController().signal);
+}
+
+afterEach(() => jest.useRealTimers());
+
+describe('adjustAutoplaySeconds', () => {
+  it('applies every one of several concurrent calls', async () => {
+    const { settings } = (await launchApp()).data;
+
+    await Promise.all([1, 1, 1].map(settings.adjustAutoplaySeconds));
+
+    expect(settings.settings$.autoplaySeconds.peek()).toBe(9);
+  });
+
+  it('stops at MIN_AUTOPLAY_SECONDS', async () => {
+    const { settings } = (await launchApp()).data;
+
+    await settings.adjustAutoplaySeconds(-10);
+
+    expect(settings.settings$.autoplaySeconds.peek()).toBe(MIN_AUTOPLAY_SECONDS);
+  });
+});
+
+describe('measureStorageUsage', () => {
+  it('adds up file sizes by theme, largest first', async () => {
+    const app = await launchApp();
+    for (const themeId of ['space', 'pirates', 'pirates']) await generateLesson(app, { themeId });
+
+    expect(await measureUsage(app)).toEqual({
+      totalBytes: 3 * LESSON_SIZE_BYTES,
+      themeUsages: [
+        { themeId: 'pirates', sizeBytes: 2 * LESSON_SIZE_BYTES },
+        { themeId: 'space', sizeBytes: LESSON_SIZE_BYTES },
+      ],
+    });
+  });
+
+  it('includes the files of an unreadable lesson', async () => {
+    const app = await launchApp();
+    app.disk.values.set(getLessonKey(await generateLesson(app), 'record'), 'corrupt');
+
+    const { themeUsages } = await measureUsage(await relaunchApp(app));
+
+    expect(themeUsages).toEqual([{ themeId: null, sizeBytes: LESSON_SIZE_BYTES }]);
+  });
+
+  it('yields to the event loop after LESSONS_PER_BATCH directories', async () => {
+    const app = await launchApp();
+    for (let index = 0; index <= LESSONS_PER_BATCH; index += 1) await generateLesson(app);
+    const listFiles = jest.spyOn(app.services.fileStore, 'listFiles');
+    jest.useFakeTimers();
+
+    void measureUsage(app);
+    jest.runOnlyPendingTimers();
+    await flushPromises();
+
+    expect(listFiles).toHaveBeenCalledTimes(LESSONS_PER_BATCH);
+  });
+});
+
+describe('deleteAllLessons', () => {
+  it('deletes the copy of the last export', async () => {
+    const app = await launchApp();
+
+    await app.data.lessons.deleteAllLessons();
+
+    expect(app.services.sharing.clearCache).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('loadLicenses', () => {
+  it('lists every dependency of the app', async () => {
+    const licenses = await (await launchApp()).data.loadLicenses();
+
+    expect(licenses.map(({ name }) => name)).toEqual(
+      expect.arrayContaining(Object.keys(packageJson.dependencies)),
+    );
+  });
+
+  it.each(['bricolage-grotesque', 'shantell-sans'])('includes the font license of %s', async (fontName) => {
+    const licenses = await (await launchApp()).data.loadLicenses();
+
+    expect(licenses.find(({ name }) => name.endsWith(fontName))?.text).toContain('SIL OPEN FONT LICENSE');
+  });
+});
