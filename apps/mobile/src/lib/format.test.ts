@@ -1,4 +1,4 @@
-import { formatByteSize, formatCount, formatRelativeTime } from './format';
+import { formatByteSize, formatCount, formatRelativeTime, formatTimeUntil } from './format';
 
 it.each([
   [0, '0 cards'],
@@ -30,4 +30,15 @@ it.each([
   ['2026-12-24T12:00:00', 'Dec 24, 2026'],
 ])('formats %s as "%s" at noon on 2027-03-20', (timestamp, expected) => {
   expect(formatRelativeTime(timestamp, new Date('2027-03-20T12:00:00'))).toBe(expected);
+});
+
+it.each([
+  [new Date(2030, 2, 4, 11), 'now'],
+  [new Date(2030, 2, 4, 12, 9, 58), 'in 10 minutes'],
+  [new Date(2030, 2, 4, 15), 'in 3 hours'],
+  [new Date(2030, 2, 5, 4), 'tomorrow'],
+  [new Date(2030, 2, 6, 4), 'in 2 days'],
+  [new Date(2030, 3, 20, 4), 'on Apr 20'],
+])('formats the time until %s as "%s"', (date, expectedText) => {
+  expect(formatTimeUntil(date.toISOString(), new Date(2030, 2, 4, 12))).toBe(expectedText);
 });

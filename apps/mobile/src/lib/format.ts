@@ -24,6 +24,11 @@ export function formatByteSize(byteCount: number): string {
   return `${formatNumber(Math.ceil(byteCount / KILOBYTE))} KB`;
 }
 
+function formatDate(date: Date, now: Date): string {
+  const year = date.getFullYear() === now.getFullYear() ? undefined : 'numeric';
+  return date.toLocaleDateString(LOCALE, { month: 'short', day: 'numeric', year });
+}
+
 export function formatRelativeTime(isoTimestamp: string, now: Date): string {
   const date = new Date(isoTimestamp);
   const minuteCount = differenceInMinutes(now, date);
@@ -36,6 +41,20 @@ export function formatRelativeTime(isoTimestamp: string, now: Date): string {
   if (dayCount === 1) return 'Yesterday';
   if (dayCount < 7) return `${dayCount} days ago`;
   if (dayCount < 14) return 'Last week';
-  const year = date.getFullYear() === now.getFullYear() ? undefined : 'numeric';
-  return date.toLocaleDateString(LOCALE, { month: 'short', day: 'numeric', year });
+  return formatDate(date, now);
+}
+
+/** Returns the end of a sentence, such as "in 10 minutes" or "tomorrow". */
+export function formatTimeUntil(isoTimestamp: string, now: Date): string {
+  const date = new Date(isoTimestamp);
+  const minuteCount = differenceInMinutes(date, now, { roundingMethod: 'ceil' });
+  const hourCount = differenceInHours(date, now, { roundingMethod: 'round' });
+  const dayCount = differenceInCalendarDays(date, now);
+
+  if (minuteCount < 1) return 'now';
+  if (minuteCount < 60) return `in ${formatCount(minuteCount, 'minute')}`;
+  if (dayCount === 0) return `in ${formatCount(hourCount, 'hour')}`;
+  if (dayCount === 1) return 'tomorrow';
+  if (dayCount < 14) return `in ${dayCount} days`;
+  return `on ${formatDate(date, now)}`;
 }

@@ -1,7 +1,7 @@
 import { getCards } from '@/data/flashcards/deck-repository';
 import type { Flashcard } from '@/data/flashcards/flashcard-schemas';
 
-import { generateLesson, launchApp, type TestApp } from './test-app';
+import { generateLesson, launchApp, relaunchApp, type TestApp } from './test-app';
 
 export function listCards(app: TestApp, lessonId: string): Flashcard[] {
   return getCards(app.data.flashcards.deckStates$.peek()[lessonId]);
@@ -18,4 +18,26 @@ export async function generateDeck(app: TestApp, themeId = 'pirates') {
 export async function launchWithDeck() {
   const app = await launchApp();
   return { app, ...(await generateDeck(app)) };
+}
+
+export function createCard(id = 'card'): Flashcard {
+  return {
+    id,
+    lessonId: 'lesson',
+    sectionId: 'section',
+    order: 0,
+    question: 'Question',
+    answer: 'Answer',
+    explanation: 'Explanation',
+    hint: 'Hint',
+    lastResult: null,
+    schedule: null,
+  };
+}
+
+/** Returns the cards that a relaunch would read. */
+export async function readStoredCards(app: TestApp, lessonId: string): Promise<Flashcard[]> {
+  const relaunchedApp = await relaunchApp(app);
+  await relaunchedApp.data.flashcards.loadDeck(lessonId);
+  return listCards(relaunchedApp, lessonId);
 }

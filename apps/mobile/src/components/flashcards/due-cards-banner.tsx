@@ -65,13 +65,10 @@ export function DueCardsBanner({ style }: Pick<ViewProps, 'style'>) {
   }
 
   const lessonIds = [...new Set(dueCards.map((card) => card.lessonId))];
-  const title = `${formatCount(dueCards.length, 'card')} due`;
-  const origin = `From ${formatCount(lessonIds.length, 'lesson')}`;
   const minuteCount = estimateStudyMinutes(dueCards.length);
 
   return (
     <PressableScale
-      aria-label={`Review ${title}. ${origin}, about ${formatCount(minuteCount, 'minute')}`}
       onPress={() => pushRoute('/review')}
       style={[styles.banner, { backgroundColor: colors.surface }, style]}
     >
@@ -81,9 +78,9 @@ export function DueCardsBanner({ style }: Pick<ViewProps, 'style'>) {
         ))}
       </View>
       <View style={styles.text}>
-        <Text variant="headline">{title}</Text>
+        <Text variant="headline">{`${formatCount(dueCards.length, 'card')} due`}</Text>
         <Text variant="footnote" color="textSecondary">
-          {`${origin} · ${formatNumber(minuteCount)} min`}
+          {`From ${formatCount(lessonIds.length, 'lesson')} · ${formatNumber(minuteCount)} min`}
         </Text>
       </View>
       <View style={[styles.action, { backgroundColor: colors.textPrimary }]}>

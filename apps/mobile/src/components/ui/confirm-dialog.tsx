@@ -4,7 +4,10 @@ import { Button } from './button';
 import { ButtonRow } from './button-row';
 import { Dialog, type DialogProps } from './dialog';
 
-interface ConfirmDialogProps extends Pick<DialogProps, 'title' | 'message' | 'icon' | 'illustration'> {
+interface ConfirmDialogProps extends Pick<
+  DialogProps,
+  'title' | 'message' | 'icon' | 'illustration' | 'children'
+> {
   confirmLabel: string;
   cancelLabel?: string;
   confirmVariant?: 'destructive' | 'primary';

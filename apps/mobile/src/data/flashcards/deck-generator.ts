@@ -3,7 +3,7 @@ import { observable } from '@legendapp/state';
 import type { FlashcardsResponse } from '@/data/api/generated';
 import { sendWithRetries } from '@/data/api/retry-policy';
 import type { DataContext } from '@/data/data-context';
-import { AppError, type AppErrorCode, getErrorCode } from '@/data/errors/app-error';
+import { AppError } from '@/data/errors/app-error';
 import type { Section } from '@/data/lessons/lesson-schemas';
 
 import type { DeckRepository } from './deck-repository';
@@ -12,8 +12,7 @@ import type { CardCount, Deck, Flashcard } from './flashcard-schemas';
 const TASK_NAME = 'flashcards';
 
 export type DeckGeneration =
-  | { status: 'running'; cardCount: CardCount }
-  | { status: 'failed'; cardCount: CardCount; errorCode: AppErrorCode };
+  { status: 'running'; cardCount: CardCount } | { status: 'failed'; cardCount: CardCount; error: unknown };
 
 export function createDeck(deckId: string, sections: Section[], response: FlashcardsResponse): Deck {
   const cards = response.cards.map(({ sectionIndex, ...text }, order): Flashcard => {
@@ -56,7 +55,7 @@ export function createDeckGenerator(context: DataContext, decks: DeckRepository)
         generation$?.delete();
       } catch (error) {
         if (signal.aborted) generation$?.delete();
-        else generation$?.set({ status: 'failed', cardCount, errorCode: getErrorCode(error) });
+        else generation$?.set({ status: 'failed', cardCount, error });
       }
     });
   }

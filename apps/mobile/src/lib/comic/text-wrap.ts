@@ -48,7 +48,7 @@ export interface TextLine {
   widthEm: number;
 }
 
-function estimateWidthEm(text: string, typeface: Typeface): number {
+export function estimateWidthEm(text: string, typeface: Typeface): number {
   return Array.from(text).reduce((width, character) => {
     const entry = TYPEFACE_WIDTHS[typeface].find(([pattern]) => pattern.test(character));
     return width + (entry?.[1] ?? DEFAULT_CHARACTER_WIDTH_EM);

@@ -1,0 +1,5 @@
+import { DueReview } from '@/components/flashcards/due-review';
+
+export default function ReviewScreen() {
+  return <DueReview />;
+}

@@ -1,0 +1,98 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar } from '@/components/art/avatar';
+import { Halftone } from '@/components/art/halftone';
+import { PressableScale } from '@/components/ui/pressable-scale';
+import { Text } from '@/components/ui/text';
+import { MIN_TOUCH_TARGET, SPACING } from '@/constants/layout';
+import type { Flashcard } from '@/data/flashcards/flashcard-schemas';
+import type { Theme } from '@/data/themes/themes';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { getAnswerTextStyle } from '@/lib/card-text';
+
+import { CARD_MARGIN, CARD_OUTLINE_WIDTH, cardStyles } from './card-styles';
+
+const AVATAR_SIZE = 80;
+const TEXT_INSET = CARD_MARGIN + CARD_OUTLINE_WIDTH + SPACING.xl;
+
+interface CardBackProps {
+  card: Flashcard;
+  theme: Theme;
+  isVisible: boolean;
+}
+
+export function CardBack({ card, theme, isVisible }: CardBackProps) {
+  const { pushRoute } = useAppNavigation();
+  const { pageWidth, fontScale } = usePageMetrics();
+  const answerStyle = getAnswerTextStyle(card.answer, pageWidth - 2 * TEXT_INSET, fontScale);
+  const accentStyle = { color: theme.primaryColor };
+
+  function openSection(): void {
+    const params = { lessonId: card.lessonId, mode: 'comic', sectionId: card.sectionId };
+    pushRoute({ pathname: '/lesson/[lessonId]', params });
+  }
+
+  return (
+    <>
+      <View style={[cardStyles.header, styles.answer, { backgroundColor: theme.primaryColor }]}>
+        <View style={styles.halftone}>
+          <Halftone direction="bottom" />
+        </View>
+        <Text variant="rowLabel" color="textOnColor" align="center" style={styles.question}>
+          {card.question}
+        </Text>
+        <Text variant="lettering" align="center" style={answerStyle}>
+          {card.answer}
+        </Text>
+      </View>
+      <Avatar theme={theme} size={AVATAR_SIZE} style={styles.avatar} />
+      <View style={styles.explanation}>
+        <Text variant="overline" align="center" style={accentStyle}>
+          Here’s why
+        </Text>
+        <Text color="outline" align="center">
+          {card.explanation}
+        </Text>
+      </View>
+      <PressableScale tabIndex={isVisible ? 0 : -1} onPress={openSection} style={styles.link}>
+        <BookOpen size={18} color={theme.primaryColor} />
+        <Text variant="label" style={[styles.linkLabel, accentStyle]}>
+          See it in the comic
+        </Text>
+      </PressableScale>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.xl,
+    paddingBottom: AVATAR_SIZE / 2 + SPACING.sm,
+  },
+  halftone: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 130, maxHeight: '100%' },
+  question: { fontSize: 15 },
+  // The card is white in both schemes, so the avatar needs no outer outline.
+  avatar: { alignSelf: 'center', marginTop: -AVATAR_SIZE / 2, boxShadow: [] },
+  explanation: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingHorizontal: SPACING.xl,
+  },
+  link: {
+    minHeight: MIN_TOUCH_TARGET,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginVertical: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+  },
+  linkLabel: { flexShrink: 1 },
+});

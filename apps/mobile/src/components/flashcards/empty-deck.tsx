@@ -1,0 +1,71 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { OfflineBanner } from '@/components/create/offline-banner';
+import { Button } from '@/components/ui/button';
+import { ErrorBanner } from '@/components/ui/error-banner';
+import { Footer } from '@/components/ui/footer';
+import { MessageBlock } from '@/components/ui/message-block';
+import { PAGE_MARGIN, SPACING } from '@/constants/layout';
+import { CARD_COUNTS } from '@/data/flashcards/flashcard-schemas';
+import type { Theme } from '@/data/themes/themes';
+import { useAppData } from '@/hooks/use-app-data';
+import { useIsOnline } from '@/hooks/use-is-online';
+
+import { CardCountPicker } from './card-count-picker';
+import { DeckIllustration } from './deck-illustration';
+import { useDeckGeneration } from './use-deck-generation';
+
+const INTRODUCTION = {
+  title: 'See what stuck',
+  message: 'Turn this lesson into flashcards, each with a hint and an explanation.',
+};
+const CORRUPT_DECK_INTRODUCTION = {
+  title: 'These cards are damaged',
+  message: 'The lesson itself is fine. Generate a new set to replace them.',
+};
+
+interface EmptyDeckProps {
+  lessonId: string;
+  theme: Theme;
+  /** A stored deck exists but does not match its schema. */
+  isCorrupt: boolean;
+}
+
+/** Offers to generate a deck. */
+export function EmptyDeck({ lessonId, theme, isCorrupt }: EmptyDeckProps) {
+  const { flashcards } = useAppData();
+  const isOnline = useIsOnline();
+  const generation = useDeckGeneration(lessonId);
+  const [cardCount, setCardCount] = useState(generation?.cardCount ?? CARD_COUNTS[0]);
+  const isGenerating = generation?.status === 'running';
+
+  return (
+    <>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <View style={styles.introduction}>
+          <DeckIllustration theme={theme} />
+          <MessageBlock {...(isCorrupt ? CORRUPT_DECK_INTRODUCTION : INTRODUCTION)} titleVariant="title1" />
+        </View>
+        <CardCountPicker theme={theme} value={cardCount} disabled={isGenerating} onChange={setCardCount} />
+      </ScrollView>
+      <Footer>
+        {!isOnline && <OfflineBanner />}
+        {isOnline && generation?.status === 'failed' && <ErrorBanner error={generation.error} />}
+        <Button
+          label={isGenerating ? `Writing ${cardCount} cards…` : 'Generate flashcards'}
+          icon={Sparkles}
+          isLoading={isGenerating}
+          disabled={!isOnline}
+          onPress={() => void flashcards.generateDeck(lessonId, cardCount)}
+        />
+      </Footer>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: PAGE_MARGIN, paddingTop: SPACING.sm },
+  introduction: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
+});

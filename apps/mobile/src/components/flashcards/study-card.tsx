@@ -1,0 +1,106 @@
+import Repeat2 from 'lucide-react-native/icons/repeat-2';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
+import { ErrorBanner } from '@/components/ui/error-banner';
+import { Footer } from '@/components/ui/footer';
+import { Transition } from '@/components/ui/transition';
+import type { CardResult, Flashcard } from '@/data/flashcards/flashcard-schemas';
+import type { Theme } from '@/data/themes/themes';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useMotion } from '@/hooks/use-motion';
+import { playHaptic } from '@/lib/haptics';
+
+import { CardBack } from './card-back';
+import { CardFace } from './card-face';
+import { CardFront } from './card-front';
+import { CARD_RESULTS } from './card-results';
+import { CardStack } from './card-stack';
+import { SwipeableCard } from './swipeable-card';
+import { useCardGrading } from './use-card-grading';
+
+const HIDDEN_SCALE = 0.96;
+
+interface StudyCardProps {
+  card: Flashcard;
+  theme: Theme;
+  /** Called once the result is saved and the card has left. It must unmount this component. */
+  onGraded: (result: CardResult) => void;
+}
+
+/** The current card and its buttons. */
+export function StudyCard({ card, theme, onGraded }: StudyCardProps) {
+  const { timingConfig } = useMotion('cardFlip');
+  const { offsetX, isLeaving, saveError, gradeCard } = useCardGrading(card, onGraded);
+  const flipProgress = useSharedValue(0);
+  const [isFlipped, setIsFlipped] = useState(false);
+  const [isBackMounted, setIsBackMounted] = useState(false);
+  const [isHintShown, setIsHintShown] = useState(false);
+
+  useAnnouncement(isFlipped ? `Answer: ${card.answer}. ${card.explanation}` : `Question: ${card.question}`);
+  useAnnouncement(isHintShown ? `Hint: ${card.hint}` : null);
+
+  function flipCard(): void {
+    if (isLeaving) return;
+    playHaptic('light');
+    flipProgress.set(withTiming(isFlipped ? 0 : 1, timingConfig));
+    setIsFlipped(!isFlipped);
+    setIsBackMounted(true);
+  }
+
+  const faceProps = { flipProgress, onPress: flipCard };
+  return (
+    <>
+      <CardStack theme={theme}>
+        <Transition
+          isVisible={!isLeaving}
+          hiddenScale={HIDDEN_SCALE}
+          durationName="cardExit"
+          style={styles.card}
+        >
+          <SwipeableCard isEnabled={isFlipped} offsetX={offsetX} onSwipe={gradeCard}>
+            <CardFace {...faceProps} side="front" isVisible={!isFlipped} scrollsToEnd={isHintShown}>
+              <CardFront
+                card={card}
+                theme={theme}
+                isVisible={!isFlipped}
+                isHintShown={isHintShown}
+                onShowHint={() => setIsHintShown(true)}
+              />
+            </CardFace>
+            {isBackMounted && (
+              <CardFace {...faceProps} side="back" isVisible={isFlipped}>
+                <CardBack card={card} theme={theme} isVisible={isFlipped} />
+              </CardFace>
+            )}
+          </SwipeableCard>
+        </Transition>
+      </CardStack>
+      <Footer hasFade={false}>
+        {saveError ? <ErrorBanner error={saveError} /> : null}
+        {isFlipped ? (
+          <ButtonRow>
+            {(['again', 'known'] as const).map((result) => (
+              <Button
+                key={result}
+                label={CARD_RESULTS[result].label}
+                icon={CARD_RESULTS[result].icon}
+                variant={result}
+                onPress={() => gradeCard(result)}
+              />
+            ))}
+          </ButtonRow>
+        ) : (
+          <Button label="Show answer" icon={Repeat2} onPress={flipCard} />
+        )}
+      </Footer>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});

@@ -1,0 +1,14 @@
+import { useValue } from '@legendapp/state/react';
+
+import { findNextDueAt } from '@/data/flashcards/due-cards';
+import { useAppData } from '@/hooks/use-app-data';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { formatTimeUntil } from '@/lib/format';
+
+/** Says when the next cards are due. Returns `null` if no card has a schedule. */
+export function useNextDueMessage(): string | null {
+  const { flashcards } = useAppData();
+  const now = useCurrentTime();
+  const nextDueAt = useValue(() => findNextDueAt(flashcards.deckStates$.get()));
+  return nextDueAt && `Your next cards are due ${formatTimeUntil(nextDueAt, now)}.`;
+}
