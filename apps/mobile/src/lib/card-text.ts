@@ -16,7 +16,7 @@ const COMPACT_QUESTION_STYLE = { fontSize: 19, lineHeight: 24, letterSpacing: -0
 /** Returns the largest size that the length of `answer` allows and at which no word is broken. */
 export function getAnswerTextStyle(answer: string, textWidth: number, fontScale: number) {
   const length = countCharacters(answer);
-  const wordWidthEm = Math.max(...answer.split(/\s+/).map(estimateWidthEm));
+  const wordWidthEm = Math.max(...answer.split(/\s+/).map((word) => estimateWidthEm(word, 'heading')));
   const size = ANSWER_SIZES.find(
     ({ maxLength, style }) => length <= maxLength && wordWidthEm * style.fontSize * fontScale <= textWidth,
   );
