@@ -49,11 +49,12 @@ export function FileCard({ file, theme, disabled, onRemove }: FileCardProps) {
       <IconButton
         icon={X}
         label="Remove file"
-        variant="inset"
+        variant="plain"
         size={36}
         iconSize={18}
         disabled={disabled}
         onPress={onRemove}
+        style={{ backgroundColor: colors.surfaceStrong }}
       />
     </View>
   );

@@ -7,7 +7,7 @@ import { Footer } from '@/components/ui/footer';
 import { KeepAwake } from '@/components/ui/keep-awake';
 import { Screen } from '@/components/ui/screen';
 import { TopBar } from '@/components/ui/top-bar';
-import { PAGE_MARGIN, SPACING } from '@/constants/layout';
+import { PAGE_MARGIN, SPACING, TOP_BAR_HEIGHT } from '@/constants/layout';
 import { hasDraftInput } from '@/data/draft/draft';
 import { type GenerationState, isJobActive } from '@/data/generation/generation-state';
 import { hasStory } from '@/data/lessons/lesson-schemas';
@@ -91,10 +91,11 @@ export function GenerationView({ state, isDiscarding, onDiscard }: GenerationVie
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flex: 1 },
+  // Extends behind the top bar, which would otherwise clip the page's glow.
+  scrollView: { flex: 1, marginTop: -TOP_BAR_HEIGHT },
   content: {
     alignItems: 'center',
-    paddingTop: 18,
+    paddingTop: TOP_BAR_HEIGHT + 18,
     paddingBottom: SPACING.xl,
     paddingHorizontal: PAGE_MARGIN,
   },

@@ -25,7 +25,7 @@ const COLUMN_COUNT = 4;
 const TILE_GAP = 6;
 const SAMPLE_ASPECT_RATIO = 4 / 3;
 const TITLE_BOUNDS = { height: 40, maxFontSize: 20, lineHeightRatio: 1.25 };
-const MIN_TITLE_FONT_SIZE = 14;
+const MIN_TITLE_FONT_SIZE = 12;
 
 function PageHeader({ title, theme, width }: { title: string; theme: Theme; width: number }) {
   const fittedTitle = fitTitle(title, { ...TITLE_BOUNDS, width: width - 2 * SPACING.md });

@@ -56,7 +56,7 @@ function StepRow({ step, theme, hasConnector }: StepRowProps) {
           {step.detail ? (
             <Text
               variant={isCurrent ? 'label' : 'footnote'}
-              style={[styles.detail, { color: detailColors[step.status] }]}
+              style={[isCurrent && styles.currentDetail, { color: detailColors[step.status] }]}
             >
               {step.detail}
             </Text>
@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 8,
   },
-  detail: { fontVariant: ['tabular-nums'] },
+  currentDetail: { fontVariant: ['tabular-nums'] },
 });

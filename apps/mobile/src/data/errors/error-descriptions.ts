@@ -29,7 +29,7 @@ const ERROR_DESCRIPTIONS: Record<AppErrorCode, ErrorDescription> = {
   password_protected: {
     label: 'Needs a password',
     message: 'This file is locked with a password',
-    advice: 'Save a copy without the password and choose that.',
+    advice: 'Choose a copy saved without the password.',
     isRetryable: false,
   },
   too_many_pages: {

@@ -1,0 +1,167 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+
+import { PAGE_COLORS } from '@/constants/colors';
+import { pressButton } from '@tests/support/press-button';
+import { renderApp } from '@tests/support/render-app';
+import { launchApp, listNonImagePaths, PDF_FILE, type TestApp } from '@tests/support/test-app';
+
+const getThemeButton = () => screen.getByRole('button', { name: 'Choose a theme' });
+const getPromptInput = () => screen.getByLabelText('Question or notes');
+
+async function openCreate() {
+  const app = await launchApp();
+  await renderApp(app, '/create');
+  return app;
+}
+
+async function chooseFile(app: TestApp, name: string, content: string | Uint8Array) {
+  app.services.documentPicker.setNextDocument(name, content);
+  await pressButton('Choose a file');
+  await screen.findByText(name);
+}
+
+async function enterPrompt(prompt: string) {
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Ask' }));
+  await fireEvent.changeText(getPromptInput(), prompt);
+}
+
+describe('Upload file', () => {
+  it('disables Choose a theme until there is a source', async () => {
+    await openCreate();
+
+    expect(await screen.findByRole('button', { name: 'Choose a theme' })).toBeDisabled();
+  });
+
+  it('shows the format and size of an accepted file', async () => {
+    await chooseFile(await openCreate(), 'Forces.pptx', new Uint8Array(43 * 1024));
+
+    expect(screen.getByText('PPTX · 43 KB')).toBeOnTheScreen();
+    expect(getThemeButton()).toBeEnabled();
+  });
+
+  it.each([
+    { name: 'textbook.pdf', content: new Uint8Array(21 * 1024 * 1024), advice: /just the chapter/ },
+    { name: 'essay.docx', content: 'text', advice: /export it as PDF, PPTX, TXT or MD/ },
+    { name: 'blank.txt', content: ' \n', advice: /Check that your notes are saved/ },
+    { name: 'notes.txt', content: Buffer.from('Notes', 'utf16le'), advice: /Save the file as UTF-8/ },
+    { name: 'novel.txt', content: 'a'.repeat(400_001), advice: /Split it up/ },
+  ])('says what to do about the rejected $name', async ({ name, content, advice }) => {
+    await chooseFile(await openCreate(), name, content);
+
+    expect(screen.getByText(advice)).toBeOnTheScreen();
+    expect(getThemeButton()).toBeDisabled();
+  });
+
+  it('removes the file and its copy', async () => {
+    const app = await openCreate();
+    await chooseFile(app, PDF_FILE.name, PDF_FILE.content);
+
+    await pressButton('Remove file');
+
+    expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeEnabled();
+    expect(listNonImagePaths(app)).toEqual([]);
+  });
+
+  it('reports a file that cannot be saved', async () => {
+    const app = await openCreate();
+    app.disk.faults.write = () => true;
+    app.services.documentPicker.setNextDocument(PDF_FILE.name, PDF_FILE.content);
+
+    await pressButton('Choose a file');
+
+    expect(await screen.findByText(/Free up some storage space/)).toBeOnTheScreen();
+  });
+});
+
+describe('Ask', () => {
+  it('keeps pasted text over the limit, with a red counter and a disabled button', async () => {
+    await openCreate();
+
+    await enterPrompt('a'.repeat(2_001));
+
+    expect(getPromptInput()).toHaveDisplayValue('a'.repeat(2_001));
+    expect(screen.getByText('2,001 / 2,000')).toHaveStyle({ color: PAGE_COLORS.light.danger });
+    expect(getThemeButton()).toBeDisabled();
+  });
+
+  it('accepts text at the limit with a trailing line break', async () => {
+    await openCreate();
+
+    await enterPrompt(`${'a'.repeat(2_000)}\n`);
+
+    expect(getThemeButton()).toBeEnabled();
+  });
+
+  it('explains a prompt under the minimum length', async () => {
+    await openCreate();
+
+    await enterPrompt('pH');
+
+    expect(screen.getByText('Type at least 3 characters.')).toBeOnTheScreen();
+  });
+
+  it('fills an empty field with a suggestion', async () => {
+    await openCreate();
+    await enterPrompt('');
+
+    await pressButton('What is inflation?');
+
+    expect(getPromptInput()).toHaveDisplayValue('What is inflation?');
+  });
+
+  it('replaces typed text with a suggestion only after a confirmation', async () => {
+    const app = await openCreate();
+    await enterPrompt('My own question');
+
+    await pressButton('What is inflation?');
+    expect(app.data.draft.draft$.peek().prompt).toBe('My own question');
+    await pressButton('Replace');
+
+    expect(await screen.findByDisplayValue('What is inflation?')).toBeOnTheScreen();
+  });
+});
+
+describe('Focus', () => {
+  it.each([
+    { focus: '', expected: 'Key definitions.' },
+    { focus: 'ATP', expected: 'ATP. Key definitions.' },
+    { focus: 'Why ATP? ', expected: 'Why ATP? Key definitions.' },
+  ])('appends a topic to "$focus"', async ({ focus, expected }) => {
+    await chooseFile(await openCreate(), PDF_FILE.name, PDF_FILE.content);
+    await fireEvent.changeText(screen.getByLabelText('Focus'), focus);
+
+    await pressButton('Add Key definitions');
+
+    expect(screen.getByLabelText('Focus')).toHaveDisplayValue(expected);
+  });
+
+  it('disables Choose a theme over the limit', async () => {
+    await chooseFile(await openCreate(), PDF_FILE.name, PDF_FILE.content);
+
+    await fireEvent.changeText(screen.getByLabelText('Focus'), 'f'.repeat(301));
+
+    expect(getThemeButton()).toBeDisabled();
+  });
+
+  it('is centered in the area that the keyboard leaves', async () => {
+    await openCreate();
+    const input = await screen.findByLabelText('Focus');
+    await fireEvent(input, 'layout', { nativeEvent: { layout: { y: 500, height: 160 } } });
+
+    await fireEvent(input, 'focus');
+    await fireEvent(screen.getByTestId('create-form'), 'layout', { nativeEvent: { layout: { width: 320, height: 220 } } });
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 470, animated: true });
+  });
+});
+
+it('disables Create under a banner while offline', async () => {
+  const app = await openCreate();
+  await enterPrompt('Explain photosynthesis');
+
+  await act(() => app.services.systemMonitor.setOnline(false));
+
+  expect(screen.getByText("You're offline — generation needs a connection")).toBeOnTheScreen();
+  expect(getThemeButton()).toBeDisabled();
+});

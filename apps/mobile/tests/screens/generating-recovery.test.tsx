@@ -1,0 +1,162 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { PAGE_COLORS } from '@/constants/colors';
+import type { AppErrorCode } from '@/data/errors/app-error';
+import { createApiError, deferResponses, IMAGE_BYTES } from '@tests/support/fake-api-client';
+import { renderBeforeStory, renderGenerating, renderWhileDrawing } from '@tests/support/generating-screen';
+import { pressButton } from '@tests/support/press-button';
+import { generateLesson, getRecord, launchApp, launchWithInterruptedLesson, PDF_FILE } from '@tests/support/test-app';
+
+async function renderFailure(code: AppErrorCode, file?: typeof PDF_FILE) {
+  const app = await launchApp();
+  app.api.generateLesson.mockRejectedValueOnce(createApiError(code));
+  return renderGenerating(app, await generateLesson(app, { file }));
+}
+
+describe('a failure', () => {
+  it('marks its step and gives the advice', async () => {
+    const { listeners, storyResponses } = await renderBeforeStory();
+    await act(() => listeners.onStep('writing'));
+
+    await act(() => storyResponses[0]?.reject(createApiError('safety')));
+
+    expect(await screen.findByLabelText('Writing story: Stopped')).toBeOnTheScreen();
+    expect(screen.getByText("This content can't be turned into a lesson")).toBeOnTheScreen();
+    expect(screen.getByText('Try different wording or other material.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    { code: 'rate_limited', name: 'Retry' },
+    { code: 'safety', name: 'Edit request' },
+    { code: 'password_protected', name: 'Edit request' },
+    { code: 'too_many_pages', name: 'Edit request' },
+  ] as const)('with $code has $name as its main action', async ({ code, name }) => {
+    await renderFailure(code);
+
+    expect(screen.getByRole('button', { name })).toHaveStyle({ backgroundColor: PAGE_COLORS.light.textPrimary });
+  });
+
+  it('ends in the lesson after Retry', async () => {
+    await renderFailure('rate_limited');
+
+    await pressButton('Retry');
+
+    expect(await screen.findByTestId('lesson-screen')).toBeOnTheScreen();
+  });
+
+  it('after the story offers reading and Retry instead of Edit request', async () => {
+    const { imageResponse } = await renderWhileDrawing();
+
+    await act(() => imageResponse.reject(createApiError('daily_limit_exceeded')));
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Start reading' })).toBeEnabled();
+    expect(screen.queryByRole('button', { name: 'Edit request' })).toBeNull();
+  });
+});
+
+describe('Edit request', () => {
+  it('opens Create with the refused file and the reason', async () => {
+    const { router } = await renderFailure('password_protected', PDF_FILE);
+
+    await pressButton('Edit request');
+
+    await waitFor(() => expect(router.getPathname()).toBe('/create'));
+    expect(screen.getByText(PDF_FILE.name)).toBeOnTheScreen();
+    expect(screen.getByText('This file is locked with a password')).toBeOnTheScreen();
+  });
+
+  it('overwrites other input only after a confirmation', async () => {
+    const { app } = await renderFailure('safety');
+    app.data.draft.updateDraft({ prompt: 'Another question' });
+
+    await pressButton('Edit request');
+    expect(app.data.draft.draft$.peek().prompt).toBe('Another question');
+    await pressButton('Replace');
+
+    expect(await screen.findByDisplayValue('Explain photosynthesis')).toBeOnTheScreen();
+  });
+});
+
+describe('Cancel of a first run', () => {
+  it('deletes the lesson and returns its text to Create', async () => {
+    const { app, lessonId } = await renderBeforeStory();
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByDisplayValue('Explain photosynthesis')).toBeOnTheScreen();
+    expect(getRecord(app, lessonId)).toBeUndefined();
+  });
+
+  it('deletes a story only after a confirmation', async () => {
+    const { app, lessonId, router } = await renderWhileDrawing();
+
+    await pressButton('Cancel');
+    expect(getRecord(app, lessonId)?.status).toBe('generating');
+    await pressButton('Discard');
+
+    await waitFor(() => expect(router.getPathname()).toBe('/create'));
+    expect(getRecord(app, lessonId)).toBeUndefined();
+  });
+
+  it('says that the file must be chosen again once the story exists', async () => {
+    await renderWhileDrawing({ file: PDF_FILE });
+
+    await pressButton('Cancel');
+
+    expect(screen.getByText(/choose your file again/)).toBeOnTheScreen();
+  });
+
+  it('asks before it overwrites other input', async () => {
+    const { app } = await renderBeforeStory();
+    app.data.draft.updateDraft({ prompt: 'Another question' });
+
+    await pressButton('Cancel');
+
+    expect(screen.getByText(/replace the one you’ve started in Create/)).toBeOnTheScreen();
+  });
+
+  it('still discards a lesson that completes during the confirmation', async () => {
+    const { app, lessonId, router, imageResponse } = await renderWhileDrawing();
+    await pressButton('Cancel');
+    await act(() => imageResponse.resolve(IMAGE_BYTES));
+    await waitFor(() => expect(getRecord(app, lessonId)?.status).toBe('ready'));
+
+    await pressButton('Discard');
+
+    await waitFor(() => expect(router.getPathname()).toBe('/create'));
+  });
+
+  it('keeps the lesson resumable when its file cannot be returned', async () => {
+    const { app } = await renderBeforeStory({ file: PDF_FILE });
+    app.disk.faults.write = () => true;
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByText(/Free up some storage space/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Resume' })).toBeEnabled();
+  });
+});
+
+describe('Resume', () => {
+  it('completes an interrupted lesson and opens it', async () => {
+    const { app, lessonId } = await launchWithInterruptedLesson(4);
+    await renderGenerating(app, lessonId);
+
+    await pressButton('Resume');
+
+    expect(await screen.findByTestId('lesson-screen')).toBeOnTheScreen();
+  });
+
+  it('keeps the saved lesson when it is cancelled', async () => {
+    const { app, lessonId } = await launchWithInterruptedLesson(4);
+    deferResponses(app.api.generateImage);
+    await renderGenerating(app, lessonId);
+    await pressButton('Resume');
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByLabelText('Drawing panels: Interrupted')).toBeOnTheScreen();
+    expect(getRecord(app, lessonId)?.drawnPanelCount).toBe(4);
+  });
+});

@@ -1,0 +1,180 @@
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { router as appRouter } from 'expo-router';
+import { useEffect } from 'react';
+import { DeviceEventEmitter, Platform } from 'react-native';
+
+import { playHaptic } from '@/lib/haptics';
+import { createApiError, deferResponses, IMAGE_BYTES } from '@tests/support/fake-api-client';
+import { renderBeforeStory, renderGenerating, renderWhileDrawing } from '@tests/support/generating-screen';
+import { pressButton } from '@tests/support/press-button';
+import { renderApp } from '@tests/support/render-app';
+import { createSampleStory } from '@tests/support/sample-story';
+import { generateLesson, getRecord, launchApp, PDF_FILE } from '@tests/support/test-app';
+
+jest.mock('expo-keep-awake');
+jest.mock('@/lib/haptics');
+
+describe('steps', () => {
+  it('shows the upload progress of a file under Reading', async () => {
+    const { listeners } = await renderBeforeStory({ file: PDF_FILE });
+
+    await act(() => listeners.onUploadProgress(0.4));
+
+    expect(screen.getByLabelText('Reading: In progress, Uploading 40%')).toBeOnTheScreen();
+  });
+
+  it('does not advance as time passes', async () => {
+    await renderBeforeStory();
+
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+    expect(screen.getByLabelText('Reading: In progress')).toBeOnTheScreen();
+  });
+
+  it('advances to the step that the server reports', async () => {
+    const { listeners } = await renderBeforeStory();
+
+    await act(() => listeners.onStep('writing'));
+
+    expect(screen.getByLabelText('Structuring: Done')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Writing story: In progress')).toBeOnTheScreen();
+  });
+
+  it('counts and shows each drawn panel', async () => {
+    const app = await launchApp();
+    const imageResponses = deferResponses(app.api.generateImage);
+    await renderGenerating(app, await generateLesson(app));
+
+    await act(() => imageResponses[0]?.resolve(IMAGE_BYTES));
+
+    expect(await screen.findByLabelText('Drawing panels: In progress, 1/12')).toBeOnTheScreen();
+    const page = within(screen.getByTestId('generating-screen'));
+    expect(page.getAllByTestId('thumbnail-image', { includeHiddenElements: true })).toHaveLength(1);
+  });
+
+  it('plays a light haptic for a completed step and an error haptic for a failure', async () => {
+    const { listeners, storyResponses } = await renderBeforeStory();
+
+    await act(() => listeners.onStep('structuring'));
+    await act(() => storyResponses[0]?.reject(createApiError('safety')));
+
+    await waitFor(() => expect(jest.mocked(playHaptic).mock.calls).toEqual([['light'], ['error']]));
+  });
+});
+
+describe('opening the lesson', () => {
+  it('is disabled before the story exists', async () => {
+    await renderBeforeStory();
+
+    expect(screen.getByRole('button', { name: 'Start reading' })).toBeDisabled();
+  });
+
+  it('is possible while the panels are drawn', async () => {
+    const { router, lessonId } = await renderWhileDrawing();
+
+    await pressButton('Start reading');
+
+    expect(router.getPathname()).toBe(`/lesson/${lessonId}`);
+  });
+
+  it('happens on completion', async () => {
+    const { router, lessonId, imageResponse } = await renderWhileDrawing();
+
+    await act(() => imageResponse.resolve(IMAGE_BYTES));
+
+    await waitFor(() => expect(router.getPathname()).toBe(`/lesson/${lessonId}`));
+  });
+
+  it('does not happen while another screen is focused', async () => {
+    const { app, router, lessonId, imageResponse } = await renderWhileDrawing();
+    await act(() => appRouter.push('/theme-picker'));
+
+    await act(() => imageResponse.resolve(IMAGE_BYTES));
+
+    await waitFor(() => expect(getRecord(app, lessonId)?.status).toBe('ready'));
+    expect(router.getPathname()).toBe('/theme-picker');
+  });
+});
+
+describe('leaving', () => {
+  const leaveActions = {
+    Close: () => pressButton('Close'),
+    ...(Platform.OS === 'android' && {
+      'Android back': () => act(() => DeviceEventEmitter.emit('hardwareBackPress')),
+    }),
+  };
+
+  it.each(Object.entries(leaveActions))('by %s keeps the job running', async (_name, leaveScreen) => {
+    const { app, router, lessonId, storyResponses } = await renderBeforeStory();
+
+    await leaveScreen();
+    await act(() => storyResponses[0]?.resolve(createSampleStory()));
+
+    await waitFor(() => expect(getRecord(app, lessonId)?.status).toBe('ready'));
+    expect(router.getPathname()).toBe('/');
+  });
+});
+
+describe('pausing', () => {
+  it('is shown on the current step while offline', async () => {
+    const { app } = await renderWhileDrawing();
+
+    await act(() => app.services.systemMonitor.setOnline(false));
+
+    expect(screen.getByRole('heading', { name: 'Paused while offline' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Drawing panels: Paused')).toBeOnTheScreen();
+  });
+
+  it('repeats a request that failed in the background only on return', async () => {
+    const { app, storyResponses } = await renderBeforeStory();
+    await act(() => app.services.systemMonitor.setForeground(false));
+    await act(() => storyResponses[0]?.reject(createApiError('unavailable')));
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    expect(storyResponses).toHaveLength(1);
+
+    await act(() => app.services.systemMonitor.setForeground(true));
+    await act(() => storyResponses[1]?.resolve(createSampleStory()));
+
+    expect(await screen.findByTestId('lesson-screen')).toBeOnTheScreen();
+  });
+});
+
+describe('the wake lock', () => {
+  const releaseWakeLock = jest.fn();
+
+  beforeEach(() => {
+    jest.mocked(useKeepAwake).mockImplementation(function useFakeKeepAwake() {
+      useEffect(() => releaseWakeLock, []);
+    });
+  });
+
+  it('is held while the job runs', async () => {
+    await renderBeforeStory();
+
+    expect(useKeepAwake).toHaveBeenCalled();
+    expect(releaseWakeLock).not.toHaveBeenCalled();
+  });
+
+  it('is released when the learner leaves', async () => {
+    await renderBeforeStory();
+
+    await pressButton('Close');
+
+    expect(releaseWakeLock).toHaveBeenCalledTimes(1);
+  });
+
+  it('is released when the job fails', async () => {
+    const { storyResponses } = await renderBeforeStory();
+
+    await act(() => storyResponses[0]?.reject(createApiError('safety')));
+
+    await waitFor(() => expect(releaseWakeLock).toHaveBeenCalledTimes(1));
+  });
+});
+
+it('says that a deleted lesson is gone', async () => {
+  await renderApp(await launchApp(), '/lesson/deleted/generating');
+
+  expect(await screen.findByText('This lesson is no longer on this phone')).toBeOnTheScreen();
+});
