@@ -68,7 +68,7 @@ async def test_a_database_that_stops_answering_is_unavailable(start_app, databas
     async with serve_database_proxy(database_url) as proxy:
         client = create_client(await start_app(proxy.url))
         await get_health(client)
-        monkeypatch.setattr(database, "TRANSACTION_TIMEOUT_SECONDS", 0.1)
+        monkeypatch.setattr(database, "DATABASE_TIMEOUT_SECONDS", 0.1)
         proxy.may_forward.clear()
 
         response = await asyncio.wait_for(get_health(client), 30)

@@ -23,9 +23,9 @@ def create_app(settings: Settings, provider: Provider) -> FastAPI:
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         async with asyncio.TaskGroup() as task_group:
-            listener_task = task_group.create_task(progress_broker.run_listener())
+            relay_task = task_group.create_task(progress_broker.relay_steps())
             yield
-            listener_task.cancel()
+            relay_task.cancel()
         await engine.dispose()
 
     app = create_api(run_lifespan)

@@ -4,7 +4,8 @@ from contextlib import asynccontextmanager
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import URL
+from sqlalchemy import URL, event
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
@@ -12,11 +13,11 @@ from sqlalchemy.orm import DeclarativeBase
 from panelwise.errors import UnavailableError
 
 POOL_SIZE = 5
-TRANSACTION_TIMEOUT_SECONDS = 5
+DATABASE_TIMEOUT_SECONDS = 5
 
 # Without these, a connection that the network dropped silently looks open for hours.
 CONNECTION_OPTIONS = {
-    "connect_timeout": str(TRANSACTION_TIMEOUT_SECONDS),
+    "connect_timeout": str(DATABASE_TIMEOUT_SECONDS),
     "keepalives_idle": "10",
     "keepalives_interval": "5",
     "tcp_user_timeout": "20000",
@@ -28,25 +29,33 @@ class Base(DeclarativeBase):
 
 
 def create_database_engine(url: URL) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         url.set(query={**CONNECTION_OPTIONS, **url.query}),
+        isolation_level="AUTOCOMMIT",
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_pre_ping=True,
     )
+    event.listen(engine.sync_engine, "connect", disable_synchronous_commit)
+    return engine
+
+
+def disable_synchronous_commit(connection: DBAPIConnection, _connection_record: object) -> None:
+    # Every request locks the global counter's row, so its commit must not wait for the disk.
+    connection.cursor().execute("SET synchronous_commit = off")
 
 
 @asynccontextmanager
-async def begin_transaction(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
+async def acquire_connection(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
     """Raises `UnavailableError` if PostgreSQL fails or does not answer in time."""
     try:
-        async with asyncio.timeout(TRANSACTION_TIMEOUT_SECONDS), engine.begin() as connection:
+        async with asyncio.timeout(DATABASE_TIMEOUT_SECONDS), engine.connect() as connection:
             yield connection
     except DBAPIError as error:
         raise UnavailableError(f"database failed with {type(error.orig).__name__}") from error
     except TimeoutError as error:
         raise UnavailableError(
-            f"database exceeded timeout_seconds={TRANSACTION_TIMEOUT_SECONDS}"
+            f"database exceeded timeout_seconds={DATABASE_TIMEOUT_SECONDS}"
         ) from error
 
 

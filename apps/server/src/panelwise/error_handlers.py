@@ -58,7 +58,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> Response:
-        # FastAPI raises a 400 for a body that is not UTF-8 or is nested too deeply.
+        # FastAPI raises a 400 for a body that does not parse.
         if error.status_code == HTTPStatus.BAD_REQUEST:
             return convert_error(InvalidRequestError("body: json_invalid"))
         response = create_error_response(error.status_code, ErrorCode.INVALID_REQUEST, error.detail)

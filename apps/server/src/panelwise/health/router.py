@@ -3,7 +3,7 @@ from typing import Literal
 from fastapi import APIRouter
 from sqlalchemy import select
 
-from panelwise.database import begin_transaction
+from panelwise.database import acquire_connection
 from panelwise.dependencies import EngineDependency
 from panelwise.error_responses import describe_error_responses
 from panelwise.errors import UnavailableError
@@ -20,6 +20,6 @@ class HealthResponse(ApiModel):
 @router.get("/health", responses=describe_error_responses(UnavailableError))
 async def get_health(engine: EngineDependency) -> HealthResponse:
     """Succeeds when the database answers and is migrated."""
-    async with begin_transaction(engine) as connection:
+    async with acquire_connection(engine) as connection:
         await connection.execute(select(RequestCounter).limit(0))
     return HealthResponse(status="ok")

@@ -8,10 +8,10 @@ from contextlib import asynccontextmanager, suppress
 import psycopg
 import structlog
 from pydantic import BaseModel, ValidationError
-from sqlalchemy import func, select
+from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from panelwise.database import begin_transaction
+from panelwise.database import acquire_connection
 from panelwise.errors import UnavailableError
 from panelwise.progress.schemas import ProgressStep
 
@@ -20,6 +20,9 @@ MAX_SUBSCRIPTION_COUNT = 500
 MAX_QUEUED_STEP_COUNT = 16
 RECONNECT_DELAY_SECONDS = 1
 LISTENER_TIMEOUT_SECONDS = 2
+NOTIFY_STATEMENT = text(
+    f"SELECT pg_notify('{CHANNEL_NAME}', payload) FROM unnest(CAST(:payloads AS text[])) AS payload"
+)
 
 logger = structlog.get_logger(__name__)
 
@@ -36,14 +39,12 @@ class ProgressBroker:
         self._progress_id_by_queue: dict[asyncio.Queue[ProgressStep], str] = {}
         self._subscription_counts: Counter[str] = Counter()
         self._is_listening = asyncio.Event()
+        self._pending_payloads = asyncio.Queue[str]()
 
     async def publish_step(self, progress_id: str | None, step: ProgressStep) -> None:
-        if progress_id is None:
-            return
-        payload = ProgressNotification(progress_id=progress_id, step=step).model_dump_json()
-        with suppress(UnavailableError):
-            async with begin_transaction(self._engine) as connection:
-                await connection.execute(select(func.pg_notify(CHANNEL_NAME, payload)))
+        if progress_id is not None:
+            notification = ProgressNotification(progress_id=progress_id, step=step)
+            await self._pending_payloads.put(notification.model_dump_json())
 
     @asynccontextmanager
     async def subscribe_to_steps(
@@ -69,8 +70,23 @@ class ProgressBroker:
             del self._progress_id_by_queue[queue]
             self._subscription_counts -= Counter([client_key])
 
-    async def run_listener(self) -> None:
+    async def relay_steps(self) -> None:
         """Runs until it is cancelled, reconnecting whenever PostgreSQL is lost."""
+        async with asyncio.TaskGroup() as task_group:
+            task_group.create_task(self._run_publisher())
+            task_group.create_task(self._run_listener())
+
+    async def _run_publisher(self) -> None:
+        # One statement sends all pending steps, so a burst of lessons costs few round trips.
+        while True:
+            payloads = [await self._pending_payloads.get()]
+            while not self._pending_payloads.empty():
+                payloads.append(self._pending_payloads.get_nowait())
+            with suppress(UnavailableError):
+                async with acquire_connection(self._engine) as connection:
+                    await connection.execute(NOTIFY_STATEMENT, {"payloads": payloads})
+
+    async def _run_listener(self) -> None:
         url = self._engine.url.set(drivername="postgresql").render_as_string(hide_password=False)
         while True:
             with suppress(psycopg.Error):

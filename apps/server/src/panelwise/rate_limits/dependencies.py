@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from functools import partial
 from typing import Annotated
 
 from fastapi import Depends
@@ -6,7 +7,8 @@ from fastapi.requests import HTTPConnection
 
 from panelwise.dependencies import EngineDependency, SettingsDependency
 from panelwise.rate_limits.client_key import derive_client_key, get_client_address
-from panelwise.rate_limits.service import Limit, RequestQuota
+from panelwise.rate_limits.counter import WindowCounter
+from panelwise.rate_limits.service import RequestQuota
 
 
 async def get_request_time() -> datetime:
@@ -27,19 +29,19 @@ async def get_client_key(
 ClientKeyDependency = Annotated[str, Depends(get_client_key)]
 
 
-# Daily limits come first, so that a client over both is not told to retry in a minute.
 async def get_text_quota(
     engine: EngineDependency,
     settings: SettingsDependency,
     client_key: ClientKeyDependency,
     request_time: RequestTimeDependency,
 ) -> RequestQuota:
-    client_limits = (
-        Limit("client", "day", settings.client_text_requests_per_day),
-        Limit("client", "minute", settings.client_text_requests_per_minute),
+    create_counter = partial(WindowCounter, "text", request_time)
+    return RequestQuota(
+        engine,
+        create_counter("minute", settings.client_text_requests_per_minute, client_key),
+        create_counter("day", settings.client_text_requests_per_day, client_key),
+        create_counter("day", settings.global_text_requests_per_day),
     )
-    global_limit = Limit("global", "day", settings.global_text_requests_per_day)
-    return RequestQuota(engine, "text", client_key, request_time, client_limits, global_limit)
 
 
 async def get_image_quota(
@@ -48,12 +50,13 @@ async def get_image_quota(
     client_key: ClientKeyDependency,
     request_time: RequestTimeDependency,
 ) -> RequestQuota:
-    client_limits = (
-        Limit("client", "day", settings.client_image_requests_per_day),
-        Limit("client", "minute", settings.client_image_requests_per_minute),
+    create_counter = partial(WindowCounter, "image", request_time)
+    return RequestQuota(
+        engine,
+        create_counter("minute", settings.client_image_requests_per_minute, client_key),
+        create_counter("day", settings.client_image_requests_per_day, client_key),
+        create_counter("day", settings.global_image_requests_per_day),
     )
-    global_limit = Limit("global", "day", settings.global_image_requests_per_day)
-    return RequestQuota(engine, "image", client_key, request_time, client_limits, global_limit)
 
 
 TextQuotaDependency = Annotated[RequestQuota, Depends(get_text_quota)]

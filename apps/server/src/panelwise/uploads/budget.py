@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 from panelwise.errors import UnavailableError
 
 # A request holds about five times its body's size in memory until the provider has answered.
-UPLOAD_BUDGET_BYTES = 96 * 1024 * 1024
+UPLOAD_BUDGET_BYTES = 64 * 1024 * 1024
 QUEUE_TIMEOUT_SECONDS = 60
 
 

@@ -9,6 +9,7 @@ from typing import Any
 
 from fastapi import Request, Response
 from fastapi.routing import APIRoute
+from pydantic_core import from_json
 from starlette.types import Message, Receive
 
 from panelwise.errors import DeadlineExceededError, SourceTooLargeError
@@ -66,6 +67,12 @@ class BoundedReceiver:
             )
 
 
+class Utf8JsonRequest(Request):
+    async def json(self) -> object:
+        # json.loads first decodes the whole body, at 4 bytes a character if it holds one emoji.
+        return from_json(await self.body(), cache_strings=False)
+
+
 class BoundedBodyRoute(APIRoute):
     max_byte_count = MAX_SMALL_BODY_BYTES
 
@@ -81,7 +88,7 @@ class BoundedBodyRoute(APIRoute):
             budget: UploadBudget = request.app.state.upload_budget
             async with budget.reserve_bytes(byte_count if byte_count > MAX_SMALL_BODY_BYTES else 0):
                 receiver = BoundedReceiver(request.receive, self.max_byte_count)
-                bounded_request = Request(request.scope, receiver)
+                bounded_request = Utf8JsonRequest(request.scope, receiver)
                 # Read here, because FastAPI turns an error raised during its own read into a 400.
                 await bounded_request.body()
                 return await handle_request(bounded_request)
