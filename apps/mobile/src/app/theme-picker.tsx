@@ -1,12 +1,12 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
-import { OfflineBanner } from '@/components/create/offline-banner';
 import { useDraftSubmission } from '@/components/create/use-draft-submission';
 import { ThemeGrid } from '@/components/themes/theme-grid';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { Footer } from '@/components/ui/footer';
+import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TopBar } from '@/components/ui/top-bar';

@@ -2,10 +2,10 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { OfflineBanner } from '@/components/create/offline-banner';
 import { Button } from '@/components/ui/button';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { Footer } from '@/components/ui/footer';
+import { OfflineBanner } from '@/components/ui/offline-banner';
 import { MessageBlock } from '@/components/ui/message-block';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { CARD_COUNTS } from '@/data/flashcards/flashcard-schemas';

@@ -6,6 +6,7 @@ import * as SystemUI from 'expo-system-ui';
 import { useEffect, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { FONT_SOURCES } from '@/constants/fonts';
 import { useColors, useScheme } from '@/hooks/use-colors';
@@ -31,11 +32,13 @@ export function AppShell({ children }: PropsWithChildren) {
   if (!isReady) return null;
   return (
     <GestureHandlerRootView style={styles.root}>
-      <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
-        <StatusBar style="auto" />
-        {children}
-        <ToastHost />
-      </ThemeProvider>
+      <SafeAreaProvider>
+        <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
+          <StatusBar style="auto" />
+          {children}
+          <ToastHost />
+        </ThemeProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }

@@ -1,6 +1,6 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import { Banner } from '@/components/ui/banner';
+import { Banner } from './banner';
 
 export function OfflineBanner() {
   return (
