@@ -4,6 +4,8 @@ import type { Device } from './device';
 import { type LessonSeed, type SeededLesson, seedLesson } from './seed-lessons';
 
 const SCROLL_STEP = 400;
+// Without `container`, the browser also scrolls ancestors that only clip their overflow.
+const ALIGN_OPTIONS = { block: 'start', container: 'nearest' } as const;
 
 export function getViewer(page: Page): Locator {
   return page.getByTestId('lesson-screen');
@@ -29,7 +31,8 @@ async function scrollViewer(page: Page, distance: number): Promise<void> {
 export async function scrollToPanel(page: Page, panelNumber: number): Promise<void> {
   const panel = getPanel(page, panelNumber);
   await expect(async () => {
-    if (await panel.isVisible()) await panel.evaluate((element) => element.scrollIntoView());
+    if (await panel.isVisible())
+      await panel.evaluate((element, options) => element.scrollIntoView(options), ALIGN_OPTIONS);
     else await scrollViewer(page, SCROLL_STEP);
     await expect(getViewer(page).getByText(new RegExp(`^${panelNumber} / `))).toBeAttached({ timeout: 200 });
   }).toPass({ intervals: [0] });

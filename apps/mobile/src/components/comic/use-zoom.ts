@@ -49,7 +49,7 @@ export function useZoom(initialTransform = IDENTITY_TRANSFORM) {
 
   function resetZoom(): void {
     'worklet';
-    animateScale(1 / transform.get().scale);
+    transform.set(withTiming(IDENTITY_TRANSFORM, TIMING_CONFIG));
   }
 
   return {

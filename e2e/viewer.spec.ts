@@ -1,0 +1,166 @@
+import { startPromptLesson } from './support/create-lesson';
+import { expect, test } from './support/fixtures';
+import { getLessonRow } from './support/library';
+import { seedLesson } from './support/seed-lessons';
+import {
+  getPanel,
+  getViewer,
+  openSeededLesson,
+  scrollToEnd,
+  scrollToPanel,
+  selectPanelAction,
+} from './support/viewer';
+
+const CORRECTED_TEXT = 'Leaves turn light into sugar.';
+const REDRAW_BUTTON = { name: 'Redraw', exact: true };
+
+test(
+  'acceptance check 4: Transcript shows all sections in order with their headings',
+  { tag: '@acceptance' },
+  async ({ page, device }) => {
+    const { content } = await openSeededLesson(page, device);
+
+    await page.getByRole('tab', { name: 'Transcript' }).click();
+
+    const sections = page.getByTestId('transcript-section');
+    await expect(sections.getByRole('heading')).toHaveText(
+      content.sections.map((section) => section.heading),
+    );
+    await expect(sections).toContainText(content.sections.map((section) => section.bodyText));
+  },
+);
+
+test(
+  'acceptance check 10: a failed panel shows a caption card, and Redraw fills it in',
+  { tag: '@acceptance' },
+  async ({ page, api }) => {
+    await api.setFaults({
+      faults: [{ route: 'image', kind: 'unavailable', panelIndex: 1, requestCount: 3 }],
+    });
+    await startPromptLesson(page);
+    // The lesson opens after the retry delays of 2 s and 6 s.
+    await expect(getViewer(page)).toBeVisible({ timeout: 30_000 });
+    await scrollToPanel(page, 2);
+    const panel = getPanel(page, 2);
+    await expect(panel).toContainText('Roots draw up water.');
+    await expect(panel.getByTestId('panel-image')).toBeHidden();
+
+    await panel.getByRole('button', REDRAW_BUTTON).click();
+
+    await expect(panel.getByTestId('panel-image')).toBeVisible();
+    await expect(panel.getByRole('button', REDRAW_BUTTON)).toBeHidden();
+    await page.goto('/');
+    await expect(getLessonRow(page, 'The Treasure of Photosynthesis')).toContainText('Ready');
+  },
+);
+
+test(
+  'a missing image file shows Redraw, which restores it',
+  { tag: '@recovery' },
+  async ({ page, device }) => {
+    const { id, record } = await seedLesson(device);
+    await device.deletePath(record.coverImagePath!);
+    await page.goto(`/lesson/${id}`);
+
+    await getPanel(page, 1).getByRole('button', REDRAW_BUTTON).click();
+
+    await expect(getPanel(page, 1).getByTestId('panel-image')).toBeVisible();
+    expect(await device.listFilePaths()).toHaveLength(record.panelCount);
+  },
+);
+
+test('a chapter of the summary jumps to its first panel', async ({ page, device }) => {
+  await openSeededLesson(page, device);
+  await page.getByRole('tab', { name: 'Summary' }).click();
+
+  await page.getByRole('button', { name: 'Building the sugar' }).click();
+
+  await expect(getPanel(page, 7)).toBeInViewport({ ratio: 0.9 });
+});
+
+test.describe('continue reading', { tag: '@study' }, () => {
+  test('the Library reopens a lesson at its panel after a restart', async ({ page, device }) => {
+    await openSeededLesson(page, device);
+    await scrollToPanel(page, 8);
+    await page.getByRole('button', { name: 'Back' }).click();
+    const banner = page.getByRole('button', { name: /Continue reading.*Panel 8 of 12/i });
+    await expect(banner).toBeVisible();
+
+    await page.reload();
+    await banner.click();
+
+    await expect(getPanel(page, 8)).toBeInViewport({ ratio: 0.9 });
+    await expect(getPanel(page, 7)).not.toBeInViewport({ ratio: 0.1 });
+  });
+
+  test('the Library does not offer a lesson that was read to the end', async ({ page, device }) => {
+    const { record } = await openSeededLesson(page, device);
+    await scrollToPanel(page, 2);
+
+    await scrollToEnd(page);
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await expect(getLessonRow(page, record.title)).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Continue reading' })).toBeHidden();
+  });
+});
+
+test.describe('correct one part', { tag: '@study' }, () => {
+  test('the slideshow shows and speaks only the corrected panel text', async ({ page, device }) => {
+    await device.setOptions({ utteranceDurationMs: null });
+    const { content } = await openSeededLesson(page, device);
+    await selectPanelAction(page, 1, 'Edit text');
+    await page.getByRole('textbox', { name: 'Caption' }).fill(CORRECTED_TEXT);
+    await page.getByRole('textbox', { name: 'Finn says' }).clear();
+    await page.getByRole('textbox', { name: 'Captain Marlow says' }).clear();
+    await page.getByRole('button', { name: 'Save' }).click();
+
+    await page.getByRole('tab', { name: 'Slideshow' }).click();
+    await page.getByRole('switch', { name: 'Narration' }).click();
+    await page.getByRole('button', { name: 'Play', exact: true }).click();
+
+    const slide = page.getByTestId('current-slide');
+    await expect(slide).toHaveText(CORRECTED_TEXT);
+    await expect.poll(() => device.getSpokenText()).toBe(CORRECTED_TEXT);
+    await device.finishUtterance();
+    await expect(slide).toHaveText(content.panels[1]!.slideCaption);
+  });
+
+  test('Audio shows and speaks only the corrected section text', async ({ page, device }) => {
+    const { content } = await openSeededLesson(page, device);
+    const [firstSection, secondSection] = content.sections;
+    await page.getByRole('tab', { name: 'Transcript' }).click();
+    await page.getByRole('button', { name: 'Edit section 1' }).click();
+    await page.getByRole('textbox', { name: 'Text' }).fill(CORRECTED_TEXT);
+    await page.getByRole('button', { name: 'Save' }).click();
+    await device.setOptions({ utteranceDurationMs: null });
+
+    await page.getByRole('button', { name: 'Listen from here' }).first().click();
+
+    await expect(page.getByTestId('current-sentence')).toHaveText(CORRECTED_TEXT);
+    await expect(page.getByTestId('audio-screen')).not.toContainText(firstSection!.narration.slice(0, 30));
+    await expect.poll(() => device.getSpokenText()).toBe(CORRECTED_TEXT);
+    await device.finishUtterance();
+    await expect(page.getByTestId('current-sentence')).toContainText(secondSection!.narration.slice(0, 30));
+  });
+
+  test('a pinch enlarges a panel', async ({ page, context, device }) => {
+    await openSeededLesson(page, device);
+    const session = await context.newCDPSession(page);
+    const getTouchPoints = (distance: number) => [
+      { x: 195 - distance, y: 520 },
+      { x: 195 + distance, y: 520 },
+    ];
+
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(30) });
+    for (let distance = 40; distance <= 120; distance += 10) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchMove',
+        touchPoints: getTouchPoints(distance),
+      });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+    await expect(page.getByRole('dialog', { name: 'Panel 1, enlarged' })).toBeVisible();
+  });
+});
