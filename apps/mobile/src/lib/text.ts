@@ -17,6 +17,10 @@ export function getTextDirection(text: string): 'ltr' | 'rtl' {
   return RIGHT_TO_LEFT_PATTERN.test(firstLetter) ? 'rtl' : 'ltr';
 }
 
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 /** Returns at most `maxCharacterCount` code points, the last being an ellipsis if `text` was longer. */
 export function truncateText(text: string, maxCharacterCount: number): string {
   const characters = Array.from(text);

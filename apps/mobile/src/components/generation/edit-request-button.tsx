@@ -1,7 +1,7 @@
 import { type ComponentProps, useState } from 'react';
 
+import { ReplaceDraftDialog } from '@/components/create/replace-draft-dialog';
 import { Button } from '@/components/ui/button';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { showErrorToast } from '@/components/ui/error-toast';
 import { hasDraftInput } from '@/data/draft/draft';
 import { useAppData } from '@/hooks/use-app-data';
@@ -36,16 +36,7 @@ export function EditRequestButton({ lessonId, ...buttonProps }: EditRequestButto
   return (
     <>
       <Button label="Edit request" {...buttonProps} isLoading={isRestoring} onPress={handlePress} />
-      {isConfirming && (
-        <ConfirmDialog
-          title="Replace what’s in Create?"
-          message="You’ve started another request there. This one will take its place."
-          cancelLabel="Keep it"
-          confirmLabel="Replace"
-          onConfirm={editRequest}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      {isConfirming && <ReplaceDraftDialog onConfirm={editRequest} onClose={() => setIsConfirming(false)} />}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { PROGRESS_STEPS } from '@/data/lessons/lesson-schemas';
 import { formatCount } from '@/lib/format';
 
 /** Indexed by `PROGRESS_STEPS`. */
-const STEP_LABELS = ['Reading', 'Structuring', 'Writing story', 'Drawing panels'];
+export const STEP_LABELS = ['Reading', 'Structuring', 'Writing story', 'Drawing panels'];
 
 export const STEP_STATUS_LABELS = {
   done: 'Done',

@@ -80,7 +80,7 @@ function LessonBanner({ lessonId }: { lessonId: string }) {
     <PressableScale
       aria-label={`Continue reading ${title}, ${position}`}
       onPress={() => pushRoute(`/lesson/${lessonId}`)}
-      style={[styles.banner, { boxShadow: `0px 6px 18px -4px ${themeShadow}` }]}
+      style={[styles.banner, { boxShadow: `0px 6px 22px -2px ${themeShadow}` }]}
     >
       <View aria-hidden onLayout={onLayout} style={[styles.clip, { backgroundColor: themeColor }]}>
         <Halftone direction="bottomRight" size={{ width: textWidth, height }} />
@@ -136,8 +136,14 @@ const styles = StyleSheet.create({
   },
   edge: { position: 'absolute' },
   text: { minHeight: MIN_HEIGHT, gap: 6, padding: SPACING.lg, paddingRight: 0 },
-  title: { flexGrow: 1, lineHeight: 23 },
-  positionRow: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingRight: SPACING.lg },
+  title: { lineHeight: 23 },
+  positionRow: {
+    marginTop: 'auto',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingRight: SPACING.lg,
+  },
   iconCircle: { padding: 9, borderRadius: RADII.round, backgroundColor: FIXED_COLORS.textOnColor },
   position: { flex: 1, gap: 5 },
 });

@@ -55,6 +55,7 @@ function CoverIllustration() {
         <SpeechBubble
           text={'You bring the notes.\nWe’ll bring the story.'}
           getTail={({ width }) => ({ edge: 'bottom', basePosition: 0.42 * width, tipOffset: -18 })}
+          style={styles.bubble}
         />
       )}
       <View style={styles.covers}>
@@ -94,5 +95,6 @@ const styles = StyleSheet.create({
   illustration: { alignSelf: 'stretch', alignItems: 'center', gap: SPACING.xxl },
   illustrationWithBubble: { paddingBottom: SPACING.xxl },
   halftone: { position: 'absolute', left: 0, right: 0, bottom: -SPACING.lg },
+  bubble: { maxWidth: '100%' },
   covers: { alignItems: 'center', justifyContent: 'center' },
 });

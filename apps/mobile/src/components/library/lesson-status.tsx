@@ -6,25 +6,26 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 
+import { STEP_LABELS } from '@/components/generation/step-descriptions';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { SPACING } from '@/constants/layout';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
+import { getGenerationState } from '@/data/generation/generation-state';
 import { hasStory, type LessonRecord, PROGRESS_STEPS } from '@/data/lessons/lesson-schemas';
 import { getTheme } from '@/data/themes/themes';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
 import { useJobProgress } from '@/hooks/use-generation-progress';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { formatCount } from '@/lib/format';
+import { preventLineBreaks } from '@/lib/text';
 
 import { StatusLine } from './row-lines';
-
-const STEP_LABELS = ['Reading', 'Structuring', 'Writing story', 'Drawing panels'];
 
 function GeneratingStatus({ record }: { record: LessonRecord }) {
   const { warning } = useColors();
   const { themeText } = useThemeColors(getTheme(record.themeId));
   const isOnline = useIsOnline();
-  const step = useJobProgress(record.id)?.step ?? record.progressStep;
+  const { step } = getGenerationState(record, useJobProgress(record.id), isOnline);
   const { drawnPanelCount, panelCount } = record;
 
   return (
@@ -59,7 +60,7 @@ export function LessonStatus({ record }: { record: LessonRecord }) {
     return <StatusLine icon={CircleCheck} color={colors.textSecondary} label="Ready" detail={detail} />;
   }
   if (status === 'interrupted') {
-    const detail = hasStory(record) ? `${drawnPanelCount}/${panelCount}` : undefined;
+    const detail = hasStory(record) ? preventLineBreaks(`${drawnPanelCount}/${panelCount} drawn`) : undefined;
     return <StatusLine icon={CirclePause} color={colors.warning} label="Interrupted" detail={detail} />;
   }
   if (status === 'failed') {
@@ -70,5 +71,5 @@ export function LessonStatus({ record }: { record: LessonRecord }) {
 }
 
 const styles = StyleSheet.create({
-  progress: { paddingTop: SPACING.xs, paddingEnd: SPACING.xs },
+  progress: { paddingTop: SPACING.xs, paddingEnd: SPACING.md },
 });

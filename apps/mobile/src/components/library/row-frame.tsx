@@ -50,14 +50,18 @@ export function RowFrame({ title, cover, button, onPress, onShowActions, childre
         />
       </View>
       {button && !isButtonInline ? <View style={styles.stackedButton}>{button}</View> : null}
-      <Divider inset={TEXT_INSET} />
+      <View style={styles.divider}>
+        <Divider inset={TEXT_INSET} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { paddingHorizontal: PAGE_MARGIN },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  // The more button's icon, not its touch area, aligns with the page margin.
+  frame: { paddingStart: PAGE_MARGIN, paddingEnd: SPACING.sm },
+  divider: { marginEnd: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   pressable: { flex: 1, minHeight: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   text: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.sm },
   stackedButton: { alignItems: 'flex-start', paddingStart: TEXT_INSET, paddingBottom: SPACING.md },

@@ -10,6 +10,7 @@ import { getTheme } from '@/data/themes/themes';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { formatRelativeTime } from '@/lib/format';
+import { preventLineBreaks } from '@/lib/text';
 
 const ICON_SIZE = 14;
 
@@ -39,7 +40,7 @@ export function ThemeLine({ themeId, createdAt }: Pick<LessonRecord, 'themeId' |
   const theme = getTheme(themeId);
   return (
     <IconLine icon={<ThemeIcon theme={theme} size={ICON_SIZE} />}>
-      {`${theme.name} · ${formatRelativeTime(createdAt, currentTime)}`}
+      {`${theme.name} · ${preventLineBreaks(formatRelativeTime(createdAt, currentTime))}`}
     </IconLine>
   );
 }

@@ -4,6 +4,7 @@ import type { DataContext } from '@/data/data-context';
 import { AppError } from '@/data/errors/app-error';
 import { getSourcePath } from '@/data/lessons/lesson-paths';
 import { type LessonRecord, MAX_TITLE_LENGTH, PROGRESS_STEPS } from '@/data/lessons/lesson-schemas';
+import { truncateText } from '@/lib/text';
 
 export interface NewLesson {
   source: { type: 'prompt'; text: string } | { type: 'file'; name: string; path: string };
@@ -14,9 +15,7 @@ export interface NewLesson {
 /** The title that is displayed until the story supplies one. */
 function getInitialTitle(source: NewLesson['source']): string {
   const text = source.type === 'prompt' ? source.text : source.name.replace(/\.[^.]*$/, '');
-  const characters = [...(text.replace(/\s+/g, ' ').trim() || 'Untitled lesson')];
-  if (characters.length <= MAX_TITLE_LENGTH) return characters.join('');
-  return `${characters.slice(0, MAX_TITLE_LENGTH - 1).join('')}…`;
+  return truncateText(text.replace(/\s+/g, ' ').trim() || 'Untitled lesson', MAX_TITLE_LENGTH);
 }
 
 export function createLessonRecord(

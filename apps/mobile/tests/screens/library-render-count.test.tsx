@@ -1,0 +1,29 @@
+import { act, screen } from '@testing-library/react-native';
+
+import * as continueReadingBanner from '@/components/library/continue-reading-banner';
+import * as lessonList from '@/components/library/lesson-list';
+import * as lessonRow from '@/components/library/lesson-row';
+import { deferResponses, IMAGE_BYTES } from '@tests/support/fake-api-client';
+import { renderApp } from '@tests/support/render-app';
+import { generateLesson, launchApp } from '@tests/support/test-app';
+
+const renderRow = jest.spyOn(lessonRow, 'LessonRow');
+const renderList = jest.spyOn(lessonList, 'LessonList');
+const renderBanner = jest.spyOn(continueReadingBanner, 'ContinueReadingBanner');
+
+it('renders only the row of the lesson whose panel was drawn', async () => {
+  const app = await launchApp();
+  await app.data.lessons.saveReadingPosition(await generateLesson(app), 3);
+  const imageResponses = deferResponses(app.api.generateImage);
+  const lessonId = await generateLesson(app);
+  await renderApp(app);
+  await screen.findByText('Ready · 12 panels');
+  jest.clearAllMocks();
+
+  await act(() => imageResponses[0]?.resolve(IMAGE_BYTES));
+  await screen.findByText('Drawing panels · 1/12');
+
+  expect(renderRow.mock.calls.map(([props]) => props.lessonId)).toEqual([lessonId]);
+  expect(renderList).not.toHaveBeenCalled();
+  expect(renderBanner).not.toHaveBeenCalled();
+});

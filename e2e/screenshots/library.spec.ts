@@ -1,0 +1,130 @@
+import type { Page } from '@playwright/test';
+
+import { getLessonKey } from '@/data/lessons/lesson-paths';
+
+import { blockStorageReads } from '../support/block-reads';
+import { expect, test } from '../support/fixtures';
+import { getLessonRow } from '../support/library';
+import { seedCards } from '../support/seed-cards';
+import { type LessonSeed, seedLessons } from '../support/seed-lessons';
+import { ARABIC_SEED, JAPANESE_SEED, MAXIMUM_TEXT_SEED } from '../support/stress-lessons';
+import { createDatedSeed, HOUR_MINUTES, READING_POSITION, READY_SEEDS } from './library-seeds';
+
+function createInterruptedSeed(doneCount: number): LessonSeed {
+  return {
+    record: { status: 'interrupted' },
+    getImageStatus: (panelIndex) => (panelIndex < doneCount ? 'done' : 'pending'),
+  };
+}
+
+function createFailedSeed(errorCode: string): LessonSeed {
+  return { hasStory: false, record: { status: 'failed', errorCode } };
+}
+
+async function scrollLibrary(page: Page, distance: number): Promise<void> {
+  await page.getByTestId('library-screen').hover();
+  await page.mouse.wheel(0, distance);
+}
+
+test('library-empty', async ({ page, captureScreen }) => {
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Create a lesson' })).toBeInViewport();
+  await captureScreen('library-empty');
+});
+
+test('library-loading', async ({ page, captureScreen }) => {
+  await blockStorageReads(page);
+  await page.goto('/');
+  await expect(page.getByRole('progressbar', { name: 'Loading your lessons' })).toBeVisible();
+  await captureScreen('library-loading');
+});
+
+test('library-read-error', async ({ page, device, captureScreen }) => {
+  await device.setOptions({ shouldFailReads: true });
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen('library-read-error');
+});
+
+test('library and its dialogs', async ({ page, device, captureScreen }) => {
+  const lessons = await seedLessons(device, READY_SEEDS);
+  for (const lesson of lessons.slice(0, 3)) await seedCards(device, lesson, { dueCount: 4 });
+  await page.goto('/');
+  await expect(page.getByText('12 cards due')).toBeVisible();
+  await captureScreen('library');
+
+  const moreButton = page.getByRole('button', { name: 'More actions for Why the Sky Is Blue' });
+  await moreButton.click();
+  await expect(page.getByRole('button', { name: 'Rename' })).toBeVisible();
+  await captureScreen('library-actions');
+
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByRole('dialog', { name: 'Delete this lesson?' })).toBeVisible();
+  await captureScreen('library-delete');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await moreButton.click();
+  await page.getByRole('button', { name: 'Rename' }).click();
+  await page.getByLabel('Lesson title').fill('Blue skies for Friday’s quiz');
+  await captureScreen('library-rename');
+});
+
+test('library-statuses', async ({ page, device, api, captureScreen }) => {
+  await seedLessons(device, [
+    createDatedSeed('Why Continents Move', 'dinosaurs', 0, createInterruptedSeed(7)),
+    createDatedSeed('The Magna Carta', 'medieval', 20, createInterruptedSeed(4)),
+    createDatedSeed('Protein Synthesis', 'cooking', HOUR_MINUTES, createFailedSeed('unavailable')),
+    createDatedSeed('Organic Chemistry', 'detective', HOUR_MINUTES, createFailedSeed('too_many_pages')),
+    ...READY_SEEDS.slice(0, 3),
+  ]);
+  await api.setFaults({ faults: [{ route: 'image', kind: 'slow_reply', requestCount: 99 }] });
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Resume Why Continents Move' }).click();
+  await expect(getLessonRow(page, 'Drawing panels · 7/12')).toBeVisible();
+  await scrollLibrary(page, 45);
+  await captureScreen('library-statuses');
+
+  await device.setOnline(false);
+  await expect(getLessonRow(page, 'Paused')).toBeVisible();
+  await captureScreen('library-offline');
+});
+
+test('library-unreadable', async ({ page, device, captureScreen }) => {
+  await seedLessons(device, READY_SEEDS.slice(0, 1));
+  await device.writeValues({
+    [getLessonKey('corrupt', 'record')]: '{',
+    [getLessonKey('newer', 'record')]: '{"schemaVersion":99,"value":{}}',
+  });
+  await page.goto('/');
+  await expect(getLessonRow(page, 'Damaged')).toBeVisible();
+  await captureScreen('library-unreadable');
+
+  await getLessonRow(page, 'Needs an update').click();
+  await expect(page.getByRole('button', { name: 'Delete' })).toBeVisible();
+  await captureScreen('library-unreadable-actions');
+});
+
+test('library-long-text', async ({ page, device, captureScreen }) => {
+  await seedLessons(device, [{ ...MAXIMUM_TEXT_SEED, record: READING_POSITION }, JAPANESE_SEED, ARABIC_SEED]);
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Continue reading' })).toBeVisible();
+  await captureScreen('library-long-text');
+});
+
+test('not-found', async ({ page, captureScreen }) => {
+  await page.goto('/no/such/screen');
+  await expect(page.getByRole('button', { name: 'Go to Library' })).toBeVisible();
+  await captureScreen('not-found');
+});
+
+test('render-error', async ({ page, device, browserErrors, captureScreen }) => {
+  browserErrors.allowMessage(/injected render error/);
+  await seedLessons(device, READY_SEEDS.slice(-1));
+  // The row of a lesson that is older than two weeks formats its date during rendering.
+  await page.addInitScript(
+    'Date.prototype.toLocaleDateString = () => { throw new Error("injected render error"); }',
+  );
+  await page.goto('/');
+  await expect(page.getByTestId('recovery-screen')).toBeVisible();
+  await captureScreen('render-error');
+});
