@@ -5,11 +5,12 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { useMotion } from '@/hooks/use-motion';
 
 import { cardStyles } from './card-styles';
+import type { CardSide } from './use-card-flip';
 
 const PERSPECTIVE = 1200;
 
 interface CardFaceProps extends PropsWithChildren {
-  side: 'front' | 'back';
+  side: CardSide;
   /** 0 shows the front and 1 the back. */
   flipProgress: SharedValue<number>;
   isVisible: boolean;

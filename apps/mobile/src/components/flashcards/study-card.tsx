@@ -1,7 +1,6 @@
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -11,8 +10,6 @@ import { Transition } from '@/components/ui/transition';
 import type { CardResult, Flashcard } from '@/data/flashcards/flashcard-schemas';
 import type { Theme } from '@/data/themes/themes';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useMotion } from '@/hooks/use-motion';
-import { playHaptic } from '@/lib/haptics';
 
 import { CardBack } from './card-back';
 import { CardFace } from './card-face';
@@ -20,6 +17,7 @@ import { CardFront } from './card-front';
 import { CARD_RESULTS } from './card-results';
 import { CardStack } from './card-stack';
 import { SwipeableCard } from './swipeable-card';
+import { useCardFlip } from './use-card-flip';
 import { useCardGrading } from './use-card-grading';
 
 const HIDDEN_SCALE = 0.96;
@@ -33,25 +31,18 @@ interface StudyCardProps {
 
 /** The current card and its buttons. */
 export function StudyCard({ card, theme, onGraded }: StudyCardProps) {
-  const { timingConfig } = useMotion('cardFlip');
   const { offsetX, isLeaving, saveError, gradeCard } = useCardGrading(card, onGraded);
-  const flipProgress = useSharedValue(0);
-  const [isFlipped, setIsFlipped] = useState(false);
-  const [isBackMounted, setIsBackMounted] = useState(false);
+  const { flipProgress, isFlipped, isFlipping, hasShownBack, flipToSide } = useCardFlip();
   const [isHintShown, setIsHintShown] = useState(false);
 
   useAnnouncement(isFlipped ? `Answer: ${card.answer}. ${card.explanation}` : `Question: ${card.question}`);
   useAnnouncement(isHintShown ? `Hint: ${card.hint}` : null);
 
-  function flipCard(): void {
-    if (isLeaving) return;
-    playHaptic('light');
-    flipProgress.set(withTiming(isFlipped ? 0 : 1, timingConfig));
-    setIsFlipped(!isFlipped);
-    setIsBackMounted(true);
+  function handleCardPress(): void {
+    if (!isLeaving) flipToSide(isFlipped ? 'front' : 'back');
   }
 
-  const faceProps = { flipProgress, onPress: flipCard };
+  const faceProps = { flipProgress, onPress: handleCardPress };
   return (
     <>
       <CardStack theme={theme}>
@@ -71,7 +62,7 @@ export function StudyCard({ card, theme, onGraded }: StudyCardProps) {
                 onShowHint={() => setIsHintShown(true)}
               />
             </CardFace>
-            {isBackMounted && (
+            {hasShownBack && (
               <CardFace {...faceProps} side="back" isVisible={isFlipped}>
                 <CardBack card={card} theme={theme} isVisible={isFlipped} />
               </CardFace>
@@ -81,7 +72,8 @@ export function StudyCard({ card, theme, onGraded }: StudyCardProps) {
       </CardStack>
       <Footer hasFade={false}>
         {saveError ? <ErrorBanner error={saveError} /> : null}
-        {isFlipped ? (
+        {/* The buttons change after the flip, so that a double tap on "Show answer" gives no result. */}
+        {isFlipped && !isFlipping ? (
           <ButtonRow>
             {(['again', 'known'] as const).map((result) => (
               <Button
@@ -94,7 +86,7 @@ export function StudyCard({ card, theme, onGraded }: StudyCardProps) {
             ))}
           </ButtonRow>
         ) : (
-          <Button label="Show answer" icon={Repeat2} onPress={flipCard} />
+          <Button label="Show answer" icon={Repeat2} onPress={() => flipToSide('back')} />
         )}
       </Footer>
     </>

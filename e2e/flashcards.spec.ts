@@ -1,0 +1,132 @@
+import { addDays } from 'date-fns/addDays';
+
+import { SAMPLE_CARDS } from '@tests/support/sample-story';
+
+import { expect, test } from './support/fixtures';
+import { seedCards } from './support/seed-cards';
+import { seedLesson, seedLessons } from './support/seed-lessons';
+import { createResultLabels, StudyDeck } from './support/study-deck';
+
+test(
+  'acceptance check 5: 10 generated cards have a hint and an explanation, and Hint reveals only the hint',
+  { tag: '@acceptance' },
+  async ({ page, device }) => {
+    const lesson = await seedLesson(device);
+    const deck = new StudyDeck(page);
+    await page.goto(`/lesson/${lesson.id}`);
+
+    await page.getByRole('button', { name: 'Flashcards', exact: true }).first().click();
+    await deck.screen.getByRole('radio', { name: '10 cards' }).click();
+    await deck.getButton('Generate flashcards').click();
+
+    for (const [index, card] of SAMPLE_CARDS.slice(0, 10).entries()) {
+      await expect(deck.getTitle()).toHaveText(`Card ${index + 1} of 10`);
+      await expect(deck.screen.getByText(card.hint)).toBeHidden();
+      await deck.getButton('Hint').click();
+      await expect(deck.screen.getByText(card.hint)).toBeVisible();
+      await expect(deck.screen.getByText(card.answer, { exact: true })).toBeHidden();
+      await expect(deck.screen.getByText(card.explanation)).toBeHidden();
+      await deck.screen.getByText(card.question).click();
+      await expect(deck.screen.getByText(card.explanation)).toBeVisible();
+      await deck.getButton('Known').click();
+    }
+    await expect(deck.getTitle()).toHaveText('Deck finished');
+  },
+);
+
+test(
+  'acceptance check 6: the score shows 7 known and 3 again, and the reshuffle shows those 3 cards',
+  { tag: '@acceptance' },
+  async ({ page, device }) => {
+    const againIndexes = [2, 5, 8];
+    const lesson = await seedLesson(device);
+    const cards = await seedCards(device, lesson);
+    const deck = new StudyDeck(page);
+    await page.goto(`/lesson/${lesson.id}/flashcards`);
+
+    await deck.markCards(createResultLabels(againIndexes));
+    await expect(deck.screen.getByLabel('7 known')).toBeVisible();
+    await expect(deck.screen.getByLabel('3 again')).toBeVisible();
+    await deck.getButton('Reshuffle the 3 “Again” cards').click();
+
+    const questions: string[] = [];
+    for (const cardNumber of [1, 2, 3]) {
+      await expect(deck.getTitle()).toHaveText(`Card ${cardNumber} of 3`);
+      questions.push(await deck.screen.getByTestId('card-question').innerText());
+      await deck.markCards(['Known']);
+    }
+    expect(new Set(questions)).toEqual(new Set(againIndexes.map((index) => cards[index]?.question)));
+  },
+);
+
+test('a card that is dragged to the left is marked Again', async ({ page, device }) => {
+  const lesson = await seedLesson(device);
+  await seedCards(device, lesson, { cardCount: 1 });
+  const deck = new StudyDeck(page);
+  await page.goto(`/lesson/${lesson.id}/flashcards`);
+  await deck.getButton('Show answer').click();
+
+  await deck.screen.getByTestId('card-back').hover({ position: { x: 320, y: 20 } });
+  await page.mouse.down();
+  await page.mouse.move(60, 170, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(deck.screen.getByLabel('1 again')).toBeVisible();
+});
+
+test(
+  'cards of two lessons come back for review as the clock advances',
+  { tag: '@study' },
+  async ({ page, device }) => {
+    const startTime = new Date('2030-03-04T12:00:00Z');
+    const deck = new StudyDeck(page);
+    const review = new StudyDeck(page, 'review-screen');
+    await page.clock.install({ time: startTime });
+    for (const lesson of await seedLessons(device, [{ themeId: 'pirates' }, { themeId: 'space' }])) {
+      await seedCards(device, lesson);
+      await page.goto(`/lesson/${lesson.id}/flashcards`);
+      await deck.markCards(['Known', 'Again']);
+    }
+    await page.goto('/review');
+    await expect(review.screen.getByText('You’re all caught up')).toBeVisible();
+    await review.getButton('Back to Library').click();
+    await expect(page.getByText('All lessons')).toBeVisible();
+
+    await page.clock.fastForward('11:00');
+    await expect(page.getByText('2 cards due')).toBeVisible();
+    await device.setOptions({ isForeground: false });
+    await page.clock.setSystemTime(addDays(startTime, 2));
+    await device.setOptions({ isForeground: true });
+    await page.getByRole('button', { name: '4 cards due From 2 lessons' }).click();
+    await review.markCards(['Known', 'Known', 'Known', 'Known']);
+
+    await expect(review.screen.getByText('Your next cards are due in 2 days.')).toBeVisible();
+    await review.getButton('Back to Library').click();
+    await expect(page.getByText('All lessons')).toBeVisible();
+    await expect(page.getByText('cards due')).toBeHidden();
+  },
+);
+
+test(
+  'a corrected card is exported offline as one line of text',
+  { tag: '@study' },
+  async ({ page, device }) => {
+    const lesson = await seedLesson(device);
+    await seedCards(device, lesson);
+    const deck = new StudyDeck(page);
+    await device.setOnline(false);
+    await page.goto(`/lesson/${lesson.id}/flashcards`);
+    await deck.selectMenuAction('Edit this card');
+    await page.getByRole('textbox', { name: 'Question' }).fill('=1+1\tin "a"\n<script>?');
+    await page.getByRole('button', { name: 'Save' }).click();
+
+    await deck.selectMenuAction('Export cards');
+
+    await expect.poll(async () => (await device.getSharedItems()).textFiles).toHaveLength(1);
+    const [file] = (await device.getSharedItems()).textFiles;
+    const rows = file?.text.split('\n').map((line) => line.split('\t'));
+    expect(file?.fileName).toBe(lesson.record.title);
+    expect(rows?.map((fields) => fields.length)).toEqual(Array(10).fill(2));
+    expect(rows?.[0]?.[0]).toBe('\u2060=1+1 in "a" <\u2060script>?');
+  },
+);

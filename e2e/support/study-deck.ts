@@ -1,0 +1,42 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+type ResultLabel = 'Known' | 'Again';
+
+/** The Flashcards screen or the Review screen. */
+export class StudyDeck {
+  readonly screen: Locator;
+
+  constructor(
+    private readonly page: Page,
+    testId: 'flashcards-screen' | 'review-screen' = 'flashcards-screen',
+  ) {
+    this.screen = page.getByTestId(testId);
+  }
+
+  getButton(name: string): Locator {
+    return this.screen.getByRole('button', { name, exact: true });
+  }
+
+  getTitle(): Locator {
+    return this.screen.getByRole('heading').first();
+  }
+
+  /** Flips and marks one card per label, and waits for each to leave. */
+  async markCards(labels: ResultLabel[]): Promise<void> {
+    for (const label of labels) {
+      await this.getButton('Show answer').click();
+      await this.getButton(label).click();
+      await expect(this.getButton(label)).toBeHidden();
+    }
+  }
+
+  async selectMenuAction(name: string): Promise<void> {
+    await this.getButton('Flashcard options').click();
+    await this.page.getByRole('dialog').getByRole('button', { name }).click();
+  }
+}
+
+/** Returns 10 labels: Again at `againIndexes`, and Known elsewhere. */
+export function createResultLabels(againIndexes: number[]): ResultLabel[] {
+  return Array.from({ length: 10 }, (_, index) => (againIndexes.includes(index) ? 'Again' : 'Known'));
+}
