@@ -53,7 +53,7 @@ describe('navigation', () => {
     ['a long drag to the left', { translationX: -400, velocityX: 0 }, 'Slide 3 of 12'],
     ['a flick to the right', { translationX: 40, velocityX: 1_500 }, 'Slide 1 of 12'],
     ['a short drag', { translationX: -40, velocityX: 0 }, 'Slide 2 of 12'],
-  ])('settles on the right slide after %s', async (_, event, expectedLabel) => {
+  ])('shows the expected slide after %s', async (_, event, expectedLabel) => {
     await openSlideshow(1);
 
     await act(() => fireGestureHandler(getByGestureTestId('slide-pan'), [event]));

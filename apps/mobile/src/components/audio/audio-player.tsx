@@ -22,7 +22,10 @@ import { AudioEnd } from './audio-end';
 import { ChapterText } from './chapter-text';
 
 // The cover shrinks to leave this height for the text.
-const TEXT_AREA_HEIGHT = 176;
+const TEXT_AREA_HEIGHT = 168;
+// The gradient ends with the cover, because the highlight has the same color.
+const GRADIENT_OFFSET = 110;
+const MAX_GRADIENT_HEIGHT = 420;
 
 interface AudioPlayerProps {
   lessonId: string;
@@ -46,6 +49,8 @@ export function AudioPlayer({ lessonId, content, initialSectionId }: AudioPlayer
   });
   const { startPlayback } = player;
   const section = sections[player.segmentIndex];
+  const coverAreaHeight = size ? Math.max(0, size.height - TEXT_AREA_HEIGHT * fontScale) : 0;
+  const gradientHeight = Math.min(MAX_GRADIENT_HEIGHT, GRADIENT_OFFSET + coverAreaHeight);
 
   useEffect(() => {
     if (initialSectionId !== undefined) startPlayback();
@@ -59,7 +64,7 @@ export function AudioPlayer({ lessonId, content, initialSectionId }: AudioPlayer
   }
 
   return (
-    <Screen testID="audio-screen" theme={theme} gradientHeight={420}>
+    <Screen testID="audio-screen" theme={theme} gradientHeight={gradientHeight}>
       {player.isPlaying && <KeepAwake />}
       <TopBar
         backVariant="collapse"
@@ -68,7 +73,7 @@ export function AudioPlayer({ lessonId, content, initialSectionId }: AudioPlayer
         trailing={<IconButton icon={FileText} label="Open transcript" onPress={openTranscript} />}
       />
       <View style={styles.body} onLayout={onLayout}>
-        {size && <AudioCover lessonId={lessonId} maxHeight={size.height - TEXT_AREA_HEIGHT * fontScale} />}
+        <AudioCover lessonId={lessonId} maxHeight={coverAreaHeight} />
         {section ? (
           <ChapterText
             key={section.id}
@@ -86,5 +91,5 @@ export function AudioPlayer({ lessonId, content, initialSectionId }: AudioPlayer
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, marginTop: SPACING.sm },
+  body: { flex: 1, marginVertical: SPACING.sm },
 });

@@ -5,6 +5,7 @@ import { Text, TextSpan } from '@/components/ui/text';
 import { Transition } from '@/components/ui/transition';
 import { SPACING } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useMotion } from '@/hooks/use-motion';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
@@ -26,6 +27,7 @@ export function ChapterText({ heading, player, highlightColor }: ChapterTextProp
   const lineHeight = TEXT_STYLES.body.lineHeight * usePageMetrics().fontScale;
   // Makes the last scroll offset a whole number of lines, so that the top line is never cut.
   const paddingBottom = lineHeight + ((size?.height ?? 0) % lineHeight);
+  useAnnouncement(player.isPlaying ? null : heading);
 
   function scrollPastSpokenText(event: LayoutChangeEvent): void {
     const lastLineTop = event.nativeEvent.layout.height - lineHeight;

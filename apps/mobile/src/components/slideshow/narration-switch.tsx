@@ -21,7 +21,7 @@ const THUMB_SIZE = 24;
 const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
 function getDescription(isOn: boolean, missingVoice: MissingVoice | null): string {
-  if (!missingVoice) return isOn ? 'Moves on when the voice finishes' : 'Reads each slide aloud as it plays';
+  if (!missingVoice) return isOn ? 'Moves on when the voice finishes' : 'Reads each slide aloud';
   const { languageName } = missingVoice;
   return `Add a voice ${languageName ? `for ${languageName} ` : ''}in your phone’s settings`;
 }
