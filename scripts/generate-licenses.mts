@@ -13,12 +13,16 @@ const APP_LOCATION = 'apps/mobile';
 /** Dependencies of the app's packages that run only in Node or in a browser. */
 const UNSHIPPED_PACKAGES = [
   /^@babel\/(?!runtime$)/,
-  /^@expo\/(cli|config|config-plugins|env|fingerprint|image-utils|local-build-cache-provider|metro|metro-config|plist)$/,
+  /^@expo\/(cli|config|config-plugins|config-types|env|fingerprint|image-utils)$/,
+  /^@expo\/(local-build-cache-provider|metro|metro-config|plist|require-utils|schema-utils)$/,
   /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
-  /^@(jridgewell|radix-ui|types)\//,
+  /^@(jridgewell\/|radix-ui\/react-tabs$|types\/)/,
   /^(babel-preset-expo|expo-modules-autolinking|expo-modules-cli|flow-parser|metro-source-map)$/,
   /^(follow-redirects|form-data|https-proxy-agent|react-devtools-core|tinyglobby|ws|xml2js|yargs)$/,
 ];
+
+/** Metro adds code from these packages to the bundle, but none from their dependencies. */
+const BUNDLER_RUNTIME_PACKAGES = ['@expo/cli', '@react-native/js-polyfills'];
 
 interface PackageNode {
   name: string;
@@ -41,12 +45,14 @@ function findShippedPackages(): PackageNode[] {
       if (!UNSHIPPED_PACKAGES.some((pattern) => pattern.test(node.name))) shippedNodes.add(node);
     }
   }
-  return [...shippedNodes].filter((node) => node.location !== APP_LOCATION);
+  const runtimeNodes = nodes.filter((node) => BUNDLER_RUNTIME_PACKAGES.includes(node.name));
+  return [...shippedNodes, ...runtimeNodes].filter((node) => node.location !== APP_LOCATION);
 }
 
-/** Joins the lines of each paragraph, which are wrapped for a terminal. */
+/** License files are laid out for a terminal, so this drops horizontal rules and unwraps paragraphs. */
 function readLicenseText(filePath: string): string {
   const paragraphs = readFileSync(filePath, 'utf8')
+    .replace(/^[-=]{3,}$/gm, '')
     .trim()
     .split(/\s*\n\s*\n\s*/);
   return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ')).join('\n\n');

@@ -1,7 +1,7 @@
 import { useValue } from '@legendapp/state/react';
 
 import { showErrorToast } from '@/components/ui/error-toast';
-import { hideToast, showToast } from '@/components/ui/toast';
+import { hideProgressToast, showToast } from '@/components/ui/toast';
 import { useAppData } from '@/hooks/use-app-data';
 
 /** Progress and errors appear in a toast, so the caller may unmount while the PDF is made. */
@@ -12,7 +12,7 @@ export function useSharePdf(lessonId: string): { sharePdf: () => void; isSharing
   function sharePdf(): void {
     if (pdf.isSharing$.peek()) return;
     showToast('Making your PDF…', 'progress');
-    pdf.sharePdf(lessonId).then(hideToast, showErrorToast);
+    pdf.sharePdf(lessonId).then(hideProgressToast, showErrorToast);
   }
 
   return { sharePdf, isSharing };

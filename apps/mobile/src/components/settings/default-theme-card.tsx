@@ -16,11 +16,7 @@ export function DefaultThemeCard({ onPress }: { onPress: () => void }) {
   const { themeSurface, themeText } = useThemeColors(theme);
 
   return (
-    <PressableScale
-      aria-label={`Default theme: ${theme.name}`}
-      onPress={onPress}
-      style={[styles.card, { backgroundColor: themeSurface }]}
-    >
+    <PressableScale onPress={onPress} style={[styles.card, { backgroundColor: themeSurface }]}>
       <PanelThumbnail theme={theme} imageSource={getThemeArt(theme).sample} size={76} style={styles.sample} />
       <View style={styles.labels}>
         <Text variant="overline" style={{ color: themeText }}>

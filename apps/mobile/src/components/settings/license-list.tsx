@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/divider';
@@ -18,9 +18,11 @@ function LicenseSheet({ license, onClose }: { license: License; onClose: () => v
   const modal = useModal(onClose);
   return (
     <Sheet modal={modal} title={license.name} footer={<Button label="Done" onPress={modal.dismiss} />}>
-      <Text variant="callout" selectable style={styles.licenseText}>
-        {license.text}
-      </Text>
+      <View tabIndex={0} style={styles.licenseText}>
+        <Text variant="callout" selectable>
+          {license.text}
+        </Text>
+      </View>
     </Sheet>
   );
 }
@@ -50,10 +52,12 @@ export function LicenseList({ licenses }: { licenses: License[] }) {
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         ItemSeparatorComponent={RowDivider}
         ListHeaderComponent={
-          <Text variant="callout" color="textSecondary" style={styles.introduction}>
-            Panelwise is built with these open-source projects and fonts. Thank you to everyone who makes
-            them.
-          </Text>
+          <View style={styles.introduction}>
+            <Text variant="callout" color="textSecondary">
+              Panelwise is built with these open-source projects and fonts. Thank you to everyone who makes
+              them.
+            </Text>
+          </View>
         }
         contentContainerStyle={{ paddingBottom: pageInset }}
         style={styles.list}

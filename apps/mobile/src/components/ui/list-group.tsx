@@ -36,7 +36,7 @@ export function ListGroup({ title, footnote, dividerInset = ROW_LABEL_INSET, chi
         ))}
       </View>
       {footnote ? (
-        <Text variant="footnote" color="textSecondary" style={styles.note}>
+        <Text variant="footnote" color="textSecondary" style={[styles.note, styles.footnote]}>
           {footnote}
         </Text>
       ) : null}
@@ -48,4 +48,5 @@ const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
   card: { borderRadius: RADII.card },
   note: { paddingHorizontal: SPACING.lg },
+  footnote: { fontWeight: '400' },
 });

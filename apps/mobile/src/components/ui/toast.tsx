@@ -1,7 +1,7 @@
 import { EventEmitter } from 'eventemitter3';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, useState } from 'react';
+import { type SetStateAction, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN, RADII, SPACING } from '@/constants/layout';
@@ -17,7 +17,7 @@ import { Transition } from './transition';
 const TOAST_TONES = {
   success: { icon: Check, durationMs: 2600 },
   error: { icon: CircleAlert, durationMs: 5200 },
-  /** Its owner calls `hideToast` when the work ends, so this duration is only an upper limit. */
+  /** `hideProgressToast` normally ends it before this duration. */
   progress: { icon: Spinner, durationMs: 60_000 },
 };
 
@@ -27,7 +27,7 @@ interface Toast {
   isVisible: boolean;
 }
 
-const toastEvents = new EventEmitter<{ change: [Toast | null] }>();
+const toastEvents = new EventEmitter<{ change: [SetStateAction<Toast | null>] }>();
 
 /** Replaces the current toast. An open Sheet or Dialog covers it, so use a Banner inside those. */
 export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
@@ -35,8 +35,8 @@ export function showToast(message: string, tone: Toast['tone'] = 'success'): voi
   toastEvents.emit('change', { message, tone, isVisible: true });
 }
 
-export function hideToast(): void {
-  toastEvents.emit('change', null);
+export function hideProgressToast(): void {
+  toastEvents.emit('change', (toast) => (toast?.tone === 'progress' ? null : toast));
 }
 
 export function ToastHost() {
