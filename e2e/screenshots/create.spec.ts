@@ -10,13 +10,13 @@ test('create with a file', async ({ page, device, captureScreen }) => {
   await expect(page.getByRole('button', { name: 'Choose a file' })).toBeVisible();
   await captureScreen('create-upload');
 
-  await chooseFile(page, device, { name: 'Biology textbook.pdf', buffer: Buffer.alloc(25 * MEBIBYTE) });
+  await chooseFile(page, device, 'Biology textbook.pdf', Buffer.alloc(25 * MEBIBYTE));
   await captureScreen('create-rejected');
 
-  await chooseFile(page, device, { name: LONG_FILE_NAME, buffer: Buffer.from('Notes', 'utf16le') });
+  await chooseFile(page, device, LONG_FILE_NAME, Buffer.from('Notes', 'utf16le'));
   await captureScreen('create-not-utf8');
 
-  await chooseFile(page, device, { name: 'Biology chapter 8.pdf', buffer: Buffer.alloc(2.5 * MEBIBYTE) });
+  await chooseFile(page, device, 'Biology chapter 8.pdf', Buffer.alloc(2.5 * MEBIBYTE));
   await page
     .getByRole('textbox', { name: 'Focus' })
     .fill('The light reactions. I keep mixing up ATP and NADPH.');

@@ -1,4 +1,4 @@
-import { startFileLesson, startPromptLesson } from '../support/create-lesson';
+import { chooseFile, startFileLesson, startPromptLesson, submitDraft } from '../support/create-lesson';
 import { expect, test } from '../support/fixtures';
 import { seedLesson } from '../support/seed-lessons';
 
@@ -7,6 +7,21 @@ const STRESS_TITLES = {
   japanese: '光合成のひみつと海賊たちの大冒険',
   arabic: 'كنز التمثيل الضوئي',
 };
+
+test('generating during a slow upload', async ({ context, page, device, captureScreen }) => {
+  await chooseFile(page, device, 'Immune system notes.pdf', Buffer.alloc(1024 * 1024));
+  const session = await context.newCDPSession(page);
+  await session.send('Network.enable');
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 40_000,
+  });
+  await submitDraft(page, 'Space');
+  await expect(page.getByText(/Uploading \d\d%/)).toBeVisible();
+  await captureScreen('generating-upload');
+});
 
 test('generating the story', async ({ page, api, captureScreen }) => {
   await api.setFaults({ faults: [{ route: 'lesson', kind: 'slow_reply' }] });

@@ -1,17 +1,15 @@
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 import type { Device } from './device';
 import { REPOSITORY_ROOT } from './environment';
 
+const SOURCE_FIXTURES_DIRECTORY = path.join(REPOSITORY_ROOT, 'apps/server/tests/fixtures/sources');
 const LESSON_ID_PATTERN = /(?<=\/lesson\/)[^/]+/;
 
 export const LESSON_URL_PATTERN = /\/lesson\/[^/]+$/;
-
-function getSourceFixturePath(fileName: string): string {
-  return path.join(REPOSITORY_ROOT, 'apps/server/tests/fixtures/sources', fileName);
-}
 
 /** Launches the app, unless it is already showing a tab. */
 export async function openCreateTab(page: Page): Promise<void> {
@@ -25,21 +23,23 @@ export async function enterPrompt(page: Page, prompt: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Question or notes' }).fill(prompt);
 }
 
-/** `file` is the name of a source fixture, or a file's name and bytes. */
+/** Picks a file with `content`, or without it the source fixture named `fileName`. */
 export async function chooseFile(
   page: Page,
   device: Device,
-  file: string | { name: string; buffer: Buffer },
+  fileName: string,
+  content?: Buffer,
 ): Promise<void> {
+  // Playwright transfers a large buffer to the page far more slowly than a path.
+  const filePath = content
+    ? test.info().outputPath(fileName)
+    : path.join(SOURCE_FIXTURES_DIRECTORY, fileName);
+  if (content) await writeFile(filePath, content);
+
   await openCreateTab(page);
   await page.getByRole('radio', { name: 'Upload file' }).click();
-  await device.pickFile(
-    page.getByRole('button', { name: /Choose (a|another) file/ }),
-    typeof file === 'string' ? getSourceFixturePath(file) : { ...file, mimeType: 'application/octet-stream' },
-  );
-  await expect(
-    page.getByTestId('create-screen').getByText(typeof file === 'string' ? file : file.name),
-  ).toBeVisible();
+  await device.pickFile(page.getByRole('button', { name: /Choose (a|another) file/ }), filePath);
+  await expect(page.getByTestId('create-screen').getByText(fileName)).toBeVisible();
 }
 
 /** Continues from a valid Create form through the Theme Picker, and returns the new lesson's ID. */
@@ -64,4 +64,10 @@ export async function startPromptLesson(
 export async function startFileLesson(page: Page, device: Device, fixtureName: string): Promise<string> {
   await chooseFile(page, device, fixtureName);
   return submitDraft(page);
+}
+
+/** Lists every stored file that is not a panel image, including the picker's cache. */
+export async function listSourceCopies(device: Device): Promise<string[]> {
+  const filePaths = await device.listFilePaths();
+  return filePaths.filter((filePath) => !filePath.endsWith('.webp'));
 }

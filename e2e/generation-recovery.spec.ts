@@ -1,0 +1,122 @@
+import {
+  chooseFile,
+  LESSON_URL_PATTERN,
+  listSourceCopies,
+  startFileLesson,
+  startPromptLesson,
+  submitDraft,
+} from './support/create-lesson';
+import { expect, test } from './support/fixtures';
+import { getLessonRow } from './support/library';
+
+test(
+  'acceptance check 9: Resume completes an interrupted lesson without redrawing',
+  { tag: '@acceptance' },
+  async ({ page, api }) => {
+    await api.setFaults({
+      faults: [{ route: 'image', kind: 'slow_reply', minPanelIndex: 4, requestCount: 99 }],
+    });
+    await startPromptLesson(page);
+    await expect(page.getByRole('listitem', { name: '4/12' })).toBeVisible();
+
+    await page.goto('/');
+    await expect(getLessonRow(page, 'Interrupted')).toBeVisible();
+    const initialRequestCount = api.getRequestBodies('image').length;
+    await api.resetFaults();
+    await page.getByRole('button', { name: /^Resume/ }).click();
+
+    await expect(getLessonRow(page, 'Ready')).toContainText('12 panels');
+    const resumedRequests = api.getRequestBodies('image').slice(initialRequestCount);
+    expect(resumedRequests.map(({ panelIndex }) => panelIndex)).toEqual([4, 5, 6, 7, 8, 9, 10, 11]);
+  },
+);
+
+test.describe('generation', { tag: '@recovery' }, () => {
+  test('a file lesson killed before its story resumes with the same file', async ({ page, api, device }) => {
+    await api.setFaults({ faults: [{ route: 'lesson', kind: 'slow_reply' }] });
+    await startFileLesson(page, device, 'water-cycle.pdf');
+    await expect(page.getByRole('heading', { name: 'Planning your lesson' })).toBeVisible();
+
+    await page.reload();
+    await page.getByTestId('generating-screen').getByRole('button', { name: 'Resume' }).click();
+
+    await expect(page).toHaveURL(LESSON_URL_PATTERN);
+    const [firstRequest, ...laterRequests] = api.getRequestBodies('lesson');
+    expect(laterRequests).toMatchObject([{ source: firstRequest?.source }]);
+  });
+
+  test('Cancel returns the file to Create, where it can be generated again', async ({
+    page,
+    api,
+    device,
+  }) => {
+    await api.setFaults({ faults: [{ route: 'lesson', kind: 'slow_reply' }] });
+    await startFileLesson(page, device, 'water-cycle.pdf');
+
+    await page.getByRole('button', { name: 'Cancel' }).click();
+
+    await expect(page.getByTestId('create-screen').getByText('water-cycle.pdf')).toBeVisible();
+    await api.resetFaults();
+    await submitDraft(page);
+    await expect(page).toHaveURL(LESSON_URL_PATTERN);
+    await page.goto('/');
+    await expect(page.getByTestId('lesson-row')).toHaveText([/Ready/]);
+  });
+
+  test('going offline pauses the job, which continues online', async ({ page, api, device }) => {
+    await api.setFaults({ imageDelaySeconds: 3 });
+    await startPromptLesson(page);
+
+    await device.setOnline(false);
+    await expect(page.getByRole('heading', { name: 'Paused while offline' })).toBeVisible();
+    await api.resetFaults();
+    await device.setOnline(true);
+
+    await expect(page).toHaveURL(LESSON_URL_PATTERN);
+    expect(await device.listFilePaths()).toHaveLength(12);
+  });
+
+  test('Edit request replaces the lesson of a password-protected PDF', async ({ page, device }) => {
+    await startFileLesson(page, device, 'password.pdf');
+
+    await page.getByTestId('generating-screen').getByRole('button', { name: 'Edit request' }).click();
+    await chooseFile(page, device, 'water-cycle.pdf');
+    await submitDraft(page);
+
+    await expect(page).toHaveURL(LESSON_URL_PATTERN);
+    expect(await listSourceCopies(device)).toEqual([]);
+    await page.goto('/');
+    await expect(page.getByTestId('lesson-row')).toHaveText([/Ready/]);
+  });
+
+  test('the daily limit stops the drawing and leaves the story readable', async ({ page, api }) => {
+    await api.setFaults({
+      faults: [{ route: 'image', kind: 'daily_limit_exceeded', minPanelIndex: 2, requestCount: 99 }],
+    });
+
+    await startPromptLesson(page);
+
+    await expect(page.getByRole('alert')).toHaveText('Today’s limit is used up, try again tomorrow');
+    await expect(page.getByRole('listitem', { name: 'Drawing panels: Stopped' })).toBeVisible();
+    await page.getByRole('button', { name: 'Start reading' }).click();
+    await expect(page.getByTestId('comic-panel-1')).toBeVisible();
+  });
+
+  test('a full disk is reported, and Retry completes the lesson once there is space', async ({
+    page,
+    api,
+    device,
+  }) => {
+    await api.setFaults({ imageDelaySeconds: 3 });
+    await startPromptLesson(page);
+
+    await device.setOptions({ shouldFailWrites: true });
+    await expect(page.getByRole('alert')).toHaveText('Your phone couldn’t save this');
+    await device.setOptions({ shouldFailWrites: false });
+    await api.resetFaults();
+    await page.getByTestId('generating-screen').getByRole('button', { name: 'Retry' }).click();
+
+    await expect(page).toHaveURL(LESSON_URL_PATTERN);
+    expect(await device.listFilePaths()).toHaveLength(12);
+  });
+});
