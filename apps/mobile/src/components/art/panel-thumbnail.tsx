@@ -52,6 +52,6 @@ export function PanelThumbnail({ theme, imageSource, size, style }: PanelThumbna
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { overflow: 'hidden' },
+  thumbnail: { overflow: 'hidden', pointerEvents: 'none' },
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

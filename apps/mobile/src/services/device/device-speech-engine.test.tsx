@@ -102,6 +102,7 @@ describe('createDeviceSpeechEngine', () => {
     it('omits novelty voices', async () => {
       const voices = await listVoices([
         { identifier: 'com.apple.speech.synthesis.voice.Bells', name: 'Bells' },
+        { identifier: 'com.apple.eloquence.en-US.Grandpa', name: 'Grandpa' },
         { identifier: 'com.apple.voice.compact.en-US.Samantha', name: 'Samantha' },
       ]);
 
