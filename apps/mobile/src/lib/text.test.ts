@@ -1,4 +1,4 @@
-import { countCharacters, getTextDirection, hasNonLatinLetters } from './text';
+import { countCharacters, getTextDirection, hasNonLatinLetters, truncateText } from './text';
 
 it('counts a surrogate pair as one character', () => {
   expect(countCharacters('a🌱')).toBe(2);
@@ -19,4 +19,8 @@ it.each([
   ['', 'ltr'],
 ])('takes the direction of "%s" from its first letter', (text, expected) => {
   expect(getTextDirection(text)).toBe(expected);
+});
+
+it('truncates without splitting a surrogate pair', () => {
+  expect(truncateText('🌱🌱🌱🌱', 3)).toBe('🌱🌱…');
 });

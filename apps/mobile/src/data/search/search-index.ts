@@ -5,6 +5,7 @@ import type { DataContext } from '@/data/data-context';
 import { AppError } from '@/data/errors/app-error';
 import { getLessonKey } from '@/data/lessons/lesson-paths';
 import { lessonContentSchema } from '@/data/lessons/lesson-schemas';
+import { createLoadTracker } from '@/data/storage/load-tracker';
 
 import { createSearchDocument, type SearchDocument, type TranscriptSection } from './search-document';
 
@@ -20,60 +21,65 @@ const transcriptSchema = z.object({
 /** The searchable text of all lessons. Empty until `loadIndex`; from then on it follows every change. */
 export function createSearchIndex({ repository, loader, storage }: DataContext) {
   const { lessonIds$, records$, contents$ } = repository;
-  const loadStatus$ = observable<'loading' | 'loaded' | 'failed'>('loading');
   /** In Library order. Opaque, so that Legend State does not compare the documents field by field. */
   const index$ = observable(ObservableHint.opaque({ documents: [] as SearchDocument[] }));
-  let runningLoad: Promise<void> | undefined;
+  let documentsById = new Map<string, SearchDocument>();
   let isObserving = false;
 
-  /** Content in memory takes precedence over `storedSections`, which an edit can overtake. */
-  function updateDocuments(storedSections = new Map<string, TranscriptSection[]>()): void {
+  /** Content in memory takes precedence over `storedSections`, which can predate an edit. */
+  function updateDocument(lessonId: string, storedSections?: TranscriptSection[]): SearchDocument {
+    const previousDocument = documentsById.get(lessonId);
+    const title = records$.peek()[lessonId]?.title ?? '';
+    const sections = contents$.peek()[lessonId]?.sections ?? previousDocument?.sections ?? storedSections;
+    if (previousDocument?.title === title && previousDocument.sections === sections) return previousDocument;
+
+    const document = createSearchDocument(lessonId, title, sections);
+    documentsById.set(lessonId, document);
+    return document;
+  }
+
+  function updateIndex(): void {
     const previousDocuments = index$.peek().documents;
-    const documentsById = new Map(previousDocuments.map((document) => [document.lessonId, document]));
-    const records = records$.peek();
-    const contents = contents$.peek();
-
-    const documents = lessonIds$.peek().map((lessonId) => {
-      const document = documentsById.get(lessonId);
-      const title = records[lessonId]?.title ?? '';
-      const sections = contents[lessonId]?.sections ?? document?.sections ?? storedSections.get(lessonId);
-      const isCurrent = document?.title === title && document.sections === sections;
-      return isCurrent ? document : createSearchDocument(lessonId, title, sections);
-    });
-
+    const documents = lessonIds$.peek().map((lessonId) => updateDocument(lessonId));
     const hasChanged =
       documents.length !== previousDocuments.length ||
       documents.some((document, index) => document !== previousDocuments[index]);
-    if (hasChanged) index$.set(ObservableHint.opaque({ documents }));
+    if (!hasChanged) return;
+
+    // Releases the text of deleted lessons.
+    documentsById = new Map(documents.map((document) => [document.lessonId, document]));
+    index$.set(ObservableHint.opaque({ documents }));
   }
 
   function observeLessons(): void {
     if (isObserving) return;
     isObserving = true;
-    records$.onChange(() => updateDocuments());
-    contents$.onChange(() => updateDocuments());
-    updateDocuments();
+    records$.onChange(updateIndex);
+    contents$.onChange(updateIndex);
+    updateIndex();
   }
 
   /** A lesson whose content is missing or corrupt stays searchable by its title. */
   async function loadBatch(lessonIds: string[]): Promise<void> {
     const keys = lessonIds.map((lessonId) => getLessonKey(lessonId, 'content'));
     const values = await storage.readValues(keys, transcriptSchema);
-    const storedSections = new Map<string, TranscriptSection[]>();
     lessonIds.forEach((lessonId, index) => {
       const value = values[index];
-      storedSections.set(lessonId, !value || value instanceof AppError ? [] : value.sections);
+      updateDocument(lessonId, !value || value instanceof AppError ? [] : value.sections);
     });
-    updateDocuments(storedSections);
   }
 
-  async function loadTranscripts(): Promise<void> {
-    loadStatus$.set('loading');
+  async function readTranscripts(): Promise<void> {
+    observeLessons();
     await loader.loadLibrary();
     let hasFailed = loader.loadStatus$.peek() === 'failed';
 
-    const { documents } = index$.peek();
-    const lessonIds = documents.filter(({ sections }) => !sections).map(({ lessonId }) => lessonId);
+    // Sorted, so that the keys of a batch are adjacent in the store.
+    const lessonIds = lessonIds$
+      .peek()
+      .filter((lessonId) => !documentsById.get(lessonId)?.sections)
+      .sort();
+    // Sequential, because AsyncStorage merges concurrent reads and resolves them in one task.
     for (let index = 0; index < lessonIds.length; index += TRANSCRIPT_BATCH_SIZE) {
       try {
         await loadBatch(lessonIds.slice(index, index + TRANSCRIPT_BATCH_SIZE));
@@ -81,17 +87,11 @@ export function createSearchIndex({ repository, loader, storage }: DataContext) 
         hasFailed = true;
       }
     }
-    loadStatus$.set(hasFailed ? 'failed' : 'loaded');
+    updateIndex();
+    if (hasFailed)
+      throw new AppError('storage_read_failed', 'failed to read the records or a transcript batch');
   }
 
-  /** Reads the transcripts that are not indexed yet. The outcome is in `loadStatus$`. */
-  function loadIndex(): Promise<void> {
-    observeLessons();
-    runningLoad ??= loadTranscripts().finally(() => {
-      runningLoad = undefined;
-    });
-    return runningLoad;
-  }
-
-  return { index$, loadStatus$, loadIndex };
+  const { loadStatus$, loadData } = createLoadTracker(readTranscripts);
+  return { index$, loadStatus$, loadIndex: loadData };
 }
