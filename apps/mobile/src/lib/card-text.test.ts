@@ -18,5 +18,5 @@ it.each([
   [120, 25],
   [121, 19],
 ])('sets a question of %d characters at fontSize %d', (length, expectedFontSize) => {
-  expect(getQuestionTextStyle('a'.repeat(length), 390).fontSize).toBe(expectedFontSize);
+  expect(getQuestionTextStyle('a'.repeat(length), false).fontSize).toBe(expectedFontSize);
 });

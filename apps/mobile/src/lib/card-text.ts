@@ -9,7 +9,6 @@ const ANSWER_SIZES = [
 const LONG_ANSWER_STYLE = { fontSize: 21, lineHeight: 26, letterSpacing: -0.2 };
 
 const MAX_SHORT_QUESTION_LENGTH = 120;
-const MIN_REGULAR_PAGE_WIDTH = 360;
 const QUESTION_STYLE = { fontSize: 25, lineHeight: 29, letterSpacing: -0.5 };
 const COMPACT_QUESTION_STYLE = { fontSize: 19, lineHeight: 24, letterSpacing: -0.2 };
 
@@ -23,8 +22,7 @@ export function getAnswerTextStyle(answer: string, textWidth: number, fontScale:
   return size?.style ?? LONG_ANSWER_STYLE;
 }
 
-export function getQuestionTextStyle(question: string, pageWidth: number) {
-  const isCompact =
-    countCharacters(question) > MAX_SHORT_QUESTION_LENGTH || pageWidth < MIN_REGULAR_PAGE_WIDTH;
-  return isCompact ? COMPACT_QUESTION_STYLE : QUESTION_STYLE;
+export function getQuestionTextStyle(question: string, isCompact: boolean) {
+  const isLong = countCharacters(question) > MAX_SHORT_QUESTION_LENGTH;
+  return isCompact || isLong ? COMPACT_QUESTION_STYLE : QUESTION_STYLE;
 }

@@ -13,6 +13,7 @@ import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { getAnswerTextStyle } from '@/lib/card-text';
 
 import { CARD_MARGIN, CARD_OUTLINE_WIDTH, cardStyles } from './card-styles';
+import { useIsCompactCard } from './use-is-compact-card';
 
 const AVATAR_SIZE = 80;
 const TEXT_INSET = CARD_MARGIN + CARD_OUTLINE_WIDTH + SPACING.xl;
@@ -26,6 +27,7 @@ interface CardBackProps {
 export function CardBack({ card, theme, isVisible }: CardBackProps) {
   const { pushRoute } = useAppNavigation();
   const { pageWidth, fontScale } = usePageMetrics();
+  const isCompact = useIsCompactCard();
   const answerStyle = getAnswerTextStyle(card.answer, pageWidth - 2 * TEXT_INSET, fontScale);
   const accentStyle = { color: theme.primaryColor };
 
@@ -36,7 +38,14 @@ export function CardBack({ card, theme, isVisible }: CardBackProps) {
 
   return (
     <>
-      <View style={[cardStyles.header, styles.answer, { backgroundColor: theme.primaryColor }]}>
+      <View
+        style={[
+          cardStyles.header,
+          styles.answer,
+          !isCompact && styles.answerAboveAvatar,
+          { backgroundColor: theme.primaryColor },
+        ]}
+      >
         <View style={styles.halftone}>
           <Halftone direction="bottom" />
         </View>
@@ -47,12 +56,12 @@ export function CardBack({ card, theme, isVisible }: CardBackProps) {
           {card.answer}
         </Text>
       </View>
-      <Avatar theme={theme} size={AVATAR_SIZE} style={styles.avatar} />
+      {!isCompact && <Avatar theme={theme} size={AVATAR_SIZE} style={styles.avatar} />}
       <View style={styles.explanation}>
         <Text variant="overline" align="center" style={accentStyle}>
           Here’s why
         </Text>
-        <Text color="outline" align="center">
+        <Text variant={isCompact ? 'callout' : 'body'} color="outline" align="center">
           {card.explanation}
         </Text>
       </View>
@@ -71,9 +80,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     gap: SPACING.sm,
-    padding: SPACING.xl,
-    paddingBottom: AVATAR_SIZE / 2 + SPACING.sm,
+    paddingVertical: SPACING.lg,
+    paddingHorizontal: SPACING.xl,
   },
+  answerAboveAvatar: { paddingBottom: AVATAR_SIZE / 2 + SPACING.sm },
   halftone: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 130, maxHeight: '100%' },
   question: { fontSize: 15 },
   // The card is white in both schemes, so the avatar needs no outer outline.

@@ -1,12 +1,8 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { StyleSheet, View } from 'react-native';
 
-import { GuideMessage } from '@/components/art/guide-message';
-import { Halftone } from '@/components/art/halftone';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { Transition } from '@/components/ui/transition';
-import { FIXED_COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import type { Flashcard } from '@/data/flashcards/flashcard-schemas';
 import type { Theme } from '@/data/themes/themes';
@@ -14,11 +10,12 @@ import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { getQuestionTextStyle } from '@/lib/card-text';
 
 import { CardArt } from './card-art';
-import { CARD_OUTLINE_WIDTH, cardStyles } from './card-styles';
+import { CardHint, HINT_AREA_HEIGHT } from './card-hint';
+import { cardStyles } from './card-styles';
+import { useIsCompactCard } from './use-is-compact-card';
 
 const ART_HEIGHT_PER_PAGE_WIDTH = 250 / 390;
 const MIN_ART_HEIGHT = 72;
-const HINT_AREA_HEIGHT = 120;
 
 interface CardFrontProps {
   card: Flashcard;
@@ -30,6 +27,7 @@ interface CardFrontProps {
 
 export function CardFront({ card, theme, isVisible, isHintShown, onShowHint }: CardFrontProps) {
   const { pageWidth } = usePageMetrics();
+  const isCompact = useIsCompactCard();
   const artStyle = { maxHeight: ART_HEIGHT_PER_PAGE_WIDTH * pageWidth, backgroundColor: theme.tintColor };
 
   return (
@@ -46,18 +44,15 @@ export function CardFront({ card, theme, isVisible, isHintShown, onShowHint }: C
           variant="title1"
           color="outline"
           align="center"
-          style={getQuestionTextStyle(card.question, pageWidth)}
+          style={getQuestionTextStyle(card.question, isCompact)}
         >
           {card.question}
         </Text>
       </View>
       {isHintShown ? (
-        <Transition style={[styles.hint, { backgroundColor: theme.tintColor }]}>
-          <Halftone color={theme.primaryColor} pitch={7} opacity={0.18} />
-          <GuideMessage theme={theme} text={card.hint} overline="Hint" avatarSize={64} style={styles.guide} />
-        </Transition>
+        <CardHint text={card.hint} theme={theme} />
       ) : (
-        <View style={styles.hintButton}>
+        <View style={[styles.hintButton, !isCompact && { minHeight: HINT_AREA_HEIGHT }]}>
           <Button
             label="Hint"
             icon={Lightbulb}
@@ -74,8 +69,8 @@ export function CardFront({ card, theme, isVisible, isHintShown, onShowHint }: C
 }
 
 const styles = StyleSheet.create({
-  // The flexGrow values give free height to the art first, then to the hint area, then to the question.
-  art: { flexGrow: 10_000, flexBasis: MIN_ART_HEIGHT },
+  // The art takes all free height up to its maxHeight, and the question takes the rest.
+  art: { flexGrow: 10_000, minHeight: MIN_ART_HEIGHT },
   question: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -84,19 +79,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xl,
   },
   hintButton: {
-    flexGrow: 100,
-    maxHeight: HINT_AREA_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: SPACING.md,
   },
   button: { paddingHorizontal: SPACING.xl },
-  hint: {
-    minHeight: HINT_AREA_HEIGHT,
-    justifyContent: 'center',
-    padding: SPACING.md,
-    borderTopWidth: CARD_OUTLINE_WIDTH,
-    borderColor: FIXED_COLORS.outline,
-  },
-  guide: { justifyContent: 'center' },
 });

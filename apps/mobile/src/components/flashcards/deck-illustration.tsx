@@ -72,7 +72,7 @@ export function DeckIllustration({ theme }: { theme: Theme }) {
 const styles = StyleSheet.create({
   area: {
     flexGrow: 1,
-    flexBasis: MIN_HEIGHT,
+    minHeight: MIN_HEIGHT,
     maxHeight: CANVAS_SIZE.height,
     alignItems: 'center',
     justifyContent: 'center',

@@ -79,6 +79,7 @@ export function DeckScore({ session, theme, exitLabel, onExit, children }: DeckS
             label={againCount === 1 ? 'Retry the “Again” card' : `Reshuffle the ${againCount} “Again” cards`}
             icon={Shuffle}
             onPress={() => session.startShuffledPass(againCards)}
+            style={styles.reshuffleButton}
           />
         )}
         <Button label={exitLabel} variant={againCount > 0 ? 'tonal' : 'primary'} onPress={onExit} />
@@ -89,7 +90,13 @@ export function DeckScore({ session, theme, exitLabel, onExit, children }: DeckS
 
 const styles = StyleSheet.create({
   score: { flex: 1 },
-  content: { flexGrow: 1, gap: SPACING.lg, paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACING.lg },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingBottom: SPACING.lg,
+  },
   count: {
     minHeight: 86,
     flexDirection: 'row',
@@ -99,5 +106,6 @@ const styles = StyleSheet.create({
     borderColor: FIXED_COLORS.outline,
     borderRadius: RADII.card,
   },
+  reshuffleButton: { paddingHorizontal: SPACING.sm },
   countText: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
 });

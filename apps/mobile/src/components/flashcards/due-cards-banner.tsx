@@ -14,10 +14,13 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useColors } from '@/hooks/use-colors';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useLessonTheme } from '@/hooks/use-lesson';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { formatCount, formatNumber } from '@/lib/format';
 
 import { useAllDecks } from './use-all-decks';
 
+/** Below this page width, at a font scale of 1, the text needs the width of the icons. */
+const MIN_PAGE_WIDTH_FOR_ICONS = 350;
 const ICON_LAYOUTS = [
   { left: 3, top: 3, transform: [{ rotate: '-12deg' }] },
   { left: 11, top: 1 },
@@ -50,6 +53,7 @@ export function DueCardsBanner({ style }: Pick<ViewProps, 'style'>) {
   const { pushRoute } = useAppNavigation();
   const { loadStatus, retryLoad } = useAllDecks();
   const colors = useColors();
+  const { pageWidth, fontScale } = usePageMetrics();
   const now = useCurrentTime();
   // Observing during the load would count all cards again for each deck.
   const dueCards = useValue(() =>
@@ -72,11 +76,13 @@ export function DueCardsBanner({ style }: Pick<ViewProps, 'style'>) {
       onPress={() => pushRoute('/review')}
       style={[styles.banner, { backgroundColor: colors.surface }, style]}
     >
-      <View aria-hidden style={styles.icons}>
-        {ICON_LAYOUTS.map((_, index) => (
-          <CardIcon key={index} lessonId={lessonIds[index % lessonIds.length] ?? ''} layoutIndex={index} />
-        ))}
-      </View>
+      {pageWidth / fontScale >= MIN_PAGE_WIDTH_FOR_ICONS && (
+        <View aria-hidden style={styles.icons}>
+          {ICON_LAYOUTS.map((_, index) => (
+            <CardIcon key={index} lessonId={lessonIds[index % lessonIds.length] ?? ''} layoutIndex={index} />
+          ))}
+        </View>
+      )}
       <View style={styles.text}>
         <Text variant="headline">{`${formatCount(dueCards.length, 'card')} due`}</Text>
         <Text variant="footnote" color="textSecondary">

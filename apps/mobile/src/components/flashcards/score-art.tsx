@@ -16,6 +16,8 @@ import { CARD_OUTLINE_WIDTH } from './card-styles';
 const MIN_ART_HEIGHT = 150;
 const BUBBLE_OVERHANG = 34;
 const TAIL_POSITION_RATIO = 0.62;
+// Keeps the faces of a cropped scene below the bubble.
+const CONTENT_POSITION = { top: '20%', left: '50%' };
 
 function getTail({ width }: Size): BubbleTail {
   return { edge: 'bottom', basePosition: TAIL_POSITION_RATIO * width, tipOffset: -SPACING.sm };
@@ -29,7 +31,12 @@ export function ScoreArt({ theme, text }: { theme: Theme; text: string }) {
 
   return (
     <View style={[styles.frame, frameStyle]}>
-      <Image accessibilityLabel="" source={getThemeArt(theme).celebration} style={styles.image} />
+      <Image
+        accessibilityLabel=""
+        source={getThemeArt(theme).celebration}
+        contentPosition={CONTENT_POSITION}
+        style={styles.image}
+      />
       <SpeechBubble text={text} getTail={getTail} style={styles.bubble} />
     </View>
   );
@@ -38,7 +45,7 @@ export function ScoreArt({ theme, text }: { theme: Theme; text: string }) {
 const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
-    flexBasis: MIN_ART_HEIGHT,
+    minHeight: MIN_ART_HEIGHT,
     marginTop: BUBBLE_OVERHANG + SPACING.xl,
     marginBottom: SPACING.sm,
     backgroundColor: FIXED_COLORS.outline,

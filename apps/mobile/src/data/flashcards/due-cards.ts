@@ -3,10 +3,14 @@ import type { Flashcard, Schedule } from './flashcard-schemas';
 
 type ScheduledCard = Flashcard & { schedule: Schedule };
 
+function hasSchedule(card: Flashcard): card is ScheduledCard {
+  return card.schedule !== null;
+}
+
 function listScheduledCards(deckStates: DeckStates): ScheduledCard[] {
-  return Object.values(deckStates)
-    .flatMap(getCards)
-    .filter((card): card is ScheduledCard => card.schedule !== null);
+  const cards: ScheduledCard[] = [];
+  for (const deckState of Object.values(deckStates)) cards.push(...getCards(deckState).filter(hasSchedule));
+  return cards;
 }
 
 // UTC ISO timestamps compare chronologically as strings, which avoids parsing one per card.
