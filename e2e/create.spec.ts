@@ -101,6 +101,14 @@ test('the edited field stays in view when a keyboard shrinks a small screen', as
   await expect(page.getByRole('button', { name: 'Choose a theme' })).toBeInViewport({ ratio: 1 });
 });
 
+test('the reason for a rejection scrolls into view on a small screen', async ({ page, device }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await chooseFile(page, device, 'celula-utf16.txt');
+
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
 test('the Theme Picker opens with the selected theme in view', async ({ page }) => {
   await enterPrompt(page, 'Explain photosynthesis');
   await page.getByRole('button', { name: 'Choose a theme' }).click();

@@ -1,12 +1,18 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
-import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TextField } from '@/components/ui/text-field';
 import { DISABLED_OPACITY, PAGE_MARGIN, SPACING } from '@/constants/layout';
-import { isPromptTooShort, MAX_FOCUS_LENGTH, MAX_PROMPT_LENGTH, MIN_PROMPT_LENGTH } from '@/data/draft/draft';
+import {
+  type Draft,
+  isPromptTooShort,
+  MAX_FOCUS_LENGTH,
+  MAX_PROMPT_LENGTH,
+  MIN_PROMPT_LENGTH,
+} from '@/data/draft/draft';
 import type { Theme } from '@/data/themes/themes';
 import { useAppData } from '@/hooks/use-app-data';
 import { useDraft } from '@/hooks/use-draft';
@@ -39,11 +45,24 @@ interface CreateFormProps {
 export function CreateForm({ header, theme, disabled }: CreateFormProps) {
   const { updateDraft } = useAppData().draft;
   const { sourceType, prompt, file, focus } = useDraft();
-  const { scrollViewProps, storeFieldLayout, editedField, setEditedField } = useFieldScroll();
+  const invalidField = sourceType === 'file' && file?.rejection ? 'file' : null;
+  const { scrollViewProps, storeFieldLayout, editedField, setEditedField } = useFieldScroll(invalidField);
   const [wasFocusEdited, setWasFocusEdited] = useState(false);
   const hasAcceptedFile = sourceType === 'file' && file?.rejection === null;
   const isFocusExpanded = wasFocusEdited || hasAcceptedFile || focus !== '';
   const hasShortPrompt = editedField !== 'prompt' && isPromptTooShort(prompt);
+
+  // The header says why the form is disabled.
+  useEffect(() => {
+    if (disabled) scrollViewProps.ref.current?.scrollTo({ y: 0, animated: false });
+  }, [disabled, scrollViewProps.ref]);
+
+  function selectSourceType(nextSourceType: Draft['sourceType']): void {
+    // A focused input emits no blur event when it unmounts.
+    setEditedField(null);
+    Keyboard.dismiss();
+    updateDraft({ sourceType: nextSourceType });
+  }
 
   return (
     <ScrollView
@@ -59,12 +78,12 @@ export function CreateForm({ header, theme, disabled }: CreateFormProps) {
         label="Source"
         options={SOURCE_OPTIONS}
         value={sourceType}
-        onChange={(value) => updateDraft({ sourceType: value })}
+        onChange={selectSourceType}
         disabled={disabled}
         style={styles.row}
       />
       {sourceType === 'file' && (
-        <FormRow disabled={disabled}>
+        <FormRow disabled={disabled} onLayout={(event) => storeFieldLayout('file', event)}>
           <FileSource theme={theme} disabled={disabled} />
         </FormRow>
       )}

@@ -1,6 +1,6 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PanelThumbnail } from '@/components/art/panel-thumbnail';
 import { Text } from '@/components/ui/text';
@@ -13,21 +13,27 @@ import { useColors } from '@/hooks/use-colors';
 
 import { DocumentIcon } from './document-icon';
 
+/** In a shorter window, the illustration would push the button out of view. */
+const MIN_WINDOW_HEIGHT_WITH_ILLUSTRATION = 640;
+
 /** The state before a file is chosen. `children` is the button that opens the picker. */
 export function UploadCard({ theme, children }: PropsWithChildren<{ theme: Theme }>) {
   const colors = useColors();
+  const hasIllustration = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_WITH_ILLUSTRATION;
   return (
     <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.borderStrong }]}>
-      <View style={styles.illustration}>
-        <DocumentIcon formatLabel="PDF" color={colors.outline} width={64} />
-        <ArrowRight size={22} strokeWidth={2.5} color={colors.textPrimary} />
-        <PanelThumbnail
-          theme={theme}
-          imageSource={getThemeArt(theme).celebration}
-          size={88}
-          style={styles.panel}
-        />
-      </View>
+      {hasIllustration && (
+        <View style={styles.illustration}>
+          <DocumentIcon formatLabel="PDF" color={colors.outline} width={64} />
+          <ArrowRight size={22} strokeWidth={2.5} color={colors.textPrimary} />
+          <PanelThumbnail
+            theme={theme}
+            imageSource={getThemeArt(theme).celebration}
+            size={88}
+            style={styles.panel}
+          />
+        </View>
+      )}
       {children}
       <Text variant="footnote" color="textSecondary" align="center">
         {'PDF, PPTX, TXT or MD\nUp to 20 MB, and 60 pages for a PDF'}
@@ -38,11 +44,10 @@ export function UploadCard({ theme, children }: PropsWithChildren<{ theme: Theme
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: 260,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.md,
-    padding: SPACING.lg,
+    paddingVertical: SPACING.xxl,
+    paddingHorizontal: SPACING.lg,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderRadius: RADII.card,

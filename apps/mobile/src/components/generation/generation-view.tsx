@@ -1,6 +1,6 @@
 import { useIsFocused, useRouter } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
@@ -24,6 +24,11 @@ import { describeSteps } from './step-descriptions';
 import { StepList } from './step-list';
 import { useGenerationHaptics } from './use-generation-haptics';
 
+/** The height of the system bars, top bar, status, steps and footer. */
+const RESERVED_HEIGHT = 480;
+/** With less room than this, the page follows the steps, so that they stay in view. */
+const MIN_LEADING_PAGE_SIZE = 200;
+
 interface GenerationViewProps {
   state: GenerationState;
   isDiscarding: boolean;
@@ -39,6 +44,9 @@ export function GenerationView({ state, isDiscarding, onDiscard }: GenerationVie
   const content = useLessonContent(record.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const theme = getTheme(record.themeId);
+  const maxPageSize = useWindowDimensions().height - RESERVED_HEIGHT;
+  const isPageLeading = maxPageSize >= MIN_LEADING_PAGE_SIZE;
+  const pageProps = { title: record.title, theme, panels: content?.panels, isRunning: phase === 'running' };
   useGenerationHaptics(state);
 
   const shouldOpenLesson = phase === 'ready' && isFocused && !isConfirming && !isDiscarding;
@@ -71,14 +79,12 @@ export function GenerationView({ state, isDiscarding, onDiscard }: GenerationVie
         }
       />
       <ScrollView tabIndex={0} style={styles.scrollView} contentContainerStyle={styles.content}>
-        <PagePreview
-          title={record.title}
-          theme={theme}
-          panels={content?.panels}
-          isRunning={phase === 'running'}
-        />
-        <StatusMessage state={state} />
-        <StepList steps={describeSteps(state, content?.sections.length ?? 0)} theme={theme} />
+        {isPageLeading && <PagePreview {...pageProps} maxSize={maxPageSize} />}
+        <View style={styles.status}>
+          <StatusMessage state={state} />
+          <StepList steps={describeSteps(state, content?.sections.length ?? 0)} theme={theme} />
+        </View>
+        {!isPageLeading && <PagePreview {...pageProps} />}
       </ScrollView>
       <Footer>
         <GenerationActions state={state} />
@@ -95,8 +101,10 @@ const styles = StyleSheet.create({
   scrollView: { flex: 1, marginTop: -TOP_BAR_HEIGHT },
   content: {
     alignItems: 'center',
+    gap: SPACING.xxxl,
     paddingTop: TOP_BAR_HEIGHT + 18,
     paddingBottom: SPACING.xl,
     paddingHorizontal: PAGE_MARGIN,
   },
+  status: { alignSelf: 'stretch', alignItems: 'center', gap: SPACING.xxl },
 });

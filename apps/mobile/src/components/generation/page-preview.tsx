@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CaptionBox } from '@/components/art/caption-box';
 import { Halftone } from '@/components/art/halftone';
@@ -12,14 +12,13 @@ import { getThemeArt } from '@/constants/theme-art';
 import type { Panel } from '@/data/lessons/lesson-schemas';
 import type { Theme } from '@/data/themes/themes';
 import { useThemeColors } from '@/hooks/use-colors';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { fitTitle, TITLE_LETTER_SPACING_EM } from '@/lib/comic/cover-title';
 
 import { PanelTile } from './panel-tile';
 
 const MAX_WIDTH = 322;
 const MIN_SIDE_MARGIN = 34;
-/** Leaves a short phone room for the status below the page. */
-const MAX_WIDTH_PER_WINDOW_HEIGHT = 0.39;
 const PADDING = 10;
 const COLUMN_COUNT = 4;
 const TILE_GAP = 6;
@@ -68,18 +67,16 @@ interface PagePreviewProps {
   /** Until the story supplies them, the page shows the theme's sample. */
   panels: Panel[] | undefined;
   isRunning: boolean;
+  /** Limits the width of the page, which is almost square. */
+  maxSize?: number;
 }
 
-export function PagePreview({ title, theme, panels, isRunning }: PagePreviewProps) {
+export function PagePreview({ title, theme, panels, isRunning, maxSize = MAX_WIDTH }: PagePreviewProps) {
   const { themeShadow } = useThemeColors(theme);
-  const window = useWindowDimensions();
-  const maxWidth = Math.min(
-    MAX_WIDTH,
-    window.width - 2 * MIN_SIDE_MARGIN,
-    window.height * MAX_WIDTH_PER_WINDOW_HEIGHT,
-  );
+  const { pageWidth } = usePageMetrics();
+  const availableWidth = Math.min(MAX_WIDTH, maxSize, pageWidth - 2 * MIN_SIDE_MARGIN);
   const totalSpacing = 2 * PADDING + (COLUMN_COUNT - 1) * TILE_GAP;
-  const tileSize = Math.floor((maxWidth - totalSpacing) / COLUMN_COUNT);
+  const tileSize = Math.floor((availableWidth - totalSpacing) / COLUMN_COUNT);
   const width = COLUMN_COUNT * tileSize + totalSpacing;
 
   return (

@@ -57,6 +57,6 @@ export function StatusMessage({ state }: { state: GenerationState }) {
 }
 
 const styles = StyleSheet.create({
-  message: { alignSelf: 'stretch', gap: SPACING.sm, marginTop: SPACING.xxxl, marginBottom: SPACING.xxl },
+  message: { alignSelf: 'stretch', gap: SPACING.sm },
   details: { gap: 2 },
 });

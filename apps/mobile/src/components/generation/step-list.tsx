@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import { RADII } from '@/constants/layout';
+import { RADII, SPACING } from '@/constants/layout';
 import type { Theme } from '@/data/themes/themes';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
 
@@ -78,7 +78,7 @@ export function StepList({ steps, theme }: { steps: StepDescription[]; theme: Th
 }
 
 const styles = StyleSheet.create({
-  list: { width: '100%', maxWidth: 322 },
+  list: { width: '100%', maxWidth: 338, paddingHorizontal: SPACING.sm },
   connector: {
     width: CONNECTOR_WIDTH,
     height: 14,
@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: 8,
+    columnGap: SPACING.sm,
   },
   currentDetail: { fontVariant: ['tabular-nums'] },
 });
