@@ -17,10 +17,13 @@ import { CAPTION_OVERLAP, SlidePlaceholder } from './slide-placeholder';
 
 const MAX_SHORT_CAPTION_LENGTH = 90;
 const MAX_LONG_CAPTION_LENGTH = 140;
+// Art this small means a short screen, where half as much text fits.
+const COMPACT_IMAGE_SIZE = 260;
 
-function getCaptionVariant({ length }: string): TextVariant {
-  if (length <= MAX_SHORT_CAPTION_LENGTH) return 'slideCaption';
-  return length <= MAX_LONG_CAPTION_LENGTH ? 'slideCaptionLong' : 'caption';
+function getCaptionVariant(caption: string, imageSize: number): TextVariant {
+  const scaledLength = caption.length * (imageSize < COMPACT_IMAGE_SIZE ? 2 : 1);
+  if (scaledLength <= MAX_SHORT_CAPTION_LENGTH) return 'slideCaption';
+  return scaledLength <= MAX_LONG_CAPTION_LENGTH ? 'slideCaptionLong' : 'caption';
 }
 
 function SlideFrame({ width, children }: PropsWithChildren<{ width: number }>) {
@@ -56,7 +59,7 @@ export function PanelSlide({ panel, theme, imageSize, isCurrent }: SlideProps & 
           <SlidePlaceholder panel={panel} theme={theme} minHeight={imageSize} isCurrent={isCurrent} />
         )}
       </SlideFrame>
-      <SlideCaption text={panel.slideCaption} variant={getCaptionVariant(panel.slideCaption)} />
+      <SlideCaption text={panel.slideCaption} variant={getCaptionVariant(panel.slideCaption, imageSize)} />
     </View>
   );
 }
