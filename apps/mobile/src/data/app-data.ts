@@ -55,7 +55,12 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
 
   /** Launch. The Library reports unreadable storage, so no failure is thrown from here. */
   async function loadStoredData(): Promise<void> {
-    await Promise.allSettled([loader.loadLibrary(), settings.loadSettings(), draft.removeFile()]);
+    await Promise.allSettled([
+      loader.loadLibrary(),
+      settings.loadSettings(),
+      draft.removeFile(),
+      services.sharing.clearCache(),
+    ]);
   }
 
   return {

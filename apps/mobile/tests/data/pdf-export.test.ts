@@ -70,3 +70,20 @@ describe('PDF export', () => {
     expect(app.data.pdf.isSharing$.peek()).toBe(false);
   });
 });
+
+describe('the cached copy of an export', () => {
+  it('is deleted at launch', async () => {
+    const app = await launchApp();
+
+    expect(app.services.sharing.clearCache).toHaveBeenCalledTimes(1);
+  });
+
+  it('is deleted with all lessons', async () => {
+    const app = await launchApp();
+    app.services.sharing.clearCache.mockClear();
+
+    await app.data.lessons.deleteAllLessons();
+
+    expect(app.services.sharing.clearCache).toHaveBeenCalledTimes(1);
+  });
+});

@@ -2,10 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { showErrorToast } from '@/components/ui/error-toast';
 import { ListRow } from '@/components/ui/list-row';
-import { showToast } from '@/components/ui/toast';
-import { useAppData } from '@/hooks/use-app-data';
 import { formatByteSize, formatCount } from '@/lib/format';
 
 import type { StorageUsageState } from './use-storage-usage';
@@ -21,19 +18,14 @@ function describeDeletion(usage: StorageUsageState): { title: string; message: s
   };
 }
 
-export function DeleteAllRow({ usage }: { usage: StorageUsageState }) {
-  const { lessons } = useAppData();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const [isDeleting, setIsDeleting] = useState(false);
+interface DeleteAllRowProps {
+  usage: StorageUsageState;
+  isDeleting: boolean;
+  onConfirm: () => void;
+}
 
-  function deleteAllLessons(): void {
-    setIsDeleting(true);
-    showToast('Deleting lessons…', 'progress');
-    void lessons
-      .deleteAllLessons()
-      .then(() => showToast('All lessons deleted'), showErrorToast)
-      .finally(() => setIsDeleting(false));
-  }
+export function DeleteAllRow({ usage, isDeleting, onConfirm }: DeleteAllRowProps) {
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   return (
     <>
@@ -49,7 +41,7 @@ export function DeleteAllRow({ usage }: { usage: StorageUsageState }) {
           {...describeDeletion(usage)}
           icon={Trash2}
           confirmLabel="Delete all"
-          onConfirm={deleteAllLessons}
+          onConfirm={onConfirm}
           onClose={() => setIsDialogOpen(false)}
         />
       )}

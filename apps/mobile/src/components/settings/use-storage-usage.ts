@@ -11,7 +11,7 @@ type Measurement = { status: 'loading' | 'failed' } | ({ status: 'loaded' } & St
 export type StorageUsageState = Measurement & { lessonCount: number; retryMeasurement: () => void };
 
 /** Measures when the screen gains focus and, while it has focus, when a lesson or picture is added or removed. */
-export function useStorageUsage(): StorageUsageState {
+export function useStorageUsage({ isPaused }: { isPaused: boolean }): StorageUsageState {
   const { lessons } = useAppData();
   const isFocused = useIsFocused();
   const libraryStatus = useValue(lessons.loadStatus$);
@@ -25,7 +25,7 @@ export function useStorageUsage(): StorageUsageState {
   const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
-    if (!isFocused || libraryStatus !== 'loaded') return;
+    if (!isFocused || isPaused || libraryStatus !== 'loaded') return;
     const controller = new AbortController();
     function applyMeasurement(result: Measurement): void {
       if (!controller.signal.aborted) setMeasurement(result);
@@ -35,7 +35,7 @@ export function useStorageUsage(): StorageUsageState {
       () => applyMeasurement({ status: 'failed' }),
     );
     return () => controller.abort();
-  }, [lessons, isFocused, libraryStatus, lessonCount, imageCount, retryCount]);
+  }, [lessons, isFocused, isPaused, libraryStatus, lessonCount, imageCount, retryCount]);
 
   function retryMeasurement(): void {
     void lessons.loadLibrary();

@@ -9,7 +9,7 @@ import { renderText } from './svg-text';
 const HEIGHT = 130;
 const BOX_SIZE = { width: 220, height: 66 };
 const TEXT_STYLE = { fontFamily: FONT_FAMILIES.comicExtraBold, fontSize: 36, lineHeight: BOX_SIZE.height };
-const HALFTONE_PITCH = 12;
+const HALFTONE_PITCH = 16;
 
 export function renderEndMark(theme: Theme, width: number): Graphic {
   const box = markup`<g transform="rotate(-3 ${BOX_SIZE.width / 2} 0)">

@@ -21,7 +21,7 @@ export const ROW_WIDTH = PANELS_PER_ROW * COLUMN_WIDTH;
 
 const CENTERED_FRAME = getPanelFrame(0, COLUMN_WIDTH);
 const IMAGE_SIZE = CENTERED_FRAME.imageSize;
-const HALFTONE_PITCH = 16;
+const HALFTONE_PITCH = 22;
 /** Hides the antialiased seam between the art and its mirror image. */
 const MIRROR_OVERLAP = 1;
 const PANEL_NUMBER_STYLE = {

@@ -15,7 +15,7 @@ const SLANT = 20;
 const BAND_INSET = SPACING.xs;
 const NUMBER_BOX_SIZE = 34;
 const TEXT_INSET = NUMBER_BOX_SIZE + 2 * SPACING.lg;
-const HALFTONE_PITCH = 8;
+const HALFTONE_PITCH = 11;
 
 function renderNumberBox(value: number): Markup {
   const bounds = markup`width="${NUMBER_BOX_SIZE}" height="${NUMBER_BOX_SIZE}"`;

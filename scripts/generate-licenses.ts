@@ -71,10 +71,14 @@ function createLicense({ name, location }: PackageNode, moduleInfo: ModuleInfo |
   return { name, identifier: String(licenses), text: paragraphs.join('\n\n') };
 }
 
-const moduleInfos = await promisify(scanLicenses)({ start: '.' });
-const licenses = findShippedPackages()
-  .sort((first, second) => first.name.localeCompare(second.name, 'en'))
-  .map((node) => createLicense(node, moduleInfos[`${node.name}@${node.version}`]));
-// Versions of a package that have the same license become one entry.
-const entries = new Set(licenses.map((license) => JSON.stringify(license)));
-console.log(`[\n${[...entries].join(',\n')}\n]`);
+async function printLicenses(): Promise<void> {
+  const moduleInfos = await promisify(scanLicenses)({ start: '.' });
+  const licenses = findShippedPackages()
+    .sort((first, second) => first.name.localeCompare(second.name, 'en'))
+    .map((node) => createLicense(node, moduleInfos[`${node.name}@${node.version}`]));
+  // Versions of a package that have the same license become one entry.
+  const entries = new Set(licenses.map((license) => JSON.stringify(license)));
+  console.log(`[\n${[...entries].join(',\n')}\n]`);
+}
+
+void printLicenses();
