@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
   card: { borderRadius: RADII.card },
   note: { paddingHorizontal: SPACING.lg },
-  footnote: { fontWeight: '400' },
+  footnote: { paddingEnd: 0, fontWeight: '400' },
 });
