@@ -71,6 +71,7 @@ test('panel actions', async ({ page, device, api, captureScreen }) => {
   await captureScreen('comic-panel-redraw');
   await page.getByRole('button', { name: 'Redraw' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getPanel(page, 1)).toContainText('Redrawing…');
   await captureScreen('comic-panel-redrawing');
 });
 

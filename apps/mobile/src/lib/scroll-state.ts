@@ -3,7 +3,8 @@ import type { NativeScrollEvent } from 'react-native';
 import { clampValue } from './geometry';
 
 const HEADER_COLLAPSE_OFFSET = 72;
-const END_DISTANCE = 240;
+/** The distance from the bottom at which the comic's "The End" is in view. */
+const END_DISTANCE = 360;
 /** A shorter movement does not change the direction, so that a resting finger does not toggle the bars. */
 const DIRECTION_THRESHOLD = 16;
 

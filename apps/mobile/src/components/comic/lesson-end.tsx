@@ -105,7 +105,13 @@ const styles = StyleSheet.create({
   },
   endText: { fontSize: 36, lineHeight: 44 },
   message: { marginTop: 6, marginBottom: SPACING.xl },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.lg, marginTop: SPACING.xl },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.lg,
+    marginTop: SPACING.xl,
+    marginHorizontal: -SPACING.sm,
+  },
   action: { alignItems: 'center', gap: 6 },
   actionIcon: {
     width: 52,

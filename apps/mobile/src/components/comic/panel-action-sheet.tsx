@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 
-import { useReportActions } from '@/components/lesson/use-report-problem';
+import { useReportActions } from '@/components/lesson/use-report-actions';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { describePanel } from '@/data/lessons/lesson-outline';
 import type { Panel } from '@/data/lessons/lesson-schemas';

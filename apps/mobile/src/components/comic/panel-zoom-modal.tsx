@@ -13,10 +13,8 @@ import Animated from 'react-native-reanimated';
 import { FloatingSurface } from '@/components/ui/floating-surface';
 import { IconButton } from '@/components/ui/icon-button';
 import { ModalFrame } from '@/components/ui/modal-frame';
-import { Text } from '@/components/ui/text';
 import { TopBar } from '@/components/ui/top-bar';
 import { Transition } from '@/components/ui/transition';
-import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { describePanel } from '@/data/lessons/lesson-outline';
 import type { Panel } from '@/data/lessons/lesson-schemas';
 import { usePanelCount } from '@/hooks/use-lesson';
@@ -86,13 +84,13 @@ export function PanelZoomModal({ panel, initialTransform, onClose }: PanelZoomMo
       style={styles.frame}
     >
       <Transition isVisible={modal.phase === 'open'} durationName="scrim" style={styles.page}>
-        <TopBar backVariant="close" onBack={modal.dismiss} trailing={zoomButtons}>
-          <Text
-            variant="headline"
-            role="heading"
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >{`${title} of ${panelCount}`}</Text>
-        </TopBar>
+        <TopBar
+          backVariant="close"
+          onBack={modal.dismiss}
+          title={`${title} of ${panelCount}`}
+          subtitle="Drag to look around"
+          trailing={zoomButtons}
+        />
         <GestureDetector gesture={gesture}>
           <View collapsable={false} onLayout={zoom.onViewportLayout} style={styles.viewport}>
             <Animated.View

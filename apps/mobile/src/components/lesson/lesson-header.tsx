@@ -6,6 +6,7 @@ import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { getThemeArt } from '@/constants/theme-art';
+import { TEXT_STYLES, type TextVariant } from '@/constants/typography';
 import { estimateReadingMinutes } from '@/data/lessons/lesson-outline';
 import { useAppData } from '@/hooks/use-app-data';
 import {
@@ -16,30 +17,40 @@ import {
   usePanelImageUri,
 } from '@/hooks/use-lesson';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { fitTitle } from '@/lib/comic/cover-title';
 import { formatCount } from '@/lib/format';
 import { countCharacters } from '@/lib/text';
+import { getRowDirectionStyle } from '@/lib/text-style';
 
 const COVER_WIDTH = 68;
 const LONG_TITLE_LENGTH = 36;
 
+/** A long title, or one with a word that would break at `width`, uses the smaller variant. */
+function getTitleVariant(title: string, width: number): TextVariant {
+  const maxFontSize = TEXT_STYLES.title1.fontSize;
+  const { fontSize } = fitTitle(title, { width, height: Infinity, maxFontSize, lineHeightRatio: 1 });
+  return countCharacters(title) > LONG_TITLE_LENGTH || fontSize < maxFontSize ? 'title2' : 'title1';
+}
+
 export function LessonHeader({ lessonId }: { lessonId: string }) {
   const { lessons } = useAppData();
-  const { isLargeText } = usePageMetrics();
+  const { pageWidth, fontScale, isLargeText } = usePageMetrics();
   const title = useLessonTitle(lessonId);
   const theme = useLessonTheme(lessonId);
   const panelCount = usePanelCount(lessonId);
   const coverUri = usePanelImageUri(usePanel(lessonId, 0));
   const minuteCount = useValue(() => estimateReadingMinutes(lessons.contents$[lessonId]?.panels.get() ?? []));
-  const isTitleCompact = isLargeText || countCharacters(title) > LONG_TITLE_LENGTH;
+  const titleWidth = pageWidth - 2 * PAGE_MARGIN - COVER_WIDTH - SPACING.lg;
+  const rowDirection = getRowDirectionStyle(title);
 
   return (
-    <View style={styles.header}>
-      <LessonCover theme={theme} title={title} width={COVER_WIDTH} imageSource={coverUri} />
+    <View style={[styles.header, rowDirection]}>
+      {!isLargeText && <LessonCover theme={theme} title={title} width={COVER_WIDTH} imageSource={coverUri} />}
       <View style={styles.text}>
-        <Text variant={isTitleCompact ? 'title2' : 'title1'} role="heading">
+        <Text variant={getTitleVariant(title, titleWidth / fontScale)} role="heading">
           {title}
         </Text>
-        <View style={styles.details}>
+        <View style={[styles.details, rowDirection]}>
           <Chip label={theme.name} icon={getThemeArt(theme).icon} theme={theme} isSolid />
           <Text variant="footnote" color="textSecondary">
             {`${formatCount(panelCount, 'panel')} · ${minuteCount} min read`}
@@ -52,7 +63,6 @@ export function LessonHeader({ lessonId }: { lessonId: string }) {
 
 const styles = StyleSheet.create({
   header: {
-    flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.lg,
     paddingHorizontal: PAGE_MARGIN,
@@ -60,5 +70,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   text: { flex: 1, gap: SPACING.sm },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  details: { flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
 });

@@ -7,7 +7,7 @@ import { useColors } from '@/hooks/use-colors';
 import { hasNonLatinLetters } from '@/lib/text';
 import { getDirectionStyle, getLetteringShadowStyle, getSystemHeadingStyle } from '@/lib/text-style';
 
-const HEADING_VARIANTS: TextVariant[] = ['display', 'title1', 'title2', 'lettering'];
+const HEADING_VARIANTS: TextVariant[] = ['display', 'title1', 'title2', 'lettering', 'exclamation'];
 
 interface TextSpanProps extends NativeTextProps {
   color?: ColorToken;

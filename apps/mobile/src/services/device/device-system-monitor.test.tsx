@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AccessibilityInfo, AppState, type AppStateStatus } from 'react-native';
 
 import { deviceSystemMonitor } from './device-system-monitor';
 
@@ -79,6 +79,17 @@ describe('observeForeground', () => {
     const values = recordValues(deviceSystemMonitor.observeForeground);
 
     emitAppState('inactive');
+
+    expect(values).toEqual([true]);
+  });
+});
+
+describe('observeScreenReader', () => {
+  it('reports a screen reader that is running at launch', async () => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+
+    const values = recordValues(deviceSystemMonitor.observeScreenReader);
+    await setImmediate();
 
     expect(values).toEqual([true]);
   });

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { LessonBoundary } from '@/components/lesson/lesson-boundary';
 import { LessonViewer } from '@/components/lesson/lesson-viewer';
 import { LessonActions } from '@/components/library/lesson-actions';
-import { useReportActions } from '@/components/lesson/use-report-problem';
+import { useReportActions } from '@/components/lesson/use-report-actions';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 export default function LessonScreen() {
