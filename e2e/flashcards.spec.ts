@@ -7,6 +7,9 @@ import { seedCards } from './support/seed-cards';
 import { seedLesson, seedLessons } from './support/seed-lessons';
 import { createResultLabels, StudyDeck } from './support/study-deck';
 
+// A pass through a deck waits for the flip and exit animations of every card.
+test.slow();
+
 test(
   'acceptance check 5: 10 generated cards have a hint and an explanation, and Hint reveals only the hint',
   { tag: '@acceptance' },
