@@ -6,6 +6,9 @@ import { getLessonRow } from './support/library';
 import { type LessonSeed, seedLesson } from './support/seed-lessons';
 import { ARABIC_SEED, JAPANESE_SEED, MAXIMUM_TEXT_SEED } from './support/stress-lessons';
 
+// Each test encodes every image and transfers about 5 MB of HTML.
+test.slow();
+
 /** Shares a lesson from the Library while offline, and opens the shared HTML in another page. */
 async function openSharedDocument(page: Page, device: Device, seed: LessonSeed = {}) {
   const lesson = await seedLesson(device, seed);
