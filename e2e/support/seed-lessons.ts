@@ -48,7 +48,7 @@ export function readSampleLesson(sampleName: SampleName): {
   );
 }
 
-function readScenes(themeId: string): Buffer[] {
+export function readScenes(themeId: string): Buffer[] {
   const directory = path.join(DEV_SERVER_DIRECTORY, 'scenes', themeId);
   return readdirSync(directory).map((fileName) => readFileSync(path.join(directory, fileName)));
 }

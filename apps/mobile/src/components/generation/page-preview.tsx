@@ -88,7 +88,7 @@ export function PagePreview({ title, theme, panels, isRunning, maxSize = MAX_WID
     >
       <PageHeader title={title} theme={theme} width={width} />
       {panels ? (
-        <Transition style={styles.grid}>
+        <Transition testID="panel-tiles" style={styles.grid}>
           {panels.map((panel) => (
             <PanelTile key={panel.id} panel={panel} theme={theme} size={tileSize} />
           ))}
