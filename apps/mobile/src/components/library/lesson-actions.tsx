@@ -16,6 +16,7 @@ import { useAppData } from '@/hooks/use-app-data';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useLessonRecord } from '@/hooks/use-lesson';
 import { formatCount, formatRelativeTime } from '@/lib/format';
+import { preventLineBreaks } from '@/lib/text';
 
 import { DeleteLessonDialog } from './delete-lesson-dialog';
 import { RecordCover } from './record-cover';
@@ -36,7 +37,7 @@ function SheetHeader({ record }: { record: LessonRecord }) {
           {record.title}
         </Text>
         <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {details.join(' · ')}
+          {details.map(preventLineBreaks).join(' · ')}
         </Text>
       </View>
     </View>

@@ -1,4 +1,5 @@
 import { observable, ObservableHint } from '@legendapp/state';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 
 import type { DataContext } from '@/data/data-context';
@@ -6,11 +7,14 @@ import { AppError } from '@/data/errors/app-error';
 import { getLessonKey } from '@/data/lessons/lesson-paths';
 import { lessonContentSchema } from '@/data/lessons/lesson-schemas';
 import { createLoadTracker } from '@/data/storage/load-tracker';
+import { splitIntoBatches } from '@/lib/batches';
 
 import { createSearchDocument, type SearchDocument, type TranscriptSection } from './search-document';
 
 /** A batch is parsed and folded in one task, so its size bounds the delay of a keystroke. */
-export const TRANSCRIPT_BATCH_SIZE = 50;
+export const TRANSCRIPT_BATCH_SIZE = 25;
+/** One batch is read while another is parsed. Keep it low: AsyncStorage can resolve them in one task. */
+const MAX_CONCURRENT_BATCHES = 2;
 
 const transcriptSchema = z.object({
   sections: z.array(
@@ -72,24 +76,21 @@ export function createSearchIndex({ repository, loader, storage }: DataContext) 
   async function readTranscripts(): Promise<void> {
     observeLessons();
     await loader.loadLibrary();
-    let hasFailed = loader.loadStatus$.peek() === 'failed';
 
     // Sorted, so that the keys of a batch are adjacent in the store.
     const lessonIds = lessonIds$
       .peek()
       .filter((lessonId) => !documentsById.get(lessonId)?.sections)
       .sort();
-    // Sequential, because AsyncStorage merges concurrent reads and resolves them in one task.
-    for (let index = 0; index < lessonIds.length; index += TRANSCRIPT_BATCH_SIZE) {
-      try {
-        await loadBatch(lessonIds.slice(index, index + TRANSCRIPT_BATCH_SIZE));
-      } catch {
-        hasFailed = true;
-      }
-    }
+    const readQueue = pLimit(MAX_CONCURRENT_BATCHES);
+    const results = await Promise.allSettled(
+      splitIntoBatches(lessonIds, TRANSCRIPT_BATCH_SIZE).map((batchIds) => readQueue(loadBatch, batchIds)),
+    );
     updateIndex();
-    if (hasFailed)
+
+    if (loader.loadStatus$.peek() === 'failed' || results.some(({ status }) => status === 'rejected')) {
       throw new AppError('storage_read_failed', 'failed to read the records or a transcript batch');
+    }
   }
 
   const { loadStatus$, loadData } = createLoadTracker(readTranscripts);
