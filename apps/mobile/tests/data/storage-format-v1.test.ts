@@ -1,0 +1,86 @@
+// The app wrote fixtures/storage-v1. Never edit it: every later version must open it.
+import { globSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { getCards } from '@/data/flashcards/deck-repository';
+import storedValues from '@tests/fixtures/storage-v1/values.json';
+import { createFakeDisk } from '@tests/support/fake-disk';
+import { getRecord, launchApp, listRequestedPanelIndexes } from '@tests/support/test-app';
+
+const DOCUMENT_DIRECTORY = join(__dirname, '../fixtures/storage-v1/documents');
+const READY_LESSON_ID = '89fdc673-f13c-4ae7-b2fa-9fbc671f7495';
+const DRAWING_LESSON_ID = 'b870d3ab-da5c-45fb-9f22-405e3a33669b';
+const UPLOADING_LESSON_ID = '77747681-ff86-4191-983e-09be0e1e41c4';
+
+const values = new Map(Object.entries(storedValues));
+const files = new Map(
+  globSync('lessons/*/*', { cwd: DOCUMENT_DIRECTORY }).map((path) => [
+    path,
+    readFileSync(join(DOCUMENT_DIRECTORY, path)),
+  ]),
+);
+
+function launchOnSnapshot() {
+  return launchApp({ disk: createFakeDisk({ values, files }) });
+}
+
+function getStoredValue(key: string) {
+  return JSON.parse(values.get(key)!).value;
+}
+
+it('lists every lesson with its status and reading position', async () => {
+  const app = await launchOnSnapshot();
+
+  const records = app.data.lessons.lessonIds$.peek().map((lessonId) => getRecord(app, lessonId));
+
+  expect(records).toMatchObject([
+    { title: 'water-cycle', status: 'interrupted', panelCount: 0 },
+    { title: 'Forces and motion', status: 'interrupted', panelCount: 7, drawnPanelCount: 2 },
+    { title: 'The Treasure of Photosynthesis', status: 'ready', drawnPanelCount: 11, lastPanelIndex: 4 },
+  ]);
+});
+
+it.each([READY_LESSON_ID, DRAWING_LESSON_ID])('opens the text and images of lesson %s', async (lessonId) => {
+  const app = await launchOnSnapshot();
+
+  const content = await app.data.lessons.loadContent(lessonId);
+
+  expect(content).toMatchObject(getStoredValue(`lesson:${lessonId}:content`));
+});
+
+it('opens the cards with their schedules', async () => {
+  const app = await launchOnSnapshot();
+
+  await app.data.flashcards.loadDeck(READY_LESSON_ID);
+
+  const cards = getCards(app.data.flashcards.deckStates$.peek()[READY_LESSON_ID]);
+  expect(cards).toMatchObject(getStoredValue(`lesson:${READY_LESSON_ID}:cards`).cards);
+});
+
+it('opens the settings', async () => {
+  const app = await launchOnSnapshot();
+
+  expect(app.data.settings.settings$.peek().autoplaySeconds).toBe(8);
+});
+
+it('keeps every file', async () => {
+  const app = await launchOnSnapshot();
+
+  expect(app.disk.files.size).toBe(14);
+});
+
+it('resumes a lesson that was killed while drawing', async () => {
+  const app = await launchOnSnapshot();
+
+  await app.data.generator.resumeLesson(DRAWING_LESSON_ID);
+
+  expect(listRequestedPanelIndexes(app)).toEqual([2, 3, 4, 5, 6]);
+});
+
+it('resumes a lesson that was killed before its story arrived', async () => {
+  const app = await launchOnSnapshot();
+
+  await app.data.generator.resumeLesson(UPLOADING_LESSON_ID);
+
+  expect(getRecord(app, UPLOADING_LESSON_ID)?.status).toBe('ready');
+});
