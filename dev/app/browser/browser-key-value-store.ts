@@ -1,4 +1,4 @@
-import { createStore, del, keys, promisifyRequest, set } from 'idb-keyval';
+import { createStore, delMany, keys, promisifyRequest, set } from 'idb-keyval';
 
 import type { KeyValueStore } from '@/services/key-value-store';
 
@@ -31,6 +31,6 @@ export function createBrowserKeyValueStore(): KeyValueStore {
 
     writeValue: (key, value) => set(reverseSegments(key), [key, value], withStore),
 
-    deleteKey: (key) => del(reverseSegments(key), withStore),
+    deleteKeys: (deletedKeys) => delMany(deletedKeys.map(reverseSegments), withStore),
   };
 }

@@ -4,5 +4,6 @@ export interface KeyValueStore {
   readValues(keys: readonly string[]): Promise<(string | null)[]>;
   /** Atomic: the key holds either the previous value or `value`. */
   writeValue(key: string, value: string): Promise<void>;
-  deleteKey(key: string): Promise<void>;
+  /** Not atomic: a failure can leave some of `keys`. */
+  deleteKeys(keys: readonly string[]): Promise<void>;
 }

@@ -140,3 +140,15 @@ it('finishes a deletion that was killed after any write', async () => {
     ]).toEqual([]);
   }
 });
+
+it('finishes a Delete all that was killed after any write', async () => {
+  const killedApp = await launchApp();
+  await generateLesson(killedApp);
+  await generateLesson(killedApp);
+
+  const snapshots = await killedApp.disk.recordSnapshots(killedApp.data.lessons.deleteAllLessons);
+
+  for (const app of await launchSnapshots(snapshots)) {
+    expect([...app.disk.values.keys(), ...app.disk.files.keys()]).toEqual([]);
+  }
+});

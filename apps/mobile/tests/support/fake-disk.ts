@@ -49,7 +49,9 @@ export function createFakeDisk(initialSnapshot?: DiskSnapshot, documentDirectory
         return values.get(key) ?? null;
       }),
     writeValue: async (key, value) => applyMutation('write', key, () => values.set(key, value)),
-    deleteKey: async (key) => applyMutation('delete', key, () => values.delete(key)),
+    deleteKeys: async (keys) => {
+      for (const key of keys) applyMutation('delete', key, () => values.delete(key));
+    },
   };
 
   const fileStore: FileStore = {

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { Storage } from '@/data/storage/storage';
 
 import { updatePanel } from './content-edits';
@@ -30,11 +32,11 @@ export function createContentWriter(repository: LessonRepository, storage: Stora
   function runTransaction(lessonId: string, prepareContent: () => Promise<LessonContent>): Promise<void> {
     return repository.runExclusive(lessonId, async () => {
       const { id } = repository.getRecord(lessonId);
-      await repository.writeMarker(id, 'dirty');
+      await storage.writeValue(getLessonKey(id, 'dirty'), z.null(), null);
       const content = await prepareContent();
       await repository.writeContent(id, content);
       await applyContent(id, content);
-      await storage.deleteKey(getLessonKey(id, 'dirty'));
+      await storage.deleteKeys([getLessonKey(id, 'dirty')]);
     });
   }
 
@@ -56,7 +58,7 @@ export function createContentWriter(repository: LessonRepository, storage: Stora
     return repository.runExclusive(lessonId, async () => {
       const content = await repository.readContent(lessonId);
       if (content) await applyContent(lessonId, content);
-      await storage.deleteKey(getLessonKey(lessonId, 'dirty'));
+      await storage.deleteKeys([getLessonKey(lessonId, 'dirty')]);
       return content;
     });
   }

@@ -1,43 +1,69 @@
-import pLimit from 'p-limit';
+import { z } from 'zod';
 
 import type { Storage } from '@/data/storage/storage';
 
-import { findLessonIds, getLessonDirectory, getLessonKey, LESSONS_DIRECTORY } from './lesson-paths';
+import {
+  findLessonIds,
+  getLessonDirectory,
+  getLessonKey,
+  LESSON_KEY_TYPES,
+  LESSONS_DIRECTORY,
+} from './lesson-paths';
 import type { LessonRepository } from './lesson-repository';
 import type { TaskRegistry } from './task-registry';
 
-const MAX_CONCURRENT_DELETIONS = 16;
+const TOMBSTONE_KEY_PREFIX = 'tombstone:';
+
+/** The IDs of the lessons in one unfinished deletion. */
+const tombstoneSchema = z.array(z.string());
 
 export function createLessonDeleter(repository: LessonRepository, storage: Storage, tasks: TaskRegistry) {
-  async function deleteLesson(lessonId: string): Promise<void> {
-    await tasks.abortTasks(lessonId);
-    await repository.runExclusive(lessonId, async () => {
+  async function deleteLessons(
+    lessonIds: string[],
+    directories = lessonIds.map(getLessonDirectory),
+  ): Promise<void> {
+    const tombstoneKey = `${TOMBSTONE_KEY_PREFIX}${lessonIds[0] ?? ''}`;
+    const writeTombstone = () => storage.writeValue(tombstoneKey, tombstoneSchema, lessonIds);
+    const deleteDirectories = () => Promise.all(directories.map(storage.deletePath));
+
+    await Promise.all(lessonIds.map((lessonId) => tasks.abortTasks(lessonId)));
+    await repository.runExclusiveForAll(lessonIds, async () => {
       try {
-        await repository.writeMarker(lessonId, 'tombstone');
+        await writeTombstone();
       } catch {
         // On a full disk, deleting the images is what makes room for the tombstone.
-        await storage.deletePath(getLessonDirectory(lessonId));
-        repository.contents$[lessonId]?.delete();
-        await repository.writeMarker(lessonId, 'tombstone');
+        await deleteDirectories();
+        for (const lessonId of lessonIds) repository.contents$[lessonId]?.delete();
+        await writeTombstone();
       }
-      repository.removeFromMemory(lessonId);
+      repository.removeFromMemory(lessonIds);
 
-      await storage.deletePath(getLessonDirectory(lessonId));
-      for (const keyType of ['cards', 'content', 'record', 'dirty', 'tombstone'] as const) {
-        await storage.deleteKey(getLessonKey(lessonId, keyType));
-      }
+      await deleteDirectories();
+      await storage.deleteKeys(
+        lessonIds.flatMap((lessonId) => LESSON_KEY_TYPES.map((keyType) => getLessonKey(lessonId, keyType))),
+      );
+      await storage.deleteKeys([tombstoneKey]);
     });
   }
 
   /** Also deletes unreadable lessons, and data whose record is missing. */
   async function deleteAllLessons(): Promise<void> {
-    const lessonIds = findLessonIds(await storage.listKeys());
-    await Promise.all(lessonIds.map((lessonId) => tasks.abortTasks(lessonId)));
-    await pLimit(MAX_CONCURRENT_DELETIONS).map(lessonIds, deleteLesson);
-    await storage.deletePath(LESSONS_DIRECTORY);
+    await deleteLessons(findLessonIds(await storage.listKeys()), [LESSONS_DIRECTORY]);
   }
 
-  return { deleteLesson, deleteAllLessons };
+  /** Returns the lesson IDs of each unfinished deletion. */
+  async function readTombstones(keys: readonly string[]): Promise<string[][]> {
+    const tombstoneKeys = keys.filter((key) => key.startsWith(TOMBSTONE_KEY_PREFIX));
+    const tombstones = await storage.readValues(tombstoneKeys, tombstoneSchema);
+    return tombstones.filter((tombstone) => Array.isArray(tombstone));
+  }
+
+  return {
+    deleteLesson: (lessonId: string) => deleteLessons([lessonId]),
+    deleteLessons,
+    deleteAllLessons,
+    readTombstones,
+  };
 }
 
 export type LessonDeleter = ReturnType<typeof createLessonDeleter>;

@@ -1,8 +1,7 @@
-/**
- * `record`, `content` and `cards` hold data. The other two are markers that launch acts on:
- * `tombstone` for an unfinished deletion, `dirty` for an unfinished write of files, content and record.
- */
-type LessonKeyType = 'record' | 'content' | 'cards' | 'tombstone' | 'dirty';
+/** `dirty` holds no data: it marks an unfinished write of files, content and record. */
+export const LESSON_KEY_TYPES = ['record', 'content', 'cards', 'dirty'] as const;
+
+type LessonKeyType = (typeof LESSON_KEY_TYPES)[number];
 
 export const LESSONS_DIRECTORY = 'lessons';
 

@@ -1,11 +1,10 @@
 import { batch, observable } from '@legendapp/state';
-import pLimit, { type LimitFunction } from 'p-limit';
-import { z } from 'zod';
 
 import { AppError, type AppErrorCode } from '@/data/errors/app-error';
 import type { Storage } from '@/data/storage/storage';
 
 import { getLessonDirectory, getLessonKey } from './lesson-paths';
+import { createLessonQueues } from './lesson-queues';
 import {
   hasStory,
   type LessonContent,
@@ -28,14 +27,7 @@ export function createLessonRepository(storage: Storage) {
   const records$ = observable<Record<string, LessonRecord>>({});
   const contents$ = observable<Record<string, LessonContent>>({});
   const unreadableLessons$ = observable<UnreadableLesson[]>([]);
-  const queues = new Map<string, LimitFunction>();
-
-  /** Runs the operations of one lesson one at a time, in call order. Not reentrant. */
-  function runExclusive<Result>(lessonId: string, operation: () => Promise<Result>): Promise<Result> {
-    const queue = queues.get(lessonId) ?? pLimit(1);
-    queues.set(lessonId, queue);
-    return queue(operation);
-  }
+  const { runExclusive, runExclusiveForAll } = createLessonQueues();
 
   function getRecord(lessonId: string): LessonRecord {
     const record = records$.peek()[lessonId];
@@ -106,16 +98,15 @@ export function createLessonRepository(storage: Storage) {
     );
   }
 
-  function writeMarker(lessonId: string, markerType: 'tombstone' | 'dirty'): Promise<void> {
-    return storage.writeValue(getLessonKey(lessonId, markerType), z.null(), null);
-  }
-
-  function removeFromMemory(lessonId: string): void {
+  function removeFromMemory(lessonIds: string[]): void {
+    const removedIds = new Set(lessonIds);
     batch(() => {
-      lessonIds$.set((lessonIds) => lessonIds.filter((id) => id !== lessonId));
-      unreadableLessons$.set((lessons) => lessons.filter((lesson) => lesson.lessonId !== lessonId));
-      records$[lessonId]?.delete();
-      contents$[lessonId]?.delete();
+      lessonIds$.set((currentIds) => currentIds.filter((lessonId) => !removedIds.has(lessonId)));
+      unreadableLessons$.set((lessons) => lessons.filter(({ lessonId }) => !removedIds.has(lessonId)));
+      for (const lessonId of lessonIds) {
+        records$[lessonId]?.delete();
+        contents$[lessonId]?.delete();
+      }
     });
   }
 
@@ -127,6 +118,7 @@ export function createLessonRepository(storage: Storage) {
     getRecord,
     // These acquire the lesson's queue.
     runExclusive,
+    runExclusiveForAll,
     loadContent,
     editRecord,
     editContent,
@@ -136,7 +128,6 @@ export function createLessonRepository(storage: Storage) {
     readContent,
     requireContent,
     writeContent,
-    writeMarker,
     removeFromMemory,
   };
 }

@@ -21,8 +21,9 @@ interface Dependencies {
 export function createLibraryLoader({ repository, storage, contentWriter, deleter }: Dependencies) {
   async function readLibrary(): Promise<void> {
     const keys = await storage.listKeys();
-    const deletedIds = findLessonIds(keys, 'tombstone');
-    const lessonIds = findLessonIds(keys, 'record').filter((lessonId) => !deletedIds.includes(lessonId));
+    const unfinishedDeletions = await deleter.readTombstones(keys);
+    const deletedIds = new Set(unfinishedDeletions.flat());
+    const lessonIds = findLessonIds(keys, 'record').filter((lessonId) => !deletedIds.has(lessonId));
     const recordKeys = lessonIds.map((lessonId) => getLessonKey(lessonId, 'record'));
     const values = await storage.readValues(recordKeys, lessonRecordSchema);
 
@@ -32,7 +33,7 @@ export function createLibraryLoader({ repository, storage, contentWriter, delete
       const value =
         values[index] ?? new AppError('data_corrupt', `record of lessonId=${lessonId} is missing`);
       if (value instanceof AppError) unreadableLessons.push({ lessonId, errorCode: value.code });
-      else if (value.status === 'draft') deletedIds.push(lessonId);
+      else if (value.status === 'draft') unfinishedDeletions.push([lessonId]);
       else records.push(value.status === 'generating' ? { ...value, status: 'interrupted' } : value);
     });
     records.sort((first, second) => second.sequenceNumber - first.sequenceNumber);
@@ -45,7 +46,7 @@ export function createLibraryLoader({ repository, storage, contentWriter, delete
 
     // A failed step keeps its marker for the next launch, and must not block the other lessons.
     await Promise.allSettled([
-      ...deletedIds.map(deleter.deleteLesson),
+      ...unfinishedDeletions.map((ids) => deleter.deleteLessons(ids)),
       ...findLessonIds(keys, 'dirty').map(contentWriter.reconcileLesson),
     ]);
   }

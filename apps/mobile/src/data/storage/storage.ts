@@ -46,7 +46,8 @@ export function createStorage({ keyValueStore, fileStore }: Pick<Services, 'keyV
     readValue,
     writeValue,
     listKeys: () => runRead('list keys', () => keyValueStore.listKeys()),
-    deleteKey: (key: string) => runWrite(`delete key=${key}`, () => keyValueStore.deleteKey(key)),
+    deleteKeys: (keys: string[]) =>
+      runWrite(`delete keyCount=${keys.length}`, () => keyValueStore.deleteKeys(keys)),
     listFiles: (path: string) => runRead(`list path=${path}`, () => fileStore.listFiles(path)),
     readBytes: (path: string) => runRead(`read path=${path}`, () => fileStore.readBytes(path)),
     readBase64: (path: string) => runRead(`read path=${path}`, () => fileStore.readBase64(path)),

@@ -18,7 +18,7 @@ describe('deviceKeyValueStore', () => {
     await deviceKeyValueStore.writeValue('kept', '1');
     await deviceKeyValueStore.writeValue('deleted', '2');
 
-    await deviceKeyValueStore.deleteKey('deleted');
+    await deviceKeyValueStore.deleteKeys(['deleted']);
 
     expect(await deviceKeyValueStore.listKeys()).toEqual(['kept']);
   });

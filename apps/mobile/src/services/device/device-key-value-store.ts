@@ -12,5 +12,5 @@ export const deviceKeyValueStore: KeyValueStore = {
 
   writeValue: (key, value) => AsyncStorage.setItem(key, value),
 
-  deleteKey: (key) => AsyncStorage.removeItem(key),
+  deleteKeys: (keys) => AsyncStorage.multiRemove(keys),
 };
