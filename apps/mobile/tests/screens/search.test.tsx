@@ -16,7 +16,7 @@ beforeEach(async () => {
   sectionId = `${lessonId}-section-2`;
   await previousApp.data.lessons.editSection(lessonId, sectionId, {
     heading: 'Dentro de la hoja',
-    bodyText: 'Todo empieza aquí. Cada célula capta luz.',
+    bodyText: 'La hoja es verde. Cada célula capta luz.',
   });
   app = await relaunchApp(previousApp);
 });

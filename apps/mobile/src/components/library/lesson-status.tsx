@@ -17,9 +17,12 @@ import { useColors, useThemeColors } from '@/hooks/use-colors';
 import { useJobProgress } from '@/hooks/use-generation-progress';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { formatCount } from '@/lib/format';
-import { preventLineBreaks } from '@/lib/text';
 
 import { StatusLine } from './row-lines';
+
+function formatDrawnCount(record: LessonRecord): string | undefined {
+  return hasStory(record) ? `${record.drawnPanelCount}/${record.panelCount}` : undefined;
+}
 
 function GeneratingStatus({ record }: { record: LessonRecord }) {
   const { warning } = useColors();
@@ -35,7 +38,7 @@ function GeneratingStatus({ record }: { record: LessonRecord }) {
           icon={step === PROGRESS_STEPS.drawing ? Brush : PenLine}
           color={themeText}
           label={STEP_LABELS[step] ?? ''}
-          detail={hasStory(record) ? `${drawnPanelCount}/${panelCount}` : undefined}
+          detail={formatDrawnCount(record)}
         />
       ) : (
         <StatusLine icon={WifiOff} color={warning} label="Paused" detail="You’re offline" />
@@ -53,14 +56,14 @@ function GeneratingStatus({ record }: { record: LessonRecord }) {
 
 export function LessonStatus({ record }: { record: LessonRecord }) {
   const colors = useColors();
-  const { status, errorCode, drawnPanelCount, panelCount } = record;
+  const { status, errorCode, panelCount } = record;
 
   if (status === 'ready') {
     const detail = formatCount(panelCount, 'panel');
     return <StatusLine icon={CircleCheck} color={colors.textSecondary} label="Ready" detail={detail} />;
   }
   if (status === 'interrupted') {
-    const detail = hasStory(record) ? preventLineBreaks(`${drawnPanelCount}/${panelCount} drawn`) : undefined;
+    const detail = formatDrawnCount(record);
     return <StatusLine icon={CirclePause} color={colors.warning} label="Interrupted" detail={detail} />;
   }
   if (status === 'failed') {
