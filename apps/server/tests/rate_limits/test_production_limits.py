@@ -1,20 +1,22 @@
 """Limits as they hold in real uvicorn processes."""
 
 import asyncio
+import time
 from collections import Counter
 
 import pytest
 
-from tests.support.api import post_image
-from tests.support.factories import create_image_request
+from panelwise.rate_limits.counter import WINDOW_SECONDS
+from tests.support.api import post_forwarded_images, post_image
+from tests.support.servers import WAIT_TIMEOUT_SECONDS
 
 
-async def post_forwarded_requests(client, *header_values):
-    body = create_image_request()
-    return [
-        (await client.post("/v1/image", json=body, headers={"x-forwarded-for": value})).status_code
-        for value in header_values
-    ]
+@pytest.fixture(autouse=True)
+async def avoid_day_boundary():
+    """These servers use the real clock, and their daily counters reset at midnight UTC."""
+    seconds_until_midnight = -time.time() % WINDOW_SECONDS["day"]
+    if seconds_until_midnight < WAIT_TIMEOUT_SECONDS:
+        await asyncio.sleep(seconds_until_midnight)
 
 
 @pytest.mark.parametrize("scope", ["CLIENT", "GLOBAL"])
@@ -30,7 +32,7 @@ async def test_a_limit_is_exact_across_two_workers(start_production_server, scop
 async def test_a_client_cannot_choose_its_address_with_a_header(start_production_server):
     server = await start_production_server(CLIENT_IMAGE_REQUESTS_PER_DAY="1")
 
-    status_codes = await post_forwarded_requests(server.client, "", "203.0.113.1", "203.0.113.2")
+    status_codes = await post_forwarded_images(server.client, "", "203.0.113.1", "203.0.113.2")
 
     assert status_codes == [200, 429, 429]
 
@@ -40,7 +42,7 @@ async def test_only_the_address_that_a_trusted_proxy_appends_counts(start_produc
         CLIENT_IMAGE_REQUESTS_PER_DAY="1", FORWARDED_ALLOW_IPS="127.0.0.1"
     )
 
-    status_codes = await post_forwarded_requests(
+    status_codes = await post_forwarded_images(
         server.client, "203.0.113.1", "203.0.113.2", "203.0.113.3, 203.0.113.1"
     )
 

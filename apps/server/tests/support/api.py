@@ -19,6 +19,15 @@ async def post_flashcards(client, **overrides):
     return await client.post("/v1/flashcards", json=create_flashcards_request(**overrides))
 
 
+async def post_forwarded_images(client, *header_values):
+    """Posts one image request with each X-Forwarded-For value, and returns the status codes."""
+    body = create_image_request()
+    return [
+        (await client.post("/v1/image", json=body, headers={"x-forwarded-for": value})).status_code
+        for value in header_values
+    ]
+
+
 async def post_content(client, path, content, **headers):
     headers = {"content-type": "application/json", **headers}
     return await client.post(path, content=content, headers=headers)

@@ -6,6 +6,8 @@ from ipaddress import IPv6Address, IPv6Network, ip_address
 
 from starlette.requests import HTTPConnection
 
+from panelwise.errors import InvalidRequestError
+
 # One subscriber usually controls a whole /64.
 IPV6_PREFIX_LENGTH = 64
 LOOPBACK_ADDRESS = "127.0.0.1"
@@ -15,10 +17,17 @@ UNKNOWN_ADDRESS = "unknown"
 def get_client_address(connection: HTTPConnection, *, has_trusted_proxy: bool) -> str:
     if connection.client is None:
         return UNKNOWN_ADDRESS
-    host = connection.client.host
-    # Even with FORWARDED_ALLOW_IPS unset, uvicorn applies a loopback peer's X-Forwarded-For.
-    is_forwarded = any(host in value for value in connection.headers.getlist("x-forwarded-for"))
-    return LOOPBACK_ADDRESS if is_forwarded and not has_trusted_proxy else host
+    host, port = connection.client
+    if has_trusted_proxy:
+        return host
+    # Even with FORWARDED_ALLOW_IPS unset, uvicorn replaces a loopback peer with the address in
+    # its X-Forwarded-For. The port is then 0, which no real peer has, unless the header gives one.
+    if port == 0:
+        return LOOPBACK_ADDRESS
+    forwarded_for = ",".join(connection.headers.getlist("x-forwarded-for"))
+    if f"{host}:" in forwarded_for or f"[{host}]:" in forwarded_for:
+        raise InvalidRequestError("X-Forwarded-For has a port, but FORWARDED_ALLOW_IPS is unset")
+    return host
 
 
 def normalize_address(host: str) -> str:
