@@ -1,4 +1,5 @@
 import asyncio
+from unittest.mock import patch
 
 import pytest
 
@@ -7,6 +8,9 @@ from tests.support.api import get_error, post_flashcards, post_image, post_lesso
 from tests.support.database_proxy import serve_database_proxy
 from tests.support.databases import start_database, stop_database
 from tests.support.servers import create_client
+
+# How long psycopg waits for an unresponsive server to confirm a cancellation.
+DRIVER_CANCELLATION_SECONDS = 10
 
 
 async def get_health(client):
@@ -64,13 +68,35 @@ async def test_a_restart_between_requests_fails_none(start_app, isolated_databas
     assert response.status_code == 200
 
 
-async def test_a_database_that_stops_answering_is_unavailable(start_app, database_url, monkeypatch):
+@pytest.fixture
+async def database_proxy(database_url):
     async with serve_database_proxy(database_url) as proxy:
-        client = create_client(await start_app(proxy.url))
-        await get_health(client)
-        monkeypatch.setattr(database, "DATABASE_TIMEOUT_SECONDS", 0.1)
-        proxy.may_forward.clear()
+        yield proxy
 
-        response = await asyncio.wait_for(get_health(client), 30)
+
+async def get_health_while_unresponsive(client, database_proxy):
+    """Sends the request on a pooled connection whose server has stopped answering."""
+    await get_health(client)
+    database_proxy.may_forward.clear()
+    with patch.object(database, "DATABASE_TIMEOUT_SECONDS", 0.1):
+        response = await asyncio.wait_for(get_health(client), DRIVER_CANCELLATION_SECONDS)
+    database_proxy.may_forward.set()
+    return response
+
+
+async def test_an_unresponsive_database_is_unavailable_at_the_timeout(start_app, database_proxy):
+    client = create_client(await start_app(database_proxy.url))
+
+    response = await get_health_while_unresponsive(client, database_proxy)
 
     assert get_error(response) == (503, "unavailable")
+
+
+async def test_timeouts_do_not_exhaust_the_pool(start_app, database_proxy):
+    client = create_client(await start_app(database_proxy.url))
+    for _ in range(database.POOL_SIZE):
+        await get_health_while_unresponsive(client, database_proxy)
+
+    response = await get_health(client)
+
+    assert response.status_code == 200

@@ -1,7 +1,7 @@
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import anyio
 from alembic import command
 from alembic.config import Config
 from sqlalchemy import URL, event
@@ -49,8 +49,10 @@ def disable_synchronous_commit(connection: DBAPIConnection, _connection_record: 
 async def acquire_connection(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
     """Raises `UnavailableError` if PostgreSQL fails or does not answer in time."""
     try:
-        async with asyncio.timeout(DATABASE_TIMEOUT_SECONDS), engine.connect() as connection:
-            yield connection
+        # asyncio.timeout cancels only once, and psycopg then waits 10 s more for the server.
+        with anyio.fail_after(DATABASE_TIMEOUT_SECONDS):
+            async with engine.connect() as connection:
+                yield connection
     except DBAPIError as error:
         raise UnavailableError(f"database failed with {type(error.orig).__name__}") from error
     except TimeoutError as error:
