@@ -2,13 +2,16 @@ from collections.abc import Iterator
 
 from panelwise.lessons.schemas import LessonRequest
 from panelwise.prompting import PdfAttachment, Prompt, PromptPart, create_boundary, render_template
-from panelwise.sources.material import SourceMaterial
+from panelwise.sources.material import ContentLabel, SourceMaterial
 
 
 def build_lesson_prompt(request: LessonRequest, material: SourceMaterial) -> Prompt:
     boundary = create_boundary()
     instructions = render_template(
-        "lessons/templates/instructions.md.jinja", boundary=boundary, kind=material.kind
+        "lessons/templates/instructions.md.jinja",
+        boundary=boundary,
+        kind=material.kind,
+        labels=ContentLabel,
     )
     message = render_template(
         "lessons/templates/message.md.jinja", boundary=boundary, request=request, material=material

@@ -11,16 +11,18 @@ SourceKind = Literal["prompt", "text", "pdf", "pptx"]
 
 
 class ContentLabel(StrEnum):
-    """A line in a slide's text that tells the model what follows. It is not content."""
+    """A line that tells the model what follows or is missing on a slide. It is not content."""
 
     CHART = "[Chart]"
     DIAGRAM = "[Diagram]"
     HIDDEN_SLIDE = "[Hidden slide]"
+    OMITTED_PICTURE = "[Omitted picture]"
     SPEAKER_NOTES = "[Speaker notes]"
     TABLE = "[Table]"
+    UNREADABLE = "[Unreadable content]"
 
 
-LABEL_LINE_PATTERN = re.compile(rf"^(?:{'|'.join(map(re.escape, ContentLabel))})\n", re.MULTILINE)
+LABEL_LINE_PATTERN = re.compile(rf"^(?:{'|'.join(map(re.escape, ContentLabel))})$\n?", re.MULTILINE)
 
 
 def add_label(label: ContentLabel, text: str) -> str:

@@ -4,6 +4,7 @@ import pytest
 from PIL import Image
 from pptx.opc.constants import RELATIONSHIP_TYPE
 
+from panelwise.errors import UnreadableFileError
 from panelwise.sources.deck.reader import read_deck
 from tests.sources.decks import (
     PICTURE_LAYOUT,
@@ -11,6 +12,7 @@ from tests.sources.decks import (
     add_picture,
     append_shapes,
     create_alternatives,
+    create_graphic_frame,
     create_picture,
     create_shape,
     create_text_box,
@@ -136,3 +138,39 @@ def test_skips_only_the_picture_that_cannot_be_decoded(deck, content):
     material = read_deck(replace_first_picture(deck, content))
 
     assert list_picture_widths(material.pages) == [[100]]
+
+
+def test_labels_a_picture_that_cannot_be_decoded(deck):
+    deck.add_picture_slide(create_picture(), text="Mass")
+
+    material = read_deck(replace_first_picture(deck, UNDECODABLE_PICTURES["WMF"]))
+
+    assert material.pages[0].text == "Mass\n[Omitted picture]"
+
+
+def test_labels_a_picture_past_the_limit(deck):
+    deck.add_picture_slide(*map(create_picture, range(1, 62)), text="Mass")
+
+    assert deck.read_lines() == ["Mass", "[Omitted picture]"]
+
+
+def test_does_not_label_a_picture_that_is_sent_with_another_slide(deck):
+    deck.add_picture_slide(create_picture(), text="Mass")
+    deck.add_picture_slide(create_picture(), text="Time")
+
+    assert [page.text for page in deck.read_pages()] == ["Mass", "Time"]
+
+
+def test_sends_the_preview_of_an_embedded_object_without_a_label(deck):
+    slide = deck.add_slide()
+    preview = f"<p:pic>{create_picture_fill(slide)}</p:pic>"
+    append_shapes(slide, create_graphic_frame(f"<p:oleObj>{preview}</p:oleObj>"))
+
+    assert [(page.text, len(page.pictures)) for page in deck.read_pages()] == [("", 1)]
+
+
+def test_a_deck_of_only_vector_pictures_is_unreadable_not_empty(deck):
+    deck.add_picture_slide(create_picture())
+
+    with pytest.raises(UnreadableFileError):
+        read_deck(replace_first_picture(deck, UNDECODABLE_PICTURES["vector EMF"]))

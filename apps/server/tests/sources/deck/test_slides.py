@@ -9,12 +9,13 @@ from tests.sources.decks import (
     create_text_box,
 )
 
+UNREADABLE_FRAME_CONTENTS = {
+    "embedded object": '<p:oleObj r:id="rId99"/>',
+    "chart without a part": '<c:chart r:id="rId99"/>',
+    "diagram without a part": '<dgm:relIds r:dm="rId99"/>',
+}
 UNSUPPORTED_SHAPES = {
     "ink": '<p:contentPart r:id="rId99"/>',
-    "embedded object": create_graphic_frame('<p:oleObj r:id="rId99"/>'),
-    "chart without a part": create_graphic_frame('<c:chart r:id="rId99"/>'),
-    "diagram without a part": create_graphic_frame('<dgm:relIds r:dm="rId99"/>'),
-    "picture without a part": '<p:pic><p:blipFill><a:blip r:embed="rId99"/></p:blipFill></p:pic>',
     "table without rows": create_graphic_frame("<a:tbl/>"),
     "shape without children": "<p:sp/>",
     "alternatives without a branch": "<mc:AlternateContent/>",
@@ -75,6 +76,22 @@ def test_reads_the_text_beside_an_unsupported_shape(deck, shape):
     deck.add_slide(shape, create_text_box("Mass"))
 
     assert deck.read_lines() == ["Mass"]
+
+
+@pytest.mark.parametrize(
+    "content", UNREADABLE_FRAME_CONTENTS.values(), ids=UNREADABLE_FRAME_CONTENTS
+)
+def test_labels_an_unreadable_frame(deck, content):
+    deck.add_slide(create_graphic_frame(content), create_text_box("Mass", top=1))
+
+    assert deck.read_lines() == ["[Unreadable content]", "Mass"]
+
+
+def test_labels_a_picture_without_a_part(deck):
+    picture = '<p:pic><p:blipFill><a:blip r:embed="rId99"/></p:blipFill></p:pic>'
+    deck.add_slide(picture, create_text_box("Mass", top=1))
+
+    assert deck.read_lines() == ["[Omitted picture]", "Mass"]
 
 
 @pytest.mark.parametrize("value", ["12.5", "2cm", "NaN", "1e308", ""])

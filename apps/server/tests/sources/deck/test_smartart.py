@@ -1,9 +1,12 @@
+import sys
+
 from tests.sources.decks import (
     XMLNS,
     add_part,
     append_shapes,
     create_graphic_frame,
     create_paragraph,
+    create_text_box,
 )
 
 
@@ -43,3 +46,11 @@ def test_lists_each_node_of_a_cycle_once(deck):
     add_diagram(deck, ["Hen", "Egg"], {"Hen": ["Egg"], "Egg": ["Hen"]})
 
     assert deck.read_lines() == ["[Diagram]", "Hen", "  Egg"]
+
+
+def test_a_diagram_past_the_recursion_limit_fails_only_its_slide(deck):
+    depth = sys.getrecursionlimit()
+    add_diagram(deck, range(depth), {index: [index + 1] for index in range(depth)})
+    deck.add_slide(create_text_box("Mass"))
+
+    assert [page.text for page in deck.read_pages()] == ["[Unreadable content]", "Mass"]

@@ -24,10 +24,13 @@ def read_graphic_frame(frame: Element, slide_part: Part) -> str:
     if (table := find_element(frame, f"{GRAPHIC_PATH}/a:tbl")) is not None:
         return add_label(ContentLabel.TABLE, read_table(table))
     if chart_part := _find_chart_part(frame, slide_part):
-        return add_label(ContentLabel.CHART, _read_chart_part(chart_part))
+        return add_label(
+            ContentLabel.CHART, _read_chart_part(chart_part) or ContentLabel.UNREADABLE
+        )
     if diagram_part := find_diagram_part(frame, slide_part):
         return add_label(ContentLabel.DIAGRAM, read_smartart(parse_part(diagram_part)))
-    return ""
+    # An embedded object, such as a worksheet, is readable only as its preview picture.
+    return "" if find_elements(frame, ".//a:blip") else ContentLabel.UNREADABLE
 
 
 def find_diagram_part(frame: Element, slide_part: Part) -> Part | None:

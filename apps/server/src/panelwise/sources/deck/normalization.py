@@ -11,19 +11,17 @@ from zipfile import ZipFile
 
 from lxml import etree
 
-from panelwise.errors import UnreadableFileError
 from panelwise.sources.deck.archive import read_member
 from panelwise.sources.deck.ooxml import Element, find_elements, parse_xml
 
 CONTENT_TYPES_NAME = "[Content_Types].xml"
-# Dropping one of these would lose a slide's text without notice.
-REQUIRED_MEMBER_PREFIXES = ("ppt/_rels/", "ppt/slides/", "ppt/notesSlides/")
+NOTES_NAME_PREFIX = "ppt/notesSlides/notesSlide"
 STRICT_NAMESPACE_PATTERN = re.compile(rb"http://purl\.oclc\.org/ooxml/(\w+)/")
 TRANSITIONAL_NAMESPACE_TEMPLATE = rb"http://schemas.openxmlformats.org/\1/2006/"
 
 
 def normalize_archive(archive: ZipFile) -> BytesIO:
-    """Returns a copy whose media members are empty; read those from `archive`."""
+    """Returns a copy without malformed parts. Its media are empty; read those from `archive`."""
     buffer = BytesIO()
     with ZipFile(buffer, "w") as copy:
         for name in set(archive.namelist()):
@@ -39,9 +37,8 @@ def _normalize_xml_member(archive: ZipFile, name: str) -> bytes | None:
     try:
         root = parse_xml(xml)
     except etree.XMLSyntaxError:
-        if name.startswith(REQUIRED_MEMBER_PREFIXES):
-            raise UnreadableFileError("A slide or its relationships part is malformed") from None
-        return None
+        # A slide's XML refers to its other parts, so only dropped notes would leave no trace.
+        return b"<malformed/>" if name.startswith(NOTES_NAME_PREFIX) else None
     if name == CONTENT_TYPES_NAME:
         _declare_extensions(root, archive.namelist())
     # Freeform outlines are most of the XML of a slide with a map or drawing.

@@ -8,7 +8,7 @@ from panelwise.errors import SourceTooLargeError
 from panelwise.sources.deck.picture_encoding import encode_picture
 from panelwise.sources.deck.slides import SlideContent
 from panelwise.sources.limits import MAX_DECK_PICTURES
-from panelwise.sources.material import SourcePicture
+from panelwise.sources.material import ContentLabel, SourcePage, SourcePicture
 
 
 @dataclass(frozen=True)
@@ -23,10 +23,10 @@ class _Candidate:
         return self.member.CRC, self.member.file_size
 
 
-def select_pictures(archive: ZipFile, slides: list[SlideContent]) -> list[list[SourcePicture]]:
-    """Returns the pictures to send with each slide. No picture is returned twice."""
+def attach_pictures(archive: ZipFile, slides: list[SlideContent]) -> tuple[SourcePage, ...]:
+    """Returns each slide as a page with its selected pictures. No picture is attached twice."""
     picture_only_indexes = [
-        index for index, slide in enumerate(slides) if slide.pictures and not slide.text
+        index for index, slide in enumerate(slides) if slide.pictures and slide.character_count == 0
     ]
     if len(picture_only_indexes) > MAX_DECK_PICTURES:
         raise SourceTooLargeError(
@@ -40,16 +40,29 @@ def select_pictures(archive: ZipFile, slides: list[SlideContent]) -> list[list[S
     for slide_index in picture_only_indexes:
         slide_candidates = [item for item in candidates if item.slide_index == slide_index]
         # A picture that is used repeatedly is likely a logo or frame, not the slide's subject.
-        for candidate in sorted(
-            slide_candidates, key=lambda item: use_counts[item.content_key] > 1
-        ):
+        slide_candidates.sort(key=lambda item: use_counts[item.content_key] > 1)
+        for candidate in slide_candidates:
             if selection.add_candidate(candidate):
                 break
     for candidate in candidates:
-        if selection.picture_count == MAX_DECK_PICTURES:
+        if len(selection.selected_keys) == MAX_DECK_PICTURES:
             break
         selection.add_candidate(candidate)
-    return selection.pictures_by_slide
+
+    incomplete_indexes = {
+        item.slide_index for item in candidates if item.content_key not in selection.selected_keys
+    }
+    return tuple(
+        _build_page(slide, selection.pictures_by_slide[index], index in incomplete_indexes)
+        for index, slide in enumerate(slides)
+    )
+
+
+def _build_page(
+    slide: SlideContent, pictures: list[SourcePicture], has_omitted_picture: bool
+) -> SourcePage:
+    label = ContentLabel.OMITTED_PICTURE if has_omitted_picture else ""
+    return SourcePage("\n".join(filter(None, [slide.text, label])), tuple(pictures))
 
 
 def _list_candidates_by_size(archive: ZipFile, slides: list[SlideContent]) -> list[_Candidate]:
@@ -66,7 +79,7 @@ def _list_candidates_by_size(archive: ZipFile, slides: list[SlideContent]) -> li
 class _PictureSelection:
     def __init__(self, archive: ZipFile, slide_count: int) -> None:
         self.pictures_by_slide: list[list[SourcePicture]] = [[] for _ in range(slide_count)]
-        self.picture_count = 0
+        self.selected_keys: set[tuple[int, int]] = set()
         self._archive = archive
         self._visited_keys: set[tuple[int, int]] = set()
 
@@ -81,5 +94,5 @@ class _PictureSelection:
             # Vector, damaged and oversized pictures raise many types, and none may fail the deck.
             return False
         self.pictures_by_slide[candidate.slide_index].append(picture)
-        self.picture_count += 1
+        self.selected_keys.add(candidate.content_key)
         return True

@@ -26,7 +26,7 @@ from panelwise.sources.deck.placeholders import (
 )
 from panelwise.sources.deck.reading_order import TextBlock, join_in_reading_order
 from panelwise.sources.deck.text import read_text_body
-from panelwise.sources.material import ContentLabel, add_label
+from panelwise.sources.material import ContentLabel, SourcePage, add_label
 
 SHAPE_NAMES = ("sp", "grpSp", "graphicFrame", "pic", "cxnSp")
 
@@ -39,8 +39,12 @@ class PictureReference:
 
 @dataclass(frozen=True)
 class SlideContent:
-    text: str = ""
+    text: str
     pictures: tuple[PictureReference, ...] = ()
+
+    @property
+    def character_count(self) -> int:
+        return SourcePage(self.text).character_count
 
 
 def read_slide(slide_part: Part, layout_bounds: LayoutBounds) -> SlideContent:
@@ -67,6 +71,8 @@ class _SlideReader:
         return self._root.get("show") in FALSE_VALUES
 
     def read_text(self) -> str:
+        if not find_elements(self._root, "p:cSld"):
+            return ContentLabel.UNREADABLE
         return self._read_shapes(_find_content_shapes(self._root, "p:cSld/p:spTree/*"))
 
     def iterate_pictures(self) -> Iterator[PictureReference]:
@@ -95,6 +101,8 @@ class _SlideReader:
                 return self._read_shapes(_find_content_shapes(shape, "*"))
             case "graphicFrame":
                 return read_graphic_frame(shape, self._part)
+            case "pic" if not _list_picture_names(shape, self._part):
+                return ContentLabel.OMITTED_PICTURE
             case _:
                 return "\n".join(map(read_text_body, find_elements(shape, "p:txBody")))
 
