@@ -19,6 +19,7 @@ from panelwise.settings import OpenAISettings, Settings
 from tests.support.databases import create_database, drop_database, execute_sql, render_url
 from tests.support.mock_openai import MockOpenAI
 from tests.support.servers import (
+    WAIT_TIMEOUT_SECONDS,
     create_client,
     create_network_client,
     find_free_port,
@@ -34,6 +35,18 @@ RATE_LIMIT_SECRET = "secret-for-tests-only"
 @pytest.fixture(scope="session")
 def anyio_backend():
     return "asyncio"
+
+
+@pytest.fixture(autouse=True)
+def extend_timeouts(monkeypatch):
+    """A busy machine can exceed the production values. A test of a timeout sets its own."""
+    for name in (
+        "database.DATABASE_TIMEOUT_SECONDS",
+        "progress.broker.LISTENER_TIMEOUT_SECONDS",
+        "sources.service.MAX_PARSE_SECONDS",
+        "sources.service.MAX_PDF_EXTRACTION_SECONDS",
+    ):
+        monkeypatch.setattr(f"panelwise.{name}", WAIT_TIMEOUT_SECONDS)
 
 
 @pytest.fixture(scope="session")
@@ -74,11 +87,16 @@ def mock_openai():
 
 
 @pytest.fixture
-def provider(mock_openai):
+def openai_settings():
+    return OpenAISettings.model_construct()
+
+
+@pytest.fixture
+def provider(mock_openai, openai_settings):
     http_client = httpx2.AsyncClient(transport=httpx2.MockTransport(mock_openai.handle_request))
     return OpenAIProvider(
         AsyncOpenAI(api_key="test", base_url="http://127.0.0.1/v1", http_client=http_client),
-        OpenAISettings.model_construct(),
+        openai_settings,
     )
 
 

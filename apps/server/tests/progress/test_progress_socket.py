@@ -101,10 +101,10 @@ async def test_refuses_a_socket_over_the_client_limit(start_app):
 
 
 async def test_a_closed_socket_no_longer_counts(start_app):
-    async with serve_app(await start_app(client_text_requests_per_minute=2)) as client:
-        results = [await is_socket_accepted(client) for _ in range(5)]
+    async with serve_app(await start_app(client_text_requests_per_minute=1)) as client:
+        assert await is_socket_accepted(client)
 
-    assert all(results)
+        await wait_until(lambda: is_socket_accepted(client))
 
 
 @pytest.mark.parametrize("progress_id", ["a b", "x" * 101])

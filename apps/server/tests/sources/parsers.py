@@ -3,6 +3,7 @@
 import logging
 import os
 import time
+from functools import cache
 from pathlib import Path
 
 
@@ -34,3 +35,19 @@ def is_logging_enabled(_data):
 
 def exit_process(_data):
     os._exit(1)
+
+
+@cache
+def load_parser(delay_seconds):
+    time.sleep(delay_seconds)
+    return len
+
+
+class SlowLoadingParser:
+    """Unpickles as `len`, after a delay the first time in each process, as a slow import does."""
+
+    def __init__(self, delay_seconds):
+        self._delay_seconds = delay_seconds
+
+    def __reduce__(self):
+        return load_parser, (self._delay_seconds,)

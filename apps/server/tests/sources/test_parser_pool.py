@@ -44,11 +44,17 @@ async def test_parses_large_files_one_at_a_time():
 
 async def test_excludes_queue_time_from_the_timeout(pool):
     first_process_id, queued_process_id = await asyncio.gather(
-        pool.run_parser(parsers.sleep_for_seconds, b"2", TIMEOUT_SECONDS),
-        pool.run_parser(parsers.get_process_id, b"", timeout_seconds=1.9),
+        pool.run_parser(parsers.sleep_for_seconds, b"3", TIMEOUT_SECONDS),
+        pool.run_parser(parsers.get_process_id, b"", timeout_seconds=2.9),
     )
 
     assert queued_process_id == first_process_id
+
+
+async def test_excludes_start_up_time_from_the_timeout(pool):
+    parser = parsers.SlowLoadingParser(delay_seconds=3)
+
+    assert await pool.run_parser(parser, b"data", timeout_seconds=2.9) == 4
 
 
 async def test_reports_a_timeout_as_source_too_large(pool):

@@ -34,13 +34,16 @@ class ParserPool:
     async def run_parser(
         self, parser: Callable[[bytes], ResultT], data: bytes, timeout_seconds: float
     ) -> ResultT:
-        """`timeout_seconds` excludes queue time, so that load never makes a file too large."""
+        """`timeout_seconds` excludes queue and start-up time, which the file does not cause."""
+        # AnyIO's default limiter would add a second queue, inside the timeout.
+        limiter = CapacityLimiter(1)
         try:
-            async with self._reserve_process(len(data)), asyncio.timeout(timeout_seconds):
-                # AnyIO's default limiter would add a second queue, inside the timeout.
-                return await to_process.run_sync(
-                    _run_in_worker, parser, data, cancellable=True, limiter=CapacityLimiter(1)
-                )
+            async with self._reserve_process(len(data)):
+                await to_process.run_sync(_import_parser, parser, cancellable=True, limiter=limiter)
+                async with asyncio.timeout(timeout_seconds):
+                    return await to_process.run_sync(
+                        _run_in_worker, parser, data, cancellable=True, limiter=limiter
+                    )
         except TimeoutError:
             raise SourceTooLargeError(
                 f"Parsing exceeded timeout_seconds={timeout_seconds}"
@@ -61,6 +64,10 @@ def _get_limiter(variable: RunVar[CapacityLimiter], capacity: int) -> CapacityLi
     if variable.get(None) is None:
         variable.set(CapacityLimiter(capacity))
     return variable.get()
+
+
+def _import_parser(_parser: object) -> None:
+    """Unpickling `_parser` imports its module. AnyIO gives the next call to the same process."""
 
 
 def _run_in_worker(parser: Callable[[bytes], ResultT], data: bytes) -> ResultT:
