@@ -1,3 +1,4 @@
+from functools import partial
 from unittest.mock import AsyncMock
 
 import httpx2
@@ -43,6 +44,7 @@ STREAM_FAILURES = {
     "text that is not JSON": (create_text_reply("Here is your lesson"), BAD_OUTPUT),
     "failed status": (create_failed_reply("server_error"), UNAVAILABLE),
     "failed status by policy": (create_failed_reply("bio_policy"), SAFETY),
+    "misalignment": (create_failed_reply("misalignment_policy_violation"), SAFETY),
     "error event": (create_stream_reply({"type": "error", "code": "slow_down"}), RATE_LIMITED),
     "nested error event": (
         create_stream_reply({"type": "error", "error": {"code": "invalid_prompt"}}),
@@ -78,10 +80,12 @@ async def test_maps_a_failed_stream(client, mock_openai, post_request, reply, ex
     [
         ("context_length_exceeded", (413, "source_too_large")),
         ("invalid_file", (422, "unreadable_file")),
+        ("unsupported_file", (422, "unreadable_file")),
     ],
 )
-async def test_maps_a_rejected_source(client, mock_openai, code, expected):
-    mock_openai.reply = create_error_reply(400, code)
+@pytest.mark.parametrize("create_reply", [partial(create_error_reply, 400), create_failed_reply])
+async def test_maps_a_rejected_source(client, mock_openai, create_reply, code, expected):
+    mock_openai.reply = create_reply(code)
 
     response = await post_lesson(client)
 

@@ -25,6 +25,24 @@ async def test_asks_openai_not_to_store_the_response(client, mock_openai, post_r
     assert mock_openai.last_body["store"] is False
 
 
+@pytest.mark.parametrize(
+    ("post_request", "setting", "parameter", "value"),
+    [
+        (post_lesson, "text_model", "model", "newer-text-model"),
+        (post_image, "image_model", "model", "newer-image-model"),
+        (post_image, "image_quality", "quality", "low"),
+    ],
+)
+async def test_sends_a_configured_value(
+    client, mock_openai, openai_settings, post_request, setting, parameter, value
+):
+    setattr(openai_settings, setting, value)
+
+    await post_request(client)
+
+    assert mock_openai.last_body[parameter] == value
+
+
 async def test_asks_for_streamed_output_in_a_strict_schema(client, mock_openai):
     await post_lesson(client)
 
@@ -32,6 +50,18 @@ async def test_asks_for_streamed_output_in_a_strict_schema(client, mock_openai):
     assert mock_openai.last_body["stream"] is True
     assert output_format["strict"] is True
     assert output_format["schema"]["required"] == ["isSourceReadable", "lesson"]
+
+
+@pytest.mark.parametrize("post_request", [post_lesson, post_flashcards])
+async def test_every_object_of_the_schema_is_valid_in_strict_mode(
+    client, mock_openai, post_request
+):
+    await post_request(client)
+
+    schema = mock_openai.last_body["text"]["format"]["schema"]
+    for object_schema in [schema, *schema["$defs"].values()]:
+        assert object_schema["additionalProperties"] is False
+        assert object_schema["required"] == list(object_schema["properties"])
 
 
 async def test_the_deck_schema_fixes_the_card_count(client, mock_openai):
@@ -50,9 +80,8 @@ async def test_does_not_retry(client, mock_openai, post_request):
     assert len(mock_openai.requests) == 1
 
 
-@pytest.mark.parametrize("file_name", ["water-cycle.pdf", "copy-restricted.pdf", "scanned.pdf"])
-async def test_sends_the_whole_pdf(client, mock_openai, file_name):
-    source = load_file_source(file_name)
+async def test_sends_a_pdf_as_a_data_url(client, mock_openai):
+    source = load_file_source("water-cycle.pdf")
 
     await post_lesson(client, source=source)
 

@@ -25,9 +25,11 @@ REJECTION_TYPES_BY_CODE: dict[str | None, type[PanelwiseError]] = {
     "invalid_prompt": SafetyError,
     "bio_policy": SafetyError,
     "image_content_policy_violation": SafetyError,
+    "misalignment_policy_violation": SafetyError,
     "moderation_blocked": SafetyError,
     "context_length_exceeded": SourceTooLargeError,
     "invalid_file": UnreadableFileError,
+    "unsupported_file": UnreadableFileError,
 }
 
 

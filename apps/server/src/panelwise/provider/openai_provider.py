@@ -69,6 +69,7 @@ class OpenAIProvider:
         }
         with translate_openai_errors():
             if reference_image := get_reference_image(request):
+                # A multipart upload, because OpenAI stores some JSON edits by default.
                 image_file = ("reference.webp", reference_image, "image/webp")
                 response = await self._client.images.edit(image=[image_file], **options)
             else:
