@@ -1,10 +1,8 @@
 """Material and client addresses appear in no log, error body or table."""
 
-import io
-
 import pytest
-from pptx import Presentation
 
+from tests.sources.decks import DeckBuilder, create_text_box
 from tests.support.api import parse_log, post_content, post_flashcards, post_image, post_lesson
 from tests.support.databases import dump_tables, stop_database
 from tests.support.factories import (
@@ -47,11 +45,9 @@ MARKED_REPLIES = [
 
 
 def create_marked_deck():
-    deck = Presentation()
-    deck.slides.add_slide(deck.slide_layouts[0]).shapes.title.text = MARKER
-    output = io.BytesIO()
-    deck.save(output)
-    return output.getvalue()
+    deck = DeckBuilder()
+    deck.add_slide(create_text_box(MARKER))
+    return deck.build_file()
 
 
 def create_marked_sources():

@@ -1,9 +1,7 @@
 import asyncio
-from io import BytesIO
 
 import pytest
 from PIL import Image
-from pypdf import PdfWriter
 
 from panelwise.sources import service
 from panelwise.sources.limits import MEBIBYTE
@@ -16,6 +14,7 @@ from tests.sources.decks import (
     save_image,
     write_members,
 )
+from tests.sources.pdfs import create_pdf_with_size
 from tests.sources.provider_requests import get_sent_text, list_sent_files, list_sent_pictures
 from tests.support.api import get_error, post_lesson
 from tests.support.factories import (
@@ -25,18 +24,6 @@ from tests.support.factories import (
     load_file_source,
 )
 from tests.support.servers import WAIT_TIMEOUT_SECONDS
-
-
-def create_padded_pdf(padding_byte_count):
-    writer = PdfWriter(clone_from=SOURCE_DIRECTORY / "water-cycle.pdf")
-    writer.add_attachment("padding", bytes(padding_byte_count))
-    _, buffer = writer.write(BytesIO())
-    return buffer.getvalue()
-
-
-def create_pdf_with_size(byte_count):
-    overhead_byte_count = len(create_padded_pdf(byte_count)) - byte_count
-    return create_file_source(create_padded_pdf(byte_count - overhead_byte_count))
 
 
 def create_deck_with_length(character_count):
@@ -78,7 +65,7 @@ async def test_refuses_a_deck_past_a_limit(client, mock_openai, create_source, s
 
 
 async def test_sends_a_file_of_20_mebibytes(client, mock_openai):
-    await post_lesson(client, source=create_pdf_with_size(20 * MEBIBYTE))
+    await post_lesson(client, source=create_file_source(create_pdf_with_size(20 * MEBIBYTE)))
 
     assert [len(data) for data in list_sent_files(mock_openai)] == [20 * MEBIBYTE]
 

@@ -10,6 +10,7 @@ from panelwise.errors import PasswordProtectedError, TooManyPagesError, Unreadab
 from panelwise.sources import service
 from panelwise.sources.material import SourceMaterial, SourcePage
 from panelwise.sources.schemas import FileSource
+from tests.sources.pdfs import save_pdf
 from tests.support.factories import SOURCE_DIRECTORY, create_file_source
 
 WATER_CYCLE_DATA = (SOURCE_DIRECTORY / "water-cycle.pdf").read_bytes()
@@ -23,12 +24,6 @@ RECOVERABLE_FILES = {
 
 async def read_file(data):
     return await service.read_source(FileSource.model_validate(create_file_source(data)))
-
-
-def save_pdf(writer):
-    buffer = BytesIO()
-    writer.write(buffer)
-    return buffer.getvalue()
 
 
 def create_pdf_with_content(operations):

@@ -2,12 +2,12 @@ import asyncio
 
 import pytest
 
+from panelwise.sources.limits import MEBIBYTE
 from panelwise.uploads import route_classes
 from tests.support.api import get_error, post_content, post_lesson
 from tests.support.factories import REQUEST_BODIES_BY_PATH, create_file_source
 
 TOO_LARGE = (413, "source_too_large")
-MEBIBYTE = 1024 * 1024
 
 
 async def generate_endless_body():

@@ -1,14 +1,14 @@
 import asyncio
-import io
 from contextlib import suppress
 
 import psutil
 import pytest
-from pypdf import PdfWriter
 
+from panelwise.sources.limits import MAX_FILE_BYTES
 from panelwise.uploads import budget
+from tests.sources.pdfs import create_pdf_with_size
 from tests.support.api import get_error, post_lesson
-from tests.support.factories import SOURCE_DIRECTORY, create_file_source
+from tests.support.factories import create_file_source
 from tests.support.mock_openai import create_error_reply
 from tests.support.servers import POLL_INTERVAL_SECONDS, create_client, wait_until
 
@@ -30,14 +30,6 @@ async def pending_upload(client, mock_openai):
     yield
     mock_openai.may_reply.set()
     await upload_task
-
-
-def create_largest_pdf():
-    writer = PdfWriter(clone_from=SOURCE_DIRECTORY / "water-cycle.pdf")
-    writer.add_attachment("padding", bytes(20 * 1024 * 1024 - 100_000))
-    output = io.BytesIO()
-    writer.write(output)
-    return output.getvalue()
 
 
 async def measure_peak_memory(pid, future):
@@ -85,7 +77,7 @@ async def test_ten_largest_uploads_keep_the_server_under_1_gigabyte(
     start_production_server, mock_openai, reply, expected_status
 ):
     server = await start_production_server()
-    source = create_file_source(create_largest_pdf())
+    source = create_file_source(create_pdf_with_size(MAX_FILE_BYTES))
     mock_openai.reply = reply
     mock_openai.delay_seconds = 1
 
