@@ -114,6 +114,8 @@ test.describe('correct one part', { tag: '@study' }, () => {
     await page.getByRole('textbox', { name: 'Finn says' }).clear();
     await page.getByRole('textbox', { name: 'Captain Marlow says' }).clear();
     await page.getByRole('button', { name: 'Save' }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await page.reload();
 
     await page.getByRole('tab', { name: 'Slideshow' }).click();
     await page.getByRole('switch', { name: 'Narration' }).click();

@@ -17,6 +17,7 @@ import { TopBar } from '@/components/ui/top-bar';
 import { Transition } from '@/components/ui/transition';
 import { describePanel } from '@/data/lessons/lesson-outline';
 import type { Panel } from '@/data/lessons/lesson-schemas';
+import { useColors } from '@/hooks/use-colors';
 import { usePanelCount } from '@/hooks/use-lesson';
 import { useModal } from '@/hooks/use-modal';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
@@ -36,6 +37,7 @@ interface PanelZoomModalProps {
 
 export function PanelZoomModal({ panel, initialTransform, onClose }: PanelZoomModalProps) {
   const modal = useModal(onClose);
+  const { background } = useColors();
   const { pageWidth } = usePageMetrics();
   const panelCount = usePanelCount(panel.lessonId);
   const zoom = useZoom(initialTransform);
@@ -84,13 +86,15 @@ export function PanelZoomModal({ panel, initialTransform, onClose }: PanelZoomMo
       style={styles.frame}
     >
       <Transition isVisible={modal.phase === 'open'} durationName="scrim" style={styles.page}>
-        <TopBar
-          backVariant="close"
-          onBack={modal.dismiss}
-          title={`${title} of ${panelCount}`}
-          subtitle="Drag to look around"
-          trailing={zoomButtons}
-        />
+        <View style={[styles.bar, { backgroundColor: background }]}>
+          <TopBar
+            backVariant="close"
+            onBack={modal.dismiss}
+            title={`${title} of ${panelCount}`}
+            subtitle="Drag to look around"
+            trailing={zoomButtons}
+          />
+        </View>
         <GestureDetector gesture={gesture}>
           <View collapsable={false} onLayout={zoom.onViewportLayout} style={styles.viewport}>
             <Animated.View
@@ -112,6 +116,7 @@ export function PanelZoomModal({ panel, initialTransform, onClose }: PanelZoomMo
 const styles = StyleSheet.create({
   frame: { padding: 0 },
   page: { flex: 1, alignSelf: 'stretch' },
+  bar: { zIndex: 1 },
   viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   content: { paddingVertical: PANEL_GAP / 2 },
 });

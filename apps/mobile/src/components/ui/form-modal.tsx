@@ -16,6 +16,8 @@ import { Text } from './text';
 import { TextField } from './text-field';
 
 const MULTILINE_MIN_HEIGHT = 104;
+const PARAGRAPH_MIN_HEIGHT = 200;
+const PARAGRAPH_CHARACTER_COUNT = 120;
 
 export interface FormField<Name extends string = string> {
   name: Name;
@@ -37,6 +39,10 @@ interface FormModalProps<Name extends string> {
   /** Receives the trimmed values. If it rejects, the form stays open and shows the failure. */
   onSave: (values: Record<Name, string>) => Promise<unknown> | void;
   onClose: () => void;
+}
+
+function getMultilineMinHeight(initialValue: string): number {
+  return initialValue.length > PARAGRAPH_CHARACTER_COUNT ? PARAGRAPH_MIN_HEIGHT : MULTILINE_MIN_HEIGHT;
 }
 
 function isValueValid(field: FormField, value: string): boolean {
@@ -120,7 +126,7 @@ export function FormModal<Name extends string>({
           error={
             !fieldProps.isOptional && editedValues[name]?.trim() === '' ? 'This can’t be empty.' : undefined
           }
-          minHeight={fieldProps.multiline ? MULTILINE_MIN_HEIGHT : undefined}
+          minHeight={fieldProps.multiline ? getMultilineMinHeight(initialValue) : undefined}
           autoFocus={fields.length === 1}
           enterKeyHint={fieldProps.multiline ? undefined : 'done'}
           onChangeText={(value) => setEditedValues((current) => ({ ...current, [name]: value }))}
