@@ -1,5 +1,6 @@
 // Fast Refresh in the browser requires this import to come first.
 import '@expo/metro-runtime';
+import './browser/covered-screens.css';
 
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';

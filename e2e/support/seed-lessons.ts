@@ -60,7 +60,7 @@ export function createSeededLesson(seed: LessonSeed, sequenceNumber: number): Se
     getImageStatus = () => 'done',
     hasStory = true,
   } = seed;
-  const id = `lesson-${sequenceNumber}`;
+  const id = `lesson-${String(sequenceNumber).padStart(4, '0')}`;
   const { prompt, lesson } = readSampleLesson(sampleName);
   const content = createLessonContent(id, createSampleStory(themeId, { ...lesson, ...seed.story }));
   const record = createLessonRecord(id, sequenceNumber, {

@@ -14,14 +14,21 @@ export function useLessonRecord(lessonId: string): LessonRecord | undefined {
   return useValue(() => lessons.records$[lessonId]?.get());
 }
 
-export function useLessonTitle(lessonId: string): string {
+/** Renders again only when `field` changes. */
+export function useRecordField<Field extends keyof LessonRecord>(
+  lessonId: string,
+  field: Field,
+): LessonRecord[Field] | undefined {
   const { lessons } = useAppData();
-  return useValue(() => lessons.records$[lessonId]?.title.get() ?? '');
+  return useValue(() => lessons.records$[lessonId]?.get()?.[field]);
+}
+
+export function useLessonTitle(lessonId: string): string {
+  return useRecordField(lessonId, 'title') ?? '';
 }
 
 export function useLessonTheme(lessonId: string): Theme {
-  const { lessons } = useAppData();
-  return getTheme(useValue(() => lessons.records$[lessonId]?.themeId.get() ?? ''));
+  return getTheme(useRecordField(lessonId, 'themeId') ?? '');
 }
 
 /** Renders again on every change of the content, including each drawn panel. */
@@ -40,8 +47,7 @@ export function useChapters(lessonId: string): Chapter[] {
 }
 
 export function usePanelCount(lessonId: string): number {
-  const { lessons } = useAppData();
-  return useValue(() => lessons.records$[lessonId]?.panelCount.get() ?? 0);
+  return useRecordField(lessonId, 'panelCount') ?? 0;
 }
 
 export function usePanel(lessonId: string, panelIndex: number): Panel | undefined {
@@ -63,7 +69,7 @@ export type LessonLoadState =
 export function useLessonLoadState(lessonId: string): LessonLoadState {
   const { lessons } = useAppData();
   const libraryStatus = useValue(lessons.loadStatus$);
-  const panelCount = useValue(() => lessons.records$[lessonId]?.panelCount.get());
+  const panelCount = useRecordField(lessonId, 'panelCount');
   const isLoaded = useValue(() => lessons.contents$[lessonId]?.languageTag.get() !== undefined);
   const unreadableLesson = useValue(() =>
     lessons.unreadableLessons$.get().find((lesson) => lesson.lessonId === lessonId),

@@ -1,6 +1,7 @@
 import { deferResponses, IMAGE_BYTES } from '@tests/support/fake-api-client';
 import { createFakeDisk } from '@tests/support/fake-disk';
 import {
+  flushPromises,
   generateLesson,
   getRecord,
   launchApp,
@@ -27,11 +28,17 @@ describe('a full disk', () => {
 
   it('stops requesting images that cannot be saved', async () => {
     const app = await launchApp();
+    const images = deferResponses(app.api.generateImage);
+    await generateLesson(app);
     app.disk.faults.write = (path) => path.endsWith('.webp');
 
-    await generateLesson(app);
+    for (const image of images) {
+      image.resolve(IMAGE_BYTES);
+      await flushPromises();
+    }
 
-    expect(app.api.generateImage).toHaveBeenCalledTimes(3);
+    // The fourth request starts while the first image is being saved.
+    expect(app.api.generateImage).toHaveBeenCalledTimes(4);
   });
 
   it('keeps the draft when the lesson cannot be stored', async () => {
@@ -80,7 +87,7 @@ describe('a full disk', () => {
 
 it('completes on Retry whichever single write of the job failed', async () => {
   const FIRST_JOB_WRITE_INDEX = 4;
-  const JOB_WRITE_COUNT = 53;
+  const JOB_WRITE_COUNT = 52;
   for (let offset = 0; offset < JOB_WRITE_COUNT; offset += 1) {
     const app = await launchApp();
     let writeIndex = 0;

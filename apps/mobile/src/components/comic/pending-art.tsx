@@ -1,4 +1,3 @@
-import { useValue } from '@legendapp/state/react';
 import type { LucideIcon } from 'lucide-react-native';
 import Brush from 'lucide-react-native/icons/brush';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -17,7 +16,7 @@ import { describeErrorCode } from '@/data/errors/error-descriptions';
 import { useAppData } from '@/hooks/use-app-data';
 import { useThemeColors } from '@/hooks/use-colors';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useLessonTheme } from '@/hooks/use-lesson';
+import { useLessonTheme, useRecordField } from '@/hooks/use-lesson';
 
 import { REDRAW_OFFLINE_MESSAGE } from './use-redraw-panel';
 
@@ -64,9 +63,9 @@ function StatusMessage({
 }
 
 function StoppedMessage({ lessonId, hasFailed }: { lessonId: string; hasFailed: boolean }) {
-  const { lessons, generator } = useAppData();
+  const { generator } = useAppData();
   const isOnline = useIsOnline();
-  const error = describeErrorCode(useValue(() => lessons.records$[lessonId]?.errorCode.get() ?? null));
+  const error = describeErrorCode(useRecordField(lessonId, 'errorCode') ?? null);
   const detail = hasFailed ? error.advice : 'The finished panels are saved.';
 
   return (
@@ -90,9 +89,8 @@ function StoppedMessage({ lessonId, hasFailed }: { lessonId: string; hasFailed: 
 
 /** Says why a panel has no image yet. `isRequested` is true while a job or a redraw has the panel queued. */
 export function PendingArt({ lessonId, isRequested }: { lessonId: string; isRequested: boolean }) {
-  const { lessons } = useAppData();
   const isOnline = useIsOnline();
-  const status = useValue(() => lessons.records$[lessonId]?.status.get());
+  const status = useRecordField(lessonId, 'status');
 
   if (!isRequested && status !== 'generating') {
     return <StoppedMessage lessonId={lessonId} hasFailed={status === 'failed'} />;

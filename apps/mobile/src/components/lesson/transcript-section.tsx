@@ -1,4 +1,3 @@
-import { useValue } from '@legendapp/state/react';
 import FileText from 'lucide-react-native/icons/file-text';
 import Headphones from 'lucide-react-native/icons/headphones';
 import { StyleSheet, View } from 'react-native';
@@ -10,9 +9,8 @@ import { Text } from '@/components/ui/text';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { formatSourcePages } from '@/data/lessons/lesson-outline';
 import type { Section } from '@/data/lessons/lesson-schemas';
-import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useLessonTheme } from '@/hooks/use-lesson';
+import { useLessonTheme, useRecordField } from '@/hooks/use-lesson';
 import { getRowDirectionStyle } from '@/lib/text-style';
 
 import { EditButton } from './edit-button';
@@ -25,10 +23,9 @@ interface TranscriptSectionProps {
 
 export function TranscriptSection({ section, hasDivider, onEdit }: TranscriptSectionProps) {
   const { id, lessonId, order, heading, bodyText, sourcePages } = section;
-  const { lessons } = useAppData();
   const { pushRoute } = useAppNavigation();
   const theme = useLessonTheme(lessonId);
-  const sourceName = useValue(() => lessons.records$[lessonId]?.sourceName.get() ?? null);
+  const sourceName = useRecordField(lessonId, 'sourceName') ?? null;
   const sourceLabel = formatSourcePages(sourcePages, sourceName);
   const rowDirection = getRowDirectionStyle(heading);
 

@@ -16,7 +16,7 @@ import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
 import { useLayoutSize } from '@/hooks/use-layout-size';
-import { useLessonTheme, useLessonTitle } from '@/hooks/use-lesson';
+import { useLessonTheme, useLessonTitle, useRecordField } from '@/hooks/use-lesson';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import type { Size } from '@/lib/geometry';
 import { applyAlpha } from '@/lib/theme-colors';
@@ -32,7 +32,7 @@ function BannerArt({ lessonId, width, height }: Size & { lessonId: string }) {
   const { lessons } = useAppData();
   const { background } = useColors();
   const theme = useLessonTheme(lessonId);
-  const imagePath = useValue(() => lessons.records$[lessonId]?.coverImagePath.get());
+  const imagePath = useRecordField(lessonId, 'coverImagePath');
   const bottomX = EDGE_STROKE_WIDTH / 2;
   const topX = bottomX + height * EDGE_SLOPE;
 
@@ -61,14 +61,13 @@ function BannerArt({ lessonId, width, height }: Size & { lessonId: string }) {
 
 /** Observes single fields of the record, so that a drawn panel does not render it again. */
 function LessonBanner({ lessonId }: { lessonId: string }) {
-  const { lessons } = useAppData();
   const { pushRoute } = useAppNavigation();
   const { pageWidth, fontScale } = usePageMetrics();
   const { size, onLayout } = useLayoutSize();
   const title = useLessonTitle(lessonId);
   const { themeColor, themeShadow } = useThemeColors(useLessonTheme(lessonId));
-  const panelNumber = useValue(() => (lessons.records$[lessonId]?.lastPanelIndex.get() ?? 0) + 1);
-  const panelCount = useValue(() => lessons.records$[lessonId]?.panelCount.get() ?? 1);
+  const panelNumber = (useRecordField(lessonId, 'lastPanelIndex') ?? 0) + 1;
+  const panelCount = useRecordField(lessonId, 'panelCount') ?? 1;
 
   const position = `Panel ${panelNumber} of ${panelCount}`;
   const width = pageWidth - 2 * PAGE_MARGIN;

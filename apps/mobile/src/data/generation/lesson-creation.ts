@@ -70,7 +70,7 @@ export async function storeNewLesson(context: DataContext, newLesson: NewLesson)
   }
 
   batch(() => {
-    repository.records$.assign({ [record.id]: record });
+    repository.publishRecord(record);
     repository.lessonIds$.set((lessonIds) => [record.id, ...lessonIds]);
   });
   return record.id;

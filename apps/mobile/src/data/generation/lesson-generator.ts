@@ -32,7 +32,7 @@ export function createLessonGenerator(context: DataContext) {
       await repository.editRecord(lessonId, changes);
     } catch {
       const record = repository.records$.peek()[lessonId];
-      if (record) repository.records$.assign({ [lessonId]: { ...record, ...changes } });
+      if (record) repository.publishRecord({ ...record, ...changes });
     }
   }
 
@@ -45,13 +45,18 @@ export function createLessonGenerator(context: DataContext) {
     return content;
   }
 
+  /** Returns the saved story, if there is one. */
+  async function reopenLesson(lessonId: string, progressStep: number): Promise<LessonContent | null> {
+    await repository.editRecord(lessonId, { status: 'generating', errorCode: null, progressStep });
+    return contentWriter.reconcileLesson(lessonId);
+  }
+
   async function runJob(lessonId: string, isFirstRun: boolean, signal: AbortSignal): Promise<void> {
     const step = hasStory(repository.getRecord(lessonId)) ? PROGRESS_STEPS.drawing : PROGRESS_STEPS.reading;
     progress.jobs.setValue(lessonId, { step, uploadFraction: 0, isFirstRun });
     try {
-      await repository.editRecord(lessonId, { status: 'generating', errorCode: null, progressStep: step });
-      const content =
-        (await contentWriter.reconcileLesson(lessonId)) ?? (await generateStory(lessonId, signal));
+      const savedContent = isFirstRun ? null : await reopenLesson(lessonId, step);
+      const content = savedContent ?? (await generateStory(lessonId, signal));
       updateProgress(lessonId, { step: PROGRESS_STEPS.drawing });
       const pendingPanels = content.panels.filter((panel) => panel.imageStatus === 'pending');
       await drawPanels(pendingPanels, { signal });

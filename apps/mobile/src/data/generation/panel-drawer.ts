@@ -22,6 +22,9 @@ const FATAL_ERROR_CODES: AppErrorCode[] = [
   'storage_read_failed',
 ];
 
+/** The image's bytes, or the reason that there are none. A `skipped` panel keeps its status. */
+type RequestOutcome = Uint8Array | 'failed' | 'skipped';
+
 interface DrawOptions {
   signal: AbortSignal;
   redrawInstruction?: string;
@@ -42,7 +45,7 @@ export function createPanelDrawer(context: DataContext, progress: ProgressTracke
     );
   }
 
-  async function drawPanel(panel: Panel, { signal, redrawInstruction }: DrawOptions): Promise<void> {
+  function requestImage(panel: Panel, { signal, redrawInstruction }: DrawOptions): Promise<Uint8Array> {
     const theme = getTheme(repository.getRecord(panel.lessonId).themeId);
     const request = {
       themeId: theme.id,
@@ -53,20 +56,11 @@ export function createPanelDrawer(context: DataContext, progress: ProgressTracke
       panelIndex: panel.order,
       redrawInstruction,
     };
-    try {
-      const sendRequest = () => api.generateImage(request, signal);
-      const bytes = await sendWithRetries(sendRequest, { requestType: 'image', system, signal });
-      await contentWriter.saveImage(
-        panel.lessonId,
-        panel.id,
-        getImagePath(panel.lessonId, createUuid()),
-        bytes,
-      );
-    } catch (error) {
-      if (panel.imageStatus === 'pending' && !signal.aborted && !isFatalError(error))
-        await markPanelFailed(panel);
-      throw error;
-    }
+    return sendWithRetries(() => api.generateImage(request, signal), {
+      requestType: 'image',
+      system,
+      signal,
+    });
   }
 
   /**
@@ -76,18 +70,38 @@ export function createPanelDrawer(context: DataContext, progress: ProgressTracke
   async function drawPanels(panels: Panel[], options: DrawOptions): Promise<unknown[]> {
     const errors: unknown[] = [];
 
-    async function enqueuePanel(panel: Panel): Promise<void> {
-      progress.panels.setValue(panel.id, 'queued');
-      const result = imageQueue(async () => {
-        if (options.signal.aborted || errors.some(isFatalError)) return;
-        progress.panels.setValue(panel.id, 'drawing');
-        await drawPanel(panel, options).catch((error: unknown) => errors.push(error));
-      });
-      await rejectOnAbort(result, options.signal).finally(() => progress.panels.setValue(panel.id, null));
+    // The error is recorded before the queue slot is released, so that the next panel sees a fatal one.
+    async function runQueuedRequest(panel: Panel): Promise<RequestOutcome> {
+      if (options.signal.aborted || errors.some(isFatalError)) return 'skipped';
+      progress.panels.setValue(panel.id, 'drawing');
+      try {
+        return await requestImage(panel, options);
+      } catch (error) {
+        errors.push(error);
+        return isFatalError(error) ? 'skipped' : 'failed';
+      }
     }
 
-    const idlePanels = panels.filter((panel) => progress.panels.getValue(panel.id) === null);
-    await Promise.all(idlePanels.map(enqueuePanel));
+    // The save runs outside the queue, so that it does not delay the next request.
+    async function drawPanel(panel: Panel): Promise<void> {
+      const { id, lessonId, imageStatus } = panel;
+      progress.panels.setValue(id, 'queued');
+      try {
+        const outcome = await rejectOnAbort(imageQueue(runQueuedRequest, panel), options.signal);
+        if (typeof outcome !== 'string') {
+          await contentWriter.saveImage(lessonId, id, getImagePath(lessonId, createUuid()), outcome);
+        } else if (outcome === 'failed' && imageStatus === 'pending') {
+          await markPanelFailed(panel);
+        }
+      } catch (error) {
+        errors.push(error);
+      } finally {
+        progress.panels.setValue(id, null);
+      }
+    }
+
+    await Promise.all(panels.filter((panel) => progress.panels.getValue(panel.id) === null).map(drawPanel));
+    options.signal.throwIfAborted();
     if (errors.some(isFatalError)) throw errors.find(isFatalError);
     return errors;
   }

@@ -1,4 +1,4 @@
-import { batch, observable } from '@legendapp/state';
+import { batch, observable, ObservableHint } from '@legendapp/state';
 
 import { AppError, type AppErrorCode } from '@/data/errors/app-error';
 import type { Storage } from '@/data/storage/storage';
@@ -35,6 +35,11 @@ export function createLessonRepository(storage: Storage) {
     return record;
   }
 
+  /** Opaque, so that Legend State creates no node per field, which slows the launch of a large library. */
+  function publishRecord(record: LessonRecord): void {
+    records$.assign({ [record.id]: ObservableHint.opaque(record) });
+  }
+
   async function writeRecord(record: LessonRecord): Promise<void> {
     await storage.writeValue(getLessonKey(record.id, 'record'), lessonRecordSchema, record);
   }
@@ -42,7 +47,7 @@ export function createLessonRepository(storage: Storage) {
   async function updateRecord(lessonId: string, changes: Partial<LessonRecord>): Promise<void> {
     const record = { ...getRecord(lessonId), ...changes, updatedAt: new Date().toISOString() };
     await writeRecord(record);
-    records$.assign({ [lessonId]: record });
+    publishRecord(record);
   }
 
   /** Returns `null` before the story is saved. A panel whose image file is missing is `failed`. */
@@ -123,6 +128,7 @@ export function createLessonRepository(storage: Storage) {
     editRecord,
     editContent,
     // These are steps for an operation that holds the queue.
+    publishRecord,
     writeRecord,
     updateRecord,
     readContent,

@@ -1,4 +1,4 @@
-import { batch } from '@legendapp/state';
+import { batch, ObservableHint } from '@legendapp/state';
 
 import { AppError } from '@/data/errors/app-error';
 import { createLoadTracker } from '@/data/storage/load-tracker';
@@ -39,7 +39,9 @@ export function createLibraryLoader({ repository, storage, contentWriter, delete
     records.sort((first, second) => second.sequenceNumber - first.sequenceNumber);
 
     batch(() => {
-      repository.records$.set(Object.fromEntries(records.map((record) => [record.id, record])));
+      repository.records$.set(
+        Object.fromEntries(records.map((record) => [record.id, ObservableHint.opaque(record)])),
+      );
       repository.lessonIds$.set(records.map((record) => record.id));
       repository.unreadableLessons$.set(unreadableLessons);
     });
