@@ -1,4 +1,4 @@
-import { splitSentences } from '@/data/speech/sentences';
+import { splitSentences } from '@/lib/sentences';
 
 import { expect, test } from './support/fixtures';
 import { seedLesson } from './support/seed-lessons';

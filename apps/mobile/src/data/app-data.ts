@@ -5,14 +5,12 @@ import type { DataContext } from './data-context';
 import { createDraftStore } from './draft/draft-store';
 import { createFlashcardStore } from './flashcards/flashcard-store';
 import { createLessonGenerator } from './generation/lesson-generator';
+import { createLessonLibrary } from './lessons/lesson-library';
 import { createLessonStore } from './lessons/lesson-store';
-import { createPanelRedrawer } from './lessons/panel-redrawer';
-import { createProblemReporter } from './lessons/problem-report';
 import { createPdfExporter } from './pdf/pdf-exporter';
 import { createSearchIndex } from './search/search-index';
 import { loadLicenses } from './settings/licenses';
 import { createSettingsStore } from './settings/settings-store';
-import { measureStorageUsage } from './settings/storage-usage';
 import { createSpeechController } from './speech/speech-controller';
 import { createStorage } from './storage/storage';
 import { createSystemState } from './system/system-state';
@@ -28,7 +26,6 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
     system,
     createUuid: services.createUuid,
   };
-  const { repository, loader, editor, deleter } = context;
 
   const generator = createLessonGenerator(context);
   const draft = createDraftStore(context, generator, services.documentPicker);
@@ -36,27 +33,10 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
   const settings = createSettingsStore(storage);
   const speech = createSpeechController(services.speechEngine, system, settings.settings$);
 
-  const lessons = {
-    ...loader,
-    ...editor,
-    lessonIds$: repository.lessonIds$,
-    records$: repository.records$,
-    contents$: repository.contents$,
-    unreadableLessons$: repository.unreadableLessons$,
-    loadContent: repository.loadContent,
-    reportProblem: createProblemReporter(services, repository),
-    deleteLesson: deleter.deleteLesson,
-    deleteAllLessons: () =>
-      deleter.deleteAllLessons().then(draft.removeFile).then(services.sharing.clearCache),
-    getReadingPosition: (lessonId: string) => repository.records$.peek()[lessonId]?.lastPanelIndex ?? 0,
-    measureStorageUsage: (signal: AbortSignal) => measureStorageUsage(context, signal),
-    getImageUri: (imagePath: string) => services.fileStore.getUri(imagePath),
-  };
-
   /** Launch. The Library reports unreadable storage, so no failure is thrown from here. */
   async function loadStoredData(): Promise<void> {
     await Promise.allSettled([
-      loader.loadLibrary(),
+      context.loader.loadLibrary(),
       settings.loadSettings(),
       draft.removeFile(),
       services.sharing.clearCache(),
@@ -66,12 +46,11 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
   return {
     loadStoredData,
     loadLicenses: () => loadLicenses(services.assetStore),
-    lessons,
+    lessons: createLessonLibrary(context, services, draft),
     generator,
-    redrawer: createPanelRedrawer(generator),
     draft,
     flashcards,
-    pdf: createPdfExporter(services, repository),
+    pdf: createPdfExporter(services, context.repository),
     search: createSearchIndex(context),
     settings,
     speech,

@@ -1,4 +1,4 @@
-export interface StoredFile {
+interface StoredFile {
   path: string;
   sizeBytes: number;
 }

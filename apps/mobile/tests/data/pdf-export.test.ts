@@ -78,11 +78,12 @@ describe('the cached copy of an export', () => {
     expect(app.services.sharing.clearCache).toHaveBeenCalledTimes(1);
   });
 
-  it('is deleted with all lessons', async () => {
+  it.each(['deleteLesson', 'deleteAllLessons'] as const)('is deleted by %s', async (method) => {
     const app = await launchApp();
+    const lessonId = await generateLesson(app);
     app.services.sharing.clearCache.mockClear();
 
-    await app.data.lessons.deleteAllLessons();
+    await app.data.lessons[method](lessonId);
 
     expect(app.services.sharing.clearCache).toHaveBeenCalledTimes(1);
   });

@@ -51,7 +51,7 @@ export function PanelTextForm({ panel, onClose }: PanelFormProps) {
 }
 
 export function PanelRedrawForm({ panel, onClose }: PanelFormProps) {
-  const { redrawer } = useAppData();
+  const { generator } = useAppData();
   const redrawPanel = useRedrawPanel(panel);
 
   return (
@@ -62,7 +62,7 @@ export function PanelRedrawForm({ panel, onClose }: PanelFormProps) {
         {
           name: 'instruction',
           label: 'What should change?',
-          initialValue: redrawer.getInstruction(panel.id),
+          initialValue: generator.getRedrawInstruction(panel.id),
           placeholder: 'For example: show it from closer up',
           maxCharacterCount: MAX_REDRAW_INSTRUCTION_LENGTH,
           multiline: true,

@@ -9,7 +9,7 @@ export const REDRAW_OFFLINE_MESSAGE = 'You’re offline — drawing needs a conn
 
 /** The outcome names the panel, because the learner can be elsewhere when it arrives. */
 export function useRedrawPanel(panel: Panel): (instruction?: string) => void {
-  const { redrawer } = useAppData();
+  const { generator } = useAppData();
   const panelName = `Panel ${panel.order + 1}`;
 
   function handleSuccess(): void {
@@ -22,5 +22,5 @@ export function useRedrawPanel(panel: Panel): (instruction?: string) => void {
     showToast(`${panelName} wasn’t redrawn. ${describeError(error).message}.`, 'error');
   }
 
-  return (instruction) => void redrawer.redrawPanel(panel, instruction).then(handleSuccess, handleFailure);
+  return (instruction) => void generator.redrawPanel(panel, instruction).then(handleSuccess, handleFailure);
 }

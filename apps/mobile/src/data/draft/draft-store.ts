@@ -106,3 +106,5 @@ export function createDraftStore(context: DataContext, generator: LessonGenerato
     discardLesson,
   };
 }
+
+export type DraftStore = ReturnType<typeof createDraftStore>;

@@ -3,6 +3,7 @@ import { AppError } from '@/data/errors/app-error';
 import { findLessonIds } from '@/data/lessons/lesson-paths';
 import { createLoadTracker } from '@/data/storage/load-tracker';
 import { waitForDelay } from '@/lib/abort';
+import { splitIntoBatches } from '@/lib/batches';
 
 import type { DeckRepository } from './deck-repository';
 
@@ -25,10 +26,10 @@ export function createDeckLoader({ loader, storage }: DataContext, decks: DeckRe
     }
 
     const lessonIds = findLessonIds(await storage.listKeys(), 'cards');
-    for (let startIndex = 0; startIndex < lessonIds.length; startIndex += DECKS_PER_BATCH) {
+    for (const [batchIndex, batchIds] of splitIntoBatches(lessonIds, DECKS_PER_BATCH).entries()) {
       // A timer, unlike a promise, lets touches and renders run between batches.
-      if (startIndex > 0) await waitForDelay(0);
-      await Promise.all(lessonIds.slice(startIndex, startIndex + DECKS_PER_BATCH).map(decks.loadDeck));
+      if (batchIndex > 0) await waitForDelay(0);
+      await Promise.all(batchIds.map(decks.loadDeck));
     }
 
     const failedCount = lessonIds.filter(hasReadFailure).length;

@@ -4,12 +4,12 @@ import {
   hasStory,
   type LessonContent,
   type LessonRecord,
-  type Panel,
   PROGRESS_STEPS,
 } from '@/data/lessons/lesson-schemas';
 
 import { type NewLesson, storeNewLesson } from './lesson-creation';
 import { createPanelDrawer } from './panel-drawer';
+import { createPanelRedrawer } from './panel-redrawer';
 import { createProgressTracker, type JobProgress } from './progress-tracker';
 import { requestStory } from './story-request';
 
@@ -19,7 +19,7 @@ const GENERATION_TASK = 'generation';
 export function createLessonGenerator(context: DataContext) {
   const { repository, contentWriter, tasks } = context;
   const progress = createProgressTracker();
-  const { drawPanels } = createPanelDrawer(context, progress);
+  const drawer = createPanelDrawer(context, progress);
 
   function updateProgress(lessonId: string, changes: Partial<JobProgress>): void {
     const jobProgress = progress.jobs.getValue(lessonId);
@@ -59,7 +59,7 @@ export function createLessonGenerator(context: DataContext) {
       const content = savedContent ?? (await generateStory(lessonId, signal));
       updateProgress(lessonId, { step: PROGRESS_STEPS.drawing });
       const pendingPanels = content.panels.filter((panel) => panel.imageStatus === 'pending');
-      await drawPanels(pendingPanels, { signal });
+      await drawer.drawPanels(pendingPanels, { signal });
       await repository.editRecord(lessonId, { status: 'ready', progressStep: PROGRESS_STEPS.complete });
     } catch (error) {
       await reportStop(lessonId, {
@@ -91,28 +91,7 @@ export function createLessonGenerator(context: DataContext) {
     return tasks.abortTasks(lessonId, GENERATION_TASK);
   }
 
-  /** Rejects if the image fails; the panel then keeps its previous image. */
-  function redrawPanel(panel: Panel, instruction = ''): Promise<void> {
-    return tasks.runTask(panel.lessonId, `redraw:${panel.id}`, async (signal) => {
-      const errors = await drawPanels([panel], {
-        signal,
-        redrawInstruction: instruction.trim() || undefined,
-      });
-      if (errors.length > 0) throw errors[0];
-    });
-  }
-
-  /** Tries every failed panel, then rejects with the first error, if any. */
-  function redrawFailedPanels(lessonId: string): Promise<void> {
-    return tasks.runTask(lessonId, 'redraw:failed', async (signal) => {
-      const { panels } = await repository.loadContent(lessonId);
-      const failedPanels = panels.filter((panel) => panel.imageStatus === 'failed');
-      const errors = await drawPanels(failedPanels, { signal });
-      if (errors.length > 0) throw errors[0];
-    });
-  }
-
-  return { progress, startLesson, resumeLesson, stopLesson, redrawPanel, redrawFailedPanels };
+  return { progress, startLesson, resumeLesson, stopLesson, ...createPanelRedrawer(context, drawer) };
 }
 
 export type LessonGenerator = ReturnType<typeof createLessonGenerator>;

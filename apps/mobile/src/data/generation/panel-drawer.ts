@@ -108,3 +108,5 @@ export function createPanelDrawer(context: DataContext, progress: ProgressTracke
 
   return { drawPanels };
 }
+
+export type PanelDrawer = ReturnType<typeof createPanelDrawer>;

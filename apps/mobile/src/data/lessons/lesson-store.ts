@@ -2,7 +2,6 @@ import type { Storage } from '@/data/storage/storage';
 
 import { createContentWriter } from './content-writer';
 import { createLessonDeleter } from './lesson-deleter';
-import { createLessonEditor } from './lesson-editor';
 import { createLessonRepository } from './lesson-repository';
 import { createLibraryLoader } from './library-loader';
 import { createTaskRegistry } from './task-registry';
@@ -12,10 +11,9 @@ export function createLessonStore(storage: Storage) {
   const repository = createLessonRepository(storage);
   const tasks = createTaskRegistry();
   const contentWriter = createContentWriter(repository, storage);
-  const editor = createLessonEditor(repository);
   const deleter = createLessonDeleter(repository, storage, tasks);
   const loader = createLibraryLoader({ repository, storage, contentWriter, deleter });
-  return { repository, tasks, contentWriter, editor, deleter, loader };
+  return { repository, tasks, contentWriter, deleter, loader };
 }
 
 export type LessonStore = ReturnType<typeof createLessonStore>;

@@ -1,4 +1,4 @@
-import { splitSentences } from '@/data/speech/sentences';
+import { splitSentences } from '@/lib/sentences';
 
 import { foldText } from './fold-text';
 import type { TranscriptSection } from './search-document';

@@ -2,8 +2,7 @@ import { observable } from '@legendapp/state';
 
 import { type AppErrorCode, getErrorCode } from '@/data/errors/app-error';
 import { clampValue } from '@/lib/geometry';
-
-import { splitSentences } from './sentences';
+import { splitSentences } from '@/lib/sentences';
 
 export interface PlayerOptions {
   /** The narration of each segment: a slide or a chapter. */

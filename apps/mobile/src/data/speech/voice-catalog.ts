@@ -1,6 +1,7 @@
 import { observable } from '@legendapp/state';
 
 import type { SystemState } from '@/data/system/system-state';
+import { waitForDelay } from '@/lib/abort';
 import type { SpeechEngine, Voice } from '@/services/speech-engine';
 
 const LIST_TIMEOUT_MS = 4_000;
@@ -25,7 +26,7 @@ export function createVoiceCatalog(engine: SpeechEngine, system: SystemState) {
     let voices = await requestVoices();
     for (const delayMs of RETRY_DELAYS_MS) {
       if (voices.length > 0) break;
-      await new Promise((resolve) => setTimeout(resolve, delayMs));
+      await waitForDelay(delayMs);
       voices = await requestVoices();
     }
     pendingLoad = null;
