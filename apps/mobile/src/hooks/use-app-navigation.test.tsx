@@ -3,6 +3,8 @@ import { Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { Button } from 'react-native';
 
+import { pressButton } from '@tests/support/press-button';
+
 import { useAppNavigation } from './use-app-navigation';
 
 function IndexRoute() {
@@ -19,10 +21,6 @@ function DetailRoute() {
 }
 
 const ROUTES = { _layout: () => <Stack />, index: IndexRoute, detail: DetailRoute };
-
-async function pressButton(name: RegExp) {
-  await fireEvent.press(screen.getByRole('button', { name }));
-}
 
 it('pushes one screen on a double tap', async () => {
   const result = await renderRouter(ROUTES);

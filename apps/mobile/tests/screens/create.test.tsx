@@ -136,6 +136,15 @@ describe('Focus', () => {
     expect(screen.getByLabelText('Focus')).toHaveDisplayValue(expected);
   });
 
+  it('removes a topic and keeps the text around it', async () => {
+    await chooseFile(await openCreate(), PDF_FILE.name, PDF_FILE.content);
+    await fireEvent.changeText(screen.getByLabelText('Focus'), 'ATP. Key definitions. And NADPH');
+
+    await pressButton('Remove Key definitions');
+
+    expect(screen.getByLabelText('Focus')).toHaveDisplayValue('ATP. And NADPH');
+  });
+
   it('disables Choose a theme over the limit', async () => {
     await chooseFile(await openCreate(), PDF_FILE.name, PDF_FILE.content);
 
@@ -147,10 +156,14 @@ describe('Focus', () => {
   it('is centered in the area that the keyboard leaves', async () => {
     await openCreate();
     const input = await screen.findByLabelText('Focus');
-    await fireEvent(input, 'layout', { nativeEvent: { layout: { y: 500, height: 160 } } });
+    await fireEvent(screen.getByTestId('focus-row'), 'layout', {
+      nativeEvent: { layout: { y: 500, height: 160 } },
+    });
 
     await fireEvent(input, 'focus');
-    await fireEvent(screen.getByTestId('create-form'), 'layout', { nativeEvent: { layout: { width: 320, height: 220 } } });
+    await fireEvent(screen.getByTestId('create-form'), 'layout', {
+      nativeEvent: { layout: { width: 320, height: 220 } },
+    });
 
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 470, animated: true });
   });

@@ -52,14 +52,31 @@ describe('steps', () => {
     const page = within(screen.getByTestId('generating-screen'));
     expect(page.getAllByTestId('thumbnail-image', { includeHiddenElements: true })).toHaveLength(1);
   });
+});
 
-  it('plays a light haptic for a completed step and an error haptic for a failure', async () => {
-    const { listeners, storyResponses } = await renderBeforeStory();
+describe('haptics', () => {
+  it('plays a light impact for a completed step', async () => {
+    const { listeners } = await renderBeforeStory();
 
     await act(() => listeners.onStep('structuring'));
+
+    expect(jest.mocked(playHaptic).mock.calls).toEqual([['light']]);
+  });
+
+  it('plays an error for a failure', async () => {
+    const { storyResponses } = await renderBeforeStory();
+
     await act(() => storyResponses[0]?.reject(createApiError('safety')));
 
-    await waitFor(() => expect(jest.mocked(playHaptic).mock.calls).toEqual([['light'], ['error']]));
+    await waitFor(() => expect(jest.mocked(playHaptic).mock.calls).toEqual([['error']]));
+  });
+
+  it('plays a success for a ready lesson', async () => {
+    const { imageResponse } = await renderWhileDrawing();
+
+    await act(() => imageResponse.resolve(IMAGE_BYTES));
+
+    await waitFor(() => expect(playHaptic).toHaveBeenLastCalledWith('success'));
   });
 });
 

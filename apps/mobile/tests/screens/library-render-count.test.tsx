@@ -1,14 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
 import * as continueReadingBanner from '@/components/library/continue-reading-banner';
-import * as lessonList from '@/components/library/lesson-list';
+import * as libraryList from '@/components/library/library-list';
 import * as lessonRow from '@/components/library/lesson-row';
 import { deferResponses, IMAGE_BYTES } from '@tests/support/fake-api-client';
 import { renderApp } from '@tests/support/render-app';
 import { generateLesson, launchApp } from '@tests/support/test-app';
 
 const renderRow = jest.spyOn(lessonRow, 'LessonRow');
-const renderList = jest.spyOn(lessonList, 'LessonList');
+const renderList = jest.spyOn(libraryList, 'LibraryList');
 const renderBanner = jest.spyOn(continueReadingBanner, 'ContinueReadingBanner');
 
 it('renders only the row of the lesson whose panel was drawn', async () => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import type { AppErrorCode } from '@/data/errors/app-error';
 import { getLessonKey } from '@/data/lessons/lesson-paths';
 import { createApiError, deferResponses } from '@tests/support/fake-api-client';
 import { createFakeDisk } from '@tests/support/fake-disk';
@@ -17,6 +18,13 @@ async function launchWithFailedRead() {
   const disk = createFakeDisk(previousApp.disk.takeSnapshot());
   disk.faults.read = () => true;
   return launchApp({ disk });
+}
+
+async function launchWithFailedLesson(errorCode: AppErrorCode) {
+  const app = await launchApp();
+  app.api.generateLesson.mockRejectedValueOnce(createApiError(errorCode));
+  await generateLesson(app);
+  return app;
 }
 
 function launchWithStoredRecord(storedText: string) {
@@ -117,10 +125,7 @@ describe('Library row', () => {
   });
 
   it('completes a failed lesson on Retry', async () => {
-    const app = await launchApp();
-    app.api.generateLesson.mockRejectedValueOnce(createApiError('rate_limited'));
-    await generateLesson(app);
-    await renderApp(app);
+    await renderApp(await launchWithFailedLesson('rate_limited'));
 
     await pressButton(`Retry ${PROMPT}`);
 
@@ -128,14 +133,23 @@ describe('Library row', () => {
   });
 
   it('returns the request to Create when Retry cannot help', async () => {
-    const app = await launchApp();
-    app.api.generateLesson.mockRejectedValueOnce(createApiError('safety'));
-    await generateLesson(app);
-    await renderApp(app);
+    await renderApp(await launchWithFailedLesson('safety'));
 
     await pressButton(`Edit request for ${PROMPT}`);
 
     expect(await screen.findByDisplayValue(PROMPT)).toBeOnTheScreen();
+  });
+
+  it('keeps the changes to its request when Edit is pressed again', async () => {
+    await renderApp(await launchWithFailedLesson('safety'));
+    await pressButton(`Edit request for ${PROMPT}`);
+    await fireEvent.changeText(await screen.findByDisplayValue(PROMPT), 'Explain leaves');
+    await fireEvent.press(screen.getByRole('tab', { name: 'Library' }));
+
+    await pressButton(`Edit request for ${PROMPT}`);
+
+    expect(await screen.findByDisplayValue('Explain leaves')).toBeOnTheScreen();
+    expect(screen.queryByText('Replace what’s in Create?')).toBeNull();
   });
 
   it('updates its date as time passes', async () => {

@@ -2,16 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getLessonKey } from '@/data/lessons/lesson-paths';
 import { MAX_AUTOPLAY_SECONDS } from '@/data/settings/settings-store';
+import { pressButton } from '@tests/support/press-button';
 import { renderApp } from '@tests/support/render-app';
 import { generateLesson, launchApp, relaunchApp, type TestApp } from '@tests/support/test-app';
 
 // A lesson has 12 images, so it takes 3 MB.
 const IMAGE_SIZE_BYTES = 256 * 1024;
 const SAVE_ERROR = /Your phone couldn’t save this/;
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 let app: TestApp;
 

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
-import { ScreenTitle } from '@/components/ui/top-bar';
+import { ScreenTitle } from '@/components/ui/screen-title';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { isDraftValid } from '@/data/draft/draft';
 import { getTheme } from '@/data/themes/themes';

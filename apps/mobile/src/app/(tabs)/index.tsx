@@ -1,12 +1,12 @@
 import { useValue } from '@legendapp/state/react';
 
 import { EmptyLibrary } from '@/components/library/empty-library';
-import { LessonList } from '@/components/library/lesson-list';
+import { LibraryList } from '@/components/library/library-list';
 import { LibraryReadError } from '@/components/library/library-read-error';
 import { SkeletonRows } from '@/components/library/skeleton-rows';
 import { CenteredScrollView } from '@/components/ui/centered-scroll-view';
 import { Screen } from '@/components/ui/screen';
-import { ScreenTitle } from '@/components/ui/top-bar';
+import { ScreenTitle } from '@/components/ui/screen-title';
 import { useAppData } from '@/hooks/use-app-data';
 
 export default function LibraryScreen() {
@@ -19,7 +19,7 @@ export default function LibraryScreen() {
   if (loadStatus === 'loaded' && items.length > 0) {
     return (
       <Screen testID="library-screen">
-        <LessonList items={items} />
+        <LibraryList items={items} />
       </Screen>
     );
   }

@@ -13,7 +13,7 @@ import { VoiceRow } from '@/components/speech/voice-row';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
-import { ScreenTitle } from '@/components/ui/top-bar';
+import { ScreenTitle } from '@/components/ui/screen-title';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useBottomInsets } from '@/hooks/use-bottom-insets';

@@ -33,7 +33,7 @@ function BubbleShape({ size, path }: { size: Size; path: string }) {
   );
 }
 
-interface SpeechBubbleProps extends Pick<ViewProps, 'style' | 'testID'> {
+interface SpeechBubbleProps extends Pick<ViewProps, 'style'> {
   text: string;
   /** Receives the bubble's measured size. The tail takes no space in the layout. */
   getTail: (size: Size) => BubbleTail;
@@ -41,18 +41,14 @@ interface SpeechBubbleProps extends Pick<ViewProps, 'style' | 'testID'> {
   overline?: { text: string; color: string };
 }
 
-export function SpeechBubble({ text, getTail, overline, style, testID }: SpeechBubbleProps) {
+export function SpeechBubble({ text, getTail, overline, style }: SpeechBubbleProps) {
   const { pageWidth, fontScale } = usePageMetrics();
   const { size, onLayout } = useLayoutSize();
   const metrics = getBubbleMetrics(text, pageWidth, fontScale);
   const { variant, maxTextWidth, paddingHorizontal, paddingVertical } = metrics;
 
   return (
-    <View
-      testID={testID}
-      onLayout={onLayout}
-      style={[{ maxWidth: maxTextWidth + 2 * paddingHorizontal }, style]}
-    >
+    <View onLayout={onLayout} style={[{ maxWidth: maxTextWidth + 2 * paddingHorizontal }, style]}>
       {size && <BubbleShape size={size} path={createBubblePath(size, metrics, getTail(size))} />}
       <View style={{ paddingHorizontal, paddingVertical }}>
         {overline && (

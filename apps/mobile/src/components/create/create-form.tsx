@@ -110,13 +110,12 @@ export function CreateForm({ header, theme, disabled }: CreateFormProps) {
           </FormRow>
         </>
       )}
-      <FormRow disabled={disabled} onLayout={(event) => storeFieldLayout('focus', event)}>
+      <FormRow testID="focus-row" disabled={disabled} onLayout={(event) => storeFieldLayout('focus', event)}>
         <TextField
           label="Focus"
           isOptional
           placeholder="Anything to spend more time on?"
           multiline
-          numberOfLines={isFocusExpanded ? undefined : 1}
           minHeight={isFocusExpanded ? TEXT_AREA_HEIGHT : undefined}
           maxCharacterCount={MAX_FOCUS_LENGTH}
           readOnly={disabled}

@@ -12,30 +12,41 @@ import { ChipRow } from './chip-row';
 
 const TOPICS = ['Key definitions', 'Common mistakes', 'Worked examples', 'Keep it simple'];
 
+function hasTopic(focus: string, topic: string): boolean {
+  return focus.includes(`${topic}.`);
+}
+
+function removeTopic(focus: string, topic: string): string {
+  const remainingParts = focus.split(`${topic}.`).map((part) => part.trim());
+  return remainingParts.join(' ').trim();
+}
+
 export function FocusTopics({ theme, disabled }: { theme: Theme; disabled: boolean }) {
   const { updateDraft } = useAppData().draft;
   const { focus } = useDraft();
 
-  function addTopic(topic: string): void {
+  function toggleTopic(topic: string): void {
     playHaptic('selection');
-    updateDraft({ focus: appendFocusTopic(focus, topic) });
+    updateDraft({
+      focus: hasTopic(focus, topic) ? removeTopic(focus, topic) : appendFocusTopic(focus, topic),
+    });
   }
 
   return (
     <ChipRow>
       {TOPICS.map((topic) => {
-        const isAdded = focus.includes(topic);
+        const isAdded = hasTopic(focus, topic);
         return (
           <Chip
             key={topic}
             label={topic}
-            aria-label={isAdded ? `${topic}, added` : `Add ${topic}`}
+            aria-label={isAdded ? `Remove ${topic}` : `Add ${topic}`}
             icon={isAdded ? Check : Plus}
             theme={theme}
             size="large"
             isSolid={isAdded}
-            disabled={disabled || isAdded}
-            onPress={() => addTopic(topic)}
+            disabled={disabled}
+            onPress={() => toggleTopic(topic)}
           />
         );
       })}

@@ -82,9 +82,6 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
     paddingHorizontal: SPACING.sm,
     fontSize: TEXT_STYLES.body.fontSize,
-    // The caret is the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   cancel: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
 });

@@ -36,6 +36,14 @@ it('closes without an action when the scrim is pressed', async () => {
   await waitFor(() => expect(calls).toEqual(['onClose']));
 });
 
+it('closes when its handle is pressed', async () => {
+  const calls = await renderSheet();
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Dismiss' }));
+
+  await waitFor(() => expect(calls).toEqual(['onClose']));
+});
+
 it('closes on Android back', async () => {
   const calls = await renderSheet();
 

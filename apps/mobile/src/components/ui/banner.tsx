@@ -8,7 +8,7 @@ import { useColors } from '@/hooks/use-colors';
 
 import { Text } from './text';
 
-interface BannerProps extends Pick<ViewProps, 'children' | 'style' | 'testID'> {
+interface BannerProps extends Pick<ViewProps, 'children' | 'style'> {
   tone: 'danger' | 'warning';
   title: string;
   message?: string;
@@ -16,24 +16,12 @@ interface BannerProps extends Pick<ViewProps, 'children' | 'style' | 'testID'> {
 }
 
 /** A notice that screen readers announce when it appears. `children` are its buttons. */
-export function Banner({
-  tone,
-  title,
-  message,
-  icon: Icon = CircleAlert,
-  children,
-  style,
-  testID,
-}: BannerProps) {
+export function Banner({ tone, title, message, icon: Icon = CircleAlert, children, style }: BannerProps) {
   const colors = useColors();
   useAnnouncement(message ? `${title}. ${message}` : title);
 
   return (
-    <View
-      role="alert"
-      testID={testID}
-      style={[styles.banner, { backgroundColor: colors[`${tone}Surface`] }, style]}
-    >
+    <View role="alert" style={[styles.banner, { backgroundColor: colors[`${tone}Surface`] }, style]}>
       <Icon size={20} color={colors[tone]} />
       <View style={styles.content}>
         <Text variant="label" color={tone}>

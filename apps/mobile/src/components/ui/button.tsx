@@ -18,7 +18,7 @@ const BUTTON_SIZES = {
   small: { minHeight: 36, paddingHorizontal: 14, iconSize: 16, textVariant: 'label' },
 } as const;
 
-interface ButtonProps extends Omit<PressableScaleProps, 'children'> {
+export interface ButtonProps extends Omit<PressableScaleProps, 'children'> {
   label: string;
   /** Dimmer text after the label. */
   suffix?: string;

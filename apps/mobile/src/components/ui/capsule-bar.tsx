@@ -1,8 +1,6 @@
-import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
-import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import type { Theme } from '@/data/themes/themes';
 import { CAPSULE_BAR_HEIGHT, useBottomInsets } from '@/hooks/use-bottom-insets';
 import { useColors } from '@/hooks/use-colors';
@@ -10,18 +8,20 @@ import { playHaptic } from '@/lib/haptics';
 
 import { BottomFade } from './bottom-fade';
 import { FloatingSurface } from './floating-surface';
+import { OptionContent, type SelectableOption } from './option-content';
 import { PressableScale } from './pressable-scale';
 import { SelectionIndicator } from './selection-indicator';
-import { Text } from './text';
 import { Transition } from './transition';
 
 const SIDE_MARGIN = SPACING.xl;
 const DEFAULT_MAX_WIDTH = MAX_CONTENT_WIDTH - 2 * SIDE_MARGIN;
+// iOS has no trait for `tab` or `tablist`. VoiceOver announces the children of a `tabbar` as tabs.
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 interface CapsuleBarProps<Value> {
   /** The accessible name of the tab list. */
   label: string;
-  options: readonly { value: Value; label: string; icon: LucideIcon }[];
+  options: readonly SelectableOption<Value>[];
   value: Value;
   /** Also called when the selected option is pressed again. */
   onSelect: (value: Value) => void;
@@ -59,36 +59,29 @@ export function CapsuleBar<Value extends string>({
     >
       <BottomFade style={styles.fade} />
       <FloatingSurface style={[styles.bar, { maxWidth, backgroundColor: colors.surfaceElevated }]}>
-        <View role="tablist" aria-label={label} style={styles.tabs}>
+        <View accessibilityRole={TAB_LIST_ROLE} collapsable={false} aria-label={label} style={styles.tabs}>
           <SelectionIndicator
             options={options}
             value={value}
             style={{ backgroundColor: theme?.primaryColor ?? colors.surfaceStrong }}
           />
-          {options.map(({ icon: Icon, ...option }) => {
-            const isSelected = option.value === value;
-            const color = isSelected ? selectedColor : 'textSecondary';
-            return (
-              <PressableScale
-                key={option.value}
-                role="tab"
-                aria-selected={isSelected}
-                disabled={!isVisible}
-                onPress={() => selectValue(option.value)}
-                style={styles.tab}
-              >
-                <Icon size={22} color={colors[color]} />
-                <Text
-                  variant="tabLabel"
-                  color={color}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-                >
-                  {option.label}
-                </Text>
-              </PressableScale>
-            );
-          })}
+          {options.map((option) => (
+            <PressableScale
+              key={option.value}
+              role="tab"
+              aria-selected={option.value === value}
+              disabled={!isVisible}
+              onPress={() => selectValue(option.value)}
+              style={styles.tab}
+            >
+              <OptionContent
+                option={option}
+                color={option.value === value ? selectedColor : 'textSecondary'}
+                iconSize={22}
+                textVariant="tabLabel"
+              />
+            </PressableScale>
+          ))}
         </View>
       </FloatingSurface>
     </Transition>

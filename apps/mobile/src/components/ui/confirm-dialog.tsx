@@ -10,7 +10,6 @@ interface ConfirmDialogProps extends Pick<
 > {
   confirmLabel: string;
   cancelLabel?: string;
-  confirmVariant?: 'destructive' | 'primary';
   /** Called after `onClose`, once the dialog is dismissed. */
   onConfirm: () => void;
   onClose: () => void;
@@ -19,7 +18,6 @@ interface ConfirmDialogProps extends Pick<
 export function ConfirmDialog({
   confirmLabel,
   cancelLabel = 'Cancel',
-  confirmVariant = 'destructive',
   onConfirm,
   onClose,
   ...dialogProps
@@ -34,7 +32,7 @@ export function ConfirmDialog({
           <Button label={cancelLabel} variant="tonal" size="dialog" onPress={modal.dismiss} />
           <Button
             label={confirmLabel}
-            variant={confirmVariant}
+            variant="destructive"
             size="dialog"
             onPress={() => modal.dismiss(onConfirm)}
           />

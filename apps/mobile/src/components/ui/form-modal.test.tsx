@@ -1,5 +1,7 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@tests/support/press-button';
+
 import { FormModal } from './form-modal';
 
 jest.useFakeTimers();
@@ -10,10 +12,6 @@ async function renderEditedForm(text: string) {
   await render(<FormModal title="Rename lesson" fields={[field]} {...callbacks} />);
   await fireEvent.changeText(screen.getByLabelText('Title'), text);
   return callbacks;
-}
-
-async function pressButton(name: string) {
-  await fireEvent.press(screen.getByRole('button', { name }));
 }
 
 it('saves trimmed values', async () => {

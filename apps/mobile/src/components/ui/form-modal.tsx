@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
+import { describeError } from '@/data/errors/error-descriptions';
 import { useModal } from '@/hooks/use-modal';
 import { playHaptic } from '@/lib/haptics';
 import { countCharacters } from '@/lib/text';
@@ -61,24 +62,26 @@ export function FormModal<Name extends string>({
 }: FormModalProps<Name>) {
   const modal = useModal(onClose);
   const [editedValues, setEditedValues] = useState<Record<string, string>>({});
-  const [saveStatus, setSaveStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
+  const [isSaving, setIsSaving] = useState(false);
+  const [saveError, setSaveError] = useState<unknown>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const getTrimmedValue = (field: FormField) => (editedValues[field.name] ?? field.initialValue).trim();
   const isValid = fields.every((field) => isValueValid(field, getTrimmedValue(field)));
   const hasChanges = fields.some((field) => getTrimmedValue(field) !== field.initialValue.trim());
-  const isSaving = saveStatus === 'saving';
 
   async function saveValues(): Promise<void> {
     if (!isValid || isSaving) return;
     const values = Object.fromEntries(fields.map((field) => [field.name, getTrimmedValue(field)]));
-    setSaveStatus('saving');
+    setIsSaving(true);
+    setSaveError(null);
     try {
       await onSave(values as Record<Name, string>);
       modal.dismiss();
-    } catch {
+    } catch (error) {
       playHaptic('error');
-      setSaveStatus('failed');
+      setSaveError(error);
+      setIsSaving(false);
     }
   }
 
@@ -91,11 +94,11 @@ export function FormModal<Name extends string>({
   const Container = presentation === 'dialog' ? Dialog : Sheet;
   const footer = (
     <View style={styles.footer}>
-      {saveStatus === 'failed' && (
+      {saveError !== null && (
         <Banner
           tone="danger"
           title="Couldn’t save your changes"
-          message="Your text is still here. Check that your phone has free space, then try again."
+          message={`Your text is still here. ${describeError(saveError).advice}`}
         />
       )}
       <ButtonRow>

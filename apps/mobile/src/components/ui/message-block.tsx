@@ -8,7 +8,7 @@ import { useColors } from '@/hooks/use-colors';
 
 import { Text } from './text';
 
-interface MessageBlockProps extends Pick<ViewProps, 'children' | 'style' | 'testID'> {
+interface MessageBlockProps extends Pick<ViewProps, 'children' | 'style'> {
   title: string;
   titleVariant?: 'title1' | 'title2';
   message: string;
@@ -28,13 +28,12 @@ export function MessageBlock({
   isError = false,
   children,
   style,
-  testID,
 }: MessageBlockProps) {
   const colors = useColors();
   useAnnouncement(isError ? `${title}. ${message}` : null);
 
   return (
-    <View testID={testID} style={[styles.block, style]}>
+    <View style={[styles.block, style]}>
       {illustration}
       {Icon && (
         <View

@@ -62,11 +62,13 @@ export function ModalFrame({
             testID="modal-scrim"
             tabIndex={-1}
             onPress={requestClose}
-            style={[styles.scrim, { backgroundColor: colors[scrimColor] }]}
+            style={[styles.fill, { backgroundColor: colors[scrimColor] }]}
           />
         </Transition>
         <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+          {/* A layout-only view is flattened, and would not receive VoiceOver's escape gesture. */}
           <View
+            collapsable={false}
             onAccessibilityEscape={requestClose}
             style={[styles.overlay, styles.content, { marginTop: insets.top }, style]}
           >
@@ -80,7 +82,6 @@ export function ModalFrame({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  scrim: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   overlay: { flex: 1, pointerEvents: 'box-none' },
   content: { alignItems: 'center', padding: SPACING.sm },
 });

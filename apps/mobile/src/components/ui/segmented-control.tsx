@@ -1,22 +1,20 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { DISABLED_OPACITY, MIN_TOUCH_TARGET, RADII } from '@/constants/layout';
 import { SEGMENT_SHADOW } from '@/constants/shadows';
-import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 import { playHaptic } from '@/lib/haptics';
 
+import { OptionContent, type SelectableOption } from './option-content';
 import { PressableScale } from './pressable-scale';
 import { SelectionIndicator } from './selection-indicator';
-import { Text } from './text';
 
 const TRACK_PADDING = 3;
 
 interface SegmentedControlProps<Value> extends Pick<ViewProps, 'style'> {
   /** The accessible name of the group. */
   label: string;
-  options: readonly { value: Value; label: string; icon?: LucideIcon }[];
+  options: readonly SelectableOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
   /** For use on a `surface`, as in a ListRow: a contrasting track and smaller labels. */
@@ -54,30 +52,23 @@ export function SegmentedControl<Value extends string | number>({
             marginVertical: TRACK_PADDING,
           }}
         />
-        {options.map(({ icon: Icon, ...option }) => {
-          const isSelected = option.value === value;
-          const color = isSelected ? 'textPrimary' : 'textSecondary';
-          return (
-            <PressableScale
-              key={option.value}
-              role="radio"
-              aria-checked={isSelected}
-              disabled={disabled}
-              onPress={() => selectValue(option.value)}
-              style={styles.segment}
-            >
-              {Icon && <Icon size={18} color={colors[color]} />}
-              <Text
-                variant={isInset ? 'chipLabel' : 'label'}
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              >
-                {option.label}
-              </Text>
-            </PressableScale>
-          );
-        })}
+        {options.map((option) => (
+          <PressableScale
+            key={option.value}
+            role="radio"
+            aria-checked={option.value === value}
+            disabled={disabled}
+            onPress={() => selectValue(option.value)}
+            style={styles.segment}
+          >
+            <OptionContent
+              option={option}
+              color={option.value === value ? 'textPrimary' : 'textSecondary'}
+              iconSize={18}
+              textVariant={isInset ? 'chipLabel' : 'label'}
+            />
+          </PressableScale>
+        ))}
       </View>
     </View>
   );

@@ -16,7 +16,9 @@ export function SelectionIndicator<Value>({ options, value, style }: SelectionIn
   const selectedIndex = options.findIndex((option) => option.value === value);
   const widthPercent = 100 / options.length;
   const position = useSharedValue(selectedIndex);
-  const positionStyle = useAnimatedStyle(() => ({ left: `${position.get() * widthPercent}%` as const }));
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${position.get() * 100}%` as const }],
+  }));
 
   useEffect(() => {
     position.set(withSpring(selectedIndex, SPRING_CONFIG));
@@ -26,5 +28,5 @@ export function SelectionIndicator<Value>({ options, value, style }: SelectionIn
 }
 
 const styles = StyleSheet.create({
-  indicator: { position: 'absolute', top: 0, bottom: 0, borderRadius: RADII.round },
+  indicator: { position: 'absolute', top: 0, bottom: 0, left: 0, borderRadius: RADII.round },
 });

@@ -4,7 +4,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/layout';
+import { getHitSlop, MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/layout';
 import { SPRING_CONFIG } from '@/constants/motion';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useBottomInsets } from '@/hooks/use-bottom-insets';
@@ -12,9 +12,11 @@ import { useColors } from '@/hooks/use-colors';
 import { useKeyboardVisible } from '@/hooks/use-keyboard-visible';
 
 import { ModalFrame, type ModalContainerProps } from './modal-frame';
+import { PressableScale } from './pressable-scale';
 import { Text } from './text';
 import { Transition } from './transition';
 
+const HANDLE_HEIGHT = 5;
 const HIDDEN_OFFSET = 320;
 const CLOSE_DRAG_DISTANCE = 80;
 const CLOSE_DRAG_VELOCITY = 800;
@@ -63,7 +65,14 @@ export function Sheet({ modal, title, header, footer, onRequestClose, children }
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.header}>
-              <View style={[styles.dragHandle, { backgroundColor: colors.borderStrong }]} />
+              <PressableScale
+                aria-label="Dismiss"
+                hitSlop={getHitSlop(HANDLE_HEIGHT)}
+                onPress={requestClose}
+                style={styles.handleButton}
+              >
+                <View style={[styles.handle, { backgroundColor: colors.borderStrong }]} />
+              </PressableScale>
               {header ?? (
                 <Text
                   variant="title2"
@@ -96,7 +105,8 @@ const styles = StyleSheet.create({
   sheet: { flexShrink: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   card: { flexShrink: 1, borderRadius: RADII.modal },
   header: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },
-  dragHandle: { alignSelf: 'center', width: 36, height: 5, borderRadius: RADII.round, opacity: 0.6 },
+  handleButton: { alignSelf: 'center' },
+  handle: { width: 36, height: HANDLE_HEIGHT, borderRadius: RADII.round, opacity: 0.6 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   footer: { paddingTop: SPACING.lg, paddingHorizontal: SPACING.lg },
 });

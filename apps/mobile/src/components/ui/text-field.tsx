@@ -137,9 +137,6 @@ const styles = StyleSheet.create({
     paddingVertical: 14 - BORDER_WIDTH,
     paddingHorizontal: SPACING.lg - BORDER_WIDTH,
     fontSize: TEXT_STYLES.body.fontSize,
-    // The box's border is the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   // iOS misplaces the text of a single-line input that has a lineHeight.
   multilineInput: { maxHeight: MAX_INPUT_HEIGHT, lineHeight: 24, textAlignVertical: 'top' },

@@ -58,18 +58,6 @@ export function TopBar({
   );
 }
 
-/** The header of a tab screen. */
-export function ScreenTitle({ title, trailing }: { title: string; trailing?: ReactNode }) {
-  return (
-    <View style={styles.bar}>
-      <Text variant="display" role="heading" style={styles.title}>
-        {title}
-      </Text>
-      {trailing}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   bar: {
     zIndex: 1,

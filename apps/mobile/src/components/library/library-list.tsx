@@ -7,7 +7,7 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { DueCardsBanner } from '@/components/flashcards/due-cards-banner';
 import { Text } from '@/components/ui/text';
-import { ScreenTitle } from '@/components/ui/top-bar';
+import { ScreenTitle } from '@/components/ui/screen-title';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import type { UnreadableLesson } from '@/data/lessons/lesson-repository';
 import { useBottomInsets } from '@/hooks/use-bottom-insets';
@@ -47,7 +47,7 @@ function ListHeader({ lessonCount }: { lessonCount: number }) {
   );
 }
 
-export function LessonList({ items }: { items: LibraryItem[] }) {
+export function LibraryList({ items }: { items: LibraryItem[] }) {
   const { barInset } = useBottomInsets();
   const scrollOffset = useSharedValue(0);
   const [selectedLessonId, setSelectedLessonId] = useState<string | null>(null);

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { showErrorToast } from '@/components/ui/error-toast';
+import { type Draft, hasDraftInput } from '@/data/draft/draft';
+import { useAppData } from '@/hooks/use-app-data';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+
+interface FillDraftButtonProps extends Omit<ButtonProps, 'onPress' | 'isLoading'> {
+  fillDraft: () => Promise<void>;
+  /** If it returns true, Create opens with its current input. */
+  isAlreadyFilled?: (draft: Draft) => boolean;
+}
+
+/** Opens Create with a request. It asks before that overwrites what the learner entered there. */
+export function FillDraftButton({ fillDraft, isAlreadyFilled, ...buttonProps }: FillDraftButtonProps) {
+  const { draft$ } = useAppData().draft;
+  const { goToCreate } = useAppNavigation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [isFilling, setIsFilling] = useState(false);
+
+  function replaceDraft(): void {
+    setIsFilling(true);
+    void fillDraft()
+      .then(goToCreate, showErrorToast)
+      .finally(() => setIsFilling(false));
+  }
+
+  function handlePress(): void {
+    Keyboard.dismiss();
+    const draft = draft$.peek();
+    if (!hasDraftInput(draft)) replaceDraft();
+    else if (isAlreadyFilled?.(draft)) goToCreate();
+    else setIsConfirming(true);
+  }
+
+  return (
+    <>
+      <Button {...buttonProps} isLoading={isFilling} onPress={handlePress} />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Replace what’s in Create?"
+          message="You’ve started another request there. This one will take its place."
+          cancelLabel="Keep it"
+          confirmLabel="Replace"
+          onConfirm={replaceDraft}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

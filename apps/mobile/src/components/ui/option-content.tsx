@@ -1,0 +1,34 @@
+import type { LucideIcon } from 'lucide-react-native';
+
+import type { ColorToken } from '@/constants/colors';
+import { MAX_BAR_FONT_SCALE, type TextVariant } from '@/constants/typography';
+import { useColors } from '@/hooks/use-colors';
+
+import { Text } from './text';
+
+export interface SelectableOption<Value> {
+  value: Value;
+  label: string;
+  icon?: LucideIcon;
+}
+
+interface OptionContentProps {
+  option: SelectableOption<unknown>;
+  color: ColorToken;
+  iconSize: number;
+  textVariant: TextVariant;
+}
+
+/** The icon and label of a tab or segment. */
+export function OptionContent({ option, color, iconSize, textVariant }: OptionContentProps) {
+  const colors = useColors();
+  const { icon: Icon, label } = option;
+  return (
+    <>
+      {Icon && <Icon size={iconSize} color={colors[color]} />}
+      <Text variant={textVariant} color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {label}
+      </Text>
+    </>
+  );
+}
