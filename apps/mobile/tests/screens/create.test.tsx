@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 
 import { PAGE_COLORS } from '@/constants/colors';
 import { pressButton } from '@tests/support/press-button';
@@ -177,4 +177,14 @@ it('disables Create under a banner while offline', async () => {
 
   expect(screen.getByText("You're offline — generation needs a connection")).toBeOnTheScreen();
   expect(getThemeButton()).toBeDisabled();
+});
+
+it('dismisses the keyboard of a field that going offline disables', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  const app = await openCreate();
+  await fireEvent(await screen.findByLabelText('Focus'), 'focus');
+
+  await act(() => app.services.systemMonitor.setOnline(false));
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

@@ -57,6 +57,10 @@ export function CreateForm({ header, theme, disabled }: CreateFormProps) {
     if (disabled) scrollViewProps.ref.current?.scrollTo({ y: 0, animated: false });
   }, [disabled, scrollViewProps.ref]);
 
+  useEffect(() => {
+    if (disabled && editedField !== null) Keyboard.dismiss();
+  }, [disabled, editedField]);
+
   function selectSourceType(nextSourceType: Draft['sourceType']): void {
     // A focused input emits no blur event when it unmounts.
     setEditedField(null);
