@@ -1,12 +1,10 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
+import { SubmissionNotice } from '@/components/create/submission-notice';
 import { useDraftSubmission } from '@/components/create/use-draft-submission';
 import { ThemeGrid } from '@/components/themes/theme-grid';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { ErrorBanner } from '@/components/ui/error-banner';
 import { Footer } from '@/components/ui/footer';
-import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TopBar } from '@/components/ui/top-bar';
@@ -37,15 +35,7 @@ export default function ThemePickerScreen() {
       />
       <ThemeGrid selectedThemeId={theme.id} onSelect={(themeId) => updateDraft({ themeId })} />
       <Footer>
-        {!isValid && (
-          <Banner
-            tone="warning"
-            title="There’s nothing to generate yet"
-            message="Go back to choose a file or ask a question."
-          />
-        )}
-        {!isOnline && <OfflineBanner />}
-        {isOnline && error !== null && <ErrorBanner error={error} />}
+        <SubmissionNotice isValid={isValid} isOnline={isOnline} error={error} />
         <Text
           variant="footnote"
           color="textSecondary"

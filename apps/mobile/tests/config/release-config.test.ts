@@ -64,6 +64,10 @@ describe('release configuration', () => {
     },
   );
 
+  it('does not mirror its layout on Android', () => {
+    expect(android.manifest.manifest.application[0].$['android:supportsRtl']).toBe('false');
+  });
+
   it('declares no Android foreground service', () => {
     expect(JSON.stringify(android.manifest)).not.toContain('FOREGROUND_SERVICE');
   });

@@ -1,15 +1,10 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { GuideMessage } from '@/components/art/guide-message';
 import { CreateForm } from '@/components/create/create-form';
-import { getGuideLine } from '@/components/create/guide-lines';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
-import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen } from '@/components/ui/screen';
-import { ScreenTitle } from '@/components/ui/screen-title';
-import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { isDraftValid } from '@/data/draft/draft';
 import { getTheme } from '@/data/themes/themes';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -28,18 +23,9 @@ export default function CreateScreen() {
     pushRoute('/theme-picker');
   }
 
-  const header = (
-    <>
-      <ScreenTitle title="Create" />
-      <View style={styles.guide}>
-        {isOnline ? <GuideMessage theme={theme} text={getGuideLine(draft)} /> : <OfflineBanner />}
-      </View>
-    </>
-  );
-
   return (
     <Screen testID="create-screen" avoidsKeyboard>
-      <CreateForm header={header} theme={theme} disabled={!isOnline} />
+      <CreateForm theme={theme} disabled={!isOnline} />
       <Footer isAboveTabBar>
         <Button
           label="Choose a theme"
@@ -52,13 +38,3 @@ export default function CreateScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  guide: {
-    minHeight: 92,
-    justifyContent: 'center',
-    marginTop: SPACING.sm,
-    marginBottom: SPACING.xs,
-    marginHorizontal: PAGE_MARGIN,
-  },
-});

@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/layout';
 import { getHardShadow } from '@/constants/shadows';
 import type { TextVariant } from '@/constants/typography';
 
-interface CaptionBoxProps extends Omit<ViewProps, 'children'> {
+interface CaptionBoxProps extends Omit<ViewProps, 'children'>, Pick<TextProps, 'allowFontScaling'> {
   text: string;
   variant?: TextVariant;
   align?: 'center';
@@ -20,13 +20,20 @@ export function CaptionBox({
   variant = 'caption',
   align,
   hasShadow = false,
+  allowFontScaling,
   textStyle,
   style,
   ...viewProps
 }: CaptionBoxProps) {
   return (
     <View {...viewProps} style={[styles.box, hasShadow && styles.shadow, style]}>
-      <Text variant={variant} color="outline" align={align} style={textStyle}>
+      <Text
+        variant={variant}
+        color="outline"
+        align={align}
+        allowFontScaling={allowFontScaling}
+        style={textStyle}
+      >
         {text}
       </Text>
     </View>

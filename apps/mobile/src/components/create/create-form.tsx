@@ -1,6 +1,6 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
-import { type ReactNode, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -17,6 +17,7 @@ import type { Theme } from '@/data/themes/themes';
 import { useAppData } from '@/hooks/use-app-data';
 import { useDraft } from '@/hooks/use-draft';
 
+import { CreateHeader } from './create-header';
 import { FileSource } from './file-source';
 import { FocusTopics } from './focus-topics';
 import { PromptSuggestions } from './prompt-suggestions';
@@ -36,13 +37,11 @@ function FormRow({ disabled, style, ...viewProps }: ViewProps & { disabled: bool
 }
 
 interface CreateFormProps {
-  /** Scrolls with the fields, so that it leaves them room above the keyboard. */
-  header: ReactNode;
   theme: Theme;
   disabled: boolean;
 }
 
-export function CreateForm({ header, theme, disabled }: CreateFormProps) {
+export function CreateForm({ theme, disabled }: CreateFormProps) {
   const { updateDraft } = useAppData().draft;
   const { sourceType, prompt, file, focus } = useDraft();
   const invalidField = sourceType === 'file' && file?.rejection ? 'file' : null;
@@ -77,7 +76,8 @@ export function CreateForm({ header, theme, disabled }: CreateFormProps) {
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      {header}
+      {/* Scrolls with the fields, so that it leaves them room above the keyboard. */}
+      <CreateHeader theme={theme} />
       <SegmentedControl
         label="Source"
         options={SOURCE_OPTIONS}

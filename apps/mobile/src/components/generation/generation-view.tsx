@@ -15,6 +15,7 @@ import { getTheme } from '@/data/themes/themes';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useLessonContent } from '@/hooks/use-lesson';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
 
 import { DiscardDialog } from './discard-dialog';
 import { GenerationActions } from './generation-actions';
@@ -26,7 +27,7 @@ import { useGenerationHaptics } from './use-generation-haptics';
 
 /** The height of the system bars, top bar, status, steps and footer. */
 const RESERVED_HEIGHT = 480;
-/** With less room than this, the page follows the steps, so that they stay in view. */
+/** With less room than this, or with large text, the page follows the steps, so that they stay in view. */
 const MIN_LEADING_PAGE_SIZE = 200;
 
 interface GenerationViewProps {
@@ -45,7 +46,8 @@ export function GenerationView({ state, isDiscarding, onDiscard }: GenerationVie
   const [isConfirming, setIsConfirming] = useState(false);
   const theme = getTheme(record.themeId);
   const maxPageSize = useWindowDimensions().height - RESERVED_HEIGHT;
-  const isPageLeading = maxPageSize >= MIN_LEADING_PAGE_SIZE;
+  const { isLargeText } = usePageMetrics();
+  const isPageLeading = !isLargeText && maxPageSize >= MIN_LEADING_PAGE_SIZE;
   const pageProps = { title: record.title, theme, panels: content?.panels, isRunning: phase === 'running' };
   useGenerationHaptics(state);
 

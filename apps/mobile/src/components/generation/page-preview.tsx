@@ -55,6 +55,7 @@ function ThemeSample({ theme, isRunning }: { theme: Theme; isRunning: boolean })
       <CaptionBox
         text={isRunning ? 'Coming right up…' : 'To be continued…'}
         variant="bubble"
+        allowFontScaling={false}
         style={styles.caption}
       />
     </View>

@@ -13,20 +13,19 @@ const COVER_WIDTH = 80;
 interface DeleteLessonDialogProps {
   /** Can be the ID of an unreadable lesson, which has no record. */
   lessonId: string;
-  onDeleted?: () => void;
+  /** Called at confirmation, so that a screen can close before its lesson is gone. */
+  onDelete?: () => void;
   onClose: () => void;
 }
 
-export function DeleteLessonDialog({ lessonId, onDeleted, onClose }: DeleteLessonDialogProps) {
+export function DeleteLessonDialog({ lessonId, onDelete, onClose }: DeleteLessonDialogProps) {
   const { lessons } = useAppData();
   const record = useLessonRecord(lessonId);
   const lessonName = record ? `“${record.title}”` : 'This lesson';
 
   function deleteLesson(): void {
-    lessons.deleteLesson(lessonId).then(() => {
-      showToast('Lesson deleted');
-      onDeleted?.();
-    }, showErrorToast);
+    onDelete?.();
+    lessons.deleteLesson(lessonId).then(() => showToast('Lesson deleted'), showErrorToast);
   }
 
   return (

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Halftone } from '@/components/art/halftone';
-import { LessonCover } from '@/components/art/lesson-cover';
+import { COVER_HEIGHT_RATIO, LessonCover } from '@/components/art/lesson-cover';
 import { SpeechBubble } from '@/components/art/speech-bubble';
 import { Button } from '@/components/ui/button';
 import { MessageBlock } from '@/components/ui/message-block';
@@ -29,21 +29,24 @@ const SAMPLE_COVERS = [
 
 const COVER_WIDTH_RATIO = 0.42;
 const MIN_COVER_WIDTH = 72;
-/** The window height that the bars, the text and the button need. */
-const RESERVED_HEIGHT = 470;
+/** The window height that the bars, the gaps and the button need. */
+const RESERVED_HEIGHT = 395;
+/** At font scale 1. Both the line height and the line count grow with the scale. */
+const TEXT_HEIGHT = 75;
 const BUBBLE_HEIGHT = 120;
-const MIN_WINDOW_HEIGHT_WITH_BUBBLE = 740;
+const MIN_HEIGHT_WITH_BUBBLE = 270;
 
 /** Shrinks on a short screen, so that the button below it stays in view. */
 function CoverIllustration() {
-  const { pageWidth } = usePageMetrics();
+  const { pageWidth, fontScale } = usePageMetrics();
   const { height: windowHeight } = useWindowDimensions();
   const { themeText } = useThemeColors(getTheme('pirates'));
-  const hasBubble = windowHeight >= MIN_WINDOW_HEIGHT_WITH_BUBBLE;
-  const availableHeight = windowHeight - RESERVED_HEIGHT - (hasBubble ? BUBBLE_HEIGHT : 0);
+  const availableHeight = windowHeight - RESERVED_HEIGHT - TEXT_HEIGHT * fontScale ** 2;
+  const hasBubble = availableHeight >= MIN_HEIGHT_WITH_BUBBLE * fontScale;
+  const maxCoverHeight = availableHeight - (hasBubble ? BUBBLE_HEIGHT * fontScale : 0);
   const coverWidth = Math.max(
     MIN_COVER_WIDTH,
-    Math.min(COVER_WIDTH_RATIO * pageWidth, availableHeight / 1.5),
+    Math.min(COVER_WIDTH_RATIO * pageWidth, maxCoverHeight / COVER_HEIGHT_RATIO),
   );
 
   return (

@@ -47,13 +47,13 @@ function SheetHeader({ record }: { record: LessonRecord }) {
 interface LessonActionsProps {
   lessonId: string;
   extraActions?: SheetAction[];
-  onDeleted?: () => void;
+  onDelete?: () => void;
   /** Called once the sheet, and any dialog that it opened, has closed. It must unmount this component. */
   onClose: () => void;
 }
 
 /** A lesson's action sheet and its dialogs. Open while mounted. */
-export function LessonActions({ lessonId, extraActions = [], onDeleted, onClose }: LessonActionsProps) {
+export function LessonActions({ lessonId, extraActions = [], onDelete, onClose }: LessonActionsProps) {
   const { lessons } = useAppData();
   const record = useLessonRecord(lessonId);
   const { sharePdf, isSharing } = useSharePdf(lessonId);
@@ -69,7 +69,7 @@ export function LessonActions({ lessonId, extraActions = [], onDeleted, onClose 
   if (isClosed) return null;
 
   if (openModal === 'delete') {
-    return <DeleteLessonDialog lessonId={lessonId} onDeleted={onDeleted} onClose={closeModal} />;
+    return <DeleteLessonDialog lessonId={lessonId} onDelete={onDelete} onClose={closeModal} />;
   }
 
   if (openModal === 'rename') {

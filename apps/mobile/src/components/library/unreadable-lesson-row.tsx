@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionSheet } from '@/components/ui/action-sheet';
-import { MessageBlock } from '@/components/ui/message-block';
 import { Text } from '@/components/ui/text';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
 import type { UnreadableLesson } from '@/data/lessons/lesson-repository';
@@ -43,7 +42,7 @@ export function UnreadableLessonRow({ lessonId, errorCode }: UnreadableLesson) {
       {openModal === 'sheet' && (
         <ActionSheet
           title={TITLE}
-          header={<MessageBlock title={message} message={advice} />}
+          message={`${message}. ${advice}`}
           actions={[
             { label: 'Delete', icon: Trash2, isDestructive: true, onPress: () => setOpenModal('delete') },
           ]}

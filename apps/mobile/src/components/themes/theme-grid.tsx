@@ -10,6 +10,13 @@ import { playHaptic } from '@/lib/haptics';
 import { ThemeCard } from './theme-card';
 
 const COLUMN_GAP = SPACING.lg;
+/** At font scale 1. A narrower card would break the longest theme name inside a word. */
+const MIN_CARD_WIDTH = 120;
+
+function getCardWidth(gridWidth: number, fontScale: number): number {
+  const columnWidth = Math.floor((gridWidth - COLUMN_GAP) / 2);
+  return columnWidth >= MIN_CARD_WIDTH * fontScale ? columnWidth : gridWidth;
+}
 
 interface ThemeGridProps {
   selectedThemeId: string;
@@ -18,10 +25,10 @@ interface ThemeGridProps {
   bottomInset?: number;
 }
 
-/** All themes in two scrolling columns. It opens with the selected theme in view. */
+/** All themes in two scrolling columns, or one with large text. It opens with the selected theme in view. */
 export function ThemeGrid({ selectedThemeId, onSelect, bottomInset = 0 }: ThemeGridProps) {
-  const { pageWidth } = usePageMetrics();
-  const cardWidth = Math.floor((pageWidth - 2 * PAGE_MARGIN - COLUMN_GAP) / 2);
+  const { pageWidth, fontScale } = usePageMetrics();
+  const cardWidth = getCardWidth(pageWidth - 2 * PAGE_MARGIN, fontScale);
   const [initialThemeId] = useState(selectedThemeId);
   const [initialCardLayout, setInitialCardLayout] = useState<LayoutRectangle | null>(null);
   const scrollViewProps = useScrollIntoView(initialCardLayout, { isAnimated: false });

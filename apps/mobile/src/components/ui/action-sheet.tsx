@@ -5,6 +5,7 @@ import { useModal } from '@/hooks/use-modal';
 import { ListGroup } from './list-group';
 import { ListRow } from './list-row';
 import { Sheet, type SheetProps } from './sheet';
+import { Text } from './text';
 
 export interface SheetAction {
   label: string;
@@ -17,11 +18,12 @@ export interface SheetAction {
 }
 
 interface ActionSheetProps extends Pick<SheetProps, 'title' | 'header'> {
+  message?: string;
   actions: SheetAction[];
   onClose: () => void;
 }
 
-export function ActionSheet({ actions, onClose, ...sheetProps }: ActionSheetProps) {
+export function ActionSheet({ message, actions, onClose, ...sheetProps }: ActionSheetProps) {
   const modal = useModal(onClose);
   const groups = [
     actions.filter((action) => !action.isDestructive),
@@ -30,6 +32,11 @@ export function ActionSheet({ actions, onClose, ...sheetProps }: ActionSheetProp
 
   return (
     <Sheet {...sheetProps} modal={modal}>
+      {message ? (
+        <Text variant="callout" color="textSecondary" align="center">
+          {message}
+        </Text>
+      ) : null}
       {groups.map((group, groupIndex) => (
         <ListGroup key={groupIndex}>
           {group.map((action) => (

@@ -71,7 +71,14 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  chip: { flexDirection: 'row', alignItems: 'center', gap: 5, maxWidth: '100%', borderRadius: RADII.round },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingVertical: 3,
+    maxWidth: '100%',
+    borderRadius: RADII.round,
+  },
   label: { flexShrink: 1 },
   largeLabel: { fontSize: 14 },
 });

@@ -33,7 +33,7 @@ export default function LessonScreen() {
         <LessonActions
           lessonId={lessonId}
           extraActions={reportActions}
-          onDeleted={goToLibrary}
+          onDelete={goToLibrary}
           onClose={() => setAreActionsOpen(false)}
         />
       )}
