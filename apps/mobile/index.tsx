@@ -1,7 +1,5 @@
-import { registerRootComponent } from 'expo';
-
-import { AppRoot } from '@/app-root';
 import { createDeviceServices } from '@/services/device/device-services';
+import { startApp } from '@/start-app';
 
 const services = createDeviceServices({
   // app.config.ts fails the build when this variable is missing.
@@ -9,4 +7,4 @@ const services = createDeviceServices({
   supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL || null,
 });
 
-registerRootComponent(() => <AppRoot services={services} />);
+startApp(services);

@@ -2,13 +2,11 @@
 import '@expo/metro-runtime';
 import './browser/covered-screens.css';
 
-import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import { AppRoot } from '@/app-root';
 import { createDeviceServices } from '@/services/device/device-services';
-import type { Services } from '@/services/services';
+import { startApp } from '@/start-app';
 
 import { createBrowserServices } from './browser/browser-services';
 import { attachTestHarness } from './testing/attach-test-harness';
@@ -21,10 +19,6 @@ function getDevSettings(bundleUrl: string) {
     apiUrl: `http://${new URL(bundleUrl).hostname}:${DEV_API_PORT}`,
     supportEmail: 'support@panelwise.example',
   };
-}
-
-function startApp(services: Services) {
-  registerRootComponent(() => <AppRoot services={services} />);
 }
 
 if (Platform.OS === 'web') {
