@@ -82,6 +82,18 @@ describe('Generate', () => {
     expect(listRequestedPanelIndexes(app)).toEqual([0, 1, 2, 3]);
   });
 
+  it('draws a panel from a caption that was corrected while it was queued', async () => {
+    const app = await launchApp();
+    const images = deferResponses(app.api.generateImage);
+    const { id, lessonId } = await loadPanel(app, await generateLesson(app), 3);
+
+    await app.data.lessons.editPanel(lessonId, id, { caption: 'Corrected', bubbles: [] });
+    images[0]?.resolve(IMAGE_BYTES);
+    await flushPromises();
+
+    expect(app.api.generateImage.mock.lastCall?.[0].caption).toBe('Corrected');
+  });
+
   it('completes two lessons that generate at once', async () => {
     const app = await launchApp();
     const stories = deferResponses(app.api.generateLesson);

@@ -47,12 +47,15 @@ export function createPanelDrawer(context: DataContext, progress: ProgressTracke
 
   function requestImage(panel: Panel, { signal, redrawInstruction }: DrawOptions): Promise<Uint8Array> {
     const theme = getTheme(repository.getRecord(panel.lessonId).themeId);
+    // The learner can correct a panel while it is queued.
+    const { caption, sceneDescription } =
+      repository.contents$.peek()[panel.lessonId]?.panels[panel.order] ?? panel;
     const request = {
       themeId: theme.id,
       imagePrompt: theme.imagePrompt,
       characters: theme.characters,
-      caption: panel.caption,
-      sceneDescription: panel.sceneDescription,
+      caption,
+      sceneDescription,
       panelIndex: panel.order,
       redrawInstruction,
     };

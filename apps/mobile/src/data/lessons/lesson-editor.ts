@@ -26,11 +26,6 @@ export function createLessonEditor({ editRecord, editContent }: LessonRepository
       ),
 
     editSection: (lessonId: string, sectionId: string, text: SectionText) =>
-      editContent(lessonId, (content) => ({
-        ...content,
-        sections: content.sections.map((section) =>
-          section.id === sectionId ? applySectionText(section, text) : section,
-        ),
-      })),
+      editContent(lessonId, (content) => applySectionText(content, sectionId, text)),
   };
 }

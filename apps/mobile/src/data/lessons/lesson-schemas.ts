@@ -56,6 +56,8 @@ const panelSchema = z.object({
   slideCaption: z.string(),
   narration: z.string(),
   sceneDescription: z.string(),
+  /** Set once the learner has changed the caption or a bubble. */
+  isCorrected: z.boolean().optional(),
 });
 
 export const lessonContentSchema = z.object({
