@@ -62,6 +62,12 @@ describe('PDF export', () => {
     await expect(app.data.pdf.sharePdf(lessonId)).rejects.toMatchObject({ code: 'lesson_missing' });
   });
 
+  it('opens one share sheet on a double tap', async () => {
+    await Promise.all([app.data.pdf.sharePdf(lessonId), app.data.pdf.sharePdf(lessonId)]);
+
+    expect(app.services.sharing.sharePdf).toHaveBeenCalledTimes(1);
+  });
+
   it('resets isSharing after a failure', async () => {
     app.services.sharing.sharePdf.mockRejectedValue(new Error('printing failed'));
 

@@ -17,7 +17,7 @@ async function startServer(status: number, body: string | Uint8Array, headers: O
   server = createServer((_request, response) => response.writeHead(status, headers).end(body));
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.address() as AddressInfo;
-  return createApiClient({ apiUrl: `http://127.0.0.1:${port}`, createUuid: () => 'progress-id' });
+  return createApiClient({ apiUrl: `http://127.0.0.1:${port}/`, createUuid: () => 'progress-id' });
 }
 
 afterEach(() => {
@@ -37,6 +37,14 @@ it('returns the bytes of a WebP image', async () => {
   expect(await api.generateImage(imageRequest, signal)).toEqual(IMAGE_BYTES);
 });
 
+it('requests the route of an apiUrl that ends in a slash', async () => {
+  const api = await startServer(200, IMAGE_BYTES);
+
+  const [[request]] = await Promise.all([once(server, 'request'), api.generateImage(imageRequest, signal)]);
+
+  expect(request.url).toBe('/v1/image');
+});
+
 it('reads the code and Retry-After of an API error', async () => {
   const body = JSON.stringify({ code: 'daily_limit_exceeded', message: 'limit' });
   const api = await startServer(429, body, { 'Retry-After': '17' });
@@ -49,6 +57,7 @@ it('reads the code and Retry-After of an API error', async () => {
 
 it.each([
   { status: 502, body: '<html>Bad Gateway</html>', code: 'unavailable' },
+  { status: 503, body: '', code: 'unavailable' },
   { status: 504, body: '<html>Gateway Timeout</html>', code: 'timeout' },
   { status: 429, body: '<html>Slow down</html>', code: 'rate_limited' },
   { status: 413, body: 'Content Too Large', code: 'source_too_large' },

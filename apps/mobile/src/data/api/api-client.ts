@@ -76,10 +76,12 @@ async function postJson(url: string, body: object, options: PostOptions): Promis
   return response.data;
 }
 
-export function createApiClient({ apiUrl, createUuid }: Pick<Services, 'apiUrl' | 'createUuid'>): ApiClient {
+export function createApiClient(services: Pick<Services, 'apiUrl' | 'createUuid'>): ApiClient {
+  const apiUrl = services.apiUrl.replace(/\/$/, '');
+
   return {
     async generateLesson(request, signal, { onUploadProgress, onStep }) {
-      const progressId = createUuid();
+      const progressId = services.createUuid();
       const socket = await openProgressSocket(apiUrl, progressId, onStep);
       try {
         const options = { signal, timeoutMs: TEXT_TIMEOUT_MS, onUploadProgress };

@@ -39,8 +39,9 @@ export function createPdfExporter(
     );
   }
 
-  /** Resolves when the share sheet closes. */
+  /** Resolves when the share sheet closes, or at once if an export is already running. */
   async function sharePdf(lessonId: string): Promise<void> {
+    if (isSharing$.peek()) return;
     isSharing$.set(true);
     try {
       const [lesson, fonts] = await Promise.all([loadLesson(lessonId), loadFonts()]);
