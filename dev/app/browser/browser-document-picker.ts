@@ -33,10 +33,7 @@ export function createBrowserDocumentPicker(fileStore: FileStore): DocumentPicke
       return {
         name: file.name,
         sizeBytes: file.size,
-        async moveToPath(path) {
-          await fileStore.copyFile(cachePath, path);
-          await fileStore.deletePath(cachePath);
-        },
+        moveToPath: (path) => fileStore.moveFile(cachePath, path),
       };
     },
 

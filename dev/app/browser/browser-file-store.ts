@@ -60,6 +60,18 @@ export async function createBrowserFileStore(): Promise<BrowserFileStore> {
     );
   }
 
+  async function copyFile(sourcePath: string, destinationPath: string): Promise<void> {
+    await writeCopies([destinationPath], await readBytes(sourcePath));
+  }
+
+  function deletePath(path: string): Promise<void> {
+    return withStore('readwrite', (store) => {
+      store.delete(path);
+      store.delete(getDescendantRange(path));
+      return promisifyRequest(store.transaction);
+    });
+  }
+
   return {
     listAllPaths: () => keys<string>(withStore),
     getUri: (path) => location.origin + URL_PREFIX + encodeURI(path),
@@ -67,15 +79,13 @@ export async function createBrowserFileStore(): Promise<BrowserFileStore> {
     readBase64: async (path) => (await readBytes(path)).toBase64(),
     writeCopies,
     writeBytes: (path, bytes) => writeCopies([path], bytes),
-    copyFile: async (sourcePath, destinationPath) =>
-      writeCopies([destinationPath], await readBytes(sourcePath)),
+    copyFile,
+    deletePath,
 
-    deletePath: (path) =>
-      withStore('readwrite', (store) => {
-        store.delete(path);
-        store.delete(getDescendantRange(path));
-        return promisifyRequest(store.transaction);
-      }),
+    async moveFile(sourcePath, destinationPath) {
+      await copyFile(sourcePath, destinationPath);
+      await deletePath(sourcePath);
+    },
 
     async listFiles(directoryPath) {
       const descendants = await withStore('readonly', (store) =>

@@ -6,7 +6,7 @@ export interface PickedDocument {
 }
 
 export interface DocumentPicker {
-  /** Resolves with `null` when the learner dismisses the picker. */
+  /** Resolves with `null` when the learner dismisses the picker. Rejects while it is already open. */
   pickDocument(): Promise<PickedDocument | null>;
   /** Deletes every copy that the picker left in the cache directory. */
   clearCache(): Promise<void>;

@@ -13,6 +13,8 @@ export interface FileStore {
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Creates missing parent directories. */
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Creates missing parent directories. Needs no free space for the file's bytes. */
+  moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file, or a directory with its contents. A missing path is not an error. */
   deletePath(path: string): Promise<void>;
   /** Lists the files directly inside `directoryPath`; empty if the directory is missing. */

@@ -141,6 +141,19 @@ it('finishes a deletion that was killed after any write', async () => {
   }
 });
 
+it('finishes a Cancel that was killed after any write of its deletion', async () => {
+  const killedApp = await launchApp();
+  deferResponses(killedApp.api.generateLesson);
+  const lessonId = await generateLesson(killedApp, { file: PDF_FILE });
+  await killedApp.data.generator.stopLesson(lessonId);
+
+  const snapshots = await killedApp.disk.recordSnapshots(() => killedApp.data.draft.discardLesson(lessonId));
+
+  for (const app of await launchSnapshots(snapshots)) {
+    expect([...app.disk.values.keys(), ...app.disk.files.keys()]).toEqual([]);
+  }
+});
+
 it('finishes a Delete all that was killed after any write', async () => {
   const killedApp = await launchApp();
   await generateLesson(killedApp);

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { createEmptyDraft, isDraftValid } from '@/data/draft/draft';
 import { createApiError, deferResponses } from '@tests/support/fake-api-client';
 import {
+  flushPromises,
   generateLesson,
   getRecord,
   launchApp,
@@ -11,6 +12,7 @@ import {
   PDF_FILE,
   pickFile,
   relaunchApp,
+  type TestApp,
 } from '@tests/support/test-app';
 
 const MEBIBYTE = 1024 * 1024;
@@ -64,6 +66,15 @@ describe('picking a file', () => {
     expect(app.data.draft.draft$.peek().file?.name).toBe(PDF_FILE.name);
   });
 
+  it('opens one picker on a double tap', async () => {
+    const app = await launchApp();
+    const pickDocument = jest.spyOn(app.services.documentPicker, 'pickDocument');
+
+    await Promise.all([app.data.draft.pickFile(), app.data.draft.pickFile()]);
+
+    expect(pickDocument).toHaveBeenCalledTimes(1);
+  });
+
   it.each(['celula.md', 'CELULA-WINDOWS.TXT'])('sends the same text for %s', async (name) => {
     const app = await launchApp();
 
@@ -89,6 +100,17 @@ describe('no copy of the source remains', () => {
     await pickFile(app, PDF_FILE.name, PDF_FILE.content);
 
     await app.data.draft.removeFile();
+
+    expect(listNonImagePaths(app)).toEqual([]);
+  });
+
+  it('after the picker fails during its copy', async () => {
+    const app = await launchApp();
+    app.disk.faults.write = () => true;
+
+    await expect(pickFile(app, PDF_FILE.name, PDF_FILE.content)).rejects.toMatchObject({
+      code: 'picker_failed',
+    });
 
     expect(listNonImagePaths(app)).toEqual([]);
   });
@@ -152,6 +174,40 @@ describe('Edit request', () => {
     const newLessonId = await app.data.draft.submitDraft('pirates');
 
     expect(app.data.lessons.lessonIds$.peek()).toEqual([newLessonId]);
+  });
+
+  it('sends the restored file on Generate', async () => {
+    const { app } = await restoreFailedRequest();
+
+    await app.data.draft.submitDraft('pirates');
+    await flushPromises();
+
+    expect(app.api.generateLesson.mock.calls[1]?.[0].source).toMatchObject({
+      dataBase64: btoa(PDF_FILE.content),
+    });
+  });
+
+  it.each([
+    ['Delete', (app: TestApp, lessonId: string) => app.data.lessons.deleteLesson(lessonId)],
+    ['Retry', (app: TestApp, lessonId: string) => app.data.generator.resumeLesson(lessonId)],
+  ])('keeps no source after %s of the failed lesson', async (_name, runAction) => {
+    const { app, failedLessonId } = await restoreFailedRequest();
+
+    await runAction(app, failedLessonId);
+    await flushPromises();
+
+    expect(listNonImagePaths(app)).toEqual([]);
+    expect(app.data.draft.draft$.peek().file).toBeNull();
+  });
+
+  it('keeps a newly picked file when the failed lesson is deleted', async () => {
+    const { app, failedLessonId } = await restoreFailedRequest();
+    await pickFile(app, 'Unlocked.pdf', PDF_FILE.content);
+
+    await app.data.lessons.deleteLesson(failedLessonId);
+    await flushPromises();
+
+    expect(app.data.draft.draft$.peek().file?.name).toBe('Unlocked.pdf');
   });
 
   it('keeps a lesson that was retried successfully in the meantime', async () => {

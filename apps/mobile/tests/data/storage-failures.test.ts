@@ -83,6 +83,27 @@ describe('a full disk', () => {
 
     expect([...app.disk.values.keys(), ...app.disk.files.keys()]).toEqual([]);
   });
+
+  it('deletes a lesson whose files free no space', async () => {
+    const { app, lessonId } = await launchWithInterruptedLesson(0);
+    app.disk.faults.write = () => true;
+
+    await app.data.lessons.deleteLesson(lessonId);
+
+    expect([...app.data.lessons.lessonIds$.peek(), ...app.disk.values.keys()]).toEqual([]);
+  });
+
+  it.each(['discardLesson', 'restoreRequest'] as const)('lets %s return the file', async (method) => {
+    const app = await launchApp();
+    deferResponses(app.api.generateLesson);
+    const lessonId = await generateLesson(app, { file: PDF_FILE });
+    app.disk.faults.write = () => true;
+
+    await app.data.draft[method](lessonId);
+
+    const { path } = app.data.draft.draft$.peek().file!;
+    expect(await app.services.fileStore.readBase64(path)).toBe(btoa(PDF_FILE.content));
+  });
 });
 
 it('completes on Retry whichever single write of the job failed', async () => {

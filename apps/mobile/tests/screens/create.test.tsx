@@ -65,7 +65,7 @@ describe('Upload file', () => {
 
   it('reports a file that cannot be saved', async () => {
     const app = await openCreate();
-    app.disk.faults.write = () => true;
+    app.disk.faults.move = () => true;
     app.services.documentPicker.setNextDocument(PDF_FILE.name, PDF_FILE.content);
 
     await pressButton('Choose a file');

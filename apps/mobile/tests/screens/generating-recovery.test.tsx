@@ -5,7 +5,13 @@ import type { AppErrorCode } from '@/data/errors/app-error';
 import { createApiError, deferResponses, IMAGE_BYTES } from '@tests/support/fake-api-client';
 import { renderBeforeStory, renderGenerating, renderWhileDrawing } from '@tests/support/generating-screen';
 import { pressButton } from '@tests/support/press-button';
-import { generateLesson, getRecord, launchApp, launchWithInterruptedLesson, PDF_FILE } from '@tests/support/test-app';
+import {
+  generateLesson,
+  getRecord,
+  launchApp,
+  launchWithInterruptedLesson,
+  PDF_FILE,
+} from '@tests/support/test-app';
 
 async function renderFailure(code: AppErrorCode, file?: typeof PDF_FILE) {
   const app = await launchApp();
@@ -33,7 +39,9 @@ describe('a failure', () => {
   ] as const)('with $code has $name as its main action', async ({ code, name }) => {
     await renderFailure(code);
 
-    expect(screen.getByRole('button', { name })).toHaveStyle({ backgroundColor: PAGE_COLORS.light.textPrimary });
+    expect(screen.getByRole('button', { name })).toHaveStyle({
+      backgroundColor: PAGE_COLORS.light.textPrimary,
+    });
   });
 
   it('ends in the lesson after Retry', async () => {
@@ -130,6 +138,7 @@ describe('Cancel of a first run', () => {
   it('keeps the lesson resumable when its file cannot be returned', async () => {
     const { app } = await renderBeforeStory({ file: PDF_FILE });
     app.disk.faults.write = () => true;
+    app.disk.faults.move = () => true;
 
     await pressButton('Cancel');
 

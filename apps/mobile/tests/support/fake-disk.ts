@@ -12,7 +12,7 @@ type FaultPredicate = (keyOrPath: string) => boolean;
 export function createFakeDisk(initialSnapshot?: DiskSnapshot, documentDirectory = 'file:///documents') {
   const values = new Map(initialSnapshot?.values);
   const files = new Map(initialSnapshot?.files);
-  const faults: Partial<Record<'read' | 'write' | 'delete', FaultPredicate>> = {};
+  const faults: Partial<Record<'read' | 'write' | 'move' | 'delete', FaultPredicate>> = {};
   let recordedSnapshots: DiskSnapshot[] | undefined;
 
   const takeSnapshot = (): DiskSnapshot => ({ values: new Map(values), files: new Map(files) });
@@ -21,7 +21,11 @@ export function createFakeDisk(initialSnapshot?: DiskSnapshot, documentDirectory
     if (faults[operation]?.(keyOrPath)) throw new Error(`injected ${operation} fault for ${keyOrPath}`);
   }
 
-  function applyMutation(operation: 'write' | 'delete', keyOrPath: string, mutate: () => void): void {
+  function applyMutation(
+    operation: 'write' | 'move' | 'delete',
+    keyOrPath: string,
+    mutate: () => void,
+  ): void {
     throwIfFaulty(operation, keyOrPath);
     mutate();
     recordedSnapshots?.push(takeSnapshot());
@@ -60,6 +64,11 @@ export function createFakeDisk(initialSnapshot?: DiskSnapshot, documentDirectory
     readBase64: async (path) => Buffer.from(readFile(path)).toString('base64'),
     writeBytes: async (path, bytes) => writeFile(path, bytes),
     copyFile: async (sourcePath, destinationPath) => writeFile(destinationPath, readFile(sourcePath)),
+    moveFile: async (sourcePath, destinationPath) =>
+      applyMutation('move', destinationPath, () => {
+        files.set(destinationPath, readFile(sourcePath));
+        files.delete(sourcePath);
+      }),
     deletePath: async (path) => {
       const filePaths = [...files.keys()].filter((filePath) => `${filePath}/`.startsWith(`${path}/`));
       for (const filePath of filePaths) applyMutation('delete', filePath, () => files.delete(filePath));

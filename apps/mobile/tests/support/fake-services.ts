@@ -14,7 +14,7 @@ import { createFakeSpeechEngine } from './fake-speech-engine';
 const PICKER_CACHE_PATH = 'picker-cache/document';
 const LICENSES_PATH = require.resolve('@assets/licenses.yaml');
 
-function createFakeDocumentPicker({ fileStore, files }: FakeDisk) {
+function createFakeDocumentPicker({ fileStore }: FakeDisk) {
   let nextDocument: { name: string; bytes: Uint8Array } | null = null;
 
   const picker: DocumentPicker = {
@@ -22,14 +22,11 @@ function createFakeDocumentPicker({ fileStore, files }: FakeDisk) {
       if (!nextDocument) return null;
       const { name, bytes } = nextDocument;
       nextDocument = null;
-      files.set(PICKER_CACHE_PATH, bytes);
+      await fileStore.writeBytes(PICKER_CACHE_PATH, bytes);
       return {
         name,
         sizeBytes: bytes.length,
-        async moveToPath(path) {
-          await fileStore.copyFile(PICKER_CACHE_PATH, path);
-          await fileStore.deletePath(PICKER_CACHE_PATH);
-        },
+        moveToPath: (path) => fileStore.moveFile(PICKER_CACHE_PATH, path),
       };
     },
     clearCache: () => fileStore.deletePath(PICKER_CACHE_PATH),

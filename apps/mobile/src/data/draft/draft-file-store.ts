@@ -1,3 +1,4 @@
+import { AppError } from '@/data/errors/app-error';
 import { getLessonDirectory, getSourcePath } from '@/data/lessons/lesson-paths';
 import type { LessonRecord } from '@/data/lessons/lesson-schemas';
 import { runWrite, type Storage } from '@/data/storage/storage';
@@ -13,6 +14,16 @@ export function createDraftFileStore(storage: Storage, picker: DocumentPicker) {
   const deleteFile = () => storage.deletePath(DRAFT_FILE_PATH);
   const clearPickerCache = () => runWrite('clear the picker cache', () => picker.clearCache());
 
+  async function pickDocument(): Promise<PickedDocument | null> {
+    try {
+      return await picker.pickDocument();
+    } catch (cause) {
+      // A failed pick can leave a partial copy.
+      await clearPickerCache();
+      throw new AppError('picker_failed', 'pickDocument failed', { cause });
+    }
+  }
+
   async function moveAndValidate(document: PickedDocument): Promise<FileRejection | null> {
     await runWrite(`move to path=${DRAFT_FILE_PATH}`, () => document.moveToPath(DRAFT_FILE_PATH));
     return isTextFile(document.name) ? validateTextFile(await storage.readBytes(DRAFT_FILE_PATH)) : null;
@@ -24,7 +35,8 @@ export function createDraftFileStore(storage: Storage, picker: DocumentPicker) {
       await deleteFile();
       const rejection = validateFileMetadata(document) ?? (await moveAndValidate(document));
       isAccepted = rejection === null;
-      return { name: document.name, sizeBytes: document.sizeBytes, rejection, previousErrorCode: null };
+      const { name, sizeBytes } = document;
+      return { name, sizeBytes, path: DRAFT_FILE_PATH, rejection, previousErrorCode: null };
     } finally {
       if (!isAccepted) await deleteFile();
       await clearPickerCache();
@@ -32,14 +44,12 @@ export function createDraftFileStore(storage: Storage, picker: DocumentPicker) {
   }
 
   /** Returns `null` for a prompt lesson, and once the source has been deleted. */
-  async function importLessonSource({ id, sourceName, errorCode }: LessonRecord): Promise<DraftFile | null> {
-    await deleteFile();
+  async function findLessonSource({ id, sourceName, errorCode }: LessonRecord): Promise<DraftFile | null> {
     const files = await storage.listFiles(getLessonDirectory(id));
     const source = files.find((file) => file.path === getSourcePath(id));
     if (!source || sourceName === null) return null;
-    await storage.copyFile(source.path, DRAFT_FILE_PATH);
-    return { name: sourceName, sizeBytes: source.sizeBytes, rejection: null, previousErrorCode: errorCode };
+    return { ...source, name: sourceName, rejection: null, previousErrorCode: errorCode };
   }
 
-  return { importDocument, importLessonSource, deleteFile, clearPickerCache };
+  return { pickDocument, importDocument, findLessonSource, deleteFile, clearPickerCache };
 }

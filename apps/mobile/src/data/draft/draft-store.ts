@@ -2,7 +2,6 @@ import { observable } from '@legendapp/state';
 import pLimit from 'p-limit';
 
 import type { DataContext } from '@/data/data-context';
-import { AppError } from '@/data/errors/app-error';
 import type { LessonGenerator } from '@/data/generation/lesson-generator';
 import { hasStory } from '@/data/lessons/lesson-schemas';
 import type { DocumentPicker } from '@/services/document-picker';
@@ -26,9 +25,7 @@ export function createDraftStore(context: DataContext, generator: LessonGenerato
     if (isPickingFile$.peek()) return;
     isPickingFile$.set(true);
     await runExclusive(async () => {
-      const document = await picker.pickDocument().catch((cause: unknown) => {
-        throw new AppError('picker_failed', 'pickDocument failed', { cause });
-      });
+      const document = await files.pickDocument();
       if (!document) return;
       updateDraft({ file: null });
       updateDraft({ file: await files.importDocument(document) });
@@ -57,7 +54,7 @@ export function createDraftStore(context: DataContext, generator: LessonGenerato
       const lessonId = await generator.startLesson({
         source:
           draft.sourceType === 'file' && draft.file
-            ? { type: 'file', name: draft.file.name, path: DRAFT_FILE_PATH }
+            ? { type: 'file', name: draft.file.name, path: draft.file.path }
             : { type: 'prompt', text: draft.prompt.trim() },
         themeId,
         focus: draft.focus.trim() || null,
@@ -72,28 +69,50 @@ export function createDraftStore(context: DataContext, generator: LessonGenerato
     });
   }
 
+  async function fillFromLesson(lessonId: string): Promise<void> {
+    const record = repository.getRecord(lessonId);
+    const file = await files.findLessonSource(record);
+    await files.deleteFile();
+    draft$.set({
+      sourceType: record.sourceType,
+      prompt: record.prompt ?? '',
+      file,
+      focus: record.focus ?? '',
+      themeId: record.themeId,
+      replacedLessonId: lessonId,
+    });
+  }
+
   /** Edit request: fills the draft from a lesson, which stays stored until Generate replaces it. */
   function restoreRequest(lessonId: string): Promise<void> {
-    return runExclusive(async () => {
-      const record = repository.getRecord(lessonId);
-      updateDraft({ file: null });
-      draft$.set({
-        sourceType: record.sourceType,
-        prompt: record.prompt ?? '',
-        file: await files.importLessonSource(record),
-        focus: record.focus ?? '',
-        themeId: record.themeId,
-        replacedLessonId: lessonId,
-      });
-    });
+    return runExclusive(fillFromLesson, lessonId);
+  }
+
+  async function moveLessonSourceToDraft(): Promise<void> {
+    const { file } = draft$.peek();
+    if (!file || file.path === DRAFT_FILE_PATH) return;
+    await storage.moveFile(file.path, DRAFT_FILE_PATH);
+    updateDraft({ file: { ...file, path: DRAFT_FILE_PATH } });
   }
 
   /** Cancel of a first run: returns the request to the draft and deletes the lesson. */
   async function discardLesson(lessonId: string): Promise<void> {
     await generator.stopLesson(lessonId);
-    await restoreRequest(lessonId);
-    await deleter.deleteLesson(lessonId);
+    await runExclusive(async () => {
+      await fillFromLesson(lessonId);
+      await deleter.deleteLesson(lessonId, moveLessonSourceToDraft);
+    });
   }
+
+  /** A lesson's source is deleted with the lesson, and when its story is saved. */
+  function clearDeletedLessonSource(): void {
+    const { file, replacedLessonId } = draft$.peek();
+    if (!file || file.path === DRAFT_FILE_PATH || !replacedLessonId) return;
+    const record = repository.records$.peek()[replacedLessonId];
+    if (!record || hasStory(record)) updateDraft({ file: null });
+  }
+
+  repository.records$.onChange(() => void runExclusive(clearDeletedLessonSource));
 
   return {
     draft$,

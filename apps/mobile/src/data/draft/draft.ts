@@ -11,6 +11,8 @@ export const MAX_FOCUS_LENGTH = 300;
 export interface DraftFile {
   name: string;
   sizeBytes: number;
+  /** The draft's own file or, after Edit request, the source of the lesson that Generate replaces. */
+  path: string;
   /** A rejected file is displayed, but no copy of it is kept. */
   rejection: FileRejection | null;
   /** The `errorCode` of the lesson that this file was restored from. */

@@ -65,7 +65,7 @@ const ERROR_DESCRIPTIONS: Record<AppErrorCode, ErrorDescription> = {
   picker_failed: {
     label: 'Can’t get file',
     message: 'Your phone couldn’t hand over that file',
-    advice: 'If it’s in cloud storage, download it first and try again.',
+    advice: 'If it’s in cloud storage, download it first. If your phone is full, free up some space.',
     isRetryable: true,
   },
   rate_limited: {

@@ -2,13 +2,7 @@ import { z } from 'zod';
 
 import type { Storage } from '@/data/storage/storage';
 
-import {
-  findLessonIds,
-  getLessonDirectory,
-  getLessonKey,
-  LESSON_KEY_TYPES,
-  LESSONS_DIRECTORY,
-} from './lesson-paths';
+import { findLessonIds, getLessonDirectory, LESSONS_DIRECTORY, listLessonKeys } from './lesson-paths';
 import type { LessonRepository } from './lesson-repository';
 import type { TaskRegistry } from './task-registry';
 
@@ -18,37 +12,47 @@ const TOMBSTONE_KEY_PREFIX = 'tombstone:';
 const tombstoneSchema = z.array(z.string());
 
 export function createLessonDeleter(repository: LessonRepository, storage: Storage, tasks: TaskRegistry) {
-  async function deleteLessons(
-    lessonIds: string[],
-    directories = lessonIds.map(getLessonDirectory),
-  ): Promise<void> {
+  /** `deleteFiles` must be idempotent. */
+  async function runDeletion(lessonIds: string[], deleteFiles: () => Promise<unknown>): Promise<void> {
     const tombstoneKey = `${TOMBSTONE_KEY_PREFIX}${lessonIds[0] ?? ''}`;
     const writeTombstone = () => storage.writeValue(tombstoneKey, tombstoneSchema, lessonIds);
-    const deleteDirectories = () => Promise.all(directories.map(storage.deletePath));
+    const deleteKeys = () => storage.deleteKeys(lessonIds.flatMap(listLessonKeys));
 
     await Promise.all(lessonIds.map((lessonId) => tasks.abortTasks(lessonId)));
     await repository.runExclusiveForAll(lessonIds, async () => {
       try {
         await writeTombstone();
       } catch {
-        // On a full disk, deleting the images is what makes room for the tombstone.
-        await deleteDirectories();
+        // On a full disk, deleting the files can make room for the tombstone. If not, it is omitted.
+        await deleteFiles();
         for (const lessonId of lessonIds) repository.contents$[lessonId]?.delete();
-        await writeTombstone();
+        await writeTombstone().catch(deleteKeys);
       }
       repository.removeFromMemory(lessonIds);
 
-      await deleteDirectories();
-      await storage.deleteKeys(
-        lessonIds.flatMap((lessonId) => LESSON_KEY_TYPES.map((keyType) => getLessonKey(lessonId, keyType))),
-      );
+      await deleteFiles();
+      await deleteKeys();
       await storage.deleteKeys([tombstoneKey]);
     });
   }
 
+  /** `moveFiles` can move files out of the lesson's directory just before it is deleted. It must be idempotent. */
+  function deleteLesson(lessonId: string, moveFiles?: () => Promise<void>): Promise<void> {
+    return runDeletion([lessonId], async () => {
+      await moveFiles?.();
+      await storage.deletePath(getLessonDirectory(lessonId));
+    });
+  }
+
+  function deleteLessons(lessonIds: string[]): Promise<void> {
+    return runDeletion(lessonIds, () =>
+      Promise.all(lessonIds.map(getLessonDirectory).map(storage.deletePath)),
+    );
+  }
+
   /** Also deletes unreadable lessons, and data whose record is missing. */
   async function deleteAllLessons(): Promise<void> {
-    await deleteLessons(findLessonIds(await storage.listKeys()), [LESSONS_DIRECTORY]);
+    await runDeletion(findLessonIds(await storage.listKeys()), () => storage.deletePath(LESSONS_DIRECTORY));
   }
 
   /** Returns the lesson IDs of each unfinished deletion. */
@@ -58,12 +62,7 @@ export function createLessonDeleter(repository: LessonRepository, storage: Stora
     return tombstones.filter((tombstone) => Array.isArray(tombstone));
   }
 
-  return {
-    deleteLesson: (lessonId: string) => deleteLessons([lessonId]),
-    deleteLessons,
-    deleteAllLessons,
-    readTombstones,
-  };
+  return { deleteLesson, deleteLessons, deleteAllLessons, readTombstones };
 }
 
 export type LessonDeleter = ReturnType<typeof createLessonDeleter>;

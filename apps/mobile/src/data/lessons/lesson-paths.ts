@@ -1,5 +1,5 @@
 /** `dirty` holds no data: it marks an unfinished write of files, content and record. */
-export const LESSON_KEY_TYPES = ['record', 'content', 'cards', 'dirty'] as const;
+const LESSON_KEY_TYPES = ['record', 'content', 'cards', 'dirty'] as const;
 
 type LessonKeyType = (typeof LESSON_KEY_TYPES)[number];
 
@@ -7,6 +7,10 @@ export const LESSONS_DIRECTORY = 'lessons';
 
 export function getLessonKey(lessonId: string, keyType: LessonKeyType): string {
   return `lesson:${lessonId}:${keyType}`;
+}
+
+export function listLessonKeys(lessonId: string): string[] {
+  return LESSON_KEY_TYPES.map((keyType) => getLessonKey(lessonId, keyType));
 }
 
 /** Returns the IDs of the lessons that have a key of `keyType`, or any key if it is omitted. */

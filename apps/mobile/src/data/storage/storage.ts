@@ -55,6 +55,8 @@ export function createStorage({ keyValueStore, fileStore }: Pick<Services, 'keyV
       runWrite(`write path=${path}`, () => fileStore.writeBytes(path, bytes)),
     copyFile: (sourcePath: string, destinationPath: string) =>
       runWrite(`copy to path=${destinationPath}`, () => fileStore.copyFile(sourcePath, destinationPath)),
+    moveFile: (sourcePath: string, destinationPath: string) =>
+      runWrite(`move to path=${destinationPath}`, () => fileStore.moveFile(sourcePath, destinationPath)),
     deletePath: (path: string) => runWrite(`delete path=${path}`, () => fileStore.deletePath(path)),
   };
 }

@@ -1,8 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
-import type { DocumentPicker, PickedDocument } from '../document-picker';
-import { createParentDirectory, deleteIfExists } from './file-system';
+import type { DocumentPicker } from '../document-picker';
+import { createParentDirectory, deleteIfExists, moveToDocumentPath } from './file-system';
 
 const SELECTABLE_MIME_TYPES = [
   'application/pdf',
@@ -11,46 +12,35 @@ const SELECTABLE_MIME_TYPES = [
   // Many document providers report Markdown as octet-stream, so the caller decides by extension.
   'application/octet-stream',
 ];
-// expo-document-picker copies every picked file to this cache subdirectory and never deletes it.
+// On iOS, expo-document-picker copies every picked file to this cache subdirectory and never deletes it.
 const PICKER_CACHE_DIRECTORY = 'DocumentPicker';
 
-async function openPicker(): Promise<PickedDocument | null> {
-  const { assets } = await getDocumentAsync({ type: SELECTABLE_MIME_TYPES, copyToCacheDirectory: true });
-  const asset = assets?.[0];
-  if (!asset) {
-    return null;
-  }
+/** Returns the picked document's name and its copy in `PICKER_CACHE_DIRECTORY`. */
+async function pickIntoCache(): Promise<{ name: string; cachedFile: File } | null> {
+  // Android's picker would copy on the main thread, to a directory that Expo Go does not let the app read.
+  const copyToCacheDirectory = Platform.OS !== 'android';
+  const { assets } = await getDocumentAsync({ type: SELECTABLE_MIME_TYPES, copyToCacheDirectory });
+  if (!assets?.[0]) return null;
 
-  const cachedFile = new File(asset.uri);
-  return {
-    name: asset.name,
-    // asset.size can be null on Android and 0 on iOS.
-    sizeBytes: cachedFile.size,
-    async moveToPath(path) {
-      const destination = new File(Paths.document, path);
-      createParentDirectory(destination);
-      await cachedFile.move(destination, { overwrite: true });
-    },
-  };
+  const { name, uri } = assets[0];
+  if (copyToCacheDirectory) return { name, cachedFile: new File(uri) };
+  const cachedFile = new File(Paths.cache, PICKER_CACHE_DIRECTORY, 'document');
+  createParentDirectory(cachedFile);
+  await new File(uri).copy(cachedFile, { overwrite: true });
+  return { name, cachedFile };
 }
 
-export function createDeviceDocumentPicker(): DocumentPicker {
-  let isOpen = false;
+export const deviceDocumentPicker: DocumentPicker = {
+  async pickDocument() {
+    const document = await pickIntoCache();
+    if (!document) return null;
+    return {
+      name: document.name,
+      // The size that the picker reports can be null on Android and 0 on iOS.
+      sizeBytes: document.cachedFile.size,
+      moveToPath: (path) => moveToDocumentPath(document.cachedFile, path),
+    };
+  },
 
-  return {
-    async pickDocument() {
-      // The native module throws on a second call while the picker is open.
-      if (isOpen) {
-        return null;
-      }
-      isOpen = true;
-      try {
-        return await openPicker();
-      } finally {
-        isOpen = false;
-      }
-    },
-
-    clearCache: async () => deleteIfExists(new Directory(Paths.cache, PICKER_CACHE_DIRECTORY)),
-  };
-}
+  clearCache: async () => deleteIfExists(new Directory(Paths.cache, PICKER_CACHE_DIRECTORY)),
+};

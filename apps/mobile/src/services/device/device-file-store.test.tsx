@@ -39,6 +39,14 @@ describe('deviceFileStore', () => {
     expect(await deviceFileStore.readBytes(IMAGE_PATH)).toEqual(BYTES);
   });
 
+  it('moves a file into a directory that does not exist yet', async () => {
+    await deviceFileStore.writeBytes('source', BYTES);
+
+    await deviceFileStore.moveFile('source', IMAGE_PATH);
+
+    expect(listFileNamesRecursively(Paths.document)).toEqual(['panel.webp']);
+  });
+
   it.each([
     ['a file', IMAGE_PATH],
     ['a directory with its contents', 'lessons/1'],

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore } from '../file-store';
-import { createParentDirectory, deleteIfExists } from './file-system';
+import { createParentDirectory, deleteIfExists, moveToDocumentPath } from './file-system';
 
 export const deviceFileStore: FileStore = {
   getUri: (path) => Paths.join(Paths.document, path),
@@ -21,6 +21,9 @@ export const deviceFileStore: FileStore = {
     createParentDirectory(destination);
     await new File(Paths.document, sourcePath).copy(destination, { overwrite: true });
   },
+
+  moveFile: async (sourcePath, destinationPath) =>
+    moveToDocumentPath(new File(Paths.document, sourcePath), destinationPath),
 
   async deletePath(path) {
     // `exists` is false for an entry of the other kind.

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '../services';
 import { deviceAssetStore } from './device-asset-store';
-import { createDeviceDocumentPicker } from './device-document-picker';
+import { deviceDocumentPicker } from './device-document-picker';
 import { deviceFileStore } from './device-file-store';
 import { deviceImageEncoder } from './device-image-encoder';
 import { deviceKeyValueStore } from './device-key-value-store';
@@ -17,7 +17,7 @@ export function createDeviceServices(settings: Pick<Services, 'apiUrl' | 'suppor
     fileStore: deviceFileStore,
     assetStore: deviceAssetStore,
     imageEncoder: deviceImageEncoder,
-    documentPicker: createDeviceDocumentPicker(),
+    documentPicker: deviceDocumentPicker,
     speechEngine: createDeviceSpeechEngine(),
     systemMonitor: deviceSystemMonitor,
     sharing: deviceSharing,

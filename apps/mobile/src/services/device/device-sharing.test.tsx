@@ -19,10 +19,10 @@ function getSharedFile() {
 describe('deviceSharing', () => {
   beforeEach(() => {
     clearMockFileSystem();
-    jest.mocked(printToFileAsync).mockImplementation(async () => {
+    jest.mocked(printToFileAsync).mockImplementation(async (options) => {
       const file = new File(Paths.cache, 'generated-name.pdf');
       await file.write('%PDF');
-      return { uri: file.uri, numberOfPages: 1 };
+      return { uri: file.uri, numberOfPages: 1, base64: options?.base64 ? btoa('%PDF') : undefined };
     });
   });
 
@@ -50,6 +50,15 @@ describe('deviceSharing', () => {
       text: '%PDF',
       mimeType: 'application/pdf',
     });
+  });
+
+  it('shares a PDF whose printed file the app cannot read', async () => {
+    const printResult = { uri: 'file:///host/Print/1.pdf', numberOfPages: 1, base64: btoa('%PDF') };
+    jest.mocked(printToFileAsync).mockResolvedValue(printResult);
+
+    await deviceSharing.sharePdf({ fileName: 'Cells', html: '' });
+
+    expect(getSharedFile().text).toBe('%PDF');
   });
 
   it('shares text as a plain text file', async () => {

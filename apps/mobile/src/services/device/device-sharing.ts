@@ -21,24 +21,28 @@ function prepareExportFile(safeFileName: string): File {
   return file;
 }
 
-async function renderPdf(html: string): Promise<File> {
+/** Expo Go on Android does not let the app read the file that expo-print writes. */
+async function renderPdfBase64(html: string): Promise<string> {
   const { widthPoints, heightPoints, marginPoints } = PDF_PAGE;
-  const { uri } = await printToFileAsync({
+  const { uri, base64 } = await printToFileAsync({
     html,
+    base64: true,
     width: widthPoints,
     height: heightPoints,
     margins: { top: marginPoints, right: marginPoints, bottom: marginPoints, left: marginPoints },
     // Android would otherwise apply the system font scale to the page.
     textZoom: 100,
   });
-  return new File(uri);
+  deleteIfExists(new File(uri));
+  if (!base64) throw new Error(`printToFileAsync returned no base64 for uri=${uri}`);
+  return base64;
 }
 
 export const deviceSharing: Sharing = {
   async sharePdf({ fileName, html }) {
+    const base64 = await renderPdfBase64(html);
     const file = prepareExportFile(createSafeFileName(fileName, '.pdf'));
-    const renderedFile = await renderPdf(html);
-    await renderedFile.move(file);
+    await file.write(base64, { encoding: 'base64' });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 
