@@ -1,6 +1,7 @@
 // Fast Refresh in the browser requires this import to come first.
 import '@expo/metro-runtime';
 import './browser/covered-screens.css';
+import './browser/text-inputs.css';
 
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';

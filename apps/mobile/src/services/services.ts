@@ -7,7 +7,7 @@ import type { Sharing } from './sharing';
 import type { SpeechEngine } from './speech-engine';
 import type { SystemMonitor } from './system-monitor';
 
-/** The configuration and platform services that an entry point passes to `AppRoot`. */
+/** The configuration and platform services that an entry point passes to `startApp`. */
 export interface Services {
   apiUrl: string;
   supportEmail: string | null;
