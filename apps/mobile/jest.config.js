@@ -44,7 +44,11 @@ function createNodeProject() {
 }
 
 module.exports = {
-  // With a cold cache, the first screen test also transforms every route.
+  // With a cold cache, a file's first test also transforms the modules that React Native loads lazily.
   testTimeout: 120_000,
+  // Restarts a worker that has grown. Without it, a machine with two cores runs every file in one process.
+  workerIdleMemoryLimit: '1GB',
+  // A worker without open handles can take longer than the default 500 ms to free its heap.
+  workerGracefulExitTimeout: 5_000,
   projects: [createPhoneProject('ios'), createPhoneProject('android'), createNodeProject()],
 };
