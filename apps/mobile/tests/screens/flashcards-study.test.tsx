@@ -214,6 +214,6 @@ describe('the menu', () => {
 
     await selectMenuAction(/Export cards/);
 
-    expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Free up some storage space/)).toBeOnTheScreen();
   });
 });

@@ -135,6 +135,16 @@ describe('Cancel of a first run', () => {
     await waitFor(() => expect(router.getPathname()).toBe('/create'));
   });
 
+  it('returns the file to Create on a full disk', async () => {
+    const { app, router } = await renderBeforeStory({ file: PDF_FILE });
+    app.disk.faults.write = () => true;
+
+    await pressButton('Cancel');
+
+    await waitFor(() => expect(router.getPathname()).toBe('/create'));
+    expect(screen.getByText(PDF_FILE.name)).toBeOnTheScreen();
+  });
+
   it('keeps the lesson resumable when its file cannot be returned', async () => {
     const { app } = await renderBeforeStory({ file: PDF_FILE });
     app.disk.faults.write = () => true;

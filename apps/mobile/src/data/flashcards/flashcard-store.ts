@@ -1,4 +1,5 @@
 import type { DataContext } from '@/data/data-context';
+import { runWrite } from '@/data/storage/storage';
 import type { Sharing } from '@/services/sharing';
 
 import { serializeCards } from './deck-export';
@@ -18,11 +19,20 @@ export function createFlashcardStore(context: DataContext, sharing: Sharing) {
     );
   }
 
+  async function exportDeck(lessonId: string): Promise<void> {
+    const fileName = context.repository.getRecord(lessonId).title;
+    const text = serializeCards(getCards(decks.deckStates$.peek()[lessonId]));
+    await runWrite(`export the cards of lessonId=${lessonId}`, () =>
+      sharing.shareTextFile({ fileName, text }),
+    );
+  }
+
   return {
     ...createDeckLoader(context, decks),
     ...createDeckGenerator(context, decks),
     deckStates$: decks.deckStates$,
     loadDeck: decks.loadDeck,
+    exportDeck,
 
     gradeCard: (card: Flashcard, result: CardResult) =>
       updateCard(card, (savedCard) => scheduleCard(savedCard, result, new Date())),
@@ -32,11 +42,5 @@ export function createFlashcardStore(context: DataContext, sharing: Sharing) {
 
     deleteCard: ({ id, lessonId }: Flashcard) =>
       decks.editCards(lessonId, (cards) => cards.filter((card) => card.id !== id)),
-
-    exportDeck: async (lessonId: string) =>
-      sharing.shareTextFile({
-        fileName: context.repository.getRecord(lessonId).title,
-        text: serializeCards(getCards(decks.deckStates$.peek()[lessonId])),
-      }),
   };
 }
