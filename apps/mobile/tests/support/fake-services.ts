@@ -6,10 +6,10 @@ import type { DocumentPicker } from '@/services/document-picker';
 import type { ImageEncoder } from '@/services/image-encoder';
 import type { Services } from '@/services/services';
 import type { Sharing } from '@/services/sharing';
-import type { SystemMonitor } from '@/services/system-monitor';
 
 import type { FakeDisk } from './fake-disk';
 import { createFakeSpeechEngine } from './fake-speech-engine';
+import { createFakeSystemMonitor } from './fake-system-monitor';
 
 const PICKER_CACHE_PATH = 'picker-cache/document';
 const LICENSES_PATH = require.resolve('@assets/licenses.yaml');
@@ -37,31 +37,6 @@ function createFakeDocumentPicker({ fileStore }: FakeDisk) {
   }
 
   return { ...picker, setNextDocument };
-}
-
-export function createFakeSystemMonitor() {
-  let connectionListener: ((isOnline: boolean) => void) | undefined;
-  let foregroundListener: ((isForeground: boolean) => void) | undefined;
-  let screenReaderListener: ((isEnabled: boolean) => void) | undefined;
-
-  const monitor: SystemMonitor = {
-    observeConnection(listener) {
-      connectionListener = listener;
-    },
-    observeForeground(listener) {
-      foregroundListener = listener;
-    },
-    observeScreenReader(listener) {
-      screenReaderListener = listener;
-    },
-  };
-
-  return {
-    ...monitor,
-    setOnline: (isOnline: boolean) => connectionListener?.(isOnline),
-    setForeground: (isForeground: boolean) => foregroundListener?.(isForeground),
-    setScreenReaderEnabled: (isEnabled: boolean) => screenReaderListener?.(isEnabled),
-  };
 }
 
 function createFakeAssetStore(): jest.Mocked<AssetStore> {

@@ -1,6 +1,6 @@
 import { createSystemState } from '@/data/system/system-state';
 import { createApiError, deferResponses } from '@tests/support/fake-api-client';
-import { createFakeSystemMonitor } from '@tests/support/fake-services';
+import { createFakeSystemMonitor } from '@tests/support/fake-system-monitor';
 
 import { sendWithRetries } from './retry-policy';
 
