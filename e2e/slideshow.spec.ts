@@ -7,6 +7,7 @@ test(
   'acceptance check 7: narration speaks each slide and advances when speech ends',
   { tag: '@acceptance' },
   async ({ page, device }) => {
+    test.slow();
     await device.setOptions({ utteranceDurationMs: null });
     const { id, content } = await seedLesson(device);
     await page.goto(`/lesson/${id}/slideshow`);

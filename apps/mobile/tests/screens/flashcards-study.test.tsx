@@ -145,6 +145,17 @@ describe('the score', () => {
     expect(screen.getByText(cards[1]!.question)).toBeOnTheScreen();
   });
 
+  it('returns once the only repeated card is deleted', async () => {
+    await openDeck();
+    await markCards(['Again', ...Array(9).fill('Known')]);
+    await pressButton('Retry the “Again” card');
+
+    await selectMenuAction('Delete this card');
+    await pressButton('Delete');
+
+    expect(await screen.findByLabelText('9 known')).toBeOnTheScreen();
+  });
+
   it('offers no reshuffle when every card is known', async () => {
     await openDeck();
 

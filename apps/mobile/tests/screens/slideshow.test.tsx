@@ -75,7 +75,7 @@ describe('autoplay', () => {
   it('advances after autoplaySeconds', async () => {
     await app.data.settings.updateSettings({ autoplaySeconds: 3 });
     await openSlideshow();
-    await pressButton('Autoplay 3 s');
+    await pressButton('Autoplay, 3 seconds per slide');
 
     await act(() => jest.advanceTimersByTimeAsync(3_000));
 

@@ -51,6 +51,19 @@ describe('header and modes', () => {
     expect(screen.queryByRole('tab', { name: 'Comic' })).toBeNull();
   });
 
+  it.each([
+    ['a scroll up', () => scrollToPanel(2)],
+    ['a tap', () => fireEvent.press(getPanel(3).getByRole('img'))],
+    ['a scroll to the end', scrollToEnd],
+  ])('shows the mode switcher again after %s', async (_name, performAction) => {
+    await openLesson();
+    await scrollToPanel(3);
+
+    await performAction();
+
+    expect(screen.getByRole('tab', { name: 'Comic' })).toBeOnTheScreen();
+  });
+
   it('keeps the mode switcher for a screen reader', async () => {
     const { app } = await openLesson();
     await act(() => app.services.systemMonitor.setScreenReaderEnabled(true));
@@ -99,6 +112,41 @@ describe('header and modes', () => {
     await pressControl('button', 'Delete');
 
     await waitFor(() => expect(router.getPathname()).toBe('/'));
+  });
+
+  it('does not report the lesson as missing while its files are being deleted', async () => {
+    const { app } = await openLesson();
+    jest.spyOn(app.services.fileStore, 'deletePath').mockReturnValue(new Promise(() => {}));
+
+    await pressControl('button', 'Lesson options');
+    await pressControl('button', 'Delete');
+    await pressControl('button', 'Delete');
+
+    expect(screen.queryByText('This lesson is no longer on this phone')).toBeNull();
+  });
+});
+
+describe('end of the lesson', () => {
+  it.each([
+    ['Practice with flashcards', '/flashcards'],
+    ['Listen', '/audio'],
+    ['Summary', '?mode=summary'],
+  ])('"%s" opens %s', async (name, expectedSuffix) => {
+    const { router, lessonId } = await openLesson();
+    await scrollToEnd();
+
+    await pressControl('button', name);
+
+    expect(router.getPathnameWithParams()).toBe(`/lesson/${lessonId}${expectedSuffix}`);
+  });
+
+  it('"Read again" returns to the first panel', async () => {
+    await openLesson();
+    await scrollToPanel(12);
+
+    await pressControl('button', 'Read again');
+
+    expect(getPanel(1).getByRole('img')).toBeOnTheScreen();
   });
 });
 

@@ -3,6 +3,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { StyleSheet, View } from 'react-native';
 
+import { PinnedBannerArea } from '@/components/lesson/pinned-banner-area';
 import { getPlayButtonProps } from '@/components/speech/play-button-props';
 import { PlaybackErrorBanner } from '@/components/speech/playback-error-banner';
 import { PlaybackProgress } from '@/components/speech/playback-progress';
@@ -28,13 +29,14 @@ const STATUS_TEXT_PROPS = {
 
 function MissingVoiceBanner({ languageName }: MissingVoice) {
   return (
-    <Banner
-      tone="warning"
-      icon={VolumeOff}
-      title={languageName ? `No ${languageName} voice on this phone` : 'No voice on this phone'}
-      message="Add a text-to-speech voice in your phone’s settings to listen. You can still read along."
-      style={styles.banner}
-    />
+    <PinnedBannerArea style={styles.banner}>
+      <Banner
+        tone="warning"
+        icon={VolumeOff}
+        title={languageName ? `No ${languageName} voice on this phone` : 'No voice on this phone'}
+        message="Add a text-to-speech voice in your phone’s settings to listen. You can still read along."
+      />
+    </PinnedBannerArea>
   );
 }
 

@@ -39,7 +39,7 @@ export function AudioPlayer({ lessonId, content, initialSectionId }: AudioPlayer
   const theme = useLessonTheme(lessonId);
   const { themeGradient } = useThemeColors(theme);
   const { goBack, dismissToRoute } = useAppNavigation();
-  const { fontScale } = usePageMetrics();
+  const { fontScale, isLargeText } = usePageMetrics();
   const { size, onLayout } = useLayoutSize();
   const missingVoice = useMissingVoice(languageTag);
   const player = usePlayer({
@@ -49,7 +49,7 @@ export function AudioPlayer({ lessonId, content, initialSectionId }: AudioPlayer
   });
   const { startPlayback } = player;
   const section = sections[player.segmentIndex];
-  const coverAreaHeight = size ? Math.max(0, size.height - TEXT_AREA_HEIGHT * fontScale) : 0;
+  const coverAreaHeight = size && !isLargeText ? Math.max(0, size.height - TEXT_AREA_HEIGHT * fontScale) : 0;
   const gradientHeight = Math.min(MAX_GRADIENT_HEIGHT, GRADIENT_OFFSET + coverAreaHeight);
 
   useEffect(() => {

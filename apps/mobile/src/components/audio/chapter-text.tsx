@@ -1,10 +1,10 @@
-import { type ComponentRef, Fragment, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
+import { Fragment, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 
 import { Text, TextSpan } from '@/components/ui/text';
 import { Transition } from '@/components/ui/transition';
 import { SPACING } from '@/constants/layout';
-import { TEXT_STYLES } from '@/constants/typography';
+import { MAX_BAR_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useMotion } from '@/hooks/use-motion';
@@ -21,7 +21,7 @@ interface ChapterTextProps {
 /** The current chapter's narration. It follows the spoken sentence, and a tap on another seeks to it. */
 export function ChapterText({ heading, player, highlightColor }: ChapterTextProps) {
   const { sentences, sentenceIndex, seekToSentence } = player;
-  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrollView = useRef<ScrollViewInstance>(null);
   const { isReduced } = useMotion();
   const { size, onLayout } = useLayoutSize();
   const lineHeight = TEXT_STYLES.body.lineHeight * usePageMetrics().fontScale;
@@ -56,7 +56,13 @@ export function ChapterText({ heading, player, highlightColor }: ChapterTextProp
 
   return (
     <Transition style={styles.chapter}>
-      <Text variant="title2" role="heading" numberOfLines={2} style={styles.heading}>
+      <Text
+        variant="title2"
+        role="heading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.heading}
+      >
         {heading}
       </Text>
       <ScrollView

@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 
-import { LessonList, type LessonListOptions } from '@/components/lesson/lesson-list';
+import { ModeList, type ModeListOptions } from '@/components/lesson/mode-list';
 import type { Section } from '@/data/lessons/lesson-schemas';
 import { useChapters, usePanel } from '@/hooks/use-lesson';
 
@@ -30,7 +30,7 @@ function ComicRow({ lessonId, panelIndex, section, ...panelProps }: ComicRowProp
   );
 }
 
-interface ComicListProps extends LessonListOptions {
+interface ComicListProps extends ModeListOptions {
   onPanelChange: (panelIndex: number) => void;
   onPanelPress: () => void;
   onOpenModal: (modal: PanelModal) => void;
@@ -46,7 +46,7 @@ export function ComicList({ onPanelChange, onPanelPress, onOpenModal, ...listOpt
   );
 
   return (
-    <LessonList
+    <ModeList
       {...listOptions}
       data={rows}
       estimatedItemSize={ESTIMATED_PANEL_HEIGHT}

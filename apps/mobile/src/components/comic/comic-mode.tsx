@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { ModeProps } from '@/components/lesson/lesson-list';
+import type { ModeProps } from '@/components/lesson/mode-list';
 import { useAppData } from '@/hooks/use-app-data';
 import { useChapters, usePanelCount } from '@/hooks/use-lesson';
 

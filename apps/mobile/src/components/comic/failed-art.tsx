@@ -9,6 +9,7 @@ import { SPACING } from '@/constants/layout';
 import type { Panel } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
 
 import { REDRAW_OFFLINE_MESSAGE, useRedrawPanel } from './use-redraw-panel';
 
@@ -33,12 +34,18 @@ function RedrawAllButton({ lessonId }: { lessonId: string }) {
 
 export function FailedArt({ panel, hasCaption = true }: { panel: Panel; hasCaption?: boolean }) {
   const isOnline = useIsOnline();
+  const { isLargeText } = usePageMetrics();
   const redrawPanel = useRedrawPanel(panel);
 
   return (
     <View style={styles.content}>
       {hasCaption && (
-        <Text aria-hidden variant="slideCaption" color="textOnColor" align="center">
+        <Text
+          aria-hidden
+          variant={isLargeText ? 'caption' : 'slideCaption'}
+          color="textOnColor"
+          align="center"
+        >
           {panel.caption}
         </Text>
       )}

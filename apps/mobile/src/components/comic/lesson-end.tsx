@@ -57,6 +57,7 @@ interface LessonEndProps {
 export function LessonEnd({ lessonId, onShowSummary, onReadAgain }: LessonEndProps) {
   const theme = useLessonTheme(lessonId);
   const panelCount = usePanelCount(lessonId);
+  const { isLargeText } = usePageMetrics();
   const { pushRoute } = useAppNavigation();
   const { sharePdf, isSharing } = useSharePdf(lessonId);
 
@@ -70,7 +71,7 @@ export function LessonEnd({ lessonId, onShowSummary, onReadAgain }: LessonEndPro
           align="center"
           hasShadow
           style={styles.endCaption}
-          textStyle={styles.endText}
+          textStyle={isLargeText ? undefined : styles.endText}
         />
       </View>
       <Text variant="title2" role="heading" align="center">

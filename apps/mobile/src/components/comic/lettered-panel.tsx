@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { I18nManager, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Halftone } from '@/components/art/halftone';
 import { SPACING } from '@/constants/layout';
@@ -38,7 +38,7 @@ export function LetteredPanel({ panel, cornerButton, onImageError, children }: L
     bottomBubbles[0]?.side === 'right' ? { left: 0, bottom: 0 } : { right: 0, bottom: frame.slant };
 
   return (
-    <View style={[styles.layer, I18nManager.isRTL && styles.leftToRight]}>
+    <View style={styles.layer}>
       <View style={styles.layer}>
         <FrameBox frame={frame} backgroundColor={hasFailed ? themeColor : themeSurface}>
           {imageUri ? (
@@ -76,8 +76,6 @@ export function LetteredPanel({ panel, cornerButton, onImageError, children }: L
 
 const styles = StyleSheet.create({
   layer: { pointerEvents: 'box-none' },
-  // The art is never mirrored, so each bubble must stay on its speaker's side.
-  leftToRight: { direction: 'ltr' },
   art: { paddingBottom: 52, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   corner: { position: 'absolute', padding: 9 },
 });

@@ -5,16 +5,23 @@ import { NumberBox } from '@/components/art/number-box';
 import { Text } from '@/components/ui/text';
 import { FIXED_COLORS } from '@/constants/colors';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
+import { TEXT_STYLES } from '@/constants/typography';
 import type { Section } from '@/data/lessons/lesson-schemas';
 import { useLessonTheme } from '@/hooks/use-lesson';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { getMaxHeadingScale } from '@/lib/comic/heading-scale';
 import { FRAME_STROKE_WIDTH } from '@/lib/comic/panel-frame';
 import { getRowDirectionStyle } from '@/lib/text-style';
 
 // The band is wider than the page, so that its rotated ends are clipped.
 const BAND_OVERHANG = 24;
+/** The page margins, the number box and its gap. */
+const TITLE_INSET = 80;
 
 export function SectionHeading({ section }: { section: Section }) {
   const { primaryColor } = useLessonTheme(section.lessonId);
+  const titleWidth = usePageMetrics().pageWidth - TITLE_INSET;
+  const maxScale = getMaxHeadingScale(section.heading, TEXT_STYLES.lettering.fontSize, titleWidth);
 
   return (
     <View style={styles.clip}>
@@ -23,7 +30,7 @@ export function SectionHeading({ section }: { section: Section }) {
         <View style={styles.number}>
           <NumberBox value={section.order + 1} />
         </View>
-        <Text variant="lettering" role="heading" style={styles.title}>
+        <Text variant="lettering" role="heading" maxFontSizeMultiplier={maxScale} style={styles.title}>
           {section.heading}
         </Text>
       </View>

@@ -15,7 +15,8 @@ export function useZoom(initialTransform = IDENTITY_TRANSFORM) {
   const contentSize = useSharedValue(EMPTY_SIZE);
 
   const contentStyle = useAnimatedStyle(() => {
-    const { x, y, scale } = transform.get();
+    // `initialTransform` can come from a viewport of another size.
+    const { x, y, scale } = clampTransform(transform.get(), contentSize.get(), viewportSize.get());
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 

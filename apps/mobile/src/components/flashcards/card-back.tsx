@@ -6,17 +6,18 @@ import { Halftone } from '@/components/art/halftone';
 import { PressableScale } from '@/components/ui/pressable-scale';
 import { Text } from '@/components/ui/text';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/layout';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import type { Flashcard } from '@/data/flashcards/flashcard-schemas';
 import type { Theme } from '@/data/themes/themes';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { getAnswerTextStyle } from '@/lib/card-text';
+import { getMaxHeadingScale } from '@/lib/comic/heading-scale';
 
-import { CARD_MARGIN, CARD_OUTLINE_WIDTH, cardStyles } from './card-styles';
+import { CARD_TEXT_INSET, cardStyles } from './card-styles';
 import { useIsCompactCard } from './use-is-compact-card';
 
 const AVATAR_SIZE = 80;
-const TEXT_INSET = CARD_MARGIN + CARD_OUTLINE_WIDTH + SPACING.xl;
 
 interface CardBackProps {
   card: Flashcard;
@@ -28,7 +29,9 @@ export function CardBack({ card, theme, isVisible }: CardBackProps) {
   const { pushRoute } = useAppNavigation();
   const { pageWidth, fontScale } = usePageMetrics();
   const isCompact = useIsCompactCard();
-  const answerStyle = getAnswerTextStyle(card.answer, pageWidth - 2 * TEXT_INSET, fontScale);
+  const textWidth = pageWidth - 2 * CARD_TEXT_INSET;
+  const answerStyle = getAnswerTextStyle(card.answer, textWidth, fontScale);
+  const maxScale = getMaxHeadingScale(card.answer, answerStyle.fontSize, textWidth);
   const accentStyle = { color: theme.primaryColor };
 
   function openSection(): void {
@@ -49,10 +52,17 @@ export function CardBack({ card, theme, isVisible }: CardBackProps) {
         <View style={styles.halftone}>
           <Halftone direction="bottom" />
         </View>
-        <Text variant="rowLabel" color="textOnColor" align="center" style={styles.question}>
+        {/* At its full scale, the repeated question would push the answer out of view. */}
+        <Text
+          variant="rowLabel"
+          color="textOnColor"
+          align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.question}
+        >
           {card.question}
         </Text>
-        <Text variant="lettering" align="center" style={answerStyle}>
+        <Text variant="lettering" align="center" maxFontSizeMultiplier={maxScale} style={answerStyle}>
           {card.answer}
         </Text>
       </View>

@@ -8,10 +8,11 @@ import type { Flashcard } from '@/data/flashcards/flashcard-schemas';
 import type { Theme } from '@/data/themes/themes';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { getQuestionTextStyle } from '@/lib/card-text';
+import { getMaxHeadingScale } from '@/lib/comic/heading-scale';
 
 import { CardArt } from './card-art';
 import { CardHint, HINT_AREA_HEIGHT } from './card-hint';
-import { cardStyles } from './card-styles';
+import { CARD_TEXT_INSET, cardStyles } from './card-styles';
 import { useIsCompactCard } from './use-is-compact-card';
 
 const ART_HEIGHT_PER_PAGE_WIDTH = 250 / 390;
@@ -28,6 +29,8 @@ interface CardFrontProps {
 export function CardFront({ card, theme, isVisible, isHintShown, onShowHint }: CardFrontProps) {
   const { pageWidth } = usePageMetrics();
   const isCompact = useIsCompactCard();
+  const questionStyle = getQuestionTextStyle(card.question, isCompact);
+  const maxScale = getMaxHeadingScale(card.question, questionStyle.fontSize, pageWidth - 2 * CARD_TEXT_INSET);
   const artStyle = { maxHeight: ART_HEIGHT_PER_PAGE_WIDTH * pageWidth, backgroundColor: theme.tintColor };
 
   return (
@@ -44,7 +47,8 @@ export function CardFront({ card, theme, isVisible, isHintShown, onShowHint }: C
           variant="title1"
           color="outline"
           align="center"
-          style={getQuestionTextStyle(card.question, isCompact)}
+          maxFontSizeMultiplier={maxScale}
+          style={questionStyle}
         >
           {card.question}
         </Text>

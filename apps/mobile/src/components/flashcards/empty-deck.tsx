@@ -2,6 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { PinnedBannerArea } from '@/components/lesson/pinned-banner-area';
 import { Button } from '@/components/ui/button';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { Footer } from '@/components/ui/footer';
@@ -12,6 +13,7 @@ import { CARD_COUNTS } from '@/data/flashcards/flashcard-schemas';
 import type { Theme } from '@/data/themes/themes';
 import { useAppData } from '@/hooks/use-app-data';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
 
 import { CardCountPicker } from './card-count-picker';
 import { DeckIllustration } from './deck-illustration';
@@ -36,23 +38,25 @@ interface EmptyDeckProps {
 /** Offers to generate a deck. */
 export function EmptyDeck({ lessonId, theme, isCorrupt }: EmptyDeckProps) {
   const { flashcards } = useAppData();
+  const { isLargeText } = usePageMetrics();
   const isOnline = useIsOnline();
   const generation = useDeckGeneration(lessonId);
   const [cardCount, setCardCount] = useState(generation?.cardCount ?? CARD_COUNTS[0]);
   const isGenerating = generation?.status === 'running';
+  const errorBanner = generation?.status === 'failed' && <ErrorBanner error={generation.error} />;
+  const banner = isOnline ? errorBanner : <OfflineBanner />;
 
   return (
     <>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
-          <DeckIllustration theme={theme} />
+          {!isLargeText && <DeckIllustration theme={theme} />}
           <MessageBlock {...(isCorrupt ? CORRUPT_DECK_INTRODUCTION : INTRODUCTION)} titleVariant="title1" />
         </View>
         <CardCountPicker theme={theme} value={cardCount} disabled={isGenerating} onChange={setCardCount} />
       </ScrollView>
       <Footer>
-        {!isOnline && <OfflineBanner />}
-        {isOnline && generation?.status === 'failed' && <ErrorBanner error={generation.error} />}
+        {banner && <PinnedBannerArea>{banner}</PinnedBannerArea>}
         <Button
           label={isGenerating ? `Writing ${cardCount} cards…` : 'Generate flashcards'}
           icon={Sparkles}

@@ -2,12 +2,12 @@ import Share from 'lucide-react-native/icons/share';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
-import { router } from 'expo-router';
 
 import type { SheetAction } from '@/components/ui/action-sheet';
 import { showErrorToast } from '@/components/ui/error-toast';
 import type { Flashcard } from '@/data/flashcards/flashcard-schemas';
 import { useAppData } from '@/hooks/use-app-data';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsOnline } from '@/hooks/use-is-online';
 
 import { RegenerateDialog } from './regenerate-dialog';
@@ -19,6 +19,7 @@ import { useStudySession } from './use-study-session';
 /** A session over all cards of one lesson, with the actions that apply to its whole deck. */
 export function LessonDeck({ lessonId, cards }: { lessonId: string; cards: Flashcard[] }) {
   const { flashcards } = useAppData();
+  const { dismissToRoute } = useAppNavigation();
   const isOnline = useIsOnline();
   const session = useStudySession(cards);
   const generation = useDeckGeneration(lessonId);
@@ -48,7 +49,7 @@ export function LessonDeck({ lessonId, cards }: { lessonId: string; cards: Flash
         session={session}
         finishedTitle="Deck finished"
         exitLabel="Back to lesson"
-        onExit={() => router.dismissTo(`/lesson/${lessonId}`)}
+        onExit={() => dismissToRoute(`/lesson/${lessonId}`)}
         deckActions={deckActions}
         isMenuHidden={generation?.status === 'running'}
         banner={generation && <RegenerationBanner lessonId={lessonId} generation={generation} />}

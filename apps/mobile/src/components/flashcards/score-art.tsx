@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { SpeechBubble } from '@/components/art/speech-bubble';
+import { Text } from '@/components/ui/text';
 import { FIXED_COLORS } from '@/constants/colors';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { getThemeArt } from '@/constants/theme-art';
@@ -26,9 +27,17 @@ function getTail({ width }: Size): BubbleTail {
 /** The theme's celebration scene. It is square, or cropped when the screen is too short. */
 export function ScoreArt({ theme, text }: { theme: Theme; text: string }) {
   const { outerOutline } = useColors();
-  const { pageWidth } = usePageMetrics();
+  const { pageWidth, isLargeText } = usePageMetrics();
   const frameStyle = { maxHeight: pageWidth - 2 * PAGE_MARGIN, boxShadow: `0px 0px 0px 2px ${outerOutline}` };
 
+  // At large text the bubble would cover the scene.
+  if (isLargeText) {
+    return (
+      <Text variant="display" align="center">
+        {text}
+      </Text>
+    );
+  }
   return (
     <View style={[styles.frame, frameStyle]}>
       <Image

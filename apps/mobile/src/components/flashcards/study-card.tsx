@@ -2,6 +2,7 @@ import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { PinnedBannerArea } from '@/components/lesson/pinned-banner-area';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { ErrorBanner } from '@/components/ui/error-banner';
@@ -71,7 +72,11 @@ export function StudyCard({ card, theme, onGraded }: StudyCardProps) {
         </Transition>
       </CardStack>
       <Footer hasFade={false}>
-        {saveError ? <ErrorBanner error={saveError} /> : null}
+        {saveError ? (
+          <PinnedBannerArea>
+            <ErrorBanner error={saveError} />
+          </PinnedBannerArea>
+        ) : null}
         {/* The buttons change after the flip, so that a double tap on "Show answer" gives no result. */}
         {isFlipped && !isFlipping ? (
           <ButtonRow>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { PinnedBannerArea } from '@/components/lesson/pinned-banner-area';
 import type { SheetAction } from '@/components/ui/action-sheet';
 import { Screen } from '@/components/ui/screen';
 import { TopBar } from '@/components/ui/top-bar';
@@ -60,7 +61,7 @@ export function StudyScreen({
         subtitle={lessonCount > 1 ? `From ${formatCount(lessonCount, 'lesson')}` : lessonTitle}
         trailing={!isMenuHidden && <DeckMenu card={currentCard} deckActions={deckActions} />}
       />
-      {banner ? <View style={styles.banner}>{banner}</View> : null}
+      {banner ? <PinnedBannerArea style={styles.banner}>{banner}</PinnedBannerArea> : null}
       {currentCard ? (
         <>
           <SessionProgress session={session} style={styles.progress} />

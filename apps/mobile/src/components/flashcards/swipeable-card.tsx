@@ -8,6 +8,7 @@ import { CaptionBox } from '@/components/art/caption-box';
 import { SPACING } from '@/constants/layout';
 import { SPRING_CONFIG } from '@/constants/motion';
 import type { CardResult } from '@/data/flashcards/flashcard-schemas';
+import { clampValue } from '@/lib/geometry';
 
 import { CARD_RESULTS } from './card-results';
 
@@ -20,7 +21,7 @@ const TILT_DEGREES_PER_POINT = 0.04;
 function ResultLabel({ result, offsetX }: { result: CardResult; offsetX: SharedValue<number> }) {
   const { label, color, direction } = CARD_RESULTS[result];
   const opacityStyle = useAnimatedStyle(() => ({
-    opacity: Math.min(1, Math.max(0, (direction * offsetX.get()) / SWIPE_DISTANCE)),
+    opacity: clampValue((direction * offsetX.get()) / SWIPE_DISTANCE, 0, 1),
   }));
   return (
     <Animated.View aria-hidden style={[styles.label, styles[result], opacityStyle]}>
@@ -43,11 +44,9 @@ export function SwipeableCard({ isEnabled, offsetX, onSwipe, children }: Swipeab
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-2 * ACTIVATION_DISTANCE, 2 * ACTIVATION_DISTANCE],
     onUpdate: ({ translationX }) => {
-      'worklet';
       offsetX.set(translationX);
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
-      'worklet';
       // Measured along the drag, so that a flick back to the center gives no result.
       const distance = Math.sign(translationX) * (translationX + velocityX * VELOCITY_PROJECTION_SECONDS);
       if (canceled || distance < SWIPE_DISTANCE) offsetX.set(withSpring(0, SPRING_CONFIG));

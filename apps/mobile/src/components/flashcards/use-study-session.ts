@@ -8,9 +8,13 @@ import { useAppData } from '@/hooks/use-app-data';
 /** One pass through `initialCards`, and the shuffled passes that follow it. */
 export function useStudySession(initialCards: Flashcard[]) {
   const { flashcards } = useAppData();
-  const [passEntries, setPassEntries] = useState(() => createEntries(initialCards));
-  const [passIndex, setPassIndex] = useState(0);
-  const entries = useValue(() => refreshEntries(passEntries, flashcards.deckStates$.get()));
+  const [passes, setPasses] = useState(() => [createEntries(initialCards)]);
+  const refreshedPasses = useValue(() =>
+    passes.map((pass) => refreshEntries(pass, flashcards.deckStates$.get())),
+  );
+  // Deleting the only card of a pass returns to the pass before it.
+  const passIndex = refreshedPasses.findLastIndex((pass) => pass.length > 0);
+  const entries = refreshedPasses[passIndex] ?? [];
   const cardIndex = entries.filter((entry) => entry.result !== null).length;
 
   return {
@@ -21,12 +25,13 @@ export function useStudySession(initialCards: Flashcard[]) {
     currentCard: entries[cardIndex]?.card,
 
     setResult(cardId: string, result: CardResult): void {
-      setPassEntries((currentEntries) => recordResult(currentEntries, cardId, result));
+      setPasses((currentPasses) =>
+        currentPasses.map((pass, index) => (index === passIndex ? recordResult(pass, cardId, result) : pass)),
+      );
     },
 
     startShuffledPass(cards: Flashcard[]): void {
-      setPassEntries(createEntries(shuffleCards(cards)));
-      setPassIndex(passIndex + 1);
+      setPasses([...passes, createEntries(shuffleCards(cards))]);
     },
   };
 }

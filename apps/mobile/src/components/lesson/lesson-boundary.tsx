@@ -3,15 +3,14 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { CenteredScrollView } from '@/components/ui/centered-scroll-view';
 import { MessageBlock } from '@/components/ui/message-block';
 import { Screen } from '@/components/ui/screen';
 import { TopBar } from '@/components/ui/top-bar';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useBottomInsets } from '@/hooks/use-bottom-insets';
 import { type LessonLoadState, useLessonLoadState } from '@/hooks/use-lesson';
 
 import { LessonSkeleton } from './lesson-skeleton';
@@ -55,7 +54,6 @@ function UnavailableLesson({ lessonId, loadState }: { lessonId: string; loadStat
 export function LessonBoundary({ lessonId, children }: PropsWithChildren<{ lessonId: string }>) {
   const loadState = useLessonLoadState(lessonId);
   const { goBack } = useAppNavigation();
-  const { barInset } = useBottomInsets();
 
   if (loadState.status === 'loaded') return children;
   return (
@@ -64,14 +62,10 @@ export function LessonBoundary({ lessonId, children }: PropsWithChildren<{ lesso
       {loadState.status === 'loading' ? (
         <LessonSkeleton />
       ) : (
-        <ScrollView contentContainerStyle={[styles.message, { paddingBottom: barInset }]}>
+        <CenteredScrollView>
           <UnavailableLesson lessonId={lessonId} loadState={loadState} />
-        </ScrollView>
+        </CenteredScrollView>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { flexGrow: 1, justifyContent: 'center' },
-});

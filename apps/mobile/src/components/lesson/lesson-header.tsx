@@ -18,6 +18,7 @@ import {
 } from '@/hooks/use-lesson';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { fitTitle } from '@/lib/comic/cover-title';
+import { getMaxHeadingScale } from '@/lib/comic/heading-scale';
 import { formatCount } from '@/lib/format';
 import { countCharacters } from '@/lib/text';
 import { getRowDirectionStyle } from '@/lib/text-style';
@@ -40,14 +41,16 @@ export function LessonHeader({ lessonId }: { lessonId: string }) {
   const panelCount = usePanelCount(lessonId);
   const coverUri = usePanelImageUri(usePanel(lessonId, 0));
   const minuteCount = useValue(() => estimateReadingMinutes(lessons.contents$[lessonId]?.panels.get() ?? []));
-  const titleWidth = pageWidth - 2 * PAGE_MARGIN - COVER_WIDTH - SPACING.lg;
+  const titleWidth = pageWidth - 2 * PAGE_MARGIN - (isLargeText ? 0 : COVER_WIDTH + SPACING.lg);
+  const titleVariant = isLargeText ? 'title2' : getTitleVariant(title, titleWidth / fontScale);
+  const maxScale = getMaxHeadingScale(title, TEXT_STYLES[titleVariant].fontSize, titleWidth);
   const rowDirection = getRowDirectionStyle(title);
 
   return (
     <View style={[styles.header, rowDirection]}>
       {!isLargeText && <LessonCover theme={theme} title={title} width={COVER_WIDTH} imageSource={coverUri} />}
       <View style={styles.text}>
-        <Text variant={getTitleVariant(title, titleWidth / fontScale)} role="heading">
+        <Text variant={titleVariant} role="heading" maxFontSizeMultiplier={maxScale}>
           {title}
         </Text>
         <View style={[styles.details, rowDirection]}>

@@ -10,7 +10,7 @@ import { useAppData } from '@/hooks/use-app-data';
 import { useChapters } from '@/hooks/use-lesson';
 
 import { CHAPTER_ROW_HEIGHT, ChapterRow } from './chapter-row';
-import { LessonList, type ModeProps } from './lesson-list';
+import { ModeList, type ModeProps } from './mode-list';
 import { SummaryCard } from './summary-card';
 
 interface SummaryModeProps extends ModeProps {
@@ -25,7 +25,7 @@ export function SummaryMode({ lessonId, scrollState$, onOpenSection }: SummaryMo
 
   return (
     <>
-      <LessonList
+      <ModeList
         lessonId={lessonId}
         scrollState$={scrollState$}
         data={chapters}

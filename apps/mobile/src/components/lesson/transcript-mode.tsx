@@ -5,7 +5,7 @@ import { MAX_HEADING_LENGTH, MAX_TEXT_LENGTH, type Section } from '@/data/lesson
 import { useAppData } from '@/hooks/use-app-data';
 import { useChapters } from '@/hooks/use-lesson';
 
-import { LessonList, type ModeProps } from './lesson-list';
+import { ModeList, type ModeProps } from './mode-list';
 import { TranscriptSection } from './transcript-section';
 
 const ESTIMATED_SECTION_HEIGHT = 300;
@@ -16,7 +16,7 @@ function SectionForm({ section, onClose }: { section: Section; onClose: () => vo
   return (
     <FormModal
       title={`Edit section ${section.order + 1}`}
-      description="Audio will read your text."
+      description="Audio and the slideshow will use your text."
       fields={[
         {
           name: 'heading',
@@ -44,7 +44,7 @@ export function TranscriptMode({ lessonId, sectionId, scrollState$ }: ModeProps)
 
   return (
     <>
-      <LessonList
+      <ModeList
         lessonId={lessonId}
         scrollState$={scrollState$}
         initialIndex={sections.findIndex((section) => section.id === sectionId)}

@@ -7,13 +7,19 @@ import { Chip } from '@/components/ui/chip';
 import { Divider } from '@/components/ui/divider';
 import { Text } from '@/components/ui/text';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
+import { TEXT_STYLES } from '@/constants/typography';
 import { formatSourcePages } from '@/data/lessons/lesson-outline';
 import type { Section } from '@/data/lessons/lesson-schemas';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useLessonTheme, useRecordField } from '@/hooks/use-lesson';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { getMaxHeadingScale } from '@/lib/comic/heading-scale';
 import { getRowDirectionStyle } from '@/lib/text-style';
 
 import { EditButton } from './edit-button';
+
+/** The page margins, the number box, the edit button and their gaps. */
+const HEADING_INSET = 112;
 
 interface TranscriptSectionProps {
   section: Section;
@@ -28,12 +34,20 @@ export function TranscriptSection({ section, hasDivider, onEdit }: TranscriptSec
   const sourceName = useRecordField(lessonId, 'sourceName') ?? null;
   const sourceLabel = formatSourcePages(sourcePages, sourceName);
   const rowDirection = getRowDirectionStyle(heading);
+  const headingWidth = usePageMetrics().pageWidth - HEADING_INSET;
+  const maxScale = getMaxHeadingScale(heading, TEXT_STYLES.title2.fontSize, headingWidth);
 
   return (
     <View testID="transcript-section" style={styles.section}>
       <View style={[styles.header, rowDirection]}>
         <NumberBox value={order + 1} theme={theme} size={28} />
-        <Text variant="title2" role="heading" selectable style={styles.heading}>
+        <Text
+          variant="title2"
+          role="heading"
+          maxFontSizeMultiplier={maxScale}
+          selectable
+          style={styles.heading}
+        >
           {heading}
         </Text>
         <EditButton label={`Edit section ${order + 1}`} onPress={() => onEdit(section)} />

@@ -18,7 +18,7 @@ import { playHaptic } from '@/lib/haptics';
 const TRACK_WIDTH = 50;
 const TRACK_PADDING = 3;
 const THUMB_SIZE = 24;
-const THUMB_TRAVEL = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
+const THUMB_ON_OFFSET = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
 function getDescription(isOn: boolean, missingVoice: MissingVoice | null): string {
   if (!missingVoice) return isOn ? 'Moves on when the voice finishes' : 'Reads each slide aloud';
@@ -40,7 +40,7 @@ export function NarrationSwitch({ languageTag, theme, value, onChange }: Narrati
   const isDisabled = missingVoice !== null && !value;
   const Icon = missingVoice ? VolumeOff : Volume2;
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withSpring(value ? THUMB_TRAVEL : 0, SPRING_CONFIG) }],
+    transform: [{ translateX: withSpring(value ? THUMB_ON_OFFSET : 0, SPRING_CONFIG) }],
   }));
 
   function toggleValue(): void {

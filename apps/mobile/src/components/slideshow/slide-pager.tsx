@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } fr
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useMotion } from '@/hooks/use-motion';
+import { clampValue } from '@/lib/geometry';
 
 const ACTIVATION_DISTANCE = 12;
 // A drag turns the page if its velocity would carry it past the middle within this time.
@@ -60,7 +61,7 @@ export function SlidePager({ pageIndex, pageWidth, onPageChange, children }: Sli
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       const projectedPages = canceled ? 0 : (translationX + velocityX * PROJECTION_SECONDS) / pageWidth;
-      const targetIndex = Math.min(lastIndex, Math.max(0, pageIndex - Math.sign(Math.round(projectedPages))));
+      const targetIndex = clampValue(pageIndex - Math.sign(Math.round(projectedPages)), 0, lastIndex);
       dragOffset.set(withSpring(0, PAGE_SPRING_CONFIG));
       pagePosition.set(withSpring(targetIndex, PAGE_SPRING_CONFIG));
       if (targetIndex !== pageIndex) scheduleOnRN(onPageChange, targetIndex);

@@ -12,6 +12,7 @@ import type { Panel } from '@/data/lessons/lesson-schemas';
 import type { Theme } from '@/data/themes/themes';
 import { usePanelImageUri } from '@/hooks/use-lesson';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { FRAME_STROKE_WIDTH } from '@/lib/comic/panel-frame';
 
 import { CAPTION_OVERLAP, SlidePlaceholder } from './slide-placeholder';
 
@@ -20,7 +21,8 @@ const MAX_LONG_CAPTION_LENGTH = 140;
 // Art this small means a short screen, where half as much text fits.
 const COMPACT_IMAGE_SIZE = 260;
 
-function getCaptionVariant(caption: string, imageSize: number): TextVariant {
+function getCaptionVariant(caption: string, imageSize: number, isLargeText: boolean): TextVariant {
+  if (isLargeText) return 'caption';
   const scaledLength = caption.length * (imageSize < COMPACT_IMAGE_SIZE ? 2 : 1);
   if (scaledLength <= MAX_SHORT_CAPTION_LENGTH) return 'slideCaption';
   return scaledLength <= MAX_LONG_CAPTION_LENGTH ? 'slideCaptionLong' : 'caption';
@@ -48,7 +50,7 @@ interface SlideProps {
 
 export function PanelSlide({ panel, theme, imageSize, isCurrent }: SlideProps & { panel: Panel }) {
   const imageUri = usePanelImageUri(panel);
-  const { pageWidth } = usePageMetrics();
+  const { pageWidth, isLargeText } = usePageMetrics();
 
   return (
     <View style={styles.slide}>
@@ -59,7 +61,10 @@ export function PanelSlide({ panel, theme, imageSize, isCurrent }: SlideProps & 
           <SlidePlaceholder panel={panel} theme={theme} minHeight={imageSize} isCurrent={isCurrent} />
         )}
       </SlideFrame>
-      <SlideCaption text={panel.slideCaption} variant={getCaptionVariant(panel.slideCaption, imageSize)} />
+      <SlideCaption
+        text={panel.slideCaption}
+        variant={getCaptionVariant(panel.slideCaption, imageSize, isLargeText)}
+      />
     </View>
   );
 }
@@ -71,14 +76,15 @@ export function EndSlide({ lessonId, theme, imageSize, isCurrent }: SlideProps &
         <PanelThumbnail theme={theme} imageSource={getThemeArt(theme).celebration} size={imageSize} />
       </SlideFrame>
       <SlideCaption text="The End" variant="exclamation" />
-      {isCurrent && <FlashcardsButton lessonId={lessonId} />}
+      <View style={styles.action}>{isCurrent && <FlashcardsButton lessonId={lessonId} />}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   slide: { alignItems: 'center', paddingBottom: SPACING.sm },
-  outline: { borderWidth: 3, borderColor: FIXED_COLORS.outline, pointerEvents: 'none' },
+  action: { marginHorizontal: SPACING.xl },
+  outline: { borderWidth: FRAME_STROKE_WIDTH, borderColor: FIXED_COLORS.outline, pointerEvents: 'none' },
   fullBleedOutline: { borderLeftWidth: 0, borderRightWidth: 0 },
   caption: {
     marginTop: -CAPTION_OVERLAP,

@@ -6,6 +6,7 @@ import { getPlayButtonProps } from '@/components/speech/play-button-props';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { SPACING } from '@/constants/layout';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
 import type { PlayerHandle } from '@/hooks/use-player';
 import { useSettings } from '@/hooks/use-settings';
 
@@ -14,8 +15,14 @@ const SKIP_BUTTON_PROPS = { variant: 'tonal', size: CONTROL_SIZE, iconSize: 26 }
 
 export function SlideshowControls({ player }: { player: PlayerHandle }) {
   const { autoplaySeconds } = useSettings();
+  const { isLargeText } = usePageMetrics();
   const { segmentIndex, seekToSegment, isPlaying, isNarrated, hasEnded } = player;
   const startsAutoplay = !isPlaying && !isNarrated && !hasEnded;
+  const autoplayLabels = {
+    'aria-label': `Autoplay, ${autoplaySeconds} seconds per slide`,
+    // At large text this label would wrap, so the button keeps "Play".
+    ...(!isLargeText && { label: 'Autoplay', suffix: `${autoplaySeconds} s` }),
+  };
 
   return (
     <View style={styles.row}>
@@ -28,7 +35,7 @@ export function SlideshowControls({ player }: { player: PlayerHandle }) {
       />
       <Button
         {...getPlayButtonProps(player)}
-        {...(startsAutoplay && { label: 'Autoplay', suffix: `${autoplaySeconds} s` })}
+        {...(startsAutoplay && autoplayLabels)}
         style={styles.playButton}
       />
       <IconButton

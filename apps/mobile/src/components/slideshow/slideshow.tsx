@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { ScrollView, type ScrollViewInstance, StyleSheet } from 'react-native';
 
 import { PlaybackErrorBanner } from '@/components/speech/playback-error-banner';
 import { PlaybackProgress } from '@/components/speech/playback-progress';
@@ -21,6 +22,7 @@ import { EndSlide, PanelSlide } from './slide';
 import { SlidePager } from './slide-pager';
 import { SlideshowControls } from './slideshow-controls';
 
+const GRADIENT_HEIGHT = 420;
 const MIN_IMAGE_SIZE = 160;
 // On a short screen the art shrinks to leave this height for the caption.
 const CAPTION_AREA_HEIGHT = 110;
@@ -38,6 +40,7 @@ export function Slideshow({ lessonId, content, initialPanelIndex }: SlideshowPro
   const { goBack } = useAppNavigation();
   const { pageWidth, fontScale } = usePageMetrics();
   const { size, onLayout } = useLayoutSize();
+  const scrollView = useRef<ScrollViewInstance>(null);
   const player = usePlayer({
     texts: panels.map((panel) => panel.narration),
     languageTag,
@@ -54,8 +57,12 @@ export function Slideshow({ lessonId, content, initialPanelIndex }: SlideshowPro
   const isSpeaking = player.isPlaying && player.isNarrated;
   useAnnouncement(isSpeaking ? null : `${positionLabel}. ${currentPanel?.slideCaption ?? ''}`);
 
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [player.segmentIndex]);
+
   return (
-    <Screen testID="slideshow-screen" theme={theme} gradientHeight={420}>
+    <Screen testID="slideshow-screen" theme={theme} gradientHeight={GRADIENT_HEIGHT}>
       {player.isPlaying && <KeepAwake />}
       <TopBar backVariant="close" onBack={goBack} title={heading ?? lessonTitle} subtitle={positionLabel} />
       <PlaybackProgress
@@ -66,6 +73,7 @@ export function Slideshow({ lessonId, content, initialPanelIndex }: SlideshowPro
         style={styles.progress}
       />
       <ScrollView
+        ref={scrollView}
         tabIndex={0}
         alwaysBounceVertical={false}
         onLayout={onLayout}

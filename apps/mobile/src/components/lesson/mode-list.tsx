@@ -20,7 +20,7 @@ export interface ModeProps {
   scrollState$: Observable<ScrollState>;
 }
 
-export interface LessonListOptions extends Omit<ModeProps, 'sectionId'> {
+export interface ModeListOptions extends Omit<ModeProps, 'sectionId'> {
   /** The row to open at. Below 1, the list opens at the lesson's header. */
   initialIndex?: number;
   /** Shown between the lesson's header and the rows. */
@@ -32,13 +32,13 @@ export interface LessonListOptions extends Omit<ModeProps, 'sectionId'> {
 type ForwardedProp =
   'alwaysRender' | 'estimatedItemSize' | 'drawDistance' | 'viewabilityConfig' | 'onViewableItemsChanged';
 
-interface LessonListProps<Item> extends LessonListOptions, Pick<LegendListProps<Item>, ForwardedProp> {
+interface ModeListProps<Item> extends ModeListOptions, Pick<LegendListProps<Item>, ForwardedProp> {
   data: Item[];
   renderItem: (props: LegendListRenderItemProps<Item>) => ReactNode;
 }
 
 /** The scrolling page of a mode. Rows are keyed by index: a lesson never adds or reorders them. */
-export function LessonList<Item>({
+export function ModeList<Item>({
   lessonId,
   scrollState$,
   initialIndex = 0,
@@ -46,7 +46,7 @@ export function LessonList<Item>({
   header,
   footer,
   ...listProps
-}: LessonListProps<Item>) {
+}: ModeListProps<Item>) {
   const { barInset } = useBottomInsets();
   const isReady = useRef(false);
 
