@@ -4,6 +4,7 @@ import { router as appRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { announceMessage } from '@/lib/announce';
 import { playHaptic } from '@/lib/haptics';
 import { createApiError, deferResponses, IMAGE_BYTES } from '@tests/support/fake-api-client';
 import { renderBeforeStory, renderGenerating, renderWhileDrawing } from '@tests/support/generating-screen';
@@ -13,6 +14,7 @@ import { createSampleStory } from '@tests/support/sample-story';
 import { generateLesson, getRecord, launchApp, PDF_FILE } from '@tests/support/test-app';
 
 jest.mock('expo-keep-awake');
+jest.mock('@/lib/announce');
 jest.mock('@/lib/haptics');
 
 describe('steps', () => {
@@ -39,6 +41,14 @@ describe('steps', () => {
 
     expect(screen.getByLabelText('Structuring: Done')).toBeOnTheScreen();
     expect(screen.getByLabelText('Writing story: In progress')).toBeOnTheScreen();
+  });
+
+  it('announces a new step to screen readers', async () => {
+    const { listeners } = await renderBeforeStory();
+
+    await act(() => listeners.onStep('writing'));
+
+    expect(announceMessage).toHaveBeenLastCalledWith('Writing your story');
   });
 
   it('counts and shows each drawn panel', async () => {

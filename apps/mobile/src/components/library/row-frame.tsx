@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
   divider: { marginEnd: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   pressable: { flex: 1, minHeight: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  text: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.sm },
+  text: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.sm, paddingEnd: SPACING.xs },
   stackedButton: { alignItems: 'flex-start', paddingStart: TEXT_INSET, paddingBottom: SPACING.md },
 });

@@ -8,15 +8,17 @@ import { createEmptyDraft } from '@/data/draft/draft';
 import { getTheme } from '@/data/themes/themes';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppData } from '@/hooks/use-app-data';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { truncateText } from '@/lib/text';
 
 const MAX_DISPLAYED_QUERY_LENGTH = 40;
-/** On a shorter screen the avatar would push the button behind the keyboard. */
+/** At font scale 1. On a shorter screen the avatar would push the button behind the keyboard. */
 const MIN_WINDOW_HEIGHT_WITH_AVATAR = 740;
 
 export function NoMatches({ queryText }: { queryText: string }) {
   const { draft } = useAppData();
-  const hasAvatar = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_WITH_AVATAR;
+  const { fontScale } = usePageMetrics();
+  const hasAvatar = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_WITH_AVATAR * fontScale;
   useAnnouncement('No lessons match');
 
   async function fillDraft(): Promise<void> {

@@ -1,5 +1,5 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ROW_HEIGHT } from '@/components/library/row-frame';
@@ -15,6 +15,8 @@ import { formatCount } from '@/lib/format';
 import { SearchResultRow } from './search-result-row';
 
 interface ResultListProps {
+  /** Scrolls with the results. */
+  banner: ReactNode;
   matches: SearchDocument[];
   query: SearchQuery;
   /** More matches can follow. */
@@ -22,7 +24,7 @@ interface ResultListProps {
   onShowActions: (lessonId: string) => void;
 }
 
-export function ResultList({ matches, query, isLoading, onShowActions }: ResultListProps) {
+export function ResultList({ banner, matches, query, isLoading, onShowActions }: ResultListProps) {
   const { pageInset } = useBottomInsets();
   const listRef = useRef<LegendListRef>(null);
   const countLabel = formatCount(matches.length, 'lesson');
@@ -46,12 +48,15 @@ export function ResultList({ matches, query, isLoading, onShowActions }: ResultL
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
-        <View style={styles.header}>
-          <Text variant="overline" color="textSecondary" role="heading">
-            {isLoading ? `${countLabel} so far` : countLabel}
-          </Text>
-          {isLoading && <Spinner size={12} />}
-        </View>
+        <>
+          {banner}
+          <View style={styles.header}>
+            <Text variant="overline" color="textSecondary" role="heading">
+              {isLoading ? `${countLabel} so far` : countLabel}
+            </Text>
+            {isLoading && <Spinner size={12} />}
+          </View>
+        </>
       }
       contentContainerStyle={{ paddingBottom: pageInset }}
       style={styles.list}

@@ -31,20 +31,22 @@ export function SearchResults({ queryText }: { queryText: string }) {
     void search.loadIndex();
   }, [search]);
 
+  const errorBanner = loadStatus === 'failed' && (
+    <Banner
+      tone="danger"
+      title={describeErrorCode('storage_read_failed').message}
+      message="Some lessons may be missing from the results."
+      style={styles.banner}
+    >
+      <Button label="Try again" size="small" onPress={() => void search.loadIndex()} />
+    </Banner>
+  );
+
   return (
     <>
-      {loadStatus === 'failed' && (
-        <Banner
-          tone="danger"
-          title={describeErrorCode('storage_read_failed').message}
-          message="Some lessons may be missing from the results."
-          style={styles.banner}
-        >
-          <Button label="Try again" size="small" onPress={() => void search.loadIndex()} />
-        </Banner>
-      )}
       {matches.length > 0 ? (
         <ResultList
+          banner={errorBanner}
           matches={matches}
           query={query}
           isLoading={loadStatus === 'loading'}
@@ -52,6 +54,7 @@ export function SearchResults({ queryText }: { queryText: string }) {
         />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+          {errorBanner}
           {!hasQuery && (
             <MessageBlock
               icon={Search}

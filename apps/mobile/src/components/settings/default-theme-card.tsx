@@ -8,16 +8,25 @@ import { RADII, SPACING } from '@/constants/layout';
 import { getThemeArt } from '@/constants/theme-art';
 import { getTheme } from '@/data/themes/themes';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { useSettings } from '@/hooks/use-settings';
 
 export function DefaultThemeCard({ onPress }: { onPress: () => void }) {
   const theme = getTheme(useSettings().defaultThemeId);
   const colors = useColors();
+  const { isLargeText } = usePageMetrics();
   const { themeSurface, themeText } = useThemeColors(theme);
 
   return (
     <PressableScale onPress={onPress} style={[styles.card, { backgroundColor: themeSurface }]}>
-      <PanelThumbnail theme={theme} imageSource={getThemeArt(theme).sample} size={76} style={styles.sample} />
+      {!isLargeText && (
+        <PanelThumbnail
+          theme={theme}
+          imageSource={getThemeArt(theme).sample}
+          size={76}
+          style={styles.sample}
+        />
+      )}
       <View style={styles.labels}>
         <Text variant="overline" style={{ color: themeText }}>
           Default theme

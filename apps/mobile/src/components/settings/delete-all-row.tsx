@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ListRow } from '@/components/ui/list-row';
 import { formatByteSize, formatCount } from '@/lib/format';
+import { preventLineBreaks } from '@/lib/text';
 
 import type { StorageUsageState } from './use-storage-usage';
 
@@ -11,7 +12,9 @@ function describeDeletion(usage: StorageUsageState): { title: string; message: s
   const subject =
     usage.lessonCount === 1 ? 'your only lesson' : `all ${formatCount(usage.lessonCount, 'lesson')}`;
   const freedSpace =
-    usage.status === 'loaded' && usage.totalBytes > 0 ? `, freeing ${formatByteSize(usage.totalBytes)}` : '';
+    usage.status === 'loaded' && usage.totalBytes > 0
+      ? `, freeing ${preventLineBreaks(formatByteSize(usage.totalBytes))}`
+      : '';
   return {
     title: `Delete ${subject}?`,
     message: `Every comic, picture and flashcard will be removed from this phone${freedSpace}. This can’t be undone.`,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getHitSlop, RADII, SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { applyAlpha } from '@/lib/theme-colors';
 
 import { getButtonAppearance, type ButtonVariant } from './button-appearance';
@@ -45,10 +46,14 @@ export function Button({
   ...pressableProps
 }: ButtonProps) {
   const colors = useColors();
+  const { isLargeText } = usePageMetrics();
   const { containerStyle, contentColor } = getButtonAppearance(variant, Boolean(disabled), colors);
   const { minHeight, paddingHorizontal, iconSize, textVariant } = BUTTON_SIZES[size];
   const iconColor = colors[contentColor];
   const flexDirection = iconPosition === 'leading' ? 'row' : 'row-reverse';
+  const isInBar = variant === 'floating';
+  // A large label needs the icon's width to stay on one line.
+  const hasRoomForIcon = isInBar || !isLargeText;
 
   return (
     <PressableScale
@@ -59,7 +64,7 @@ export function Button({
       style={[styles.button, { minHeight, paddingHorizontal, flexDirection }, containerStyle, style]}
     >
       {isLoading && <Spinner size={iconSize} color={iconColor} />}
-      {!isLoading && Icon && (
+      {!isLoading && hasRoomForIcon && Icon && (
         <View>
           <Icon size={iconSize} color={iconColor} fill={isIconFilled ? iconColor : 'none'} />
         </View>
@@ -68,7 +73,7 @@ export function Button({
         variant={textVariant}
         color={contentColor}
         align="center"
-        maxFontSizeMultiplier={variant === 'floating' ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
+        maxFontSizeMultiplier={isInBar ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -141,6 +141,6 @@ const styles = StyleSheet.create({
   // iOS misplaces the text of a single-line input that has a lineHeight.
   multilineInput: { maxHeight: MAX_INPUT_HEIGHT, lineHeight: 24, textAlignVertical: 'top' },
   counter: { fontVariant: ['tabular-nums'] },
-  innerCounter: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  innerCounter: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   note: { paddingHorizontal: SPACING.xs },
 });
