@@ -1,14 +1,14 @@
 import { createContext, use } from 'react';
-import { useColorScheme } from 'react-native';
 
 import { PAGE_COLORS, type Colors, type ColorScheme } from '@/constants/colors';
 import type { Theme } from '@/data/themes/themes';
 import { getThemeColors, type ThemeColors } from '@/lib/theme-colors';
 
+export const SchemeContext = createContext<ColorScheme>('light');
 export const PaletteContext = createContext(PAGE_COLORS);
 
 export function useScheme(): ColorScheme {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return use(SchemeContext);
 }
 
 export function useColors(): Colors {

@@ -44,7 +44,7 @@ interface CreateFormProps {
 export function CreateForm({ theme, disabled }: CreateFormProps) {
   const { updateDraft } = useAppData().draft;
   const { sourceType, prompt, file, focus } = useDraft();
-  const invalidField = sourceType === 'file' && file?.rejection ? 'file' : null;
+  const invalidField = sourceType === 'file' && (file?.rejection || file?.previousErrorCode) ? 'file' : null;
   const { scrollViewProps, storeFieldLayout, editedField, setEditedField } = useFieldScroll(invalidField);
   const [wasFocusEdited, setWasFocusEdited] = useState(false);
   const hasAcceptedFile = sourceType === 'file' && file?.rejection === null;

@@ -13,10 +13,11 @@ import { ROW_COVER_WIDTH } from './record-cover';
 export const ROW_HEIGHT = 112;
 export const ROW_COVER_HEIGHT = 93;
 
-const TEXT_INSET = ROW_COVER_WIDTH + SPACING.lg;
 const MORE_BUTTON_SIZE = 32;
 /** Below this page width, at font scale 1, a button beside the text leaves the text too little room. */
 const MIN_INLINE_BUTTON_PAGE_WIDTH = 360;
+/** Below this page width, at font scale 1, text beside a cover would break inside words. */
+const MIN_COVER_PAGE_WIDTH = 190;
 
 interface RowFrameProps extends PropsWithChildren {
   /** Names the more button. */
@@ -31,12 +32,14 @@ interface RowFrameProps extends PropsWithChildren {
 export function RowFrame({ title, cover, button, onPress, onShowActions, children }: RowFrameProps) {
   const { pageWidth, fontScale } = usePageMetrics();
   const isButtonInline = pageWidth / fontScale >= MIN_INLINE_BUTTON_PAGE_WIDTH;
+  const hasCover = pageWidth / fontScale >= MIN_COVER_PAGE_WIDTH;
+  const textInset = hasCover ? ROW_COVER_WIDTH + SPACING.lg : 0;
 
   return (
     <View testID="lesson-row" style={styles.frame}>
       <View style={styles.row}>
         <PressableScale onPress={onPress} onLongPress={onShowActions} style={styles.pressable}>
-          {cover}
+          {hasCover && cover}
           <View style={styles.text}>{children}</View>
         </PressableScale>
         {isButtonInline && button}
@@ -49,9 +52,11 @@ export function RowFrame({ title, cover, button, onPress, onShowActions, childre
           onPress={onShowActions}
         />
       </View>
-      {button && !isButtonInline ? <View style={styles.stackedButton}>{button}</View> : null}
+      {button && !isButtonInline ? (
+        <View style={[styles.stackedButton, { paddingStart: textInset }]}>{button}</View>
+      ) : null}
       <View style={styles.divider}>
-        <Divider inset={TEXT_INSET} />
+        <Divider inset={textInset} />
       </View>
     </View>
   );
@@ -64,5 +69,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   pressable: { flex: 1, minHeight: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   text: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.sm, paddingEnd: SPACING.xs },
-  stackedButton: { alignItems: 'flex-start', paddingStart: TEXT_INSET, paddingBottom: SPACING.md },
+  stackedButton: { alignItems: 'flex-start', paddingBottom: SPACING.md },
 });

@@ -4,19 +4,21 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, type PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { PAGE_COLORS } from '@/constants/colors';
 import { FONT_SOURCES } from '@/constants/fonts';
-import { useColors, useScheme } from '@/hooks/use-colors';
+import { SchemeContext } from '@/hooks/use-colors';
 
 import { ToastHost } from './toast';
 
 /** Loads the fonts, hides the splash screen, and applies the color scheme to the system UI and navigators. */
 export function AppShell({ children }: PropsWithChildren) {
-  const { background } = useColors();
-  const baseTheme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const { background } = PAGE_COLORS[scheme];
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   // After a font error, text renders in the system font.
   const isReady = areFontsLoaded || fontError !== null;
@@ -35,8 +37,10 @@ export function AppShell({ children }: PropsWithChildren) {
       <SafeAreaProvider>
         <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
           <StatusBar style="auto" />
-          {children}
-          <ToastHost />
+          <SchemeContext value={scheme}>
+            {children}
+            <ToastHost />
+          </SchemeContext>
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

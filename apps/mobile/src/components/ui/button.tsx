@@ -52,8 +52,8 @@ export function Button({
   const iconColor = colors[contentColor];
   const flexDirection = iconPosition === 'leading' ? 'row' : 'row-reverse';
   const isInBar = variant === 'floating';
-  // A large label needs the icon's width to stay on one line.
-  const hasRoomForIcon = isInBar || !isLargeText;
+  // To stay on one line, a large label takes the width of the icon and of some padding.
+  const isLabelLarge = isLargeText && !isInBar;
 
   return (
     <PressableScale
@@ -61,10 +61,16 @@ export function Button({
       disabled={disabled || isLoading}
       hitSlop={getHitSlop(minHeight)}
       {...pressableProps}
-      style={[styles.button, { minHeight, paddingHorizontal, flexDirection }, containerStyle, style]}
+      style={[
+        styles.button,
+        { minHeight, paddingHorizontal, flexDirection },
+        isLabelLarge && styles.narrowPadding,
+        containerStyle,
+        style,
+      ]}
     >
       {isLoading && <Spinner size={iconSize} color={iconColor} />}
-      {!isLoading && hasRoomForIcon && Icon && (
+      {!isLoading && !isLabelLarge && Icon && (
         <View>
           <Icon size={iconSize} color={iconColor} fill={isIconFilled ? iconColor : 'none'} />
         </View>
@@ -93,6 +99,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.round,
   },
+  narrowPadding: { paddingHorizontal: SPACING.md },
   label: { flexShrink: 1 },
   suffix: { fontSize: 15, fontWeight: '500' },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { PAGE_MARGIN, RADII, SPACING } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
 
 import { Text } from './text';
 
@@ -30,6 +31,7 @@ export function MessageBlock({
   style,
 }: MessageBlockProps) {
   const colors = useColors();
+  const { isLargeText } = usePageMetrics();
   useAnnouncement(isError ? `${title}. ${message}` : null);
 
   return (
@@ -43,7 +45,7 @@ export function MessageBlock({
         </View>
       )}
       <View style={styles.text}>
-        <Text variant={titleVariant} role="heading" align="center">
+        <Text variant={isLargeText ? 'title2' : titleVariant} role="heading" align="center">
           {title}
         </Text>
         <Text variant="callout" color="textSecondary" align="center">

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_TARGET, PAGE_MARGIN, SPACING, TOP_BAR_HEIGHT } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -37,6 +38,10 @@ export function TopBar({
   trailing,
   children,
 }: TopBarProps) {
+  const { isLargeText } = usePageMetrics();
+  // An empty slot centers the title, but a large title needs its width.
+  const hasTrailingSlot = Boolean(trailing) || !isLargeText;
+
   return (
     <View style={styles.bar}>
       <IconButton {...BACK_BUTTONS[backVariant]} onPress={onBack} />
@@ -53,7 +58,7 @@ export function TopBar({
         ) : null}
         {children}
       </View>
-      <View style={styles.trailing}>{trailing}</View>
+      {hasTrailingSlot && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }
