@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   chooseFile,
   LESSON_URL_PATTERN,
@@ -8,6 +10,18 @@ import {
 } from './support/create-lesson';
 import { expect, test } from './support/fixtures';
 import { getLessonRow } from './support/library';
+
+/** Starts a lesson whose image requests wait until the returned function is called. */
+async function startLessonWithBlockedImages(page: Page): Promise<() => void> {
+  const { promise, resolve } = Promise.withResolvers<void>();
+  await page.route('**/v1/image', async (route) => {
+    await promise;
+    await route.fallback();
+  });
+  await startPromptLesson(page);
+  await expect(page.getByRole('heading', { name: 'Your story is ready' })).toBeVisible();
+  return resolve;
+}
 
 test(
   'acceptance check 9: Resume completes an interrupted lesson without redrawing',
@@ -63,13 +77,12 @@ test.describe('generation', { tag: '@recovery' }, () => {
     await expect(page.getByTestId('lesson-row')).toHaveText([/Ready/]);
   });
 
-  test('going offline pauses the job, which continues online', async ({ page, api, device }) => {
-    await api.setFaults({ imageDelaySeconds: 3 });
-    await startPromptLesson(page);
+  test('going offline pauses the job, which continues online', async ({ page, device }) => {
+    const unblockImages = await startLessonWithBlockedImages(page);
 
     await device.setOnline(false);
     await expect(page.getByRole('heading', { name: 'Paused while offline' })).toBeVisible();
-    await api.resetFaults();
+    unblockImages();
     await device.setOnline(true);
 
     await expect(page).toHaveURL(LESSON_URL_PATTERN);
@@ -104,16 +117,14 @@ test.describe('generation', { tag: '@recovery' }, () => {
 
   test('a full disk is reported, and Retry completes the lesson once there is space', async ({
     page,
-    api,
     device,
   }) => {
-    await api.setFaults({ imageDelaySeconds: 3 });
-    await startPromptLesson(page);
+    const unblockImages = await startLessonWithBlockedImages(page);
 
     await device.setOptions({ shouldFailWrites: true });
+    unblockImages();
     await expect(page.getByRole('alert')).toHaveText('Your phone couldn’t save this');
     await device.setOptions({ shouldFailWrites: false });
-    await api.resetFaults();
     await page.getByTestId('generating-screen').getByRole('button', { name: 'Retry' }).click();
 
     await expect(page).toHaveURL(LESSON_URL_PATTERN);
