@@ -75,7 +75,7 @@ describe('autoplay', () => {
   it('advances after autoplaySeconds', async () => {
     await app.data.settings.updateSettings({ autoplaySeconds: 3 });
     await openSlideshow();
-    await pressButton('Autoplay, 3 seconds per slide');
+    await pressButton(/play/i);
 
     await act(() => jest.advanceTimersByTimeAsync(3_000));
 
@@ -86,7 +86,7 @@ describe('autoplay', () => {
     await openSlideshow();
     expect(useKeepAwake).not.toHaveBeenCalled();
 
-    await pressButton(/Autoplay/);
+    await pressButton(/play/i);
 
     expect(useKeepAwake).toHaveBeenCalled();
   });

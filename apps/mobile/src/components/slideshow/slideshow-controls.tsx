@@ -17,12 +17,8 @@ export function SlideshowControls({ player }: { player: PlayerHandle }) {
   const { autoplaySeconds } = useSettings();
   const { isLargeText } = usePageMetrics();
   const { segmentIndex, seekToSegment, isPlaying, isNarrated, hasEnded } = player;
-  const startsAutoplay = !isPlaying && !isNarrated && !hasEnded;
-  const autoplayLabels = {
-    'aria-label': `Autoplay, ${autoplaySeconds} seconds per slide`,
-    // At large text this label would wrap, so the button keeps "Play".
-    ...(!isLargeText && { label: 'Autoplay', suffix: `${autoplaySeconds} s` }),
-  };
+  // At large text this label would wrap, so the button keeps "Play".
+  const hasAutoplayLabel = !isPlaying && !isNarrated && !hasEnded && !isLargeText;
 
   return (
     <View style={styles.row}>
@@ -35,7 +31,7 @@ export function SlideshowControls({ player }: { player: PlayerHandle }) {
       />
       <Button
         {...getPlayButtonProps(player)}
-        {...(startsAutoplay && autoplayLabels)}
+        {...(hasAutoplayLabel && { label: 'Autoplay', suffix: `${autoplaySeconds} s` })}
         style={styles.playButton}
       />
       <IconButton
