@@ -1,9 +1,12 @@
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import type { Theme } from '@/data/themes/themes';
 import { CAPSULE_BAR_HEIGHT, useBottomInsets } from '@/hooks/use-bottom-insets';
 import { useColors } from '@/hooks/use-colors';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { clampValue } from '@/lib/geometry';
 import { playHaptic } from '@/lib/haptics';
 
 import { BottomFade } from './bottom-fade';
@@ -15,6 +18,8 @@ import { Transition } from './transition';
 
 const SIDE_MARGIN = SPACING.xl;
 const DEFAULT_MAX_WIDTH = MAX_CONTENT_WIDTH - 2 * SIDE_MARGIN;
+/** The width that the longest label needs at font scale 1. */
+const MIN_TAB_WIDTH = 62;
 // iOS has no trait for `tab` or `tablist`. VoiceOver announces the children of a `tabbar` as tabs.
 const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
@@ -44,6 +49,8 @@ export function CapsuleBar<Value extends string>({
   const colors = useColors();
   const { barOffset } = useBottomInsets();
   const selectedColor = theme ? 'textOnColor' : 'textPrimary';
+  const { pageWidth } = usePageMetrics();
+  const tabWidth = Math.min(maxWidth, pageWidth - 2 * SIDE_MARGIN) / options.length;
 
   function selectValue(nextValue: Value): void {
     if (nextValue !== value) playHaptic('selection');
@@ -79,6 +86,7 @@ export function CapsuleBar<Value extends string>({
                 color={option.value === value ? selectedColor : 'textSecondary'}
                 iconSize={22}
                 textVariant="tabLabel"
+                maxFontScale={clampValue(tabWidth / MIN_TAB_WIDTH, 1, MAX_BAR_FONT_SCALE)}
               />
             </PressableScale>
           ))}

@@ -17,16 +17,23 @@ interface OptionContentProps {
   color: ColorToken;
   iconSize: number;
   textVariant: TextVariant;
+  maxFontScale?: number;
 }
 
 /** The icon and label of a tab or segment. */
-export function OptionContent({ option, color, iconSize, textVariant }: OptionContentProps) {
+export function OptionContent({
+  option,
+  color,
+  iconSize,
+  textVariant,
+  maxFontScale = MAX_BAR_FONT_SCALE,
+}: OptionContentProps) {
   const colors = useColors();
   const { icon: Icon, label } = option;
   return (
     <>
       {Icon && <Icon size={iconSize} color={colors[color]} />}
-      <Text variant={textVariant} color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <Text variant={textVariant} color={color} numberOfLines={1} maxFontSizeMultiplier={maxFontScale}>
         {label}
       </Text>
     </>
