@@ -122,8 +122,7 @@ export function ContinueReadingBanner() {
 
 const styles = StyleSheet.create({
   banner: { borderRadius: RADII.card },
-  // The slanted edge is drawn for text at the left.
-  clip: { direction: 'ltr', borderRadius: RADII.card, overflow: 'hidden' },
+  clip: { borderRadius: RADII.card, overflow: 'hidden' },
   art: {
     position: 'absolute',
     top: 0,

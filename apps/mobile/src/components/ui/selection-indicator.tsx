@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { RADII } from '@/constants/layout';
 import { SPRING_CONFIG } from '@/constants/motion';
+import { useMotion } from '@/hooks/use-motion';
+
+import { Transition } from './transition';
 
 interface SelectionIndicatorProps<Value> {
   options: readonly { value: Value }[];
@@ -13,6 +16,7 @@ interface SelectionIndicatorProps<Value> {
 
 /** The capsule behind the selected option. Its parent is an unpadded row of equally wide options. */
 export function SelectionIndicator<Value>({ options, value, style }: SelectionIndicatorProps<Value>) {
+  const { isReduced } = useMotion();
   const selectedIndex = options.findIndex((option) => option.value === value);
   const widthPercent = 100 / options.length;
   const position = useSharedValue(selectedIndex);
@@ -24,9 +28,19 @@ export function SelectionIndicator<Value>({ options, value, style }: SelectionIn
     position.set(withSpring(selectedIndex, SPRING_CONFIG));
   }, [position, selectedIndex]);
 
-  return <Animated.View style={[styles.indicator, { width: `${widthPercent}%` }, style, positionStyle]} />;
+  // With Reduce Motion the spring is skipped, and the capsule fades in at its new position.
+  return (
+    <Animated.View style={[styles.indicator, { width: `${widthPercent}%` }, positionStyle]}>
+      {isReduced ? (
+        <Transition key={selectedIndex} style={[styles.capsule, style]} />
+      ) : (
+        <View style={[styles.capsule, style]} />
+      )}
+    </Animated.View>
+  );
 }
 
 const styles = StyleSheet.create({
-  indicator: { position: 'absolute', top: 0, bottom: 0, left: 0, borderRadius: RADII.round },
+  indicator: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+  capsule: { flex: 1, borderRadius: RADII.round },
 });
