@@ -8,6 +8,8 @@ import { splitIntoBatches } from '@/lib/batches';
 import type { DeckRepository } from './deck-repository';
 
 const DECKS_PER_BATCH = 5;
+/** Leaves most of the JavaScript thread to touches, renders and search. */
+const BATCH_INTERVAL_MS = 16;
 
 /**
  * Reads every stored deck, for spaced review. Launch does not wait for it.
@@ -27,8 +29,7 @@ export function createDeckLoader({ loader, storage }: DataContext, decks: DeckRe
 
     const lessonIds = findLessonIds(await storage.listKeys(), 'cards');
     for (const [batchIndex, batchIds] of splitIntoBatches(lessonIds, DECKS_PER_BATCH).entries()) {
-      // A timer, unlike a promise, lets touches and renders run between batches.
-      if (batchIndex > 0) await waitForDelay(0);
+      if (batchIndex > 0) await waitForDelay(BATCH_INTERVAL_MS);
       await Promise.all(batchIds.map(decks.loadDeck));
     }
 
