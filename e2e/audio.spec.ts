@@ -26,7 +26,7 @@ test(
   },
 );
 
-test('the spoken sentence of a long chapter stays in view', async ({ page, device }) => {
+test('the spoken sentence of a long section stays in view', async ({ page, device }) => {
   await device.setOptions({ utteranceDurationMs: null });
   const { id } = await seedLesson(device, MAXIMUM_TEXT_SEED);
   await page.goto(`/lesson/${id}/audio`);

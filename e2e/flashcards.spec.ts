@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 
-import { SAMPLE_CARDS } from '@tests/support/sample-story';
+import { SAMPLE_CARDS } from '@tests/support/sample-response';
 
 import { expect, test } from './support/fixtures';
 import { seedCards } from './support/seed-cards';

@@ -46,7 +46,11 @@ test(
 );
 
 test.describe('generation', { tag: '@recovery' }, () => {
-  test('a file lesson killed before its story resumes with the same file', async ({ page, api, device }) => {
+  test('a file lesson killed before its content resumes with the same file', async ({
+    page,
+    api,
+    device,
+  }) => {
     await api.setFaults({ faults: [{ route: 'lesson', kind: 'slow_reply' }] });
     await startFileLesson(page, device, 'water-cycle.pdf');
     await expect(page.getByRole('heading', { name: 'Planning your lesson' })).toBeVisible();
@@ -102,7 +106,7 @@ test.describe('generation', { tag: '@recovery' }, () => {
     await expect(page.getByTestId('lesson-row')).toHaveText([/Ready/]);
   });
 
-  test('the daily limit stops the drawing and leaves the story readable', async ({ page, api }) => {
+  test('the daily limit stops the drawing and leaves the content readable', async ({ page, api }) => {
     await api.setFaults({
       faults: [{ route: 'image', kind: 'daily_limit_exceeded', minPanelIndex: 2, requestCount: 99 }],
     });

@@ -11,7 +11,7 @@ test(
     const sections = readSampleLesson('vaccines').lesson.sections.map((section, index) =>
       index === 2 ? { ...section, bodyText: `${section.bodyText} ${MATCHING_LINE}` } : section,
     );
-    await seedLessons(device, [{}, { sampleName: 'vaccines', story: { sections } }]);
+    await seedLessons(device, [{}, { sampleName: 'vaccines', response: { sections } }]);
     await device.setOnline(false);
     await page.goto('/');
 

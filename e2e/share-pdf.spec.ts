@@ -93,7 +93,7 @@ test('keeps markup, quotes, tabs, line breaks and a leading = as text in the PDF
   device,
 }) => {
   const text = `=1+1\t"a" 'b' &amp;\n</title></svg> <script>x()</script>`;
-  const story = {
+  const response = {
     title: text,
     summary: text,
     sections: [{ heading: text, bodyText: text, narration: text, sourcePages: [1] }],
@@ -109,7 +109,7 @@ test('keeps markup, quotes, tabs, line breaks and a leading = as text in the PDF
     ],
   };
 
-  const { documentPage } = await openSharedDocument(page, device, { story, record: { sourceName: text } });
+  const { documentPage } = await openSharedDocument(page, device, { response, record: { sourceName: text } });
 
   await expect(documentPage.locator('script')).toHaveCount(0);
   await expect(documentPage.locator('.panel')).toContainText(text);

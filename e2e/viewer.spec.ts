@@ -70,7 +70,7 @@ test(
   },
 );
 
-test('a chapter of the summary jumps to its first panel', async ({ page, device }) => {
+test('a section of the summary jumps to its first panel', async ({ page, device }) => {
   await openSeededLesson(page, device);
   await page.getByRole('tab', { name: 'Summary' }).click();
 

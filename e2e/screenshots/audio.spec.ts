@@ -40,7 +40,7 @@ for (const [name, voices] of Object.entries({
   });
 }
 
-test.describe('last chapter', () => {
+test.describe('last section', () => {
   test.beforeEach(async ({ page, device }) => {
     const { id, content } = await seedLesson(device, { sampleName: 'inflation', themeId: 'tiny-cats' });
     await page.goto(`/lesson/${id}/audio?sectionId=${content.sections.at(-1)?.id}`);

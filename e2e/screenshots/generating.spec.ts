@@ -23,11 +23,11 @@ test('generating during a slow upload', async ({ context, page, device, captureS
   await captureScreen('generating-upload');
 });
 
-test('generating the story', async ({ page, api, captureScreen }) => {
+test('generating the content', async ({ page, api, captureScreen }) => {
   await api.setFaults({ faults: [{ route: 'lesson', kind: 'slow_reply' }] });
   await startPromptLesson(page, 'How do vaccines work?', 'Superheroes');
   await expect(page.getByRole('heading', { name: 'Planning your lesson' })).toBeVisible();
-  await captureScreen('generating-story');
+  await captureScreen('generating-content');
 });
 
 test('generating the panels', async ({ page, api, device, captureScreen }) => {

@@ -12,7 +12,7 @@ export function createDatedSeed(
   seed: LessonSeed = {},
 ): LessonSeed {
   const createdAt = subMinutes(new Date(), ageMinutes).toISOString();
-  return { ...seed, themeId, story: { title }, record: { title, createdAt, ...seed.record } };
+  return { ...seed, themeId, response: { title }, record: { title, createdAt, ...seed.record } };
 }
 
 export const READING_POSITION = { lastPanelIndex: 4, lastReadAt: new Date().toISOString() };

@@ -18,7 +18,7 @@ function createInterruptedSeed(doneCount: number): LessonSeed {
 }
 
 function createFailedSeed(errorCode: string): LessonSeed {
-  return { hasStory: false, record: { status: 'failed', errorCode } };
+  return { hasContent: false, record: { status: 'failed', errorCode } };
 }
 
 async function scrollLibrary(page: Page, distance: number): Promise<void> {

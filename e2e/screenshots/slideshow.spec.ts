@@ -2,7 +2,7 @@ import { expect, test } from '../support/fixtures';
 import { type LessonSeed, seedLesson } from '../support/seed-lessons';
 import { ARABIC_SEED, JAPANESE_SEED, MAXIMUM_TEXT_SEED } from '../support/stress-lessons';
 
-const EDITED_PANELS = MAXIMUM_TEXT_SEED.story?.panels?.map((panel) => ({
+const EDITED_PANELS = MAXIMUM_TEXT_SEED.response?.panels?.map((panel) => ({
   ...panel,
   slideCaption: panel.caption,
 }));
@@ -12,7 +12,7 @@ const SEEDS_BY_NAME: Record<string, LessonSeed> = {
   'slideshow-image-failed': { getImageStatus: (panelIndex) => (panelIndex === 2 ? 'failed' : 'done') },
   'slideshow-image-pending': { getImageStatus: () => 'pending', record: { status: 'interrupted' } },
   'slideshow-long-caption': MAXIMUM_TEXT_SEED,
-  'slideshow-maximum-text': { story: { ...MAXIMUM_TEXT_SEED.story, panels: EDITED_PANELS } },
+  'slideshow-maximum-text': { response: { ...MAXIMUM_TEXT_SEED.response, panels: EDITED_PANELS } },
   'slideshow-japanese': JAPANESE_SEED,
   'slideshow-arabic': ARABIC_SEED,
 };

@@ -81,7 +81,7 @@ test('summary and transcript', async ({ page, device, captureScreen }) => {
     sourcePages: [2 * index + 1, 2 * index + 2],
   }));
   await openSeededLesson(page, device, {
-    story: { sections },
+    response: { sections },
     record: { sourceType: 'file', sourceName: 'Biology.pdf' },
   });
   await page.getByRole('tab', { name: 'Summary' }).click();
@@ -112,7 +112,7 @@ for (const [name, seed] of Object.entries(STRESS_SEEDS)) {
 }
 
 test('unavailable lessons', async ({ page, device, captureScreen }) => {
-  const unwrittenLesson = await seedLesson(device, { hasStory: false }, 1);
+  const unwrittenLesson = await seedLesson(device, { hasContent: false }, 1);
   const corruptLesson = await seedLesson(device, {}, 2);
   await device.writeValues({ [getLessonKey(corruptLesson.id, 'content')]: '{' });
 
@@ -121,7 +121,7 @@ test('unavailable lessons', async ({ page, device, captureScreen }) => {
   await captureScreen('lesson-deleted');
   await page.goto(`/lesson/${unwrittenLesson.id}`);
   await expect(page.getByRole('button', { name: 'See progress' })).toBeVisible();
-  await captureScreen('lesson-without-story');
+  await captureScreen('lesson-without-content');
   await page.goto(`/lesson/${corruptLesson.id}`);
   await expect(page.getByText('What was saved here is damaged')).toBeVisible();
   await captureScreen('lesson-damaged');

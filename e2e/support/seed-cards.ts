@@ -6,7 +6,7 @@ import type { Deck, Flashcard } from '@/data/flashcards/flashcard-schemas';
 import { scheduleCard } from '@/data/flashcards/scheduler';
 import { getLessonKey } from '@/data/lessons/lesson-paths';
 import { serializeStoredValue } from '@/data/storage/stored-value';
-import { SAMPLE_CARDS } from '@tests/support/sample-story';
+import { SAMPLE_CARDS } from '@tests/support/sample-response';
 
 import type { Device } from './device';
 import type { SeededLesson } from './seed-lessons';

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { Flashcard, LessonResponse } from '@/data/api/generated';
 import { createLessonRecord } from '@/data/generation/lesson-creation';
-import { createLessonContent } from '@/data/generation/story-request';
+import { createLessonContent } from '@/data/generation/content-request';
 import { getImagePath, getLessonKey } from '@/data/lessons/lesson-paths';
 import {
   type LessonContent,
@@ -12,7 +12,7 @@ import {
   PROGRESS_STEPS,
 } from '@/data/lessons/lesson-schemas';
 import { serializeStoredValue } from '@/data/storage/stored-value';
-import { createSampleStory } from '@tests/support/sample-story';
+import { createSampleResponse } from '@tests/support/sample-response';
 
 import type { Device } from './device';
 import { REPOSITORY_ROOT } from './environment';
@@ -24,12 +24,12 @@ type SampleName = 'photosynthesis' | 'blue-sky' | 'inflation' | 'vaccines' | 'fa
 export interface LessonSeed {
   sampleName?: SampleName;
   themeId?: string;
-  /** Overrides fields of the sample's story. */
-  story?: Partial<LessonResponse>;
+  /** Overrides fields of the sample's content. */
+  response?: Partial<LessonResponse>;
   /** Overrides fields of the record, which is `ready` by default. */
   record?: Partial<LessonRecord>;
   getImageStatus?: (panelIndex: number) => Panel['imageStatus'];
-  hasStory?: boolean;
+  hasContent?: boolean;
 }
 
 export interface SeededLesson {
@@ -58,17 +58,17 @@ export function createSeededLesson(seed: LessonSeed, sequenceNumber: number): Se
     sampleName = 'photosynthesis',
     themeId = 'pirates',
     getImageStatus = () => 'done',
-    hasStory = true,
+    hasContent = true,
   } = seed;
   const id = `lesson-${String(sequenceNumber).padStart(4, '0')}`;
   const { prompt, lesson } = readSampleLesson(sampleName);
-  const content = createLessonContent(id, createSampleStory(themeId, { ...lesson, ...seed.story }));
+  const content = createLessonContent(id, createSampleResponse(themeId, { ...lesson, ...seed.response }));
   const record = createLessonRecord(id, sequenceNumber, {
     source: { type: 'prompt', text: prompt },
     themeId,
     focus: null,
   });
-  if (!hasStory) return { id, content, record: { ...record, ...seed.record } };
+  if (!hasContent) return { id, content, record: { ...record, ...seed.record } };
 
   const panels = content.panels.map((panel) => {
     const imageStatus = getImageStatus(panel.order);

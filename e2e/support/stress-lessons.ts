@@ -12,7 +12,7 @@ const SECTION_COUNT = 3;
 const PANELS_PER_SECTION = 2;
 const MAX_SLIDE_CAPTION_LENGTH = 120;
 
-interface StoryText {
+interface ContentText {
   languageTag: string;
   title: string;
   heading: string;
@@ -22,7 +22,7 @@ interface StoryText {
 }
 
 /** Repeats one model-written section and panel, so that the text appears in every panel layout. */
-function createStressSeed(themeId: string, text: StoryText): LessonSeed {
+function createStressSeed(themeId: string, text: ContentText): LessonSeed {
   const { languageTag, title, heading, bodyText, caption, bubbleTexts } = text;
   const section = { heading, bodyText, narration: bodyText, sourcePages: [] };
   const panel = {
@@ -34,7 +34,7 @@ function createStressSeed(themeId: string, text: StoryText): LessonSeed {
   };
   return {
     themeId,
-    story: {
+    response: {
       languageTag,
       title,
       summary: bodyText,

@@ -2,7 +2,7 @@
 
 import pytest
 
-from tests.sources.decks import DeckBuilder, create_text_box
+from tests.sources.presentations import PresentationBuilder, create_text_box
 from tests.support.api import parse_log, post_content, post_flashcards, post_image, post_lesson
 from tests.support.databases import dump_tables, stop_database
 from tests.support.factories import (
@@ -44,10 +44,10 @@ MARKED_REPLIES = [
 ]
 
 
-def create_marked_deck():
-    deck = DeckBuilder()
-    deck.add_slide(create_text_box(MARKER))
-    return deck.build_file()
+def create_marked_presentation():
+    presentation = PresentationBuilder()
+    presentation.add_slide(create_text_box(MARKER))
+    return presentation.build_file()
 
 
 def create_marked_sources():
@@ -62,7 +62,7 @@ def create_marked_sources():
         create_file_source(f"%PDF-1.7\n{MARKER}\nstartxref\n{MARKER}\n%%EOF".encode()),
         # The PDF parser quotes a malformed dictionary key in a warning.
         create_file_source(pdf_data.replace(b"/Type", f"/{MARKER} 1 /{MARKER} 2 /Type".encode())),
-        create_file_source(create_marked_deck(), PPTX_MIME_TYPE),
+        create_file_source(create_marked_presentation(), PPTX_MIME_TYPE),
         *map(load_file_source, ["blank.pptx", "pages-61.pdf", "password.pdf"]),
     ]
 

@@ -5,7 +5,7 @@ from anyio import to_thread
 
 from panelwise.flashcards.schemas import FlashcardsRequest, FlashcardsResponse
 from panelwise.images.schemas import ImageRequest
-from panelwise.lessons.schemas import LessonDraft, LessonOutput, LessonRequest
+from panelwise.lessons.schemas import GeneratedLesson, LessonOutput, LessonRequest
 from panelwise.provider.protocol import WritingCallback
 from panelwise.schemas import Character
 from panelwise.sources.material import SourceMaterial
@@ -50,20 +50,20 @@ class FakeProvider:
 
 
 def build_lesson_output(material: SourceMaterial, characters: list[Character]) -> LessonOutput:
-    has_pictures = material.pdf_data is not None or any(page.pictures for page in material.pages)
-    if material.character_count == 0 and not has_pictures:
+    has_images = material.pdf_data is not None or any(page.images for page in material.pages)
+    if material.character_count == 0 and not has_images:
         return LessonOutput(is_source_readable=False, lesson=None)
     lesson = assign_speakers(select_lesson(material), characters)
     return LessonOutput(is_source_readable=True, lesson=lesson)
 
 
-def select_lesson(material: SourceMaterial) -> LessonDraft:
+def select_lesson(material: SourceMaterial) -> GeneratedLesson:
     if material.kind == "prompt" and (sample := find_sample_by_prompt(material.pages[0].text)):
         return sample.lesson
     return build_quoted_lesson(material) or FALLBACK_SAMPLE.lesson
 
 
-def assign_speakers(lesson: LessonDraft, characters: list[Character]) -> LessonDraft:
+def assign_speakers(lesson: GeneratedLesson, characters: list[Character]) -> GeneratedLesson:
     """Replaces each role with its character's name. The first character takes a missing role."""
     name_by_role: dict[str, str] = {character.role: character.name for character in characters}
     lesson = lesson.model_copy(deep=True)

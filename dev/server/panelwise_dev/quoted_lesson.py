@@ -12,9 +12,9 @@ from panelwise.lessons.schemas import (
     MIN_PANEL_COUNT,
     MIN_SECTION_COUNT,
     Bubble,
-    LessonDraft,
+    GeneratedLesson,
+    GeneratedSection,
     Panel,
-    SectionDraft,
 )
 from panelwise.schemas import MAX_NAME_LENGTH, MAX_PANEL_COUNT, MAX_SECTION_COUNT, MAX_TEXT_LENGTH
 from panelwise.sources.material import SourceMaterial
@@ -37,7 +37,7 @@ class Sentence:
     page_number: int
 
 
-def build_quoted_lesson(material: SourceMaterial) -> LessonDraft | None:
+def build_quoted_lesson(material: SourceMaterial) -> GeneratedLesson | None:
     """Returns None if `material` has fewer than MIN_PANEL_COUNT sentences."""
     blocks = split_blocks(material)
     if sum(map(len, blocks)) < MIN_PANEL_COUNT:
@@ -46,7 +46,7 @@ def build_quoted_lesson(material: SourceMaterial) -> LessonDraft | None:
     section_groups = group_into_sections(blocks)
     sections = [build_section(sentences) for sentences in section_groups]
     longest_texts = [max((item.text for item in group), key=len) for group in section_groups]
-    return LessonDraft(
+    return GeneratedLesson(
         language_tag=detect_language_tag(" ".join(section.body_text for section in sections)),
         title=truncate_text(sections[0].heading, MAX_TITLE_LENGTH),
         sections=sections,
@@ -79,8 +79,8 @@ def group_into_sections(blocks: list[list[Sentence]]) -> list[list[Sentence]]:
     return split_evenly(sentences, section_count)
 
 
-def build_section(sentences: list[Sentence]) -> SectionDraft:
-    return SectionDraft(
+def build_section(sentences: list[Sentence]) -> GeneratedSection:
+    return GeneratedSection(
         heading=truncate_text(sentences[0].text.rstrip(".。:"), MAX_NAME_LENGTH),
         body_text=join_sentences([sentence.text for sentence in sentences]),
         narration=None,

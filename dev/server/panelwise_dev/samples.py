@@ -4,7 +4,7 @@ import re
 from pathlib import Path
 
 from panelwise.flashcards.schemas import Flashcard, SectionText
-from panelwise.lessons.schemas import LessonDraft
+from panelwise.lessons.schemas import GeneratedLesson
 from panelwise.schemas import ApiModel
 
 SAMPLE_DIRECTORY = Path(__file__).parent / "sample_lessons"
@@ -14,7 +14,7 @@ class Sample(ApiModel):
     """The first 10 and the first 20 of `cards` each cover every section."""
 
     prompt: str
-    lesson: LessonDraft
+    lesson: GeneratedLesson
     cards: list[Flashcard]
 
 

@@ -1,4 +1,4 @@
-"""The pictures in `scenes/<themeId>/`, which replace generated panels."""
+"""The images in `scenes/<themeId>/`, which replace generated panels."""
 
 from functools import cache
 from io import BytesIO

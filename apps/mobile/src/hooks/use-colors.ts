@@ -4,11 +4,11 @@ import { PAGE_COLORS, type Colors, type ColorScheme } from '@/constants/colors';
 import type { Theme } from '@/data/themes/themes';
 import { getThemeColors, type ThemeColors } from '@/lib/theme-colors';
 
-export const SchemeContext = createContext<ColorScheme>('light');
+export const AppearanceContext = createContext<ColorScheme>('light');
 export const PaletteContext = createContext(PAGE_COLORS);
 
 export function useScheme(): ColorScheme {
-  return use(SchemeContext);
+  return use(AppearanceContext);
 }
 
 export function useColors(): Colors {

@@ -2,7 +2,7 @@ import { useValue } from '@legendapp/state/react';
 import { useEffect, useState } from 'react';
 
 import { type AppErrorCode, getErrorCode } from '@/data/errors/app-error';
-import { type Chapter, getChapters } from '@/data/lessons/lesson-outline';
+import { type OutlineEntry, getOutline } from '@/data/lessons/lesson-outline';
 import type { LessonContent, LessonRecord, Panel } from '@/data/lessons/lesson-schemas';
 import { getTheme, type Theme } from '@/data/themes/themes';
 
@@ -38,11 +38,11 @@ export function useLessonContent(lessonId: string): LessonContent | undefined {
 }
 
 /** Does not track the panels, whose order and sections never change. */
-export function useChapters(lessonId: string): Chapter[] {
+export function useOutline(lessonId: string): OutlineEntry[] {
   const { lessons } = useAppData();
   return useValue(() => {
     const content$ = lessons.contents$[lessonId];
-    return getChapters(content$?.sections.get() ?? [], content$?.panels.peek() ?? []);
+    return getOutline(content$?.sections.get() ?? [], content$?.panels.peek() ?? []);
   });
 }
 
@@ -62,7 +62,7 @@ export function usePanelImageUri(panel: Panel | undefined): string | null {
 }
 
 export type LessonLoadState =
-  | { status: 'loading' | 'loaded' | 'missing' | 'without_story' }
+  | { status: 'loading' | 'loaded' | 'missing' | 'without_content' }
   | { status: 'failed'; errorCode: AppErrorCode; retryLoad: () => void };
 
 /** Loads the lesson's content into memory. */
@@ -94,7 +94,7 @@ export function useLessonLoadState(lessonId: string): LessonLoadState {
     };
   }
   if (panelCount === undefined) return { status: 'missing' };
-  if (panelCount === 0) return { status: 'without_story' };
+  if (panelCount === 0) return { status: 'without_content' };
   if (isLoaded) return { status: 'loaded' };
   if (errorCode) return { status: 'failed', errorCode, retryLoad: () => setFailure(null) };
   return { status: 'loading' };

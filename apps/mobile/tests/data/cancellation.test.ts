@@ -1,5 +1,5 @@
 import { deferResponses, IMAGE_BYTES } from '@tests/support/fake-api-client';
-import { createSampleStory } from '@tests/support/sample-story';
+import { createSampleResponse } from '@tests/support/sample-response';
 import {
   flushPromises,
   generateLesson,
@@ -26,12 +26,12 @@ describe.each([
     expect(app.api.generateImage.mock.calls.map(([, signal]) => signal.aborted)).toEqual([true, true, true]);
   });
 
-  it('stores nothing from a late story', async () => {
+  it('stores nothing from a late content', async () => {
     const app = await launchApp();
     const stories = deferResponses(app.api.generateLesson);
     await removeLesson(app, await generateLesson(app));
 
-    stories[0]?.resolve(createSampleStory());
+    stories[0]?.resolve(createSampleResponse());
     await flushPromises();
 
     expect([...app.disk.values.keys()]).toEqual([]);

@@ -62,7 +62,7 @@ describe('killed after any write of a generation', () => {
     }
   });
 
-  it('requests no saved story again', async () => {
+  it('requests no saved content again', async () => {
     for (const app of (await launchAfterEachWrite()).filter(findLessonId)) {
       const lessonId = findLessonId(app)!;
       const expectedRequestCount = app.disk.values.has(`lesson:${lessonId}:content`) ? 0 : 1;
@@ -85,7 +85,7 @@ describe('killed after any write of a generation', () => {
   });
 });
 
-it('resends the whole file of a lesson that was killed before its story arrived', async () => {
+it('resends the whole file of a lesson that was killed before its content arrived', async () => {
   const killedApp = await launchApp();
   deferResponses(killedApp.api.generateLesson);
   const lessonId = await generateLesson(killedApp, { file: PDF_FILE });

@@ -86,7 +86,7 @@ describe('picking a file', () => {
 });
 
 describe('no copy of the source remains', () => {
-  it('once the story is saved', async () => {
+  it('once the content is saved', async () => {
     const app = await launchApp();
     deferResponses(app.api.generateImage);
 
@@ -115,7 +115,7 @@ describe('no copy of the source remains', () => {
     expect(listNonImagePaths(app)).toEqual([]);
   });
 
-  it('after a lesson without a story is deleted', async () => {
+  it('after a lesson without content is deleted', async () => {
     const app = await launchApp();
     deferResponses(app.api.generateLesson);
 

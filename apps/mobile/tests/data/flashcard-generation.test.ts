@@ -1,6 +1,6 @@
 import { createApiError, deferResponses } from '@tests/support/fake-api-client';
 import { createFakeDisk } from '@tests/support/fake-disk';
-import { SAMPLE_CARDS } from '@tests/support/sample-story';
+import { SAMPLE_CARDS } from '@tests/support/sample-response';
 import { flushPromises, generateLesson, launchApp } from '@tests/support/test-app';
 import { launchWithDeck, listCards, readStoredCards } from '@tests/support/test-decks';
 

@@ -1,7 +1,7 @@
 import { PROGRESS_STEPS } from '@/data/lessons/lesson-schemas';
 import { getTheme } from '@/data/themes/themes';
 import { createApiError, deferResponses, failImages, IMAGE_BYTES } from '@tests/support/fake-api-client';
-import { createSampleStory } from '@tests/support/sample-story';
+import { createSampleResponse } from '@tests/support/sample-response';
 import {
   flushPromises,
   generateLesson,
@@ -52,13 +52,13 @@ describe('Generate', () => {
     expect(app.data.generator.progress.jobs.getValue(lessonId)?.step).toBe(PROGRESS_STEPS.writing);
   });
 
-  it('makes the story readable before any image arrives', async () => {
+  it('makes the content readable before any image arrives', async () => {
     const app = await launchApp();
     deferResponses(app.api.generateImage);
 
     const lessonId = await generateLesson(app);
 
-    expect((await app.data.lessons.loadContent(lessonId)).summary).toBe(createSampleStory().summary);
+    expect((await app.data.lessons.loadContent(lessonId)).summary).toBe(createSampleResponse().summary);
   });
 
   it('requests at most 3 images at once across two lessons', async () => {
@@ -96,10 +96,10 @@ describe('Generate', () => {
 
   it('completes two lessons that generate at once', async () => {
     const app = await launchApp();
-    const stories = deferResponses(app.api.generateLesson);
+    const lessonResponses = deferResponses(app.api.generateLesson);
     const lessonIds = [await generateLesson(app), await generateLesson(app)];
 
-    for (const story of stories) story.resolve(createSampleStory());
+    for (const response of lessonResponses) response.resolve(createSampleResponse());
     await flushPromises();
 
     expect(lessonIds.map((lessonId) => getRecord(app, lessonId)?.drawnPanelCount)).toEqual([12, 12]);
@@ -114,13 +114,13 @@ describe('Generate', () => {
     expect(app.data.lessons.lessonIds$.peek()).toHaveLength(1);
   });
 
-  it('keeps a rename made before the story arrives', async () => {
+  it('keeps a rename made before the content arrives', async () => {
     const app = await launchApp();
-    const stories = deferResponses(app.api.generateLesson);
+    const lessonResponses = deferResponses(app.api.generateLesson);
     const lessonId = await generateLesson(app);
 
     await app.data.lessons.renameLesson(lessonId, 'Friday quiz');
-    stories[0]?.resolve(createSampleStory());
+    lessonResponses[0]?.resolve(createSampleResponse());
     await flushPromises();
 
     expect(getRecord(await relaunchApp(app), lessonId)).toMatchObject({
@@ -138,7 +138,7 @@ describe('Generate', () => {
     expect(getRecord(app, lessonId)?.title).toBe(`${'🌱'.repeat(79)}…`);
   });
 
-  it('records the error code of a refused story', async () => {
+  it('records the error code of a refused content', async () => {
     const app = await launchApp();
     app.api.generateLesson.mockRejectedValue(createApiError('safety'));
 

@@ -77,7 +77,7 @@ it('resumes a lesson that was killed while drawing', async () => {
   expect(listRequestedPanelIndexes(app)).toEqual([2, 3, 4, 5, 6]);
 });
 
-it('resumes a lesson that was killed before its story arrived', async () => {
+it('resumes a lesson that was killed before its content arrived', async () => {
   const app = await launchOnSnapshot();
 
   await app.data.generator.resumeLesson(UPLOADING_LESSON_ID);

@@ -9,7 +9,7 @@ import { generateLesson, launchApp, type TestApp } from '@tests/support/test-app
 
 jest.mock('expo-keep-awake');
 
-const CHAPTER_2_SENTENCE = 'Leaf cells hold tiny green compartments called chloroplasts.';
+const SECTION_2_SENTENCE = 'Leaf cells hold tiny green compartments called chloroplasts.';
 
 let app: TestApp;
 let engine: TestApp['services']['speechEngine'];
@@ -43,7 +43,7 @@ describe('playback', () => {
   it('plays at once from sectionId', async () => {
     await listenFromSection(1);
 
-    expect(engine.listQueuedTexts()).toEqual([CHAPTER_2_SENTENCE]);
+    expect(engine.listQueuedTexts()).toEqual([SECTION_2_SENTENCE]);
   });
 
   it('highlights the spoken sentence', async () => {
@@ -70,7 +70,7 @@ describe('playback', () => {
 
     await pressButton(buttonName);
 
-    expect(engine.listQueuedTexts()).toEqual([CHAPTER_2_SENTENCE]);
+    expect(engine.listQueuedTexts()).toEqual([SECTION_2_SENTENCE]);
   });
 
   it('applies a new speed to the current sentence', async () => {
@@ -78,7 +78,7 @@ describe('playback', () => {
 
     await fireEvent.press(screen.getByRole('radio', { name: '1.25×' }));
 
-    expect(engine.queue).toMatchObject([{ text: CHAPTER_2_SENTENCE, rate: 1.25 }]);
+    expect(engine.queue).toMatchObject([{ text: SECTION_2_SENTENCE, rate: 1.25 }]);
   });
 
   it('keeps the screen awake while playing', async () => {
@@ -87,7 +87,7 @@ describe('playback', () => {
     expect(useKeepAwake).toHaveBeenCalled();
   });
 
-  it('offers Replay after the last chapter', async () => {
+  it('offers Replay after the last section', async () => {
     await listenFromSection(3);
 
     await act(() => finishUtterances(app, 3));
@@ -114,7 +114,7 @@ describe('leaving', () => {
 
     await pressButton('Play');
 
-    expect(engine.listQueuedTexts()).toEqual([CHAPTER_2_SENTENCE]);
+    expect(engine.listQueuedTexts()).toEqual([SECTION_2_SENTENCE]);
   });
 
   it.each([
@@ -128,7 +128,7 @@ describe('leaving', () => {
     expect(engine.queue).toEqual([]);
   });
 
-  it('opens the transcript at the current chapter', async () => {
+  it('opens the transcript at the current section', async () => {
     const result = await renderApp(app, `/lesson/${lessonId}/audio`);
     await pressButton('Next chapter');
 

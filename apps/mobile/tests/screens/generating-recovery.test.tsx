@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { PAGE_COLORS } from '@/constants/colors';
 import type { AppErrorCode } from '@/data/errors/app-error';
 import { createApiError, deferResponses, IMAGE_BYTES } from '@tests/support/fake-api-client';
-import { renderBeforeStory, renderGenerating, renderWhileDrawing } from '@tests/support/generating-screen';
+import { renderBeforeContent, renderGenerating, renderWhileDrawing } from '@tests/support/generating-screen';
 import { pressButton } from '@tests/support/press-button';
 import {
   generateLesson,
@@ -21,12 +21,12 @@ async function renderFailure(code: AppErrorCode, file?: typeof PDF_FILE) {
 
 describe('a failure', () => {
   it('marks its step and gives the advice', async () => {
-    const { listeners, storyResponses } = await renderBeforeStory();
+    const { listeners, lessonResponses } = await renderBeforeContent();
     await act(() => listeners.onStep('writing'));
 
-    await act(() => storyResponses[0]?.reject(createApiError('safety')));
+    await act(() => lessonResponses[0]?.reject(createApiError('safety')));
 
-    expect(await screen.findByLabelText('Writing story: Stopped')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Writing response: Stopped')).toBeOnTheScreen();
     expect(screen.getByText("This content can't be turned into a lesson")).toBeOnTheScreen();
     expect(screen.getByText('Try different wording or other material.')).toBeOnTheScreen();
   });
@@ -52,7 +52,7 @@ describe('a failure', () => {
     expect(await screen.findByTestId('lesson-screen')).toBeOnTheScreen();
   });
 
-  it('after the story offers reading and Retry instead of Edit request', async () => {
+  it('after the content offers reading and Retry instead of Edit request', async () => {
     const { imageResponse } = await renderWhileDrawing();
 
     await act(() => imageResponse.reject(createApiError('daily_limit_exceeded')));
@@ -88,7 +88,7 @@ describe('Edit request', () => {
 
 describe('Cancel of a first run', () => {
   it('deletes the lesson and returns its text to Create', async () => {
-    const { app, lessonId } = await renderBeforeStory();
+    const { app, lessonId } = await renderBeforeContent();
 
     await pressButton('Cancel');
 
@@ -96,7 +96,7 @@ describe('Cancel of a first run', () => {
     expect(getRecord(app, lessonId)).toBeUndefined();
   });
 
-  it('deletes a story only after a confirmation', async () => {
+  it('deletes content only after a confirmation', async () => {
     const { app, lessonId, router } = await renderWhileDrawing();
 
     await pressButton('Cancel');
@@ -107,7 +107,7 @@ describe('Cancel of a first run', () => {
     expect(getRecord(app, lessonId)).toBeUndefined();
   });
 
-  it('says that the file must be chosen again once the story exists', async () => {
+  it('says that the file must be chosen again once the content exists', async () => {
     await renderWhileDrawing({ file: PDF_FILE });
 
     await pressButton('Cancel');
@@ -116,7 +116,7 @@ describe('Cancel of a first run', () => {
   });
 
   it('asks before it overwrites other input', async () => {
-    const { app } = await renderBeforeStory();
+    const { app } = await renderBeforeContent();
     app.data.draft.updateDraft({ prompt: 'Another question' });
 
     await pressButton('Cancel');
@@ -136,7 +136,7 @@ describe('Cancel of a first run', () => {
   });
 
   it('returns the file to Create on a full disk', async () => {
-    const { app, router } = await renderBeforeStory({ file: PDF_FILE });
+    const { app, router } = await renderBeforeContent({ file: PDF_FILE });
     app.disk.faults.write = () => true;
 
     await pressButton('Cancel');
@@ -146,7 +146,7 @@ describe('Cancel of a first run', () => {
   });
 
   it('keeps the lesson resumable when its file cannot be returned', async () => {
-    const { app } = await renderBeforeStory({ file: PDF_FILE });
+    const { app } = await renderBeforeContent({ file: PDF_FILE });
     app.disk.faults.write = () => true;
     app.disk.faults.move = () => true;
 

@@ -7,10 +7,10 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { announceMessage } from '@/lib/announce';
 import { playHaptic } from '@/lib/haptics';
 import { createApiError, deferResponses, IMAGE_BYTES } from '@tests/support/fake-api-client';
-import { renderBeforeStory, renderGenerating, renderWhileDrawing } from '@tests/support/generating-screen';
+import { renderBeforeContent, renderGenerating, renderWhileDrawing } from '@tests/support/generating-screen';
 import { pressButton } from '@tests/support/press-button';
 import { renderApp } from '@tests/support/render-app';
-import { createSampleStory } from '@tests/support/sample-story';
+import { createSampleResponse } from '@tests/support/sample-response';
 import { generateLesson, getRecord, launchApp, PDF_FILE } from '@tests/support/test-app';
 
 jest.mock('expo-keep-awake');
@@ -19,7 +19,7 @@ jest.mock('@/lib/haptics');
 
 describe('steps', () => {
   it('shows the upload progress of a file under Reading', async () => {
-    const { listeners } = await renderBeforeStory({ file: PDF_FILE });
+    const { listeners } = await renderBeforeContent({ file: PDF_FILE });
 
     await act(() => listeners.onUploadProgress(0.4));
 
@@ -27,7 +27,7 @@ describe('steps', () => {
   });
 
   it('does not advance as time passes', async () => {
-    await renderBeforeStory();
+    await renderBeforeContent();
 
     await act(() => jest.advanceTimersByTimeAsync(60_000));
 
@@ -35,16 +35,16 @@ describe('steps', () => {
   });
 
   it('advances to the step that the server reports', async () => {
-    const { listeners } = await renderBeforeStory();
+    const { listeners } = await renderBeforeContent();
 
     await act(() => listeners.onStep('writing'));
 
     expect(screen.getByLabelText('Structuring: Done')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Writing story: In progress')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Writing response: In progress')).toBeOnTheScreen();
   });
 
   it('announces a new step to screen readers', async () => {
-    const { listeners } = await renderBeforeStory();
+    const { listeners } = await renderBeforeContent();
 
     await act(() => listeners.onStep('writing'));
 
@@ -66,7 +66,7 @@ describe('steps', () => {
 
 describe('haptics', () => {
   it('plays a light impact for a completed step', async () => {
-    const { listeners } = await renderBeforeStory();
+    const { listeners } = await renderBeforeContent();
 
     await act(() => listeners.onStep('structuring'));
 
@@ -74,9 +74,9 @@ describe('haptics', () => {
   });
 
   it('plays an error for a failure', async () => {
-    const { storyResponses } = await renderBeforeStory();
+    const { lessonResponses } = await renderBeforeContent();
 
-    await act(() => storyResponses[0]?.reject(createApiError('safety')));
+    await act(() => lessonResponses[0]?.reject(createApiError('safety')));
 
     await waitFor(() => expect(jest.mocked(playHaptic).mock.calls).toEqual([['error']]));
   });
@@ -91,8 +91,8 @@ describe('haptics', () => {
 });
 
 describe('opening the lesson', () => {
-  it('is disabled before the story exists', async () => {
-    await renderBeforeStory();
+  it('is disabled before the content exists', async () => {
+    await renderBeforeContent();
 
     expect(screen.getByRole('button', { name: 'Start reading' })).toBeDisabled();
   });
@@ -133,10 +133,10 @@ describe('leaving', () => {
   };
 
   it.each(Object.entries(leaveActions))('by %s keeps the job running', async (_name, leaveScreen) => {
-    const { app, router, lessonId, storyResponses } = await renderBeforeStory();
+    const { app, router, lessonId, lessonResponses } = await renderBeforeContent();
 
     await leaveScreen();
-    await act(() => storyResponses[0]?.resolve(createSampleStory()));
+    await act(() => lessonResponses[0]?.resolve(createSampleResponse()));
 
     await waitFor(() => expect(getRecord(app, lessonId)?.status).toBe('ready'));
     expect(router.getPathname()).toBe('/');
@@ -154,14 +154,14 @@ describe('pausing', () => {
   });
 
   it('repeats a request that failed in the background only on return', async () => {
-    const { app, storyResponses } = await renderBeforeStory();
+    const { app, lessonResponses } = await renderBeforeContent();
     await act(() => app.services.systemMonitor.setForeground(false));
-    await act(() => storyResponses[0]?.reject(createApiError('unavailable')));
+    await act(() => lessonResponses[0]?.reject(createApiError('unavailable')));
     await act(() => jest.advanceTimersByTimeAsync(60_000));
-    expect(storyResponses).toHaveLength(1);
+    expect(lessonResponses).toHaveLength(1);
 
     await act(() => app.services.systemMonitor.setForeground(true));
-    await act(() => storyResponses[1]?.resolve(createSampleStory()));
+    await act(() => lessonResponses[1]?.resolve(createSampleResponse()));
 
     expect(await screen.findByTestId('lesson-screen')).toBeOnTheScreen();
   });
@@ -177,14 +177,14 @@ describe('the wake lock', () => {
   });
 
   it('is held while the job runs', async () => {
-    await renderBeforeStory();
+    await renderBeforeContent();
 
     expect(useKeepAwake).toHaveBeenCalled();
     expect(releaseWakeLock).not.toHaveBeenCalled();
   });
 
   it('is released when the learner leaves', async () => {
-    await renderBeforeStory();
+    await renderBeforeContent();
 
     await pressButton('Close');
 
@@ -192,9 +192,9 @@ describe('the wake lock', () => {
   });
 
   it('is released when the job fails', async () => {
-    const { storyResponses } = await renderBeforeStory();
+    const { lessonResponses } = await renderBeforeContent();
 
-    await act(() => storyResponses[0]?.reject(createApiError('safety')));
+    await act(() => lessonResponses[0]?.reject(createApiError('safety')));
 
     await waitFor(() => expect(releaseWakeLock).toHaveBeenCalledTimes(1));
   });

@@ -75,7 +75,7 @@ describe('lesson actions', () => {
     );
   });
 
-  it('offers no PDF until the story exists', async () => {
+  it('offers no PDF until the content exists', async () => {
     const app = await launchApp();
     deferResponses(app.api.generateLesson);
     await generateLesson(app);

@@ -71,7 +71,7 @@ describe('Library without rows', () => {
 });
 
 describe('Library row', () => {
-  it('opens the viewer once the story exists', async () => {
+  it('opens the viewer once the content exists', async () => {
     const app = await launchApp();
     deferResponses(app.api.generateImage);
     const lessonId = await generateLesson(app);
@@ -82,7 +82,7 @@ describe('Library row', () => {
     expect(router.getPathname()).toBe(`/lesson/${lessonId}`);
   });
 
-  it('opens Generating until the story exists', async () => {
+  it('opens Generating until the content exists', async () => {
     const app = await launchApp();
     deferResponses(app.api.generateLesson);
     const lessonId = await generateLesson(app);

@@ -86,7 +86,7 @@ describe('redrawing', () => {
     });
   });
 
-  it('keeps the old picture under an indicator until the new one is saved', async () => {
+  it('keeps the old image under an indicator until the new one is saved', async () => {
     const { app } = await openLesson();
     const oldSource = getPanelImage(1).props.source;
     deferResponses(app.api.generateImage);
@@ -97,7 +97,7 @@ describe('redrawing', () => {
     expect(getPanelImage(1).props.source).toEqual(oldSource);
   });
 
-  it('shows the new picture once it is saved', async () => {
+  it('shows the new image once it is saved', async () => {
     await openLesson();
     const oldSource = getPanelImage(1).props.source;
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { getLessonKey } from '@/data/lessons/lesson-paths';
-import { createSampleStory } from '@tests/support/sample-story';
+import { createSampleResponse } from '@tests/support/sample-response';
 import { generateLesson, getRecord, launchApp, relaunchApp } from '@tests/support/test-app';
 import { createApiError } from '@tests/support/fake-api-client';
 import {
@@ -73,7 +73,7 @@ describe('header and modes', () => {
     expect(screen.getByRole('tab', { name: 'Comic' })).toBeOnTheScreen();
   });
 
-  it('opens a chapter of the summary at its first panel', async () => {
+  it('opens a section of the summary at its first panel', async () => {
     await openLesson('?mode=summary');
 
     await pressControl('button', /Building the sugar/);
@@ -91,12 +91,12 @@ describe('header and modes', () => {
 
   it('cites the slides of a deck in the transcript', async () => {
     const app = await launchApp();
-    const story = createSampleStory();
-    const sections = story.sections.map((section, index) => ({
+    const response = createSampleResponse();
+    const sections = response.sections.map((section, index) => ({
       ...section,
       sourcePages: [index + 1, index + 2],
     }));
-    app.api.generateLesson.mockResolvedValue({ ...story, sections });
+    app.api.generateLesson.mockResolvedValue({ ...response, sections });
     const lessonId = await generateLesson(app, { file: { name: 'Leaves.pptx', content: 'PK deck' } });
 
     await renderViewer(app, lessonId, '?mode=transcript');
@@ -203,7 +203,7 @@ describe('unavailable lesson', () => {
     expect(screen.getByText('This lesson is no longer on this phone')).toBeOnTheScreen();
   });
 
-  it('leads to the progress of a lesson without a story', async () => {
+  it('leads to the progress of a lesson without content', async () => {
     const app = await launchApp();
     app.api.generateLesson.mockRejectedValue(createApiError('rate_limited'));
     const lessonId = await generateLesson(app);

@@ -1,7 +1,7 @@
 import type { ApiClient } from '@/data/api/api-client';
 import { AppError, type AppErrorCode } from '@/data/errors/app-error';
 
-import { createSampleStory, SAMPLE_CARDS } from './sample-story';
+import { createSampleResponse, SAMPLE_CARDS } from './sample-response';
 
 export const IMAGE_BYTES = Uint8Array.from(Buffer.from('RIFF0000WEBPimage'));
 
@@ -11,7 +11,7 @@ export function createApiError(code: AppErrorCode, retryAfterSeconds?: number): 
 
 export function createFakeApiClient(): jest.Mocked<ApiClient> {
   return {
-    generateLesson: jest.fn(async (request, _signal, _listeners) => createSampleStory(request.themeId)),
+    generateLesson: jest.fn(async (request, _signal, _listeners) => createSampleResponse(request.themeId)),
     generateImage: jest.fn(async (_request, _signal) => IMAGE_BYTES),
     generateFlashcards: jest.fn(async (request, _signal) => ({
       cards: SAMPLE_CARDS.slice(0, request.cardCount),

@@ -12,13 +12,13 @@ export async function renderGenerating(app: TestApp, lessonId: string) {
   return { app, lessonId, router };
 }
 
-/** Shows a first run whose story request is pending. */
-export async function renderBeforeStory(options?: LessonOptions) {
+/** Shows a first run whose content request is pending. */
+export async function renderBeforeContent(options?: LessonOptions) {
   const app = await launchApp();
-  const storyResponses = deferResponses(app.api.generateLesson);
+  const lessonResponses = deferResponses(app.api.generateLesson);
   const result = await renderGenerating(app, await generateLesson(app, options));
   const [, , listeners] = app.api.generateLesson.mock.calls[0]!;
-  return { ...result, storyResponses, listeners };
+  return { ...result, lessonResponses, listeners };
 }
 
 /** Shows a first run whose image requests all wait for `imageResponse`. */

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
-from panelwise.sources.material import SourcePicture
+from panelwise.sources.material import SourceImage
 
 # Escaping would alter the learner's formulas and code. Boundaries delimit the text instead.
 TEMPLATE_ENVIRONMENT = Environment(
@@ -24,7 +24,7 @@ class PdfAttachment:
     needs_high_detail: bool
 
 
-PromptPart = str | SourcePicture | PdfAttachment
+PromptPart = str | SourceImage | PdfAttachment
 
 
 @dataclass(frozen=True)

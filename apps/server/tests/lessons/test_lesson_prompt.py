@@ -69,6 +69,6 @@ def test_a_slide_keeps_its_number_after_a_blank_slide():
     assert 'number="3">\nFriction\n' in prompt.parts[-1]
 
 
-@pytest.mark.parametrize("label", ["[Unreadable content]", "[Omitted picture]"])
+@pytest.mark.parametrize("label", ["[Unreadable content]", "[Omitted image]"])
 def test_the_instructions_explain_a_label_for_missing_content(label):
     assert label in build_prompt("Forces", kind="pptx").instructions

@@ -1,4 +1,4 @@
-"""Calls OpenAI for one lesson, image and deck. Run with `pytest -m live`."""
+"""Calls OpenAI for one lesson, image and presentation. Run with `pytest -m live`."""
 
 import io
 

@@ -101,14 +101,14 @@ async def test_only_a_pdf_with_scans_gets_high_detail(
     assert mock_openai.last_message_parts[0]["detail"] == expected_detail
 
 
-async def test_sends_each_slide_picture_after_its_slide_number(client, mock_openai):
+async def test_sends_each_slide_image_after_its_slide_number(client, mock_openai):
     await post_lesson(client, source=load_file_source("pictures-only.pptx"))
 
     attachments = mock_openai.last_message_parts[:-1]
     labels = [part["text"] for part in attachments[::2]]
-    pictures = {b64decode(part["image_url"].split(",")[1]) for part in attachments[1::2]}
+    images = {b64decode(part["image_url"].split(",")[1]) for part in attachments[1::2]}
     assert labels == ["Picture on slide 1:", "Picture on slide 2:", "Picture on slide 3:"]
-    assert len(pictures) == 3
+    assert len(images) == 3
 
 
 async def test_attaches_the_themes_reference_at_512_pixels(client, mock_openai):

@@ -1,8 +1,8 @@
 import pytest
 
-from tests.sources.decks import DeckBuilder
+from tests.sources.presentations import PresentationBuilder
 
 
 @pytest.fixture
-def deck():
-    return DeckBuilder()
+def presentation():
+    return PresentationBuilder()

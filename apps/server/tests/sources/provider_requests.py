@@ -11,7 +11,7 @@ def list_sent_files(mock_openai):
     return [decode_data_url(url) for url in list_part_values(mock_openai, "file_data")]
 
 
-def list_sent_pictures(mock_openai):
+def list_sent_images(mock_openai):
     return [decode_data_url(url) for url in list_part_values(mock_openai, "image_url")]
 
 

@@ -1,7 +1,7 @@
 import pytest
 
 from panelwise.sources.file_format import COMPOUND_FILE_SIGNATURE
-from tests.sources.decks import write_members
+from tests.sources.presentations import write_members
 from tests.sources.provider_requests import get_sent_text, list_sent_files
 from tests.support.api import get_error, post_lesson
 from tests.support.factories import (
@@ -40,7 +40,7 @@ async def test_refuses_invalid_base64(client, data_base64):
     assert get_error(await post_lesson(client, source=source)) == (422, "invalid_request")
 
 
-async def test_reads_a_deck_whose_mime_type_is_pdf(client, mock_openai):
+async def test_reads_a_presentation_whose_mime_type_is_pdf(client, mock_openai):
     await post_lesson(client, source={**load_file_source("forces.pptx"), "mimeType": PDF_MIME_TYPE})
 
     assert "Friction opposes sliding" in get_sent_text(mock_openai)

@@ -2,7 +2,7 @@ import re
 
 import pytest
 
-from tests.sources.provider_requests import get_sent_text, list_sent_files, list_sent_pictures
+from tests.sources.provider_requests import get_sent_text, list_sent_files, list_sent_images
 from tests.support.api import get_error, post_lesson
 from tests.support.factories import SOURCE_DIRECTORY, load_file_source
 
@@ -88,7 +88,7 @@ async def test_sends_the_content_of_each_slide_in_order(client, mock_openai):
     assert re.findall(slide_pattern, get_sent_text(mock_openai)) == FORCES_SLIDES
 
 
-async def test_sends_the_pictures_of_a_deck_without_text(client, mock_openai):
+async def test_sends_the_images_of_a_presentation_without_text(client, mock_openai):
     await post_lesson(client, source=load_file_source("pictures-only.pptx"))
 
-    assert len(set(list_sent_pictures(mock_openai))) == 3
+    assert len(set(list_sent_images(mock_openai))) == 3

@@ -13,7 +13,7 @@ interface NumberBoxProps {
   size?: number;
 }
 
-/** A chapter number in a tilted, outlined square. */
+/** A section number in a tilted, outlined square. */
 export function NumberBox({ value, theme, size = 34 }: NumberBoxProps) {
   const backgroundColor = theme?.primaryColor ?? FIXED_COLORS.bubbleFill;
   return (

@@ -19,7 +19,7 @@ import { usePlayer } from '@/hooks/use-player';
 import { AudioControls } from './audio-controls';
 import { AudioCover } from './audio-cover';
 import { AudioEnd } from './audio-end';
-import { ChapterText } from './chapter-text';
+import { SectionText } from './section-text';
 
 // The cover shrinks to leave this height for the text.
 const TEXT_AREA_HEIGHT = 168;
@@ -75,7 +75,7 @@ export function AudioPlayer({ lessonId, content, initialSectionId }: AudioPlayer
       <View style={styles.body} onLayout={onLayout}>
         <AudioCover lessonId={lessonId} maxHeight={coverAreaHeight} />
         {section ? (
-          <ChapterText
+          <SectionText
             key={section.id}
             heading={section.heading}
             player={player}

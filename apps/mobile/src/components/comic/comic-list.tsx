@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react';
 
 import { ModeList, type ModeListOptions } from '@/components/lesson/mode-list';
 import type { Section } from '@/data/lessons/lesson-schemas';
-import { useChapters, usePanel } from '@/hooks/use-lesson';
+import { useOutline, usePanel } from '@/hooks/use-lesson';
 
 import { ComicPanel } from './comic-panel';
 import type { PanelModal } from './panel-modals';
@@ -38,7 +38,7 @@ interface ComicListProps extends ModeListOptions {
 
 export function ComicList({ onPanelChange, onPanelPress, onOpenModal, ...listOptions }: ComicListProps) {
   const { lessonId } = listOptions;
-  const rows = useChapters(lessonId).flatMap(({ section, panelIndexes }) =>
+  const rows = useOutline(lessonId).flatMap(({ section, panelIndexes }) =>
     panelIndexes.map((panelIndex) => ({
       panelIndex,
       section: panelIndex === panelIndexes[0] ? section : null,

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { ModeProps } from '@/components/lesson/mode-list';
 import { useAppData } from '@/hooks/use-app-data';
-import { useChapters, usePanelCount } from '@/hooks/use-lesson';
+import { useOutline, usePanelCount } from '@/hooks/use-lesson';
 
 import { ComicList } from './comic-list';
 import { LessonEnd } from './lesson-end';
@@ -25,10 +25,10 @@ export function ComicMode({
 }: ComicModeProps) {
   const { lessons } = useAppData();
   const panelCount = usePanelCount(lessonId);
-  const linkedChapter = useChapters(lessonId).find((chapter) => chapter.section.id === sectionId);
+  const linkedEntry = useOutline(lessonId).find((entry) => entry.section.id === sectionId);
   const [list, setList] = useState(() => ({
     key: 0,
-    initialIndex: linkedChapter?.panelIndexes[0] ?? lessons.getReadingPosition(lessonId),
+    initialIndex: linkedEntry?.panelIndexes[0] ?? lessons.getReadingPosition(lessonId),
   }));
   const [panelIndex, setPanelIndex] = useState(list.initialIndex);
   const [isAtEnd, setIsAtEnd] = useState(false);

@@ -1,5 +1,5 @@
 import { type FormField, FormModal } from '@/components/ui/form-modal';
-import { MAX_REDRAW_INSTRUCTION_LENGTH } from '@/data/generation/panel-drawer';
+import { MAX_REDRAW_INSTRUCTION_LENGTH } from '@/data/generation/image-generator';
 import { MAX_BUBBLE_LENGTH, MAX_CAPTION_LENGTH, type Panel } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 

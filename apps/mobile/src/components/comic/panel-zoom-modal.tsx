@@ -27,7 +27,7 @@ import { MIN_ZOOM_SCALE, ZOOM_STEP, type ZoomTransform } from '@/lib/comic/zoom'
 import { LetteredPanel } from './lettered-panel';
 import { useZoom } from './use-zoom';
 
-const DOUBLE_TAP_SCALE = 2.5;
+const TOGGLED_ZOOM_FACTOR = 2.5;
 
 interface PanelZoomModalProps {
   panel: Panel;
@@ -60,7 +60,7 @@ export function PanelZoomModal({ panel, initialTransform, onClose }: PanelZoomMo
     maxDistance: 24,
     onActivate: ({ x, y }) => {
       if (transform.get().scale > MIN_ZOOM_SCALE) resetZoom();
-      else animateScale(DOUBLE_TAP_SCALE, { x, y });
+      else animateScale(TOGGLED_ZOOM_FACTOR, { x, y });
     },
   });
   const gesture = useSimultaneousGestures(pinchGesture, panGesture, doubleTapGesture);

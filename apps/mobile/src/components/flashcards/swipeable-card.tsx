@@ -15,7 +15,7 @@ import { CARD_RESULTS } from './card-results';
 const ACTIVATION_DISTANCE = 12;
 const SWIPE_DISTANCE = 110;
 /** A release counts the distance that the card would travel in this time. */
-const VELOCITY_PROJECTION_SECONDS = 0.1;
+const VELOCITY_LOOKAHEAD_SECONDS = 0.1;
 const TILT_DEGREES_PER_POINT = 0.04;
 
 function ResultLabel({ result, offsetX }: { result: CardResult; offsetX: SharedValue<number> }) {
@@ -48,7 +48,7 @@ export function SwipeableCard({ isEnabled, offsetX, onSwipe, children }: Swipeab
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       // Measured along the drag, so that a flick back to the center gives no result.
-      const distance = Math.sign(translationX) * (translationX + velocityX * VELOCITY_PROJECTION_SECONDS);
+      const distance = Math.sign(translationX) * (translationX + velocityX * VELOCITY_LOOKAHEAD_SECONDS);
       if (canceled || distance < SWIPE_DISTANCE) offsetX.set(withSpring(0, SPRING_CONFIG));
       else scheduleOnRN(onSwipe, translationX > 0 ? 'known' : 'again');
     },

@@ -2,7 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { hasDraftInput } from '@/data/draft/draft';
-import { hasStory, type LessonRecord } from '@/data/lessons/lesson-schemas';
+import { hasContent, type LessonRecord } from '@/data/lessons/lesson-schemas';
 import { useDraft } from '@/hooks/use-draft';
 
 interface DiscardDialogProps {
@@ -15,8 +15,8 @@ interface DiscardDialogProps {
 export function DiscardDialog({ record, ...dialogProps }: DiscardDialogProps) {
   const draft = useDraft();
   const sentences = [
-    hasStory(record) && 'The story and any pictures drawn so far will be deleted.',
-    hasStory(record) && record.sourceType === 'file' && 'You’ll need to choose your file again.',
+    hasContent(record) && 'The story and any pictures drawn so far will be deleted.',
+    hasContent(record) && record.sourceType === 'file' && 'You’ll need to choose your file again.',
     hasDraftInput(draft) && 'This request will replace the one you’ve started in Create.',
   ];
 

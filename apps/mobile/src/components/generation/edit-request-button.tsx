@@ -6,7 +6,7 @@ interface EditRequestButtonProps extends Partial<Omit<ButtonProps, 'onPress' | '
   lessonId: string;
 }
 
-/** Opens Create with the request of a lesson that has no story. Generate then replaces that lesson. */
+/** Opens Create with the request of a lesson that has no content. Generate then replaces that lesson. */
 export function EditRequestButton({ lessonId, ...buttonProps }: EditRequestButtonProps) {
   const { restoreRequest } = useAppData().draft;
   return (

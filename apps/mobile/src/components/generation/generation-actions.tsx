@@ -8,7 +8,7 @@ import { ButtonRow } from '@/components/ui/button-row';
 import { SPACING } from '@/constants/layout';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
 import type { GenerationState } from '@/data/generation/generation-state';
-import { hasStory } from '@/data/lessons/lesson-schemas';
+import { hasContent } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
@@ -25,7 +25,7 @@ export function GenerationActions({ state: { record, phase } }: { state: Generat
   const readButtonProps = { label: 'Start reading', onPress: () => replaceRoute(`/lesson/${record.id}`) };
 
   if (phase !== 'failed' && phase !== 'interrupted') {
-    return <Button {...readButtonProps} icon={BookOpen} disabled={!hasStory(record)} />;
+    return <Button {...readButtonProps} icon={BookOpen} disabled={!hasContent(record)} />;
   }
 
   const resumeButtonProps = {
@@ -34,7 +34,7 @@ export function GenerationActions({ state: { record, phase } }: { state: Generat
     onPress: () => void generator.resumeLesson(record.id),
   };
 
-  if (phase === 'failed' && !hasStory(record) && !describeErrorCode(record.errorCode).isRetryable) {
+  if (phase === 'failed' && !hasContent(record) && !describeErrorCode(record.errorCode).isRetryable) {
     return (
       <ButtonRow>
         <Button {...resumeButtonProps} variant="tonal" />
@@ -44,7 +44,7 @@ export function GenerationActions({ state: { record, phase } }: { state: Generat
   }
   return (
     <ButtonRow>
-      {hasStory(record) ? (
+      {hasContent(record) ? (
         <Button {...readButtonProps} variant="tonal" style={styles.pairedButton} />
       ) : (
         <EditRequestButton lessonId={record.id} variant="tonal" style={styles.pairedButton} />

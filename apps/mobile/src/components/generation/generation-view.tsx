@@ -10,7 +10,7 @@ import { TopBar } from '@/components/ui/top-bar';
 import { PAGE_MARGIN, SPACING, TOP_BAR_HEIGHT } from '@/constants/layout';
 import { hasDraftInput } from '@/data/draft/draft';
 import { type GenerationState, isJobActive } from '@/data/generation/generation-state';
-import { hasStory } from '@/data/lessons/lesson-schemas';
+import { hasContent } from '@/data/lessons/lesson-schemas';
 import { getTheme } from '@/data/themes/themes';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -58,7 +58,7 @@ export function GenerationView({ state, isDiscarding, onDiscard }: GenerationVie
 
   function cancelJob(): void {
     if (!state.isFirstRun) void generator.stopLesson(record.id);
-    else if (hasStory(record) || hasDraftInput(draft.draft$.peek())) setIsConfirming(true);
+    else if (hasContent(record) || hasDraftInput(draft.draft$.peek())) setIsConfirming(true);
     else onDiscard();
   }
 

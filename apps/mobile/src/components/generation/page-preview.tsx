@@ -65,7 +65,7 @@ function ThemeSample({ theme, isRunning }: { theme: Theme; isRunning: boolean })
 interface PagePreviewProps {
   title: string;
   theme: Theme;
-  /** Until the story supplies them, the page shows the theme's sample. */
+  /** Until the content supplies them, the page shows the theme's sample. */
   panels: Panel[] | undefined;
   isRunning: boolean;
   /** Limits the width of the page, which is almost square. */

@@ -38,7 +38,7 @@ function describeResult(step: number, sectionCount: number, panelCount: number):
   return step === PROGRESS_STEPS.writing ? formatCount(panelCount, 'panel') : undefined;
 }
 
-/** `sectionCount` is 0 until the story is loaded. */
+/** `sectionCount` is 0 until the content is loaded. */
 export function describeSteps(state: GenerationState, sectionCount: number): StepDescription[] {
   const { phase, record } = state;
   return STEP_LABELS.map((label, step) => {

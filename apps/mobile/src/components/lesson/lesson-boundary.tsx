@@ -18,7 +18,7 @@ import { LessonSkeleton } from './lesson-skeleton';
 function UnavailableLesson({ lessonId, loadState }: { lessonId: string; loadState: LessonLoadState }) {
   const { replaceRoute, goToLibrary } = useAppNavigation();
 
-  if (loadState.status === 'without_story') {
+  if (loadState.status === 'without_content') {
     return (
       <MessageBlock
         icon={PenLine}

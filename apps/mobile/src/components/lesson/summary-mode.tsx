@@ -7,9 +7,9 @@ import { Text } from '@/components/ui/text';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { MAX_TEXT_LENGTH } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
-import { useChapters } from '@/hooks/use-lesson';
+import { useOutline } from '@/hooks/use-lesson';
 
-import { CHAPTER_ROW_HEIGHT, ChapterRow } from './chapter-row';
+import { SECTION_ROW_HEIGHT, SectionRow } from './section-row';
 import { ModeList, type ModeProps } from './mode-list';
 import { SummaryCard } from './summary-card';
 
@@ -21,19 +21,17 @@ export function SummaryMode({ lessonId, scrollState$, onOpenSection }: SummaryMo
   const { lessons } = useAppData();
   const [isEditing, setIsEditing] = useState(false);
   const summary = useValue(() => lessons.contents$[lessonId]?.summary.get() ?? '');
-  const chapters = useChapters(lessonId).filter((chapter) => chapter.panelIndexes.length > 0);
+  const outline = useOutline(lessonId).filter((entry) => entry.panelIndexes.length > 0);
 
   return (
     <>
       <ModeList
         lessonId={lessonId}
         scrollState$={scrollState$}
-        data={chapters}
-        estimatedItemSize={CHAPTER_ROW_HEIGHT}
-        alwaysRender={{ top: chapters.length }}
-        renderItem={({ item }) => (
-          <ChapterRow chapter={item} onPress={() => onOpenSection(item.section.id)} />
-        )}
+        data={outline}
+        estimatedItemSize={SECTION_ROW_HEIGHT}
+        alwaysRender={{ top: outline.length }}
+        renderItem={({ item }) => <SectionRow entry={item} onPress={() => onOpenSection(item.section.id)} />}
         header={
           <>
             <SummaryCard lessonId={lessonId} summary={summary} onEdit={() => setIsEditing(true)} />

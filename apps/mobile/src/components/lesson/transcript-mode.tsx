@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { FormModal } from '@/components/ui/form-modal';
 import { MAX_HEADING_LENGTH, MAX_TEXT_LENGTH, type Section } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
-import { useChapters } from '@/hooks/use-lesson';
+import { useOutline } from '@/hooks/use-lesson';
 
 import { ModeList, type ModeProps } from './mode-list';
 import { TranscriptSection } from './transcript-section';
@@ -39,7 +39,7 @@ function SectionForm({ section, onClose }: { section: Section; onClose: () => vo
 }
 
 export function TranscriptMode({ lessonId, sectionId, scrollState$ }: ModeProps) {
-  const sections = useChapters(lessonId).map((chapter) => chapter.section);
+  const sections = useOutline(lessonId).map((entry) => entry.section);
   const [editedSection, setEditedSection] = useState<Section | null>(null);
 
   return (

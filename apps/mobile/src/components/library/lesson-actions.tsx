@@ -10,7 +10,7 @@ import { FormModal } from '@/components/ui/form-modal';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
-import { hasStory, type LessonRecord, MAX_TITLE_LENGTH } from '@/data/lessons/lesson-schemas';
+import { hasContent, type LessonRecord, MAX_TITLE_LENGTH } from '@/data/lessons/lesson-schemas';
 import { getTheme } from '@/data/themes/themes';
 import { useAppData } from '@/hooks/use-app-data';
 import { useCurrentTime } from '@/hooks/use-current-time';
@@ -25,7 +25,7 @@ function SheetHeader({ record }: { record: LessonRecord }) {
   const currentTime = useCurrentTime();
   const details = [
     getTheme(record.themeId).name,
-    ...(hasStory(record) ? [formatCount(record.panelCount, 'panel')] : []),
+    ...(hasContent(record) ? [formatCount(record.panelCount, 'panel')] : []),
     formatRelativeTime(record.createdAt, currentTime),
   ];
 
@@ -98,7 +98,7 @@ export function LessonActions({ lessonId, extraActions = [], onDelete, onClose }
       header={<SheetHeader record={record} />}
       actions={[
         { label: 'Rename', icon: Pencil, onPress: () => setOpenModal('rename') },
-        ...(hasStory(record)
+        ...(hasContent(record)
           ? [{ label: 'Share as PDF', icon: Share, disabled: isSharing, onPress: sharePdf }]
           : []),
         ...extraActions,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { EditRequestButton } from '@/components/generation/edit-request-button';
 import { Button } from '@/components/ui/button';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
-import { hasStory, type LessonRecord } from '@/data/lessons/lesson-schemas';
+import { hasContent, type LessonRecord } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useLessonRecord } from '@/hooks/use-lesson';
@@ -23,7 +23,7 @@ function renderRecoveryButton(record: LessonRecord, resumeLesson: () => void): R
     const label = status === 'interrupted' ? 'Resume' : 'Retry';
     return <Button label={label} aria-label={`${label} ${title}`} size="small" onPress={resumeLesson} />;
   }
-  if (hasStory(record)) return null;
+  if (hasContent(record)) return null;
   return (
     <EditRequestButton
       key={id}

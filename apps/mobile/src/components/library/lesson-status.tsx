@@ -11,7 +11,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { SPACING } from '@/constants/layout';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
 import { getGenerationState } from '@/data/generation/generation-state';
-import { hasStory, type LessonRecord, PROGRESS_STEPS } from '@/data/lessons/lesson-schemas';
+import { hasContent, type LessonRecord, PROGRESS_STEPS } from '@/data/lessons/lesson-schemas';
 import { getTheme } from '@/data/themes/themes';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
 import { useJobProgress } from '@/hooks/use-generation-progress';
@@ -21,7 +21,7 @@ import { formatCount } from '@/lib/format';
 import { StatusLine } from './row-lines';
 
 function formatDrawnCount(record: LessonRecord): string | undefined {
-  return hasStory(record) ? `${record.drawnPanelCount}/${record.panelCount}` : undefined;
+  return hasContent(record) ? `${record.drawnPanelCount}/${record.panelCount}` : undefined;
 }
 
 function GeneratingStatus({ record }: { record: LessonRecord }) {
@@ -46,7 +46,7 @@ function GeneratingStatus({ record }: { record: LessonRecord }) {
       <View aria-hidden style={styles.progress}>
         <ProgressBar
           label="Panels drawn"
-          progress={hasStory(record) ? drawnPanelCount / panelCount : 0}
+          progress={hasContent(record) ? drawnPanelCount / panelCount : 0}
           color={isOnline ? themeText : warning}
         />
       </View>

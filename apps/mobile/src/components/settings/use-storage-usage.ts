@@ -10,7 +10,7 @@ type Measurement = { status: 'loading' | 'failed' } | ({ status: 'loaded' } & St
 /** `lessonCount` includes unreadable lessons. */
 export type StorageUsageState = Measurement & { lessonCount: number; retryMeasurement: () => void };
 
-/** Measures when the screen gains focus and, while it has focus, when a lesson or picture is added or removed. */
+/** Measures when the screen gains focus and, while it has focus, when a lesson or image is added or removed. */
 export function useStorageUsage({ isPaused }: { isPaused: boolean }): StorageUsageState {
   const { lessons } = useAppData();
   const isFocused = useIsFocused();

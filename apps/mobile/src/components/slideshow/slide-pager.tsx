@@ -9,7 +9,7 @@ import { clampValue } from '@/lib/geometry';
 
 const ACTIVATION_DISTANCE = 12;
 // A drag turns the page if its velocity would carry it past the middle within this time.
-const PROJECTION_SECONDS = 0.3;
+const VELOCITY_LOOKAHEAD_SECONDS = 0.3;
 const OVERSCROLL_RATIO = 0.3;
 // Critically damped: an overshoot would show the following page.
 const PAGE_SPRING_CONFIG = { duration: 300, dampingRatio: 1 };
@@ -60,7 +60,9 @@ export function SlidePager({ pageIndex, pageWidth, onPageChange, children }: Sli
       dragOffset.set(isOverscroll ? translationX * OVERSCROLL_RATIO : translationX);
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
-      const projectedPages = canceled ? 0 : (translationX + velocityX * PROJECTION_SECONDS) / pageWidth;
+      const projectedPages = canceled
+        ? 0
+        : (translationX + velocityX * VELOCITY_LOOKAHEAD_SECONDS) / pageWidth;
       const targetIndex = clampValue(pageIndex - Math.sign(Math.round(projectedPages)), 0, lastIndex);
       dragOffset.set(withSpring(0, PAGE_SPRING_CONFIG));
       pagePosition.set(withSpring(targetIndex, PAGE_SPRING_CONFIG));

@@ -10,7 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { PAGE_COLORS } from '@/constants/colors';
 import { FONT_SOURCES } from '@/constants/fonts';
-import { SchemeContext } from '@/hooks/use-colors';
+import { AppearanceContext } from '@/hooks/use-colors';
 
 import { ToastHost } from './toast';
 
@@ -37,10 +37,10 @@ export function AppShell({ children }: PropsWithChildren) {
       <SafeAreaProvider>
         <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
           <StatusBar style="auto" />
-          <SchemeContext value={scheme}>
+          <AppearanceContext value={scheme}>
             {children}
             <ToastHost />
-          </SchemeContext>
+          </AppearanceContext>
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

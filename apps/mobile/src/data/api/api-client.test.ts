@@ -3,7 +3,7 @@ import { createServer, type OutgoingHttpHeaders, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { IMAGE_BYTES } from '@tests/support/fake-api-client';
-import { LESSON_REQUEST, createSampleStory, SAMPLE_CARDS } from '@tests/support/sample-story';
+import { LESSON_REQUEST, createSampleResponse, SAMPLE_CARDS } from '@tests/support/sample-response';
 
 import { createApiClient } from './api-client';
 
@@ -25,10 +25,10 @@ afterEach(() => {
   server.close();
 });
 
-it('returns the story although the progress socket fails', async () => {
-  const api = await startServer(200, JSON.stringify(createSampleStory()));
+it('returns the content although the progress socket fails', async () => {
+  const api = await startServer(200, JSON.stringify(createSampleResponse()));
 
-  expect(await api.generateLesson(LESSON_REQUEST, signal, listeners)).toEqual(createSampleStory());
+  expect(await api.generateLesson(LESSON_REQUEST, signal, listeners)).toEqual(createSampleResponse());
 });
 
 it('returns the bytes of a WebP image', async () => {
@@ -74,9 +74,12 @@ it('rejects a 200 response that is not an image', async () => {
   await expect(api.generateImage(imageRequest, signal)).rejects.toMatchObject({ code: 'bad_output' });
 });
 
-it('rejects a story whose panel references a missing section', async () => {
-  const story = createSampleStory();
-  const api = await startServer(200, JSON.stringify({ ...story, sections: story.sections.slice(0, 3) }));
+it('rejects content whose panel references a missing section', async () => {
+  const response = createSampleResponse();
+  const api = await startServer(
+    200,
+    JSON.stringify({ ...response, sections: response.sections.slice(0, 3) }),
+  );
 
   await expect(api.generateLesson(LESSON_REQUEST, signal, listeners)).rejects.toMatchObject({
     code: 'bad_output',
@@ -86,7 +89,7 @@ it('rejects a story whose panel references a missing section', async () => {
 it('rejects a card count other than the requested one', async () => {
   const api = await startServer(200, JSON.stringify({ cards: SAMPLE_CARDS.slice(0, 10) }));
 
-  const response = api.generateFlashcards({ ...createSampleStory(), cardCount: 20 }, signal);
+  const response = api.generateFlashcards({ ...createSampleResponse(), cardCount: 20 }, signal);
 
   await expect(response).rejects.toMatchObject({ code: 'bad_output' });
 });

@@ -1,7 +1,7 @@
 import axios, { type AxiosProgressEvent } from 'axios';
 
 import { rejectOnAbort } from '@/lib/abort';
-import { LESSON_REQUEST } from '@tests/support/sample-story';
+import { LESSON_REQUEST } from '@tests/support/sample-response';
 
 import { createApiClient } from './api-client';
 

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 
 import type { DataContext } from '@/data/data-context';
 import type { LessonGenerator } from '@/data/generation/lesson-generator';
-import { hasStory } from '@/data/lessons/lesson-schemas';
+import { hasContent } from '@/data/lessons/lesson-schemas';
 import type { DocumentPicker } from '@/services/document-picker';
 
 import { createEmptyDraft, type Draft, isDraftValid } from './draft';
@@ -40,10 +40,10 @@ export function createDraftStore(context: DataContext, generator: LessonGenerato
     });
   }
 
-  /** A lesson that was retried after Edit request, and now has a story, is kept. */
+  /** A lesson that was retried after Edit request, and now has content, is kept. */
   async function deleteReplacedLesson(lessonId: string): Promise<void> {
     const record = repository.records$.peek()[lessonId];
-    if (record && record.status !== 'generating' && !hasStory(record)) await deleter.deleteLesson(lessonId);
+    if (record && record.status !== 'generating' && !hasContent(record)) await deleter.deleteLesson(lessonId);
   }
 
   /** Starts a lesson and empties the draft. Returns `null` for an invalid draft, as after a double tap. */
@@ -104,12 +104,12 @@ export function createDraftStore(context: DataContext, generator: LessonGenerato
     });
   }
 
-  /** A lesson's source is deleted with the lesson, and when its story is saved. */
+  /** A lesson's source is deleted with the lesson, and when its content is saved. */
   function clearDeletedLessonSource(): void {
     const { file, replacedLessonId } = draft$.peek();
     if (!file || file.path === DRAFT_FILE_PATH || !replacedLessonId) return;
     const record = repository.records$.peek()[replacedLessonId];
-    if (!record || hasStory(record)) updateDraft({ file: null });
+    if (!record || hasContent(record)) updateDraft({ file: null });
   }
 
   repository.records$.onChange(() => void runExclusive(clearDeletedLessonSource));

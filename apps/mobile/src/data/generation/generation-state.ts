@@ -1,4 +1,4 @@
-import { hasStory, type LessonRecord } from '@/data/lessons/lesson-schemas';
+import { hasContent, type LessonRecord } from '@/data/lessons/lesson-schemas';
 
 import type { JobProgress } from './progress-tracker';
 
@@ -23,8 +23,8 @@ export function getGenerationState(
   return {
     record,
     phase: getPhase(record, job !== null, isOnline),
-    // Once the story is saved, the record advances before the job does.
-    step: job && !hasStory(record) ? job.step : record.progressStep,
+    // Once the content is saved, the record advances before the job does.
+    step: job && !hasContent(record) ? job.step : record.progressStep,
     uploadFraction: job?.uploadFraction ?? 0,
     isFirstRun: job?.isFirstRun ?? false,
   };

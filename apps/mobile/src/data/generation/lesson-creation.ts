@@ -12,7 +12,7 @@ export interface NewLesson {
   focus: string | null;
 }
 
-/** The title that is displayed until the story supplies one. */
+/** The title that is displayed until the content supplies one. */
 function getInitialTitle(source: NewLesson['source']): string {
   const text = source.type === 'prompt' ? source.text : source.name.replace(/\.[^.]*$/, '');
   return truncateText(text.replace(/\s+/g, ' ').trim() || 'Untitled lesson', MAX_TITLE_LENGTH);

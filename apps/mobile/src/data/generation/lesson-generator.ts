@@ -1,17 +1,17 @@
 import type { DataContext } from '@/data/data-context';
 import { getErrorCode } from '@/data/errors/app-error';
 import {
-  hasStory,
+  hasContent,
   type LessonContent,
   type LessonRecord,
   PROGRESS_STEPS,
 } from '@/data/lessons/lesson-schemas';
 
 import { type NewLesson, storeNewLesson } from './lesson-creation';
-import { createPanelDrawer } from './panel-drawer';
-import { createPanelRedrawer } from './panel-redrawer';
+import { createImageGenerator } from './image-generator';
+import { createRedrawRequests } from './redraw-requests';
 import { createProgressTracker, type JobProgress } from './progress-tracker';
-import { requestStory } from './story-request';
+import { requestContent } from './content-request';
 
 const GENERATION_TASK = 'generation';
 
@@ -19,7 +19,7 @@ const GENERATION_TASK = 'generation';
 export function createLessonGenerator(context: DataContext) {
   const { repository, contentWriter, tasks } = context;
   const progress = createProgressTracker();
-  const drawer = createPanelDrawer(context, progress);
+  const imageGenerator = createImageGenerator(context, progress);
 
   function updateProgress(lessonId: string, changes: Partial<JobProgress>): void {
     const jobProgress = progress.jobs.getValue(lessonId);
@@ -36,30 +36,30 @@ export function createLessonGenerator(context: DataContext) {
     }
   }
 
-  async function generateStory(lessonId: string, signal: AbortSignal): Promise<LessonContent> {
-    const content = await requestStory(context, repository.getRecord(lessonId), signal, {
+  async function generateContent(lessonId: string, signal: AbortSignal): Promise<LessonContent> {
+    const content = await requestContent(context, repository.getRecord(lessonId), signal, {
       onUploadProgress: (uploadFraction) => updateProgress(lessonId, { uploadFraction }),
       onStep: (step) => updateProgress(lessonId, { step: PROGRESS_STEPS[step] }),
     });
-    await contentWriter.saveStory(lessonId, content);
+    await contentWriter.saveContent(lessonId, content);
     return content;
   }
 
-  /** Returns the saved story, if there is one. */
+  /** Returns the saved content, if there is one. */
   async function reopenLesson(lessonId: string, progressStep: number): Promise<LessonContent | null> {
     await repository.editRecord(lessonId, { status: 'generating', errorCode: null, progressStep });
     return contentWriter.reconcileLesson(lessonId);
   }
 
   async function runJob(lessonId: string, isFirstRun: boolean, signal: AbortSignal): Promise<void> {
-    const step = hasStory(repository.getRecord(lessonId)) ? PROGRESS_STEPS.drawing : PROGRESS_STEPS.reading;
+    const step = hasContent(repository.getRecord(lessonId)) ? PROGRESS_STEPS.drawing : PROGRESS_STEPS.reading;
     progress.jobs.setValue(lessonId, { step, uploadFraction: 0, isFirstRun });
     try {
       const savedContent = isFirstRun ? null : await reopenLesson(lessonId, step);
-      const content = savedContent ?? (await generateStory(lessonId, signal));
+      const content = savedContent ?? (await generateContent(lessonId, signal));
       updateProgress(lessonId, { step: PROGRESS_STEPS.drawing });
       const pendingPanels = content.panels.filter((panel) => panel.imageStatus === 'pending');
-      await drawer.drawPanels(pendingPanels, { signal });
+      await imageGenerator.drawPanels(pendingPanels, { signal });
       await repository.editRecord(lessonId, { status: 'ready', progressStep: PROGRESS_STEPS.complete });
     } catch (error) {
       await reportStop(lessonId, {
@@ -91,7 +91,13 @@ export function createLessonGenerator(context: DataContext) {
     return tasks.abortTasks(lessonId, GENERATION_TASK);
   }
 
-  return { progress, startLesson, resumeLesson, stopLesson, ...createPanelRedrawer(context, drawer) };
+  return {
+    progress,
+    startLesson,
+    resumeLesson,
+    stopLesson,
+    ...createRedrawRequests(context, imageGenerator),
+  };
 }
 
 export type LessonGenerator = ReturnType<typeof createLessonGenerator>;

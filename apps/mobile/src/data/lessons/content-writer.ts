@@ -40,7 +40,7 @@ export function createContentWriter(repository: LessonRepository, storage: Stora
     });
   }
 
-  function saveStory(lessonId: string, content: LessonContent): Promise<void> {
+  function saveContent(lessonId: string, content: LessonContent): Promise<void> {
     return runTransaction(lessonId, () => Promise.resolve(content));
   }
 
@@ -53,7 +53,7 @@ export function createContentWriter(repository: LessonRepository, storage: Stora
     });
   }
 
-  /** Completes an interrupted transaction. Returns `null` if no story is saved. */
+  /** Completes an interrupted transaction. Returns `null` if no content is saved. */
   function reconcileLesson(lessonId: string): Promise<LessonContent | null> {
     return repository.runExclusive(lessonId, async () => {
       const content = await repository.readContent(lessonId);
@@ -63,7 +63,7 @@ export function createContentWriter(repository: LessonRepository, storage: Stora
     });
   }
 
-  return { saveStory, saveImage, reconcileLesson };
+  return { saveContent, saveImage, reconcileLesson };
 }
 
 export type ContentWriter = ReturnType<typeof createContentWriter>;

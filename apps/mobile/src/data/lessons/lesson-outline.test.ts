@@ -1,19 +1,14 @@
-import { createLessonContent } from '@/data/generation/story-request';
-import { createSampleStory } from '@tests/support/sample-story';
+import { createLessonContent } from '@/data/generation/content-request';
+import { createSampleResponse } from '@tests/support/sample-response';
 
-import { estimateReadingMinutes, formatSourcePages, getChapters } from './lesson-outline';
+import { estimateReadingMinutes, formatSourcePages, getOutline } from './lesson-outline';
 
-const { sections, panels } = createLessonContent('lesson', createSampleStory());
+const { sections, panels } = createLessonContent('lesson', createSampleResponse());
 
 it('groups panel indexes by section', () => {
-  const chapters = getChapters(sections, panels);
+  const outline = getOutline(sections, panels);
 
-  expect(chapters.map((chapter) => chapter.panelIndexes.join())).toEqual([
-    '0,1',
-    '2,3,4,5',
-    '6,7,8',
-    '9,10,11',
-  ]);
+  expect(outline.map((entry) => entry.panelIndexes.join())).toEqual(['0,1', '2,3,4,5', '6,7,8', '9,10,11']);
 });
 
 it.each([

@@ -3,15 +3,15 @@ import { getFileExtension } from '@/data/draft/source-files';
 import { joinPanelText } from './content-edits';
 import type { Panel, Section } from './lesson-schemas';
 
-const SECONDS_PER_PICTURE = 8;
+const SECONDS_PER_IMAGE = 8;
 const CHARACTERS_PER_SECOND = 15;
 
-export interface Chapter {
+export interface OutlineEntry {
   section: Section;
   panelIndexes: number[];
 }
 
-export function getChapters(sections: Section[], panels: Panel[]): Chapter[] {
+export function getOutline(sections: Section[], panels: Panel[]): OutlineEntry[] {
   return sections.map((section) => ({
     section,
     panelIndexes: panels.filter((panel) => panel.sectionId === section.id).map((panel) => panel.order),
@@ -20,7 +20,7 @@ export function getChapters(sections: Section[], panels: Panel[]): Chapter[] {
 
 export function estimateReadingMinutes(panels: Panel[]): number {
   const characterCount = panels.map(joinPanelText).join('').length;
-  const seconds = panels.length * SECONDS_PER_PICTURE + characterCount / CHARACTERS_PER_SECOND;
+  const seconds = panels.length * SECONDS_PER_IMAGE + characterCount / CHARACTERS_PER_SECOND;
   return Math.ceil(seconds / 60);
 }
 

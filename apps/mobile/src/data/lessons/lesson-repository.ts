@@ -6,7 +6,7 @@ import type { Storage } from '@/data/storage/storage';
 import { getLessonDirectory, getLessonKey } from './lesson-paths';
 import { createLessonQueues } from './lesson-queues';
 import {
-  hasStory,
+  hasContent,
   type LessonContent,
   lessonContentSchema,
   type LessonRecord,
@@ -50,7 +50,7 @@ export function createLessonRepository(storage: Storage) {
     publishRecord(record);
   }
 
-  /** Returns `null` before the story is saved. A panel whose image file is missing is `failed`. */
+  /** Returns `null` before the content is saved. A panel whose image file is missing is `failed`. */
   async function readContent(lessonId: string): Promise<LessonContent | null> {
     const record = getRecord(lessonId);
     const cachedContent = contents$.peek()[lessonId];
@@ -61,7 +61,8 @@ export function createLessonRepository(storage: Storage) {
       storage.listFiles(getLessonDirectory(lessonId)),
     ]);
     if (!storedContent) {
-      if (hasStory(record)) throw new AppError('data_corrupt', `content of lessonId=${lessonId} is missing`);
+      if (hasContent(record))
+        throw new AppError('data_corrupt', `content of lessonId=${lessonId} is missing`);
       return null;
     }
     const panels = storedContent.panels.map((panel): Panel => {

@@ -22,7 +22,7 @@ export const lessonRecordSchema = z.object({
   status: z.enum(['draft', 'generating', 'ready', 'failed', 'interrupted']),
   progressStep: z.int().min(PROGRESS_STEPS.reading).max(PROGRESS_STEPS.complete),
   errorCode: z.string().nullable(),
-  /** 0 until the story is saved. */
+  /** 0 until the content is saved. */
   panelCount: z.int(),
   drawnPanelCount: z.int(),
   coverImagePath: z.string().nullable(),
@@ -74,6 +74,6 @@ export type LessonContent = z.infer<typeof lessonContentSchema>;
 export type Section = z.infer<typeof sectionSchema>;
 export type Panel = z.infer<typeof panelSchema>;
 
-export function hasStory(record: LessonRecord): boolean {
+export function hasContent(record: LessonRecord): boolean {
   return record.panelCount > 0;
 }

@@ -11,7 +11,7 @@ import { renderLettering, renderText } from './svg-text';
 
 const WIDTH = 800;
 const HEIGHT = WIDTH * PAGE_HEIGHT_RATIO;
-/** What the square picture leaves of the page. */
+/** What the square image leaves of the page. */
 const HEADER_HEIGHT = HEIGHT - WIDTH;
 const BORDER_WIDTH = 6;
 const PADDING = 40;

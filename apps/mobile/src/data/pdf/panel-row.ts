@@ -30,7 +30,7 @@ const PANEL_NUMBER_STYLE = {
   lineHeight: IMAGE_SIZE,
 };
 
-/** The picture, and above it a mirror image of its top edge. The picture's corner is the origin. */
+/** The image, and above it a mirror image of its top edge. The image's corner is the origin. */
 function renderArt(imageUri: string, panelIndex: number, headerHeight: number, theme: Theme): Markup {
   const mirrorScale = headerHeight / (MIRRORED_IMAGE_RATIO * IMAGE_SIZE);
   const headerBounds = markup`y="${-headerHeight}" width="${IMAGE_SIZE}" height="${headerHeight + MIRROR_OVERLAP}"`;

@@ -10,7 +10,7 @@ import type { Services } from '@/services/services';
 import { type EmbeddedFont, PDF_FONTS, renderPdfDocument } from './pdf-document';
 import type { PrintableLesson, PrintablePanel } from './printable-lesson';
 
-/** Each decoded picture takes 4 MB of memory. */
+/** Each decoded image takes 4 MB of memory. */
 const MAX_CONCURRENT_ENCODINGS = 4;
 
 export function createPdfExporter(

@@ -2,7 +2,7 @@ import type { LessonContent, LessonRecord, Panel } from '@/data/lessons/lesson-s
 import type { Theme } from '@/data/themes/themes';
 
 export interface PrintablePanel extends Panel {
-  /** A data URI, because a printing web view cannot read the app's files. `null` without a picture. */
+  /** A data URI, because a printing web view cannot read the app's files. `null` without an image. */
   imageUri: string | null;
 }
 

@@ -5,7 +5,7 @@ import { clampValue } from '@/lib/geometry';
 import { splitSentences } from '@/lib/sentences';
 
 export interface PlayerOptions {
-  /** The narration of each segment: a slide or a chapter. */
+  /** The narration of each segment: a slide or a section. */
   texts: string[];
   initialSegmentIndex?: number;
   isNarrated?: boolean;

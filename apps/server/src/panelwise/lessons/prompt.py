@@ -23,6 +23,6 @@ def list_attachments(material: SourceMaterial) -> Iterator[PromptPart]:
     if material.pdf_data is not None:
         yield PdfAttachment(material.pdf_data, material.has_pages_without_text_layer)
     for slide_number, page in enumerate(material.pages, start=1):
-        for picture in page.pictures:
+        for image in page.images:
             yield f"Picture on slide {slide_number}:"
-            yield picture
+            yield image

@@ -74,7 +74,7 @@ class LessonResponse(ApiModel):
     panels: Panels
 
 
-class SectionDraft(ApiModel):
+class GeneratedSection(ApiModel):
     """A section whose `narration` is null where it would equal `bodyText`."""
 
     heading: GeneratedName
@@ -84,10 +84,12 @@ class SectionDraft(ApiModel):
 
 
 # The model writes fields in this order, so the summary and the panels build on the sections.
-class LessonDraft(ApiModel):
+class GeneratedLesson(ApiModel):
     language_tag: LanguageTag
     title: Title
-    sections: list[SectionDraft] = Field(min_length=MIN_SECTION_COUNT, max_length=MAX_SECTION_COUNT)
+    sections: list[GeneratedSection] = Field(
+        min_length=MIN_SECTION_COUNT, max_length=MAX_SECTION_COUNT
+    )
     summary: GeneratedText
     panels: Panels
 
@@ -96,4 +98,4 @@ class LessonOutput(ApiModel):
     """The reply to a lesson request. `lesson` is null when the source is not readable."""
 
     is_source_readable: bool
-    lesson: LessonDraft | None
+    lesson: GeneratedLesson | None

@@ -3,12 +3,12 @@ from functools import partial
 
 from panelwise.errors import BadOutputError, EmptySourceError
 from panelwise.lessons.schemas import (
-    LessonDraft,
+    GeneratedLesson,
+    GeneratedSection,
     LessonOutput,
     LessonRequest,
     LessonResponse,
     Section,
-    SectionDraft,
 )
 from panelwise.progress.schemas import ProgressStep
 from panelwise.provider.protocol import Provider
@@ -31,19 +31,19 @@ async def generate_lesson(
         await report_step("structuring")
         output = await provider.generate_lesson(request, material, partial(report_step, "writing"))
 
-    draft = require_draft(output, material)
-    validate_panel_order(draft)
+    lesson = require_lesson(output, material)
+    validate_panel_order(lesson)
     page_count = len(material.pages) if material.kind in {"pdf", "pptx"} else 0
     return LessonResponse(
-        title=draft.title,
-        language_tag=draft.language_tag,
-        summary=draft.summary,
-        sections=[complete_section(section, page_count) for section in draft.sections],
-        panels=draft.panels,
+        title=lesson.title,
+        language_tag=lesson.language_tag,
+        summary=lesson.summary,
+        sections=[complete_section(section, page_count) for section in lesson.sections],
+        panels=lesson.panels,
     )
 
 
-def require_draft(output: LessonOutput, material: SourceMaterial) -> LessonDraft:
+def require_lesson(output: LessonOutput, material: SourceMaterial) -> GeneratedLesson:
     if not output.is_source_readable:
         message = f"isSourceReadable=false with character_count={material.character_count}"
         if material.character_count < MIN_READABLE_CHARACTERS:
@@ -54,9 +54,9 @@ def require_draft(output: LessonOutput, material: SourceMaterial) -> LessonDraft
     return output.lesson
 
 
-def validate_panel_order(draft: LessonDraft) -> None:
-    section_count = len(draft.sections)
-    section_indexes = [panel.section_index for panel in draft.panels]
+def validate_panel_order(lesson: GeneratedLesson) -> None:
+    section_count = len(lesson.sections)
+    section_indexes = [panel.section_index for panel in lesson.panels]
     if section_indexes != sorted(section_indexes):
         raise BadOutputError(f"section_indexes={section_indexes} are not in ascending order")
     if set(section_indexes) != set(range(section_count)):
@@ -65,10 +65,10 @@ def validate_panel_order(draft: LessonDraft) -> None:
         )
 
 
-def complete_section(draft: SectionDraft, page_count: int) -> Section:
+def complete_section(section: GeneratedSection, page_count: int) -> Section:
     return Section(
-        heading=draft.heading,
-        body_text=draft.body_text,
-        narration=draft.narration or draft.body_text,
-        source_pages=sorted({page for page in draft.source_pages if 1 <= page <= page_count}),
+        heading=section.heading,
+        body_text=section.body_text,
+        narration=section.narration or section.body_text,
+        source_pages=sorted({page for page in section.source_pages if 1 <= page <= page_count}),
     )

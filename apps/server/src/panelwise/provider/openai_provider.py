@@ -35,10 +35,10 @@ OutputT = TypeVar("OutputT", bound=BaseModel)
 def create_deck_type(card_count: int) -> type[FlashcardsResponse]:
     """Models miscount, but structured output enforces `minItems` and `maxItems`."""
 
-    class Deck(FlashcardsResponse):
+    class Presentation(FlashcardsResponse):
         cards: list[Flashcard] = Field(min_length=card_count, max_length=card_count)
 
-    return Deck
+    return Presentation
 
 
 class OpenAIProvider:

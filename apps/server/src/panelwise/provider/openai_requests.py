@@ -7,7 +7,7 @@ from openai.types.responses import ResponseInputContentParam, ResponseTextConfig
 from pydantic import BaseModel
 
 from panelwise.prompting import PdfAttachment, PromptPart
-from panelwise.sources.material import SourcePicture
+from panelwise.sources.material import SourceImage
 
 
 def encode_data_url(mime_type: str, data: bytes) -> str:
@@ -18,7 +18,7 @@ def convert_prompt_part(part: PromptPart) -> ResponseInputContentParam:
     match part:
         case str():
             return {"type": "input_text", "text": part}
-        case SourcePicture():
+        case SourceImage():
             image_url = encode_data_url(part.mime_type, part.data)
             return {"type": "input_image", "image_url": image_url, "detail": "auto"}
         case PdfAttachment():

@@ -16,7 +16,7 @@ class ContentLabel(StrEnum):
     CHART = "[Chart]"
     DIAGRAM = "[Diagram]"
     HIDDEN_SLIDE = "[Hidden slide]"
-    OMITTED_PICTURE = "[Omitted picture]"
+    OMITTED_IMAGE = "[Omitted image]"
     SPEAKER_NOTES = "[Speaker notes]"
     TABLE = "[Table]"
     UNREADABLE = "[Unreadable content]"
@@ -30,7 +30,7 @@ def add_label(label: ContentLabel, text: str) -> str:
 
 
 @dataclass(frozen=True)
-class SourcePicture:
+class SourceImage:
     mime_type: str
     data: bytes = field(repr=False)
 
@@ -40,7 +40,7 @@ class SourcePage:
     """A PDF page or a slide. `text` has no page or slide label."""
 
     text: str = field(repr=False)
-    pictures: tuple[SourcePicture, ...] = ()
+    images: tuple[SourceImage, ...] = ()
 
     @property
     def unlabeled_text(self) -> str:

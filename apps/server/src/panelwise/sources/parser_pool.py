@@ -74,7 +74,7 @@ def _run_in_worker(parser: Callable[[bytes], ResultT], data: bytes) -> ResultT:
     # The parsing libraries quote the file in their log records and exception messages.
     logging.disable()
     _limit_memory()
-    # The previous deck is a reference cycle that would count against the memory limit.
+    # The previous presentation is a reference cycle that would count against the memory limit.
     gc.collect()
     try:
         return parser(data)

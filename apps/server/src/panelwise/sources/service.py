@@ -8,13 +8,13 @@ from panelwise.errors import (
     SourceTooLargeError,
     UnreadableFileError,
 )
-from panelwise.sources.deck.archive import validate_uncompressed_size
-from panelwise.sources.deck.reader import read_deck
 from panelwise.sources.file_format import PDF_SIGNATURE, detect_file_format
 from panelwise.sources.limits import MAX_FILE_BYTES, MAX_PARSE_SECONDS
 from panelwise.sources.material import SourceMaterial, SourcePage
 from panelwise.sources.parser_pool import ParserPool
 from panelwise.sources.pdf import count_pdf_pages, extract_pdf_pages
+from panelwise.sources.presentation.archive import validate_uncompressed_size
+from panelwise.sources.presentation.reader import read_presentation
 from panelwise.sources.schemas import FileSource, Source
 
 # The model reads the PDF itself, so its text is not worth a long wait.
@@ -58,7 +58,7 @@ async def _read_file(data: bytes) -> SourceMaterial:
 
 async def _read_pptx(data: bytes) -> SourceMaterial:
     await _validation_pool.run_parser(validate_uncompressed_size, data, MAX_PARSE_SECONDS)
-    return await _extraction_pool.run_parser(read_deck, data, MAX_PARSE_SECONDS)
+    return await _extraction_pool.run_parser(read_presentation, data, MAX_PARSE_SECONDS)
 
 
 async def _read_pdf(data: bytes) -> SourceMaterial:

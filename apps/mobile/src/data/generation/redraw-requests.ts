@@ -1,0 +1,37 @@
+import type { DataContext } from '@/data/data-context';
+import type { Panel } from '@/data/lessons/lesson-schemas';
+
+import type { ImageGenerator } from './image-generator';
+
+/** Draws panels again at the learner's request, outside a generation job. */
+export function createRedrawRequests({ repository, tasks }: DataContext, { drawPanels }: ImageGenerator) {
+  /** By panel ID. An instruction is kept until a redraw with it succeeds. */
+  const instructions = new Map<string, string>();
+
+  function getRedrawInstruction(panelId: string): string {
+    return instructions.get(panelId) ?? '';
+  }
+
+  /** Rejects if the image fails; the panel then keeps its previous image. */
+  function redrawPanel(panel: Panel, instruction = getRedrawInstruction(panel.id)): Promise<void> {
+    return tasks.runTask(panel.lessonId, `redraw:${panel.id}`, async (signal) => {
+      instructions.set(panel.id, instruction);
+      const redrawInstruction = instruction.trim() || undefined;
+      const errors = await drawPanels([panel], { signal, redrawInstruction });
+      if (errors.length > 0) throw errors[0];
+      instructions.delete(panel.id);
+    });
+  }
+
+  /** Tries every failed panel, then rejects with the first error, if any. */
+  function redrawFailedPanels(lessonId: string): Promise<void> {
+    return tasks.runTask(lessonId, 'redraw:failed', async (signal) => {
+      const { panels } = await repository.loadContent(lessonId);
+      const failedPanels = panels.filter((panel) => panel.imageStatus === 'failed');
+      const errors = await drawPanels(failedPanels, { signal });
+      if (errors.length > 0) throw errors[0];
+    });
+  }
+
+  return { getRedrawInstruction, redrawPanel, redrawFailedPanels };
+}
