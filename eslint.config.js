@@ -5,7 +5,7 @@ const SOURCE_DIRECTORY = 'apps/mobile/src';
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
 /** A layer imports only the layers after it. */
-const LAYERS = ['app', 'components', 'hooks', 'data', 'services'];
+const LAYERS = ['app', 'components', 'hooks', 'data', 'services', 'lib', 'constants'];
 const LAYER_ZONES = LAYERS.slice(1).map((layer, index) => ({
   target: `${SOURCE_DIRECTORY}/${layer}`,
   from: LAYERS.slice(0, index + 1).map((upperLayer) => `${SOURCE_DIRECTORY}/${upperLayer}`),
@@ -44,6 +44,14 @@ const HERMES_MISSING_PROPERTIES = [
   ].map((property) => ({ object: 'Intl', property })),
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
 
+const IMPORT_ORDER = {
+  groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+  pathGroups: [{ pattern: '@{,assets,tests}/**', group: 'internal' }],
+  pathGroupsExcludedImportTypes: [],
+  'newlines-between': 'always',
+  alphabetize: { order: 'asc' },
+};
+
 const DEV_ENTRY_MESSAGE = 'Development and browser behaviour belongs in dev/app.';
 
 module.exports = defineConfig([
@@ -76,6 +84,8 @@ module.exports = defineConfig([
       '@typescript-eslint/await-thenable': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
+      'import/no-duplicates': ['error', { 'prefer-inline': true }],
+      'import/order': ['error', IMPORT_ORDER],
     },
   },
   {

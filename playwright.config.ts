@@ -1,19 +1,32 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import {
   API_PORT,
-  API_URL,
   findChromiumPath,
   PREVIEW_PORT,
   PREVIEW_URL,
   REPOSITORY_ROOT,
 } from './e2e/support/environment';
 
+const WORKER_COUNT = Number(process.env.E2E_WORKER_COUNT ?? Math.min(4, availableParallelism()));
+
+function describeApiServer(port: number) {
+  return {
+    name: 'API',
+    // grep drops the log line of each request and keeps warnings and startup errors.
+    command: `apps/server/.venv/bin/uvicorn --app-dir dev/server --factory panelwise_dev.fake_app:create_fake_app --port ${port} --log-level warning 2>&1 | grep --line-buffered -v '"level": "info"' >&2`,
+    cwd: REPOSITORY_ROOT,
+    url: `http://127.0.0.1:${port}/health`,
+  };
+}
+
 export default defineConfig({
   testDir: 'e2e',
   testIgnore: '**/e2e/screenshots/**',
-  // The fake API's faults are global to its process.
-  workers: 1,
+  workers: WORKER_COUNT,
+  fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 60_000,
@@ -31,13 +44,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromiumPath() },
   },
   webServer: [
-    {
-      name: 'API',
-      // grep drops the log line of each request and keeps warnings and startup errors.
-      command: `apps/server/.venv/bin/uvicorn --app-dir dev/server --factory panelwise_dev.fake_app:create_fake_app --port ${API_PORT} --log-level warning 2>&1 | grep --line-buffered -v '"level": "info"' >&2`,
-      cwd: REPOSITORY_ROOT,
-      url: `${API_URL}/health`,
-    },
+    ...Array.from({ length: WORKER_COUNT }, (_, workerIndex) => describeApiServer(API_PORT + workerIndex)),
     {
       name: 'Preview',
       command: `npx expo export dev/app --platform web && npx sirv dev/app/dist --single --quiet --etag --host 127.0.0.1 --port ${PREVIEW_PORT}`,

@@ -9,16 +9,16 @@ test(
     const { id, content } = await seedLesson(device);
     await device.setOnline(false);
     await page.goto(`/lesson/${id}`);
-    await page.getByRole('button', { name: 'Audio' }).click();
+    await page.getByRole('button', { name: 'Audio' }).tap();
     const audioPlayer = page.getByTestId('audio-screen');
 
-    await audioPlayer.getByRole('button', { name: 'Play', exact: true }).click();
+    await audioPlayer.getByRole('button', { name: 'Play', exact: true }).tap();
 
     await expect.poll(() => device.getSpokenText()).toContain(content.sections[0]?.narration);
 
-    await audioPlayer.getByRole('button', { name: 'Close' }).click();
-    await page.getByRole('button', { name: 'Back' }).click();
-    await page.getByRole('tab', { name: 'Create' }).click();
+    await audioPlayer.getByRole('button', { name: 'Close' }).tap();
+    await page.getByRole('button', { name: 'Back' }).tap();
+    await page.getByRole('tab', { name: 'Create' }).tap();
 
     await expect(page.getByTestId('create-screen').getByRole('alert')).toContainText(
       "You're offline — generation needs a connection",
@@ -30,7 +30,7 @@ test('the spoken sentence of a long section stays in view', async ({ page, devic
   await device.setOptions({ utteranceDurationMs: null });
   const { id } = await seedLesson(device, MAXIMUM_TEXT_SEED);
   await page.goto(`/lesson/${id}/audio`);
-  await page.getByRole('button', { name: 'Play', exact: true }).click();
+  await page.getByRole('button', { name: 'Play', exact: true }).tap();
 
   for (let count = 0; count < 12; count += 1) await device.finishUtterance();
 

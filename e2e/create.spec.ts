@@ -40,9 +40,9 @@ test(
 
     for (const title of STEP_TITLES) await expect.poll(getStepTitles).toContain(title);
     await expect(page.getByTestId('comic-panel-1')).toBeVisible();
-    await page.getByRole('tab', { name: 'Summary' }).click();
+    await page.getByRole('tab', { name: 'Summary' }).tap();
     await expect(page.getByText(lesson.summary)).toBeVisible();
-    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await page.getByRole('button', { name: 'Back', exact: true }).tap();
     await expect(getLessonRow(page, lesson.title)).toBeVisible();
     await expect(getLessonRow(page, lesson.title)).toContainText(/Ready.*12 panels/);
   },
@@ -74,10 +74,10 @@ for (const [fileName, expectedText] of Object.entries({
     expect(await listSourceCopies(device)).toEqual([]);
 
     await page.goto('/');
-    await getLessonRow(page, 'Ready').click();
+    await getLessonRow(page, 'Ready').tap();
 
     await expect(page.getByTestId('comic-panel-1').getByTestId('panel-image')).toBeVisible();
-    await page.getByRole('tab', { name: 'Transcript' }).click();
+    await page.getByRole('tab', { name: 'Transcript' }).tap();
     await expect(page.getByTestId('transcript-mode')).toContainText(expectedText);
   });
 }
@@ -128,11 +128,11 @@ test('the reason for a rejection scrolls into view on a small screen', async ({ 
 
 test('the Theme Picker opens with the selected theme in view', async ({ page }) => {
   await enterPrompt(page, 'Explain photosynthesis');
-  await page.getByRole('button', { name: 'Choose a theme' }).click();
-  await page.getByRole('radio', { name: 'Dinosaurs' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Choose a theme' }).tap();
+  await page.getByRole('radio', { name: 'Dinosaurs' }).tap();
+  await page.getByRole('button', { name: 'Back' }).tap();
 
-  await page.getByRole('button', { name: 'Choose a theme' }).click();
+  await page.getByRole('button', { name: 'Choose a theme' }).tap();
 
   await expect(page.getByRole('radio', { name: 'Dinosaurs', checked: true })).toBeInViewport({ ratio: 1 });
 });

@@ -6,6 +6,7 @@ import { expect, test } from './support/fixtures';
 import { seedCards } from './support/seed-cards';
 import { seedLesson, seedLessons } from './support/seed-lessons';
 import { createResultLabels, StudyDeck } from './support/study-deck';
+import { swipeFinger } from './support/touch';
 
 // A pass through a deck waits for the flip and exit animations of every card.
 test.slow();
@@ -18,20 +19,20 @@ test(
     const deck = new StudyDeck(page);
     await page.goto(`/lesson/${lesson.id}`);
 
-    await page.getByRole('button', { name: 'Flashcards', exact: true }).first().click();
-    await deck.screen.getByRole('radio', { name: '10 cards' }).click();
-    await deck.getButton('Generate flashcards').click();
+    await page.getByRole('button', { name: 'Flashcards', exact: true }).first().tap();
+    await deck.screen.getByRole('radio', { name: '10 cards' }).tap();
+    await deck.getButton('Generate flashcards').tap();
 
     for (const [index, card] of SAMPLE_CARDS.slice(0, 10).entries()) {
       await expect(deck.getTitle()).toHaveText(`Card ${index + 1} of 10`);
       await expect(deck.screen.getByText(card.hint)).toBeHidden();
-      await deck.getButton('Hint').click();
+      await deck.getButton('Hint').tap();
       await expect(deck.screen.getByText(card.hint)).toBeVisible();
       await expect(deck.screen.getByText(card.answer, { exact: true })).toBeHidden();
       await expect(deck.screen.getByText(card.explanation)).toBeHidden();
-      await deck.screen.getByText(card.question).click();
+      await deck.screen.getByText(card.question).tap();
       await expect(deck.screen.getByText(card.explanation)).toBeVisible();
-      await deck.getButton('Known').click();
+      await deck.getButton('Known').tap();
     }
     await expect(deck.getTitle()).toHaveText('Deck finished');
   },
@@ -50,7 +51,7 @@ test(
     await deck.markCards(createResultLabels(againIndexes));
     await expect(deck.screen.getByLabel('7 known')).toBeVisible();
     await expect(deck.screen.getByLabel('3 again')).toBeVisible();
-    await deck.getButton('Reshuffle the 3 “Again” cards').click();
+    await deck.getButton('Reshuffle the 3 “Again” cards').tap();
 
     const questions: string[] = [];
     for (const cardNumber of [1, 2, 3]) {
@@ -67,12 +68,10 @@ test('a card that is dragged to the left is marked Again', async ({ page, device
   await seedCards(device, lesson, { cardCount: 1 });
   const deck = new StudyDeck(page);
   await page.goto(`/lesson/${lesson.id}/flashcards`);
-  await deck.getButton('Show answer').click();
+  await deck.getButton('Show answer').tap();
 
-  await deck.screen.getByTestId('card-back').hover({ position: { x: 320, y: 20 } });
-  await page.mouse.down();
-  await page.mouse.move(60, 170, { steps: 10 });
-  await page.mouse.up();
+  await deck.screen.getByTestId('card-back').tap({ trial: true });
+  await swipeFinger(page, { x: 340, y: 170 }, { x: 60, y: 170 });
 
   await expect(deck.screen.getByLabel('1 again')).toBeVisible();
 });
@@ -92,7 +91,7 @@ test(
     }
     await page.goto('/review');
     await expect(review.screen.getByText('You’re all caught up')).toBeVisible();
-    await review.getButton('Back to Library').click();
+    await review.getButton('Back to Library').tap();
     await expect(page.getByText('All lessons')).toBeVisible();
 
     await page.clock.fastForward('11:00');
@@ -100,11 +99,11 @@ test(
     await device.setOptions({ isForeground: false });
     await page.clock.setSystemTime(addDays(startTime, 2));
     await device.setOptions({ isForeground: true });
-    await page.getByRole('button', { name: '4 cards due From 2 lessons' }).click();
+    await page.getByRole('button', { name: '4 cards due From 2 lessons' }).tap();
     await review.markCards(['Known', 'Known', 'Known', 'Known']);
 
     await expect(review.screen.getByText('Your next cards are due in 2 days.')).toBeVisible();
-    await review.getButton('Back to Library').click();
+    await review.getButton('Back to Library').tap();
     await expect(page.getByText('All lessons')).toBeVisible();
     await expect(page.getByText('cards due')).toBeHidden();
   },
@@ -121,7 +120,7 @@ test(
     await page.goto(`/lesson/${lesson.id}/flashcards`);
     await deck.selectMenuAction('Edit this card');
     await page.getByRole('textbox', { name: 'Question' }).fill('=1+1\tin "a"\n<script>?');
-    await page.getByRole('button', { name: 'Save' }).click();
+    await page.getByRole('button', { name: 'Save' }).tap();
 
     await deck.selectMenuAction('Export cards');
 

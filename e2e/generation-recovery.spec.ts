@@ -37,7 +37,7 @@ test(
     await expect(getLessonRow(page, 'Interrupted')).toBeVisible();
     const initialRequestCount = api.getRequestBodies('image').length;
     await api.resetFaults();
-    await page.getByRole('button', { name: /^Resume/ }).click();
+    await page.getByRole('button', { name: /^Resume/ }).tap();
 
     await expect(getLessonRow(page, 'Ready')).toContainText('12 panels');
     const resumedRequests = api.getRequestBodies('image').slice(initialRequestCount);
@@ -56,7 +56,7 @@ test.describe('generation', { tag: '@recovery' }, () => {
     await expect(page.getByRole('heading', { name: 'Planning your lesson' })).toBeVisible();
 
     await page.reload();
-    await page.getByTestId('generating-screen').getByRole('button', { name: 'Resume' }).click();
+    await page.getByTestId('generating-screen').getByRole('button', { name: 'Resume' }).tap();
 
     await expect(page).toHaveURL(LESSON_URL_PATTERN);
     const [firstRequest, ...laterRequests] = api.getRequestBodies('lesson');
@@ -71,7 +71,7 @@ test.describe('generation', { tag: '@recovery' }, () => {
     await api.setFaults({ faults: [{ route: 'lesson', kind: 'slow_reply' }] });
     await startFileLesson(page, device, 'water-cycle.pdf');
 
-    await page.getByRole('button', { name: 'Cancel' }).click();
+    await page.getByRole('button', { name: 'Cancel' }).tap();
 
     await expect(page.getByTestId('create-screen').getByText('water-cycle.pdf')).toBeVisible();
     await api.resetFaults();
@@ -96,7 +96,7 @@ test.describe('generation', { tag: '@recovery' }, () => {
   test('Edit request replaces the lesson of a password-protected PDF', async ({ page, device }) => {
     await startFileLesson(page, device, 'password.pdf');
 
-    await page.getByTestId('generating-screen').getByRole('button', { name: 'Edit request' }).click();
+    await page.getByTestId('generating-screen').getByRole('button', { name: 'Edit request' }).tap();
     await chooseFile(page, device, 'water-cycle.pdf');
     await submitDraft(page);
 
@@ -115,7 +115,7 @@ test.describe('generation', { tag: '@recovery' }, () => {
 
     await expect(page.getByRole('alert')).toHaveText('Today’s limit is used up, try again tomorrow');
     await expect(page.getByRole('listitem', { name: 'Drawing panels: Stopped' })).toBeVisible();
-    await page.getByRole('button', { name: 'Start reading' }).click();
+    await page.getByRole('button', { name: 'Start reading' }).tap();
     await expect(page.getByTestId('comic-panel-1')).toBeVisible();
   });
 
@@ -129,7 +129,7 @@ test.describe('generation', { tag: '@recovery' }, () => {
     unblockImages();
     await expect(page.getByRole('alert')).toHaveText('Your phone couldn’t save this');
     await device.setOptions({ shouldFailWrites: false });
-    await page.getByTestId('generating-screen').getByRole('button', { name: 'Retry' }).click();
+    await page.getByTestId('generating-screen').getByRole('button', { name: 'Retry' }).tap();
 
     await expect(page).toHaveURL(LESSON_URL_PATTERN);
     expect(await device.listFilePaths()).toHaveLength(12);

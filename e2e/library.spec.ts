@@ -7,11 +7,11 @@ import { getLessonRow } from './support/library';
 import { seedLesson } from './support/seed-lessons';
 
 async function confirmDeletion(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Delete' }).click();
+  await page.getByRole('button', { name: 'Delete' }).tap();
   await page
     .getByRole('dialog', { name: 'Delete this lesson?' })
     .getByRole('button', { name: 'Delete' })
-    .click();
+    .tap();
 }
 
 test(
@@ -21,7 +21,7 @@ test(
     await page.goto('/');
 
     await expect(page.getByRole('heading', { name: 'No lessons yet' })).toBeVisible();
-    await page.getByRole('button', { name: 'Create a lesson' }).click();
+    await page.getByRole('button', { name: 'Create a lesson' }).tap();
     await expect(page.getByRole('tab', { name: 'Create', selected: true })).toBeVisible();
   },
 );
@@ -56,7 +56,7 @@ test(
     await expect(page.getByText('No lessons yet')).toBeHidden();
 
     await device.setOptions({ shouldFailReads: false });
-    await page.getByRole('button', { name: 'Try again' }).click();
+    await page.getByRole('button', { name: 'Try again' }).tap();
 
     await expect(getLessonRow(page, record.title)).toBeVisible();
   },
@@ -70,10 +70,10 @@ test(
     await device.writeValues({ [getLessonKey('corrupt', 'record')]: '{"schemaVersion":1,"val' });
     await page.goto('/');
 
-    await getLessonRow(page, record.title).click();
+    await getLessonRow(page, record.title).tap();
     await expect(page).toHaveURL(`/lesson/${id}`);
     await page.goBack();
-    await getLessonRow(page, 'Damaged').click();
+    await getLessonRow(page, 'Damaged').tap();
     await confirmDeletion(page);
 
     await expect(getLessonRow(page, 'Damaged')).toBeHidden();

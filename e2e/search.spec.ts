@@ -20,7 +20,7 @@ test(
     await expect(rows).toHaveCount(1);
     await expect(rows).toContainText(MATCHING_LINE);
     await expect(rows.getByText('Célula', { exact: true })).toHaveCSS('font-weight', '700');
-    await rows.click();
+    await rows.tap();
     await expect(page.getByTestId('lesson-screen').getByText(MATCHING_LINE)).toBeInViewport();
   },
 );

@@ -3,8 +3,8 @@ import { expect, test } from './support/fixtures';
 test('keeps the default theme and quick autoplay taps after a relaunch', async ({ page }) => {
   await page.goto('/settings');
   await page.getByRole('button', { name: 'More time per slide' }).click({ clickCount: 4 });
-  await page.getByRole('button', { name: /^Default theme/ }).click();
-  await page.getByRole('radio', { name: /Space/ }).click();
+  await page.getByRole('button', { name: /^Default theme/ }).tap();
+  await page.getByRole('radio', { name: /Space/ }).tap();
   await expect(page.getByRole('radio', { name: /Space/ })).toBeChecked();
 
   await page.goto('/settings');

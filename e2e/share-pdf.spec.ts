@@ -15,7 +15,7 @@ async function openSharedDocument(page: Page, device: Device, seed: LessonSeed =
   await device.setOnline(false);
   await page.goto('/');
   await device.longPress(getLessonRow(page, /panel/).getByRole('button').first());
-  await page.getByRole('button', { name: 'Share as PDF' }).click();
+  await page.getByRole('button', { name: 'Share as PDF' }).tap();
   await expect.poll(async () => (await device.getSharedItems()).pdfs.length, { timeout: 30_000 }).toBe(1);
 
   const documentPage = await page.context().newPage();

@@ -2,6 +2,7 @@ import { splitSentences } from '@/lib/sentences';
 
 import { expect, test } from './support/fixtures';
 import { seedLesson } from './support/seed-lessons';
+import { swipeFinger } from './support/touch';
 
 test(
   'acceptance check 7: narration speaks each slide and advances when speech ends',
@@ -12,9 +13,9 @@ test(
     const { id, content } = await seedLesson(device);
     await page.goto(`/lesson/${id}/slideshow`);
     const slideshow = page.getByTestId('slideshow-screen');
-    await slideshow.getByRole('switch', { name: 'Narration' }).click();
+    await slideshow.getByRole('switch', { name: 'Narration' }).tap();
 
-    await slideshow.getByRole('button', { name: 'Play', exact: true }).click();
+    await slideshow.getByRole('button', { name: 'Play', exact: true }).tap();
 
     for (const { order, narration } of content.panels) {
       for (const sentence of splitSentences(narration)) {
@@ -31,11 +32,9 @@ test(
 test('a swipe to the left shows the next slide', async ({ page, device }) => {
   const { id } = await seedLesson(device);
   await page.goto(`/lesson/${id}/slideshow`);
-  await page.getByTestId('current-slide').hover({ position: { x: 350, y: 200 } });
+  await expect(page.getByTestId('current-slide')).toBeVisible();
 
-  await page.mouse.down();
-  await page.mouse.move(40, 350, { steps: 10 });
-  await page.mouse.up();
+  await swipeFinger(page, { x: 350, y: 350 }, { x: 40, y: 350 });
 
   await expect(page.getByText('Slide 2 of 12')).toBeVisible();
   await expect(page.getByText('Three ingredients')).toBeInViewport({ ratio: 1 });

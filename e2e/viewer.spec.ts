@@ -2,6 +2,7 @@ import { startPromptLesson } from './support/create-lesson';
 import { expect, test } from './support/fixtures';
 import { getLessonRow } from './support/library';
 import { seedLesson } from './support/seed-lessons';
+import { scrollByTouch } from './support/touch';
 import {
   getPanel,
   getViewer,
@@ -20,7 +21,7 @@ test(
   async ({ page, device }) => {
     const { content } = await openSeededLesson(page, device);
 
-    await page.getByRole('tab', { name: 'Transcript' }).click();
+    await page.getByRole('tab', { name: 'Transcript' }).tap();
 
     const sections = page.getByTestId('transcript-section');
     await expect(sections.getByRole('heading')).toHaveText(
@@ -46,7 +47,7 @@ test(
     await expect(panel).toContainText('Roots draw up water.');
     await expect(panel.getByTestId('panel-image')).toBeHidden();
 
-    await panel.getByRole('button', REDRAW_BUTTON).click();
+    await panel.getByRole('button', REDRAW_BUTTON).tap();
 
     await expect(panel.getByTestId('panel-image')).toBeVisible();
     await expect(panel.getByRole('button', REDRAW_BUTTON)).toBeHidden();
@@ -60,21 +61,39 @@ test(
   { tag: '@recovery' },
   async ({ page, device }) => {
     const { id, record } = await seedLesson(device);
-    await device.deletePath(record.coverImagePath!);
+    await device.deletePath(`lessons/${record.id}/${record.coverImageName}`);
     await page.goto(`/lesson/${id}`);
 
-    await getPanel(page, 1).getByRole('button', REDRAW_BUTTON).click();
+    await getPanel(page, 1).getByRole('button', REDRAW_BUTTON).tap();
 
     await expect(getPanel(page, 1).getByTestId('panel-image')).toBeVisible();
     expect(await device.listFilePaths()).toHaveLength(record.panelCount);
   },
 );
 
+test('a swipe that starts on a panel scrolls the comic', async ({ page, device }) => {
+  await openSeededLesson(page, device);
+
+  await scrollByTouch(page, 800);
+
+  await expect(getPanel(page, 2)).toBeInViewport({ ratio: 0.5 });
+});
+
+test('the mode tabs take a tap after they were hidden by scrolling', async ({ page, device }) => {
+  await openSeededLesson(page, device);
+  await scrollByTouch(page, 800);
+  await scrollByTouch(page, -200);
+
+  await page.getByRole('tab', { name: 'Summary' }).tap();
+
+  await expect(page.getByTestId('summary-mode')).toBeVisible();
+});
+
 test('a section of the summary jumps to its first panel', async ({ page, device }) => {
   await openSeededLesson(page, device);
-  await page.getByRole('tab', { name: 'Summary' }).click();
+  await page.getByRole('tab', { name: 'Summary' }).tap();
 
-  await page.getByRole('button', { name: 'Building the sugar' }).click();
+  await page.getByRole('button', { name: 'Building the sugar' }).tap();
 
   await expect(getPanel(page, 7)).toBeInViewport({ ratio: 0.9 });
 });
@@ -83,12 +102,12 @@ test.describe('continue reading', { tag: '@study' }, () => {
   test('the Library reopens a lesson at its panel after a restart', async ({ page, device }) => {
     await openSeededLesson(page, device);
     await scrollToPanel(page, 8);
-    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Back' }).tap();
     const banner = page.getByRole('button', { name: /Continue reading.*Panel 8 of 12/i });
     await expect(banner).toBeVisible();
 
     await page.reload();
-    await banner.click();
+    await banner.tap();
 
     await expect(getPanel(page, 8)).toBeInViewport({ ratio: 0.9 });
     await expect(getPanel(page, 7)).not.toBeInViewport({ ratio: 0.1 });
@@ -99,7 +118,7 @@ test.describe('continue reading', { tag: '@study' }, () => {
     await scrollToPanel(page, 2);
 
     await scrollToEnd(page);
-    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Back' }).tap();
 
     await expect(getLessonRow(page, record.title)).toBeVisible();
     await expect(page.getByRole('button', { name: 'Continue reading' })).toBeHidden();
@@ -114,13 +133,13 @@ test.describe('correct one part', { tag: '@study' }, () => {
     await page.getByRole('textbox', { name: 'Caption' }).fill(CORRECTED_TEXT);
     await page.getByRole('textbox', { name: 'Finn says' }).clear();
     await page.getByRole('textbox', { name: 'Captain Marlow says' }).clear();
-    await page.getByRole('button', { name: 'Save' }).click();
+    await page.getByRole('button', { name: 'Save' }).tap();
     await expect(page.getByRole('dialog')).toBeHidden();
     await page.reload();
 
-    await page.getByRole('tab', { name: 'Slideshow' }).click();
-    await page.getByRole('switch', { name: 'Narration' }).click();
-    await page.getByRole('button', { name: 'Play', exact: true }).click();
+    await page.getByRole('tab', { name: 'Slideshow' }).tap();
+    await page.getByRole('switch', { name: 'Narration' }).tap();
+    await page.getByRole('button', { name: 'Play', exact: true }).tap();
 
     const slide = page.getByTestId('current-slide');
     await expect(slide).toHaveText(CORRECTED_TEXT);
@@ -132,13 +151,13 @@ test.describe('correct one part', { tag: '@study' }, () => {
   test('Audio shows and speaks only the corrected section text', async ({ page, device }) => {
     const { content } = await openSeededLesson(page, device);
     const [firstSection, secondSection] = content.sections;
-    await page.getByRole('tab', { name: 'Transcript' }).click();
-    await page.getByRole('button', { name: 'Edit section 1' }).click();
+    await page.getByRole('tab', { name: 'Transcript' }).tap();
+    await page.getByRole('button', { name: 'Edit section 1' }).tap();
     await page.getByRole('textbox', { name: 'Text' }).fill(CORRECTED_TEXT);
-    await page.getByRole('button', { name: 'Save' }).click();
+    await page.getByRole('button', { name: 'Save' }).tap();
     await device.setOptions({ utteranceDurationMs: null });
 
-    await page.getByRole('button', { name: 'Listen from here' }).first().click();
+    await page.getByRole('button', { name: 'Listen from here' }).first().tap();
 
     await expect(page.getByTestId('current-sentence')).toHaveText(CORRECTED_TEXT);
     await expect(page.getByTestId('audio-screen')).not.toContainText(firstSection!.narration.slice(0, 30));

@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { moveFingers, swipeFinger } from './support/touch';
 import { openSeededLesson, selectPanelAction } from './support/viewer';
 
 const PAGE_WIDTH = 390;
@@ -19,22 +20,19 @@ async function expectScale(page: Page, expectedScale: number, timeout?: number):
   await expect.poll(async () => (await measurePanel(page)).scale, { timeout }).toBeCloseTo(expectedScale);
 }
 
-test('a pinch enlarges a panel', { tag: '@study' }, async ({ page, context, device }) => {
+test('a pinch enlarges a panel', { tag: '@study' }, async ({ page, device }) => {
   await openSeededLesson(page, device);
-  const session = await context.newCDPSession(page);
-  const getTouchPoints = (distance: number) => [
-    { ...CENTER, x: CENTER.x - distance },
-    { ...CENTER, x: CENTER.x + distance },
-  ];
 
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(30) });
-  for (let distance = 40; distance <= 120; distance += 10) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: 'touchMove',
-      touchPoints: getTouchPoints(distance),
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await moveFingers(page, [
+    [
+      { ...CENTER, x: CENTER.x - 30 },
+      { ...CENTER, x: CENTER.x - 120 },
+    ],
+    [
+      { ...CENTER, x: CENTER.x + 30 },
+      { ...CENTER, x: CENTER.x + 120 },
+    ],
+  ]);
 
   await expect(getEnlargedPanel(page)).toBeVisible();
 });
@@ -48,18 +46,14 @@ test.describe('an enlarged panel', () => {
 
   for (const [name, expectedScale] of Object.entries({ 'Zoom in': 2.25, 'Zoom out': 1 })) {
     test(`has scale ${expectedScale} after "${name}"`, async ({ page }) => {
-      await page.getByRole('button', { name }).click();
+      await page.getByRole('button', { name }).tap();
 
       await expectScale(page, expectedScale);
     });
   }
 
   test('follows a drag as far as its edge', async ({ page }) => {
-    await page.mouse.move(20, CENTER.y);
-
-    await page.mouse.down();
-    await page.mouse.move(PAGE_WIDTH - 20, CENTER.y, { steps: 10 });
-    await page.mouse.up();
+    await swipeFinger(page, { ...CENTER, x: 20 }, { ...CENTER, x: PAGE_WIDTH - 20 });
 
     await expect.poll(async () => (await measurePanel(page)).left).toBeCloseTo(0);
   });
@@ -67,7 +61,8 @@ test.describe('an enlarged panel', () => {
   test('fits the page after a double tap', async ({ page }) => {
     // A busy machine can delay the second tap past the gesture's time limit.
     await expect(async () => {
-      await page.mouse.dblclick(CENTER.x, CENTER.y);
+      await page.touchscreen.tap(CENTER.x, CENTER.y);
+      await page.touchscreen.tap(CENTER.x, CENTER.y);
 
       await expectScale(page, 1, 5_000);
     }).toPass();

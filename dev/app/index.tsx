@@ -1,6 +1,7 @@
 // Fast Refresh in the browser requires this import to come first.
 import '@expo/metro-runtime';
 import './browser/covered-screens.css';
+import './browser/gestures.css';
 import './browser/text-inputs.css';
 
 import Constants from 'expo-constants';
@@ -10,6 +11,7 @@ import { createDeviceServices } from '@/services/device/device-services';
 import { startApp } from '@/start-app';
 
 import { createBrowserServices } from './browser/browser-services';
+import { preventRetargetedClicks } from './browser/touch-targets';
 import { attachTestHarness } from './testing/attach-test-harness';
 
 const DEV_API_PORT = 8000;
@@ -23,6 +25,7 @@ function getDevSettings(bundleUrl: string) {
 }
 
 if (Platform.OS === 'web') {
+  preventRetargetedClicks();
   void createBrowserServices(getDevSettings(location.href)).then(attachTestHarness).then(startApp);
 } else {
   startApp(createDeviceServices(getDevSettings(`http://${Constants.expoConfig?.hostUri}`)));

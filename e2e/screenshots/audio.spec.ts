@@ -34,7 +34,7 @@ for (const [name, voices] of Object.entries({
     await device.setOptions({ voices });
     const { id } = await seedLesson(device);
     await page.goto(`/lesson/${id}/audio`);
-    await page.getByRole('button', { name: 'Next chapter' }).click();
+    await page.getByRole('button', { name: 'Next chapter' }).tap();
     await expect(page.getByRole('alert')).toBeVisible();
     await captureScreen(name);
   });
@@ -47,8 +47,8 @@ test.describe('last section', () => {
   });
 
   test('audio-paused', async ({ page, captureScreen }) => {
-    await page.getByRole('button', { name: 'Pause' }).click();
-    await page.getByRole('radio', { name: '1.25×' }).click();
+    await page.getByRole('button', { name: 'Pause' }).tap();
+    await page.getByRole('radio', { name: '1.25×' }).tap();
     await captureScreen('audio-paused');
   });
 

@@ -20,7 +20,7 @@ test('create with a file', async ({ page, device, captureScreen }) => {
   await page
     .getByRole('textbox', { name: 'Focus' })
     .fill('The light reactions. I keep mixing up ATP and NADPH.');
-  await page.getByRole('button', { name: 'Add Keep it simple' }).click();
+  await page.getByRole('button', { name: 'Add Keep it simple' }).tap();
   await captureScreen('create-file');
 });
 
@@ -31,10 +31,10 @@ test('create with a prompt', async ({ page, device, captureScreen }) => {
   await enterPrompt(page, 'Plants turn light, water and carbon dioxide into sugar. '.repeat(40));
   await captureScreen('create-over-limit');
 
-  await page.getByRole('button', { name: 'What is inflation?' }).click();
+  await page.getByRole('button', { name: 'What is inflation?' }).tap();
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen('create-replace-text');
-  await page.getByRole('button', { name: 'Keep mine' }).click();
+  await page.getByRole('button', { name: 'Keep mine' }).tap();
 
   await enterPrompt(page, '');
   await device.setOnline(false);
@@ -44,12 +44,12 @@ test('create with a prompt', async ({ page, device, captureScreen }) => {
 
 test('theme picker', async ({ page, device, captureScreen }) => {
   await enterPrompt(page, 'Explain photosynthesis');
-  await page.getByRole('button', { name: 'Choose a theme' }).click();
-  await page.getByRole('radio', { name: 'Pirates' }).click();
+  await page.getByRole('button', { name: 'Choose a theme' }).tap();
+  await page.getByRole('radio', { name: 'Pirates' }).tap();
   await captureScreen('theme-picker');
 
   await device.setOptions({ shouldFailWrites: true });
-  await page.getByRole('button', { name: 'Generate' }).click();
+  await page.getByRole('button', { name: 'Generate' }).tap();
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen('theme-picker-error');
 

@@ -55,12 +55,12 @@ test('flashcards: generating a deck', async ({ page, device, api, captureScreen 
 
   await device.setOnline(true);
   await api.setFaults({ faults: [{ route: 'flashcards', kind: 'rate_limited' }] });
-  await deck.getButton('Generate flashcards').click();
+  await deck.getButton('Generate flashcards').tap();
   await expect(deck.screen.getByRole('alert')).toContainText('Too many requests');
   await captureScreen('flashcards-error');
 
   await api.setFaults({ faults: [{ route: 'flashcards', kind: 'slow_reply' }] });
-  await deck.getButton('Generate flashcards').click();
+  await deck.getButton('Generate flashcards').tap();
   await expect(deck.screen.getByText('Writing 10 cards…')).toBeVisible();
   await captureScreen('flashcards-generating');
 });
@@ -74,13 +74,13 @@ test('flashcards: studying a deck', async ({ page, device, captureScreen }) => {
   await deck.markCards(labels.slice(0, 4));
   await captureScreen('flashcards-front');
 
-  await deck.getButton('Hint').click();
+  await deck.getButton('Hint').tap();
   await captureScreen('flashcards-hint');
 
-  await deck.getButton('Show answer').click();
+  await deck.getButton('Show answer').tap();
   await captureScreen('flashcards-back');
 
-  await deck.screen.getByText('Here’s why').click();
+  await deck.screen.getByText('Here’s why').tap();
   await deck.markCards(labels.slice(4));
   await captureScreen('flashcards-score');
 });
@@ -90,22 +90,22 @@ test('flashcards: changing a card', async ({ page, device, captureScreen }) => {
   await seedCards(device, lesson, { cards: readSampleLesson('inflation').cards, cardCount: 30 });
   const deck = new StudyDeck(page);
   await page.goto(`/lesson/${lesson.id}/flashcards`);
-  await deck.getButton('Flashcard options').click();
+  await deck.getButton('Flashcard options').tap();
   await captureScreen('flashcards-actions');
 
-  await page.getByRole('button', { name: 'Edit this card' }).click();
+  await page.getByRole('button', { name: 'Edit this card' }).tap();
   await expect(page.getByRole('dialog', { name: 'Edit card' })).toBeVisible();
   await captureScreen('flashcards-edit');
 
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Cancel' }).tap();
   await deck.selectMenuAction('Delete this card');
   await expect(page.getByRole('dialog', { name: 'Delete this card?' })).toBeVisible();
   await captureScreen('flashcards-delete');
 
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Cancel' }).tap();
   await device.setOptions({ shouldFailWrites: true });
-  await deck.getButton('Show answer').click();
-  await deck.getButton('Known').click();
+  await deck.getButton('Show answer').tap();
+  await deck.getButton('Known').tap();
   await expect(deck.screen.getByRole('alert')).toBeVisible();
   await captureScreen('flashcards-save-failed');
 });
@@ -120,12 +120,12 @@ test('flashcards: regenerating a deck', async ({ page, device, api, captureScree
   await captureScreen('flashcards-regenerate');
 
   await api.setFaults({ faults: [{ route: 'flashcards', kind: 'rate_limited' }] });
-  await page.getByRole('button', { name: 'Replace' }).click();
+  await page.getByRole('button', { name: 'Replace' }).tap();
   await expect(deck.screen.getByRole('alert')).toBeVisible();
   await captureScreen('flashcards-regenerate-failed');
 
   await api.setFaults({ faults: [{ route: 'flashcards', kind: 'slow_reply' }] });
-  await deck.getButton('Try again').click();
+  await deck.getButton('Try again').tap();
   await expect(deck.screen.getByText('Writing 10 new cards…')).toBeVisible();
   await captureScreen('flashcards-regenerating');
 });
@@ -159,7 +159,7 @@ test('flashcards: spaced review', async ({ page, device, captureScreen }) => {
   await expect(page.getByText('3 cards due')).toBeVisible();
   await captureScreen('review-banner');
 
-  await page.getByText('3 cards due').click();
+  await page.getByText('3 cards due').tap();
   await review.markCards(['Known']);
   await captureScreen('review-card');
 
@@ -177,10 +177,10 @@ for (const { name, lessonSeed, text } of STRESS_DECKS) {
     await seedCards(device, lesson, { cards: Array(10).fill({ ...text, sectionIndex: 0 }) });
     const deck = new StudyDeck(page);
     await page.goto(`/lesson/${lesson.id}/flashcards`);
-    await deck.getButton('Hint').click();
+    await deck.getButton('Hint').tap();
     await captureScreen(`flashcards-${name}-hint`);
 
-    await deck.getButton('Show answer').click();
+    await deck.getButton('Show answer').tap();
     await captureScreen(`flashcards-${name}-back`);
   });
 }

@@ -42,7 +42,7 @@ test('generating the panels', async ({ page, api, device, captureScreen }) => {
   await expect(page.getByRole('heading', { name: 'Paused while offline' })).toBeVisible();
   await captureScreen('generating-paused');
 
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Cancel' }).tap();
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen('generating-discard');
 });
@@ -59,7 +59,7 @@ test('generating after a refusal', async ({ page, device, captureScreen }) => {
   await expect(page.getByRole('heading', { name: 'We couldn’t finish' })).toBeVisible();
   await captureScreen('generating-refused');
 
-  await page.getByRole('button', { name: 'Edit request' }).click();
+  await page.getByRole('button', { name: 'Edit request' }).tap();
   await expect(page.getByRole('button', { name: 'Choose another file' })).toBeVisible();
   await captureScreen('create-edit-request');
 });

@@ -14,14 +14,14 @@ test.describe('opening a lesson', () => {
 
   test('lesson-loading', async ({ page, captureScreen }) => {
     await blockStorageReads(page);
-    await getLessonRow(page, title).click();
+    await getLessonRow(page, title).tap();
     await expect(page.getByRole('progressbar', { name: 'Opening the lesson' })).toBeVisible();
     await captureScreen('lesson-loading');
   });
 
   test('lesson-read-failed', async ({ page, device, captureScreen }) => {
     await device.setOptions({ shouldFailReads: true });
-    await getLessonRow(page, title).click();
+    await getLessonRow(page, title).tap();
     await expect(page.getByTestId('lesson-boundary-screen')).toContainText('Try again');
     await captureScreen('lesson-read-failed');
   });

@@ -1,14 +1,13 @@
-import type { Page } from '@playwright/test';
-
 import { getLessonKey } from '@/data/lessons/lesson-paths';
 
+import { createDatedSeed, HOUR_MINUTES, READING_POSITION, READY_SEEDS } from './library-seeds';
 import { blockStorageReads } from '../support/block-reads';
 import { expect, test } from '../support/fixtures';
 import { getLessonRow } from '../support/library';
 import { seedCards } from '../support/seed-cards';
 import { type LessonSeed, seedLessons } from '../support/seed-lessons';
 import { ARABIC_SEED, JAPANESE_SEED, MAXIMUM_TEXT_SEED } from '../support/stress-lessons';
-import { createDatedSeed, HOUR_MINUTES, READING_POSITION, READY_SEEDS } from './library-seeds';
+import { scrollByTouch } from '../support/touch';
 
 function createInterruptedSeed(doneCount: number): LessonSeed {
   return {
@@ -19,11 +18,6 @@ function createInterruptedSeed(doneCount: number): LessonSeed {
 
 function createFailedSeed(errorCode: string): LessonSeed {
   return { hasContent: false, record: { status: 'failed', errorCode } };
-}
-
-async function scrollLibrary(page: Page, distance: number): Promise<void> {
-  await page.getByTestId('library-screen').hover();
-  await page.mouse.wheel(0, distance);
 }
 
 test('library-empty', async ({ page, captureScreen }) => {
@@ -54,17 +48,17 @@ test('library and its dialogs', async ({ page, device, captureScreen }) => {
   await captureScreen('library');
 
   const moreButton = page.getByRole('button', { name: 'More actions for Why the Sky Is Blue' });
-  await moreButton.click();
+  await moreButton.tap();
   await expect(page.getByRole('button', { name: 'Rename' })).toBeVisible();
   await captureScreen('library-actions');
 
-  await page.getByRole('button', { name: 'Delete' }).click();
+  await page.getByRole('button', { name: 'Delete' }).tap();
   await expect(page.getByRole('dialog', { name: 'Delete this lesson?' })).toBeVisible();
   await captureScreen('library-delete');
 
-  await page.getByRole('button', { name: 'Cancel' }).click();
-  await moreButton.click();
-  await page.getByRole('button', { name: 'Rename' }).click();
+  await page.getByRole('button', { name: 'Cancel' }).tap();
+  await moreButton.tap();
+  await page.getByRole('button', { name: 'Rename' }).tap();
   await page.getByLabel('Lesson title').fill('Blue skies for Friday’s quiz');
   await captureScreen('library-rename');
 });
@@ -79,9 +73,9 @@ test('library-statuses', async ({ page, device, api, captureScreen }) => {
   ]);
   await api.setFaults({ faults: [{ route: 'image', kind: 'slow_reply', requestCount: 99 }] });
   await page.goto('/');
-  await page.getByRole('button', { name: 'Resume Why Continents Move' }).click();
+  await page.getByRole('button', { name: 'Resume Why Continents Move' }).tap();
   await expect(getLessonRow(page, 'Drawing panels · 7/12')).toBeVisible();
-  await scrollLibrary(page, 45);
+  await scrollByTouch(page, 45);
   await captureScreen('library-statuses');
 
   await device.setOnline(false);
@@ -99,7 +93,7 @@ test('library-unreadable', async ({ page, device, captureScreen }) => {
   await expect(getLessonRow(page, 'Damaged')).toBeVisible();
   await captureScreen('library-unreadable');
 
-  await getLessonRow(page, 'Needs an update').click();
+  await getLessonRow(page, 'Needs an update').tap();
   await expect(page.getByRole('button', { name: 'Delete' })).toBeVisible();
   await captureScreen('library-unreadable-actions');
 });

@@ -1,9 +1,9 @@
+import { READY_SEEDS } from './library-seeds';
 import { blockStorageReads } from '../support/block-reads';
 import { expect, test } from '../support/fixtures';
 import { searchLessons } from '../support/library';
 import { seedLessons } from '../support/seed-lessons';
 import { ARABIC_SEED, JAPANESE_SEED, MAXIMUM_TEXT_SEED } from '../support/stress-lessons';
-import { READY_SEEDS } from './library-seeds';
 
 test.beforeEach(async ({ page, device }) => {
   await seedLessons(device, [...READY_SEEDS, MAXIMUM_TEXT_SEED, JAPANESE_SEED, ARABIC_SEED]);

@@ -12,7 +12,7 @@ test('settings', async ({ page, device, captureScreen }) => {
   await expect(page.getByText('MB · 7 lessons')).toBeVisible();
   await captureScreen('settings');
 
-  await page.getByRole('button', { name: 'Delete all lessons' }).click();
+  await page.getByRole('button', { name: 'Delete all lessons' }).tap();
   await expect(page.getByRole('dialog', { name: 'Delete all 7 lessons?' })).toBeVisible();
   await captureScreen('settings-delete-all');
 });
@@ -48,7 +48,7 @@ test('licenses', async ({ page, captureScreen }) => {
   await expect(fontRow).toBeVisible();
   await captureScreen('settings-licenses');
 
-  await fontRow.click();
+  await fontRow.tap();
   await expect(page.getByText('SIL OPEN FONT LICENSE')).toBeVisible();
   await captureScreen('settings-license-text');
 });

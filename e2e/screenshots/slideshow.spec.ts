@@ -34,8 +34,8 @@ test.describe('playback', () => {
   });
 
   test('slideshow-narrating', async ({ page, device, captureScreen }) => {
-    await page.getByRole('switch').click();
-    await page.getByRole('button', { name: 'Play', exact: true }).click();
+    await page.getByRole('switch').tap();
+    await page.getByRole('button', { name: 'Play', exact: true }).tap();
     await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
     await captureScreen('slideshow-narrating');
 
@@ -45,7 +45,7 @@ test.describe('playback', () => {
   });
 
   test('slideshow-end', async ({ page, captureScreen }) => {
-    await page.getByRole('button', { name: 'Next slide' }).click();
+    await page.getByRole('button', { name: 'Next slide' }).tap();
     await expect(page.getByRole('button', { name: 'Replay' })).toBeVisible();
     await captureScreen('slideshow-end');
   });

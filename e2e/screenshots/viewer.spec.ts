@@ -36,7 +36,7 @@ test('pending panels', async ({ page, device, api, captureScreen }) => {
   });
   await scrollToPanel(page, 2);
   await captureScreen('comic-panel-interrupted');
-  await getPanel(page, 2).getByRole('button', { name: 'Resume' }).click();
+  await getPanel(page, 2).getByRole('button', { name: 'Resume' }).tap();
   await expect(getPanel(page, 2)).toContainText('Drawing this panel…');
   await captureScreen('comic-panel-drawing');
   await device.setOnline(false);
@@ -54,22 +54,22 @@ test('failed lesson', async ({ page, device, captureScreen }) => {
 test('panel actions', async ({ page, device, api, captureScreen }) => {
   await api.setFaults(SLOW_IMAGES);
   await openSeededLesson(page, device, { themeId: 'tiny-cats' });
-  await getPanel(page, 1).getByRole('button', { name: 'Options' }).click();
+  await getPanel(page, 1).getByRole('button', { name: 'Options' }).tap();
   await captureScreen('comic-panel-actions');
-  await page.getByRole('button', { name: 'Enlarge' }).click();
+  await page.getByRole('button', { name: 'Enlarge' }).tap();
   await expect(page.getByRole('button', { name: 'Zoom in' })).toBeVisible();
   await captureScreen('comic-panel-zoom');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Close' }).tap();
 
   await selectPanelAction(page, 1, 'Edit text');
   await expect(page.getByRole('textbox', { name: 'Caption' })).toBeVisible();
   await captureScreen('comic-panel-edit');
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Cancel' }).tap();
 
   await selectPanelAction(page, 1, 'Redraw picture');
   await expect(page.getByRole('textbox')).toBeVisible();
   await captureScreen('comic-panel-redraw');
-  await page.getByRole('button', { name: 'Redraw' }).click();
+  await page.getByRole('button', { name: 'Redraw' }).tap();
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(getPanel(page, 1)).toContainText('Redrawing…');
   await captureScreen('comic-panel-redrawing');
@@ -84,15 +84,15 @@ test('summary and transcript', async ({ page, device, captureScreen }) => {
     response: { sections },
     record: { sourceType: 'file', sourceName: 'Biology.pdf' },
   });
-  await page.getByRole('tab', { name: 'Summary' }).click();
+  await page.getByRole('tab', { name: 'Summary' }).tap();
   await captureScreen('summary');
-  await page.getByRole('button', { name: 'Edit summary' }).click();
+  await page.getByRole('button', { name: 'Edit summary' }).tap();
   await captureScreen('summary-edit');
-  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Cancel' }).tap();
 
-  await page.getByRole('tab', { name: 'Transcript' }).click();
+  await page.getByRole('tab', { name: 'Transcript' }).tap();
   await captureScreen('transcript');
-  await page.getByRole('button', { name: 'Edit section 1' }).click();
+  await page.getByRole('button', { name: 'Edit section 1' }).tap();
   await captureScreen('transcript-edit');
 });
 
@@ -101,11 +101,11 @@ for (const [name, seed] of Object.entries(STRESS_SEEDS)) {
   test(`stress lesson: ${name}`, async ({ page, device, captureScreen }) => {
     await openSeededLesson(page, device, seed);
     await captureScreen(`comic-start-${name}`);
-    await page.getByRole('tab', { name: 'Summary' }).click();
+    await page.getByRole('tab', { name: 'Summary' }).tap();
     await captureScreen(`summary-${name}`);
-    await page.getByRole('tab', { name: 'Transcript' }).click();
+    await page.getByRole('tab', { name: 'Transcript' }).tap();
     await captureScreen(seed === MAXIMUM_TEXT_SEED ? 'transcript-long-title' : `transcript-${name}`);
-    await page.getByRole('tab', { name: 'Comic' }).click();
+    await page.getByRole('tab', { name: 'Comic' }).tap();
     await scrollToPanel(page, 2);
     await captureScreen(`comic-${name}`);
   });

@@ -16,7 +16,7 @@ const MANY_VOICES = [
 
 test('settings-voice', async ({ page, captureScreen }) => {
   await page.goto('/settings');
-  await page.getByRole('button', { name: 'Voice' }).click();
+  await page.getByRole('button', { name: 'Voice' }).tap();
   await expect(page.getByRole('radio', { name: 'Phone default' })).toBeChecked();
   await captureScreen('settings-voice');
 });
@@ -24,10 +24,10 @@ test('settings-voice', async ({ page, captureScreen }) => {
 test('settings-voice-languages', async ({ page, device, captureScreen }) => {
   await device.setOptions({ voices: MANY_VOICES, utteranceDurationMs: null });
   await page.goto('/settings');
-  await page.getByRole('button', { name: 'Voice' }).click();
-  await page.getByRole('button', { name: 'Chinese' }).click();
-  await page.getByRole('radio', { name: 'Voice 2 Chinese' }).click();
-  await page.getByRole('button', { name: 'Preview Voice 2' }).last().click();
+  await page.getByRole('button', { name: 'Voice' }).tap();
+  await page.getByRole('button', { name: 'Chinese' }).tap();
+  await page.getByRole('radio', { name: 'Voice 2 Chinese' }).tap();
+  await page.getByRole('button', { name: 'Preview Voice 2' }).last().tap();
   await captureScreen('settings-voice-languages');
 });
 

@@ -14,12 +14,12 @@ export const LESSON_URL_PATTERN = /\/lesson\/[^/]+$/;
 /** Launches the app, unless it is already showing a tab. */
 export async function openCreateTab(page: Page): Promise<void> {
   if (page.url() === 'about:blank') await page.goto('/');
-  await page.getByRole('tab', { name: 'Create' }).click();
+  await page.getByRole('tab', { name: 'Create' }).tap();
 }
 
 export async function enterPrompt(page: Page, prompt: string): Promise<void> {
   await openCreateTab(page);
-  await page.getByRole('radio', { name: 'Ask' }).click();
+  await page.getByRole('radio', { name: 'Ask' }).tap();
   await page.getByRole('textbox', { name: 'Question or notes' }).fill(prompt);
 }
 
@@ -37,16 +37,16 @@ export async function chooseFile(
   if (content) await writeFile(filePath, content);
 
   await openCreateTab(page);
-  await page.getByRole('radio', { name: 'Upload file' }).click();
+  await page.getByRole('radio', { name: 'Upload file' }).tap();
   await device.pickFile(page.getByRole('button', { name: /Choose (a|another) file/ }), filePath);
   await expect(page.getByTestId('create-screen').getByText(fileName)).toBeVisible();
 }
 
 /** Continues from a valid Create form through the Theme Picker, and returns the new lesson's ID. */
 export async function submitDraft(page: Page, themeName = 'Pirates'): Promise<string> {
-  await page.getByRole('button', { name: 'Choose a theme' }).click();
-  await page.getByRole('radio', { name: `${themeName}.` }).click();
-  await page.getByRole('button', { name: `Generate with ${themeName}` }).click();
+  await page.getByRole('button', { name: 'Choose a theme' }).tap();
+  await page.getByRole('radio', { name: `${themeName}.` }).tap();
+  await page.getByRole('button', { name: `Generate with ${themeName}` }).tap();
   await expect(page).toHaveURL(LESSON_ID_PATTERN);
   return LESSON_ID_PATTERN.exec(page.url())![0];
 }

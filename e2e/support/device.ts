@@ -1,10 +1,10 @@
 import type { FileChooser, JSHandle, Locator, Page } from '@playwright/test';
 
-import type { HarnessControls, HarnessOptions } from '../../dev/app/testing/test-harness';
 import { API_URL } from './environment';
+import { holdFinger } from './touch';
+import type { HarnessControls, HarnessOptions } from '../../dev/app/testing/test-harness';
 
 const API_ROUTE_PATTERN = `${API_URL}/v1/**`;
-const LONG_PRESS_DURATION_MS = 700;
 
 const DEFAULT_OPTIONS: HarnessOptions = {
   apiUrl: API_URL,
@@ -54,12 +54,14 @@ export class Device {
   }
 
   async pickFile(pickerButton: Locator, file: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
-    const [fileChooser] = await Promise.all([this.page.waitForEvent('filechooser'), pickerButton.click()]);
+    const [fileChooser] = await Promise.all([this.page.waitForEvent('filechooser'), pickerButton.tap()]);
     await fileChooser.setFiles(file);
   }
 
   async longPress(target: Locator): Promise<void> {
-    await target.click({ delay: LONG_PRESS_DURATION_MS });
+    await target.tap({ trial: true });
+    const { x, y, width, height } = (await target.boundingBox())!;
+    await holdFinger(this.page, { x: x + width / 2, y: y + height / 2 });
   }
 
   /** Lists every stored file, including the document picker's cache. */

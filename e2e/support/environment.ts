@@ -3,8 +3,9 @@ import path from 'node:path';
 import which from 'which';
 
 export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
-export const API_PORT = Number(process.env.E2E_API_PORT ?? 8100);
-export const PREVIEW_PORT = Number(process.env.E2E_PREVIEW_PORT ?? 8101);
+export const PREVIEW_PORT = Number(process.env.E2E_PREVIEW_PORT ?? 8100);
+/** Each worker has an API of its own, because faults are global to its process. */
+export const API_PORT = PREVIEW_PORT + 1 + Number(process.env.TEST_PARALLEL_INDEX ?? 0);
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 

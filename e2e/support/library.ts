@@ -7,7 +7,7 @@ export function getLessonRow(page: Page, text: string | RegExp): Locator {
 
 /** Opens search from the Library, types `queryText`, and returns the result rows. */
 export async function searchLessons(page: Page, queryText: string): Promise<Locator> {
-  await page.getByRole('button', { name: 'Search', exact: true }).click();
+  await page.getByRole('button', { name: 'Search', exact: true }).tap();
   await page.getByRole('searchbox').fill(queryText);
   return page.getByTestId('search-screen').getByTestId('lesson-row');
 }

@@ -2,10 +2,10 @@ import { subHours } from 'date-fns/subHours';
 
 import type { FlashcardsResponse } from '@/data/api/generated';
 import { createDeck } from '@/data/flashcards/deck-generator';
-import type { Deck, Flashcard } from '@/data/flashcards/flashcard-schemas';
 import { scheduleCard } from '@/data/flashcards/scheduler';
-import { getLessonKey } from '@/data/lessons/lesson-paths';
-import { serializeStoredValue } from '@/data/storage/stored-value';
+import type { Deck, Flashcard } from '@/data/lessons/deck-schemas';
+import { serializeLesson } from '@/data/lessons/lesson-storage';
+import { deriveRecord } from '@/data/lessons/lesson-summary';
 import { SAMPLE_CARDS } from '@tests/support/sample-response';
 
 import type { Device } from './device';
@@ -36,6 +36,6 @@ export async function seedCards(
   seed: DeckSeed = {},
 ): Promise<Flashcard[]> {
   const deck = createSeededDeck(lesson, seed);
-  await device.writeValues({ [getLessonKey(lesson.id, 'cards')]: serializeStoredValue(deck) });
+  await device.writeValues(serializeLesson({ record: deriveRecord({ record: lesson.record, deck }), deck }));
   return deck.cards;
 }

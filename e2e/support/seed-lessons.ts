@@ -2,16 +2,18 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Flashcard, LessonResponse } from '@/data/api/generated';
-import { createLessonRecord } from '@/data/generation/lesson-creation';
 import { createLessonContent } from '@/data/generation/content-request';
-import { getImagePath, getLessonKey } from '@/data/lessons/lesson-paths';
+import { createLessonRecord } from '@/data/generation/lesson-creation';
+import { getLessonFilePath } from '@/data/lessons/lesson-paths';
 import {
+  createEmptyContent,
   type LessonContent,
   type LessonRecord,
   type Panel,
   PROGRESS_STEPS,
 } from '@/data/lessons/lesson-schemas';
-import { serializeStoredValue } from '@/data/storage/stored-value';
+import { serializeLesson } from '@/data/lessons/lesson-storage';
+import { deriveRecord } from '@/data/lessons/lesson-summary';
 import { createSampleResponse } from '@tests/support/sample-response';
 
 import type { Device } from './device';
@@ -63,38 +65,19 @@ export function createSeededLesson(seed: LessonSeed, sequenceNumber: number): Se
   const id = `lesson-${String(sequenceNumber).padStart(4, '0')}`;
   const { prompt, lesson } = readSampleLesson(sampleName);
   const content = createLessonContent(id, createSampleResponse(themeId, { ...lesson, ...seed.response }));
-  const record = createLessonRecord(id, sequenceNumber, {
-    source: { type: 'prompt', text: prompt },
-    themeId,
-    focus: null,
-  });
-  if (!hasContent) return { id, content, record: { ...record, ...seed.record } };
+  const newLesson = { source: { type: 'prompt', text: prompt }, themeId, focus: null } as const;
+  const record = { ...createLessonRecord(id, newLesson), sequenceNumber };
+  if (!hasContent) return { id, content: createEmptyContent(), record: { ...record, ...seed.record } };
 
-  const panels = content.panels.map((panel) => {
+  content.panels = content.panels.map((panel) => {
     const imageStatus = getImageStatus(panel.order);
-    return { ...panel, imageStatus, imagePath: imageStatus === 'done' ? getImagePath(id, panel.id) : null };
+    return { ...panel, imageStatus, imageName: imageStatus === 'done' ? `${panel.id}.webp` : null };
   });
-  return {
-    id,
-    content: { ...content, panels },
-    record: {
-      ...record,
-      title: content.generatedTitle,
-      status: 'ready',
-      progressStep: PROGRESS_STEPS.complete,
-      panelCount: panels.length,
-      drawnPanelCount: panels.filter((panel) => panel.imagePath).length,
-      coverImagePath: panels[0]?.imagePath ?? null,
-      ...seed.record,
-    },
-  };
-}
-
-export function serializeLesson({ id, record, content }: SeededLesson): Record<string, string> {
-  return {
-    [getLessonKey(id, 'record')]: serializeStoredValue(record),
-    ...(record.panelCount > 0 && { [getLessonKey(id, 'content')]: serializeStoredValue(content) }),
-  };
+  const readyRecord = deriveRecord({
+    record: { ...record, status: 'ready', progressStep: PROGRESS_STEPS.complete },
+    content,
+  });
+  return { id, content, record: { ...readyRecord, ...seed.record } };
 }
 
 /** Stores a lesson with the theme's scenes as its images. The app reads it at its next launch. */
@@ -108,7 +91,7 @@ export async function seedLesson(
   for (const [sceneIndex, bytes] of scenes.entries()) {
     const panels = lesson.content.panels.filter((panel) => panel.order % scenes.length === sceneIndex);
     await device.writeFiles(
-      panels.flatMap((panel) => panel.imagePath ?? []),
+      panels.flatMap(({ imageName }) => (imageName ? getLessonFilePath(lesson.id, imageName) : [])),
       bytes,
     );
   }

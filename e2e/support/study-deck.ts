@@ -24,15 +24,15 @@ export class StudyDeck {
   /** Flips and marks one card per label, and waits for each to leave. */
   async markCards(labels: ResultLabel[]): Promise<void> {
     for (const label of labels) {
-      await this.getButton('Show answer').click();
-      await this.getButton(label).click();
+      await this.getButton('Show answer').tap();
+      await this.getButton(label).tap();
       await expect(this.getButton(label)).toBeHidden();
     }
   }
 
   async selectMenuAction(name: string): Promise<void> {
-    await this.getButton('Flashcard options').click();
-    await this.page.getByRole('dialog').getByRole('button', { name }).click();
+    await this.getButton('Flashcard options').tap();
+    await this.page.getByRole('dialog').getByRole('button', { name }).tap();
   }
 }
 

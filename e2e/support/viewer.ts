@@ -2,10 +2,11 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Device } from './device';
 import { type LessonSeed, type SeededLesson, seedLesson } from './seed-lessons';
+import { scrollByTouch } from './touch';
 
 const SCROLL_STEP = 400;
-// Without `container`, the browser also scrolls ancestors that only clip their overflow.
-const ALIGN_OPTIONS = { block: 'start', container: 'nearest' } as const;
+/** A shorter drag is a tap. */
+const MIN_DRAG_DISTANCE = 20;
 
 export function getViewer(page: Page): Locator {
   return page.getByTestId('lesson-screen');
@@ -22,31 +23,27 @@ export async function openSeededLesson(page: Page, device: Device, seed?: Lesson
   return lesson;
 }
 
-async function scrollViewer(page: Page, distance: number): Promise<void> {
-  await getViewer(page).hover();
-  await page.mouse.wheel(0, distance);
-}
-
 /** Scrolls down until the virtualized list renders the panel, then aligns it with the top. */
 export async function scrollToPanel(page: Page, panelNumber: number): Promise<void> {
   const panel = getPanel(page, panelNumber);
   await expect(async () => {
-    if (await panel.isVisible())
-      await panel.evaluate((element, options) => element.scrollIntoView(options), ALIGN_OPTIONS);
-    else await scrollViewer(page, SCROLL_STEP);
+    const listBox = await page.getByTestId('comic-mode').boundingBox();
+    const panelBox = (await panel.isVisible()) ? await panel.boundingBox() : null;
+    const distance = panelBox ? panelBox.y - listBox!.y : SCROLL_STEP;
+    if (Math.abs(distance) > MIN_DRAG_DISTANCE) await scrollByTouch(page, distance);
     await expect(getViewer(page).getByText(new RegExp(`^${panelNumber} / `))).toBeAttached({ timeout: 200 });
   }).toPass({ intervals: [0] });
 }
 
 export async function scrollToEnd(page: Page): Promise<void> {
   await expect(async () => {
-    await scrollViewer(page, 4 * SCROLL_STEP);
+    await scrollByTouch(page, 4 * SCROLL_STEP);
     await expect(page.getByTestId('lesson-end')).toBeInViewport({ ratio: 0.6, timeout: 200 });
   }).toPass({ intervals: [0] });
-  await scrollViewer(page, 4 * SCROLL_STEP);
+  await scrollByTouch(page, SCROLL_STEP);
 }
 
 export async function selectPanelAction(page: Page, panelNumber: number, actionName: string): Promise<void> {
-  await getPanel(page, panelNumber).getByRole('button', { name: 'Options' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: actionName }).click();
+  await getPanel(page, panelNumber).getByRole('button', { name: 'Options' }).tap();
+  await page.getByRole('dialog').getByRole('button', { name: actionName }).tap();
 }

@@ -51,9 +51,10 @@ def extend_timeouts(monkeypatch):
 
 @pytest.fixture(scope="session")
 def migrated_database_url():
-    url = create_database("panelwise_test")
+    url = create_database(f"panelwise_test_{uuid.uuid4().hex}")
     upgrade_database(url)
-    return url
+    yield url
+    drop_database(url)
 
 
 @pytest.fixture

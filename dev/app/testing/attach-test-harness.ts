@@ -1,11 +1,11 @@
 import type { Services } from '@/services/services';
 
-import { createBrowserDocumentPicker } from '../browser/browser-document-picker';
-import type { BrowserServices } from '../browser/browser-services';
 import { createFakeSpeechEngine } from './fake-speech-engine';
 import { createFakeSystemMonitor } from './fake-system-monitor';
 import { injectStorageFaults } from './storage-faults';
 import type { SharedItems } from './test-harness';
+import { createBrowserDocumentPicker } from '../browser/browser-document-picker';
+import type { BrowserServices } from '../browser/browser-services';
 
 /** Returns `services` unchanged unless a test has set `window.testHarness`. */
 export function attachTestHarness(services: BrowserServices): Services {

@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/button';
 import { CenteredScrollView } from '@/components/ui/centered-scroll-view';
 import { MessageBlock } from '@/components/ui/message-block';
 import { Screen } from '@/components/ui/screen';
-import { getTheme } from '@/data/themes/themes';
+import { getTheme } from '@/constants/themes';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 export default function NotFoundScreen() {

@@ -2,7 +2,7 @@ import { ThemeGrid } from '@/components/themes/theme-grid';
 import { showErrorToast } from '@/components/ui/error-toast';
 import { Screen } from '@/components/ui/screen';
 import { TopBar } from '@/components/ui/top-bar';
-import { getTheme } from '@/data/themes/themes';
+import { getTheme } from '@/constants/themes';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useBottomInsets } from '@/hooks/use-bottom-insets';

@@ -13,7 +13,7 @@ import Rocket from 'lucide-react-native/icons/rocket';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ImageRequireSource } from 'react-native';
 
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from './themes';
 
 interface ThemeArt {
   icon: LucideIcon;

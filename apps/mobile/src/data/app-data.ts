@@ -1,12 +1,13 @@
 import type { Services } from '@/services/services';
 
 import { type ApiClient, createApiClient } from './api/api-client';
-import type { DataContext } from './data-context';
+import type { DataContext } from './context/data-context';
 import { createDraftStore } from './draft/draft-store';
 import { createFlashcardStore } from './flashcards/flashcard-store';
 import { createLessonGenerator } from './generation/lesson-generator';
-import { createLessonLibrary } from './lessons/lesson-library';
-import { createLessonStore } from './lessons/lesson-store';
+import { createLessonRepository } from './lessons/lesson-repository';
+import { createTaskRegistry } from './lessons/task-registry';
+import { createLessonLibrary } from './library/lesson-library';
 import { createPdfExporter } from './pdf/pdf-exporter';
 import { createSearchIndex } from './search/search-index';
 import { loadLicenses } from './settings/licenses';
@@ -19,13 +20,9 @@ import { createSystemState } from './system/system-state';
 export function createAppData(services: Services, api: ApiClient = createApiClient(services)) {
   const storage = createStorage(services);
   const system = createSystemState(services.systemMonitor);
-  const context: DataContext = {
-    ...createLessonStore(storage),
-    api,
-    storage,
-    system,
-    createUuid: services.createUuid,
-  };
+  const tasks = createTaskRegistry();
+  const repository = createLessonRepository(storage, tasks);
+  const context: DataContext = { api, repository, storage, system, tasks, createUuid: services.createUuid };
 
   const generator = createLessonGenerator(context);
   const draft = createDraftStore(context, generator, services.documentPicker);
@@ -36,7 +33,7 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
   /** Launch. The Library reports unreadable storage, so no failure is thrown from here. */
   async function loadStoredData(): Promise<void> {
     await Promise.allSettled([
-      context.loader.loadLibrary(),
+      repository.loadLibrary(),
       settings.loadSettings(),
       draft.removeFile(),
       services.sharing.clearCache(),
@@ -50,7 +47,7 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
     generator,
     draft,
     flashcards,
-    pdf: createPdfExporter(services, context.repository),
+    pdf: createPdfExporter(services, repository),
     search: createSearchIndex(context),
     settings,
     speech,

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 
 import { PAGE_COLORS, type Colors, type ColorScheme } from '@/constants/colors';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 import { getThemeColors, type ThemeColors } from '@/lib/theme-colors';
 
 export const AppearanceContext = createContext<ColorScheme>('light');

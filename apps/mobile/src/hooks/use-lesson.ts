@@ -1,10 +1,10 @@
 import { useValue } from '@legendapp/state/react';
 import { useEffect, useState } from 'react';
 
+import { getTheme, type Theme } from '@/constants/themes';
 import { type AppErrorCode, getErrorCode } from '@/data/errors/app-error';
 import { type OutlineEntry, getOutline } from '@/data/lessons/lesson-outline';
 import type { LessonContent, LessonRecord, Panel } from '@/data/lessons/lesson-schemas';
-import { getTheme, type Theme } from '@/data/themes/themes';
 
 import { useAppData } from './use-app-data';
 
@@ -58,7 +58,9 @@ export function usePanel(lessonId: string, panelIndex: number): Panel | undefine
 /** Returns `null` unless the panel has an image. */
 export function usePanelImageUri(panel: Panel | undefined): string | null {
   const { lessons } = useAppData();
-  return panel?.imageStatus === 'done' && panel.imagePath ? lessons.getImageUri(panel.imagePath) : null;
+  return panel?.imageStatus === 'done' && panel.imageName
+    ? lessons.getImageUri(panel.lessonId, panel.imageName)
+    : null;
 }
 
 export type LessonLoadState =

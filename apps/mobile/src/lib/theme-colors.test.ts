@@ -2,7 +2,7 @@ import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
 
 import { FIXED_COLORS, MODAL_COLORS, PAGE_COLORS } from '@/constants/colors';
-import { THEMES } from '@/data/themes/themes';
+import { THEMES } from '@/constants/themes';
 
 import { getThemeColors } from './theme-colors';
 

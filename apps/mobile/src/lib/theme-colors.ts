@@ -1,7 +1,7 @@
 import { colord } from 'colord';
 
 import type { ColorScheme } from '@/constants/colors';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 
 const BLACK = '#000000';
 const WHITE = '#FFFFFF';

@@ -5,7 +5,7 @@ import type { ESLint } from 'eslint';
 
 const REPOSITORY_ROOT = path.resolve(__dirname, '../../../..');
 // Type-aware linting needs the path of a file that exists.
-const DATA_MODULE_PATH = 'apps/mobile/src/data/themes/themes.ts';
+const DATA_MODULE_PATH = 'apps/mobile/src/data/storage/storage.ts';
 
 const BANNED_STATEMENTS = [
   ["import { Plus } from 'lucide-react-native';", 'no-restricted-imports'],

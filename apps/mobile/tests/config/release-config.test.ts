@@ -72,12 +72,12 @@ describe('release configuration', () => {
     expect(JSON.stringify(android.manifest)).not.toContain('FOREGROUND_SERVICE');
   });
 
-  it('declares no iOS permission or background mode', () => {
+  it('declares only the iOS permissions for photos, and no background mode', () => {
     const permissionKeys = Object.keys(ios.infoPlist).filter((key) =>
       /UsageDescription|BackgroundModes/.test(key),
     );
 
-    expect(permissionKeys).toEqual([]);
+    expect(permissionKeys).toEqual(['NSPhotoLibraryUsageDescription', 'NSCameraUsageDescription']);
   });
 
   it('raises the AsyncStorage limit on Android to 200 MB', () => {

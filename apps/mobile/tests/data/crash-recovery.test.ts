@@ -1,6 +1,7 @@
 import { deferResponses, IMAGE_BYTES } from '@tests/support/fake-api-client';
 import { createFakeDisk, type DiskSnapshot } from '@tests/support/fake-disk';
 import {
+  getImagePath,
   generateLesson,
   getRecord,
   launchApp,
@@ -29,8 +30,8 @@ async function listReferencedPaths(app: TestApp) {
   const lessonId = findLessonId(app);
   if (!lessonId) return new Set();
   const panels = await loadPanels(app, lessonId);
-  if (panels.length === 0) return new Set([`lessons/${lessonId}/source`]);
-  return new Set(panels.flatMap((panel) => panel.imagePath ?? []));
+  const sourcePaths = getRecord(app, lessonId)?.status === 'ready' ? [] : [`lessons/${lessonId}/source`];
+  return new Set([...sourcePaths, ...panels.filter((panel) => panel.imageName).map(getImagePath)]);
 }
 
 describe('killed after any write of a generation', () => {
@@ -112,10 +113,10 @@ describe('killed after any write of a redraw', () => {
 
   it('shows the complete old or new image in the panel and on the cover', async () => {
     for (const app of await launchAfterEachWrite()) {
-      const { lessonId, imagePath } = await loadPanel(app, findLessonId(app)!, 0);
+      const panel = await loadPanel(app, findLessonId(app)!, 0);
 
-      expect([IMAGE_BYTES, newBytes]).toContainEqual(app.disk.files.get(imagePath!));
-      expect(getRecord(app, lessonId)?.coverImagePath).toBe(imagePath);
+      expect([IMAGE_BYTES, newBytes]).toContainEqual(app.disk.files.get(getImagePath(panel)));
+      expect(getRecord(app, panel.lessonId)?.coverImageName).toBe(panel.imageName);
     }
   });
 

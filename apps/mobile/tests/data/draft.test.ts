@@ -86,9 +86,8 @@ describe('picking a file', () => {
 });
 
 describe('no copy of the source remains', () => {
-  it('once the content is saved', async () => {
+  it('once the lesson is ready', async () => {
     const app = await launchApp();
-    deferResponses(app.api.generateImage);
 
     await generateLesson(app, { file: PDF_FILE });
 

@@ -1,5 +1,5 @@
+import { getTheme } from '@/constants/themes';
 import { PROGRESS_STEPS } from '@/data/lessons/lesson-schemas';
-import { getTheme } from '@/data/themes/themes';
 import { createApiError, deferResponses, failImages, IMAGE_BYTES } from '@tests/support/fake-api-client';
 import { createSampleResponse } from '@tests/support/sample-response';
 import {

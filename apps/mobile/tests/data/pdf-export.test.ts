@@ -1,4 +1,11 @@
-import { generateLesson, launchApp, loadPanel, relaunchApp, type TestApp } from '@tests/support/test-app';
+import {
+  getImagePath,
+  generateLesson,
+  launchApp,
+  loadPanel,
+  relaunchApp,
+  type TestApp,
+} from '@tests/support/test-app';
 
 const PANEL_COUNT = 12;
 
@@ -23,7 +30,7 @@ describe('PDF export', () => {
 
     const images = html.matchAll(/<image id="[^"]+" href="data:image\/jpeg;base64,([^"]+)"/g);
     expect(Array.from(images, (match) => atob(match[1]!))).toEqual(
-      panels.map((panel) => app.data.lessons.getImageUri(panel.imagePath!)),
+      panels.map((panel) => app.data.lessons.getImageUri(panel.lessonId, panel.imageName!)),
     );
   });
 
@@ -32,7 +39,7 @@ describe('PDF export', () => {
   });
 
   it('keeps a panel whose image file is missing', async () => {
-    app.disk.files.delete((await loadPanel(app, lessonId, 0)).imagePath!);
+    app.disk.files.delete(getImagePath(await loadPanel(app, lessonId, 0)));
 
     const html = await exportHtml(await relaunchApp(app), lessonId);
 

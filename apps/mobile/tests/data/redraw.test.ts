@@ -1,5 +1,6 @@
 import { deferResponses, failImages, IMAGE_BYTES } from '@tests/support/fake-api-client';
 import {
+  getImagePath,
   flushPromises,
   generateLesson,
   getRecord,
@@ -40,8 +41,10 @@ it('replaces the cover file with the redrawn first panel', async () => {
 
   await app.data.generator.redrawPanel(firstPanel);
 
-  expect(app.disk.files.get(getRecord(app, lessonId)!.coverImagePath!)).toEqual(newBytes);
-  expect(app.disk.files.has(firstPanel.imagePath!)).toBe(false);
+  expect(app.disk.files.get(`lessons/${lessonId}/${getRecord(app, lessonId)?.coverImageName}`)).toEqual(
+    newBytes,
+  );
+  expect(app.disk.files.has(getImagePath(firstPanel))).toBe(false);
 });
 
 it('keeps the previous image when the request fails', async () => {

@@ -1,6 +1,6 @@
 import { getLessonKey } from '@/data/lessons/lesson-paths';
+import { LESSONS_PER_BATCH } from '@/data/library/storage-usage';
 import { MIN_AUTOPLAY_SECONDS } from '@/data/settings/settings-store';
-import { LESSONS_PER_BATCH } from '@/data/settings/storage-usage';
 import { IMAGE_BYTES } from '@tests/support/fake-api-client';
 import { flushPromises, generateLesson, launchApp, relaunchApp, type TestApp } from '@tests/support/test-app';
 

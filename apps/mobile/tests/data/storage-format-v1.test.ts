@@ -2,10 +2,16 @@
 import { globSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { getCards } from '@/data/flashcards/deck-repository';
+import { getCards } from '@/data/lessons/deck-schemas';
 import storedValues from '@tests/fixtures/storage-v1/values.json';
 import { createFakeDisk } from '@tests/support/fake-disk';
-import { getRecord, launchApp, listRequestedPanelIndexes } from '@tests/support/test-app';
+import {
+  getImagePath,
+  getRecord,
+  launchApp,
+  relaunchApp,
+  listRequestedPanelIndexes,
+} from '@tests/support/test-app';
 
 const DOCUMENT_DIRECTORY = join(__dirname, '../fixtures/storage-v1/documents');
 const READY_LESSON_ID = '89fdc673-f13c-4ae7-b2fa-9fbc671f7495';
@@ -45,7 +51,37 @@ it.each([READY_LESSON_ID, DRAWING_LESSON_ID])('opens the text and images of less
 
   const content = await app.data.lessons.loadContent(lessonId);
 
-  expect(content).toMatchObject(getStoredValue(`lesson:${lessonId}:content`));
+  const panels = content.panels.map((panel) => ({
+    ...panel,
+    imagePath: panel.imageName && getImagePath(panel),
+  }));
+  expect({ ...content, panels }).toMatchObject(getStoredValue(`lesson:${lessonId}:content`));
+});
+
+it('upgrades every panel to a two_shot without a figure', async () => {
+  const app = await launchOnSnapshot();
+
+  const { panels } = await app.data.lessons.loadContent(READY_LESSON_ID);
+
+  expect(panels).toMatchObject(Array(12).fill({ shot: 'two_shot', figure: null }));
+});
+
+it('writes nothing at launch', async () => {
+  const app = await launchOnSnapshot();
+
+  expect(app.disk.values).toEqual(values);
+});
+
+it('stores a deckSummary that the next launch reads', async () => {
+  const app = await launchOnSnapshot();
+
+  await app.data.flashcards.loadDeckSummaries();
+
+  const relaunchedApp = await relaunchApp(app);
+  expect(getRecord(relaunchedApp, READY_LESSON_ID)?.deckSummary).toMatchObject({
+    cardCount: 10,
+    dueCounts: { '2027-01-10T04:00:00.000Z': 1 },
+  });
 });
 
 it('opens the cards with their schedules', async () => {

@@ -64,7 +64,7 @@ describe('an unreadable deck', () => {
   });
 
   it('cannot be replaced when its schemaVersion is newer', async () => {
-    await openLessonWithoutCards('{"schemaVersion":2,"value":{}}');
+    await openLessonWithoutCards('{"schemaVersion":99,"value":{}}');
 
     expect(await screen.findByText('Update the app to open it.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Generate flashcards' })).toBeNull();

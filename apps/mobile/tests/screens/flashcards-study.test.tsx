@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { markCards, openDeck, selectMenuAction, waitForCardExit } from '@tests/support/flashcards-screen';
 import { pressButton } from '@tests/support/press-button';
+import { getImagePath } from '@tests/support/test-app';
 import { listCards } from '@tests/support/test-decks';
 
 async function swipeCard(translationX: number, velocityX = 0) {
@@ -48,7 +49,7 @@ describe('a card', () => {
     await markCards(['Known', 'Known', 'Known']);
 
     expect(screen.getByTestId('card-art')).toHaveProp('source', [
-      { uri: `file:///documents/${firstPanel?.imagePath}` },
+      { uri: `file:///documents/${getImagePath(firstPanel!)}` },
     ]);
   });
 

@@ -26,7 +26,7 @@ describe('a failure', () => {
 
     await act(() => lessonResponses[0]?.reject(createApiError('safety')));
 
-    expect(await screen.findByLabelText('Writing response: Stopped')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Writing story: Stopped')).toBeOnTheScreen();
     expect(screen.getByText("This content can't be turned into a lesson")).toBeOnTheScreen();
     expect(screen.getByText('Try different wording or other material.')).toBeOnTheScreen();
   });

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import * as continueReadingBanner from '@/components/library/continue-reading-banner';
-import * as libraryList from '@/components/library/library-list';
 import * as lessonRow from '@/components/library/lesson-row';
+import * as libraryList from '@/components/library/library-list';
 import { deferResponses, IMAGE_BYTES } from '@tests/support/fake-api-client';
 import { renderApp } from '@tests/support/render-app';
 import { generateLesson, launchApp } from '@tests/support/test-app';

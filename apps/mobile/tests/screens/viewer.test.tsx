@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { getLessonKey } from '@/data/lessons/lesson-paths';
+import { createApiError } from '@tests/support/fake-api-client';
 import { createSampleResponse } from '@tests/support/sample-response';
 import { generateLesson, getRecord, launchApp, relaunchApp } from '@tests/support/test-app';
-import { createApiError } from '@tests/support/fake-api-client';
 import {
   getPanel,
   openLesson,

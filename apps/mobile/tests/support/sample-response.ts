@@ -1,5 +1,5 @@
+import { getTheme } from '@/constants/themes';
 import type { Flashcard, LessonRequest, LessonResponse } from '@/data/api/generated';
-import { getTheme } from '@/data/themes/themes';
 
 import photosynthesis from '../../../../dev/server/panelwise_dev/sample_lessons/photosynthesis.json';
 

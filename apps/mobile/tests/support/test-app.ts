@@ -1,6 +1,8 @@
 import { setImmediate } from 'node:timers';
 
 import { createAppData } from '@/data/app-data';
+import { getLessonFilePath } from '@/data/lessons/lesson-paths';
+import type { Panel } from '@/data/lessons/lesson-schemas';
 
 import { createFakeApiClient, deferResponses, IMAGE_BYTES } from './fake-api-client';
 import { createFakeDisk, type FakeDisk } from './fake-disk';
@@ -78,6 +80,10 @@ export async function loadPanel(app: TestApp, lessonId: string, panelIndex: numb
   const panel = (await app.data.lessons.loadContent(lessonId)).panels[panelIndex];
   if (!panel) throw new Error(`no panel at panelIndex=${panelIndex}`);
   return panel;
+}
+
+export function getImagePath({ lessonId, imageName }: Panel): string {
+  return getLessonFilePath(lessonId, imageName!);
 }
 
 export function listRequestedPanelIndexes(app: TestApp) {

@@ -1,5 +1,4 @@
-import { getCards } from '@/data/flashcards/deck-repository';
-import type { Flashcard } from '@/data/flashcards/flashcard-schemas';
+import { getCards, type Flashcard } from '@/data/lessons/deck-schemas';
 
 import { generateLesson, launchApp, relaunchApp, type TestApp } from './test-app';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { FIXED_COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
 import { getThemeArt } from '@/constants/theme-art';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 import { useColors } from '@/hooks/use-colors';
 
 interface AvatarProps extends Pick<ViewProps, 'style'> {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { FIXED_COLORS } from '@/constants/colors';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 import { fitTitle, getTitleLineHeightRatio, TITLE_LETTER_SPACING_EM } from '@/lib/comic/cover-title';
 import { getTextDirection } from '@/lib/text';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 import { getLeftTail, LEFT_TAIL_LENGTH } from '@/lib/comic/bubble-tail';
 
 import { Avatar } from './avatar';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { FIXED_COLORS } from '@/constants/colors';
 import { getHardShadow } from '@/constants/shadows';
+import type { Theme } from '@/constants/themes';
 import { FONT_FAMILIES, MAX_BAR_FONT_SCALE } from '@/constants/typography';
-import type { Theme } from '@/data/themes/themes';
 
 interface NumberBoxProps {
   value: number;

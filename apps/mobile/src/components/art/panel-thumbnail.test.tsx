@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { DEFAULT_THEME, THEMES } from '@/data/themes/themes';
+import { DEFAULT_THEME, THEMES } from '@/constants/themes';
 
 import { PanelThumbnail } from './panel-thumbnail';
 

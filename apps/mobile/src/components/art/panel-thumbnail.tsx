@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View, type ImageRequireSource, type ViewProps } from 'react-native';
 
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 import { useMotion } from '@/hooks/use-motion';
 
 import { Halftone } from './halftone';

@@ -1,5 +1,5 @@
 import { getThemeArt } from '@/constants/theme-art';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 import { useThemeColors } from '@/hooks/use-colors';
 
 interface ThemeIconProps {

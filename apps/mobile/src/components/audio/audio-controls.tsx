@@ -14,9 +14,9 @@ import { Footer } from '@/components/ui/footer';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
+import type { Theme } from '@/constants/themes';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { describeRemainingTime } from '@/data/speech/speech-duration';
-import type { Theme } from '@/data/themes/themes';
 import type { PlayerHandle } from '@/hooks/use-player';
 import { useSettings } from '@/hooks/use-settings';
 

@@ -33,8 +33,8 @@ export function ComicPanel({ panel, onPress, onOpenModal }: ComicPanelProps) {
   const { lessonId, order: panelIndex } = panel;
   const panelCount = usePanelCount(lessonId);
   const isRequested = useIsPanelRequested(panel.id);
-  const [unreadablePath, setUnreadablePath] = useState<Panel['imagePath']>();
-  const imageStatus = getDisplayedStatus(panel, unreadablePath === panel.imagePath, isRequested);
+  const [unreadableImageName, setUnreadableImageName] = useState<Panel['imageName']>();
+  const imageStatus = getDisplayedStatus(panel, unreadableImageName === panel.imageName, isRequested);
 
   function openActions(): void {
     onOpenModal({ type: 'actions', panelIndex });
@@ -75,7 +75,7 @@ export function ComicPanel({ panel, onPress, onOpenModal }: ComicPanelProps) {
         <LetteredPanel
           panel={{ ...panel, imageStatus }}
           cornerButton={actionsButton}
-          onImageError={() => setUnreadablePath(panel.imagePath)}
+          onImageError={() => setUnreadableImageName(panel.imageName)}
         >
           {imageStatus === 'pending' && <PendingArt lessonId={lessonId} isRequested={isRequested} />}
           {imageStatus === 'failed' && <FailedArt panel={panel} />}

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useMotion } from '@/hooks/use-motion';
 import { MIRROR_TINT_OPACITY, MIRRORED_IMAGE_RATIO } from '@/lib/comic/panel-frame';

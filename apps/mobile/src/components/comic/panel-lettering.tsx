@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { CaptionBox } from '@/components/art/caption-box';
 import { SpeechBubble } from '@/components/art/speech-bubble';
+import type { Theme } from '@/constants/themes';
 import type { Panel } from '@/data/lessons/lesson-schemas';
-import type { Theme } from '@/data/themes/themes';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import {
   BUBBLE_SLOT_INSET,

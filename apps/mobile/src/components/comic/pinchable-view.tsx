@@ -31,7 +31,7 @@ export function PinchableView({ testID, onZoom, children }: PinchableViewProps) 
   });
 
   return (
-    <GestureDetector gesture={pinchGesture} touchAction="pan-y">
+    <GestureDetector gesture={pinchGesture}>
       <View testID={testID} collapsable={false} onLayout={onViewportLayout} style={styles.viewport}>
         <Animated.View onLayout={onContentLayout} style={contentStyle}>
           {children}

@@ -6,6 +6,7 @@ import { Keyboard, ScrollView, StyleSheet, View, type ViewProps } from 'react-na
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TextField } from '@/components/ui/text-field';
 import { DISABLED_OPACITY, PAGE_MARGIN, SPACING } from '@/constants/layout';
+import type { Theme } from '@/constants/themes';
 import {
   type Draft,
   isPromptTooShort,
@@ -13,7 +14,6 @@ import {
   MAX_PROMPT_LENGTH,
   MIN_PROMPT_LENGTH,
 } from '@/data/draft/draft';
-import type { Theme } from '@/data/themes/themes';
 import { useAppData } from '@/hooks/use-app-data';
 import { useDraft } from '@/hooks/use-draft';
 

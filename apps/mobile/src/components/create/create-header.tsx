@@ -5,7 +5,7 @@ import { GuideMessage } from '@/components/art/guide-message';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { ScreenTitle } from '@/components/ui/screen-title';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 import { useDraft } from '@/hooks/use-draft';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { usePageMetrics } from '@/hooks/use-page-metrics';

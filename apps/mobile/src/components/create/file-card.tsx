@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/layout';
+import type { Theme } from '@/constants/themes';
 import type { DraftFile } from '@/data/draft/draft';
-import { getFileExtension } from '@/data/draft/source-files';
-import type { Theme } from '@/data/themes/themes';
 import { useColors } from '@/hooks/use-colors';
+import { getFileExtension } from '@/lib/file-extension';
 import { formatByteSize } from '@/lib/format';
 
 import { DocumentIcon } from './document-icon';

@@ -4,9 +4,9 @@ import Upload from 'lucide-react-native/icons/upload';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { showErrorToast } from '@/components/ui/error-toast';
+import type { Theme } from '@/constants/themes';
 import type { DraftFile } from '@/data/draft/draft';
 import { describeErrorCode, FILE_REJECTION_DESCRIPTIONS } from '@/data/errors/error-descriptions';
-import type { Theme } from '@/data/themes/themes';
 import { useAppData } from '@/hooks/use-app-data';
 import { useDraft } from '@/hooks/use-draft';
 

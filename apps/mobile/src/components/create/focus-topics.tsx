@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { Chip } from '@/components/ui/chip';
+import type { Theme } from '@/constants/themes';
 import { appendFocusTopic } from '@/data/draft/draft';
-import type { Theme } from '@/data/themes/themes';
 import { useAppData } from '@/hooks/use-app-data';
 import { useDraft } from '@/hooks/use-draft';
 import { playHaptic } from '@/lib/haptics';

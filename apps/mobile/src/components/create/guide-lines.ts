@@ -1,5 +1,5 @@
 import type { Draft } from '@/data/draft/draft';
-import type { FileRejection } from '@/data/draft/source-files';
+import type { FileRejection } from '@/data/errors/app-error';
 
 const REJECTION_LINES: Record<FileRejection, string> = {
   too_large: 'That one’s too heavy. Got a smaller file?',

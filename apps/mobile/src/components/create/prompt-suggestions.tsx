@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/chip';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 import { useAppData } from '@/hooks/use-app-data';
 import { useDraft } from '@/hooks/use-draft';
 import { playHaptic } from '@/lib/haptics';

@@ -8,7 +8,7 @@ import { FIXED_COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
 import { getHardShadow } from '@/constants/shadows';
 import { getThemeArt } from '@/constants/theme-art';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 import { useColors } from '@/hooks/use-colors';
 
 import { DocumentIcon } from './document-icon';

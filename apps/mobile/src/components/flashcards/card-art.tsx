@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getThemeArt } from '@/constants/theme-art';
-import type { Flashcard } from '@/data/flashcards/flashcard-schemas';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
+import type { Flashcard } from '@/data/lessons/deck-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { useLessonLoadState, usePanelImageUri } from '@/hooks/use-lesson';
 

@@ -6,15 +6,15 @@ import { Halftone } from '@/components/art/halftone';
 import { PressableScale } from '@/components/ui/pressable-scale';
 import { Text } from '@/components/ui/text';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/layout';
+import type { Theme } from '@/constants/themes';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
-import type { Flashcard } from '@/data/flashcards/flashcard-schemas';
-import type { Theme } from '@/data/themes/themes';
+import type { Flashcard } from '@/data/lessons/deck-schemas';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
-import { getAnswerTextStyle } from '@/lib/card-text';
 import { getMaxHeadingScale } from '@/lib/comic/heading-scale';
 
 import { CARD_TEXT_INSET, cardStyles } from './card-styles';
+import { getAnswerTextStyle } from './card-text';
 import { useIsCompactCard } from './use-is-compact-card';
 
 const AVATAR_SIZE = 80;

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { PressableScale } from '@/components/ui/pressable-scale';
 import { Text } from '@/components/ui/text';
 import { DISABLED_OPACITY, RADII, SPACING } from '@/constants/layout';
-import { CARD_COUNTS, type CardCount } from '@/data/flashcards/flashcard-schemas';
+import type { Theme } from '@/constants/themes';
 import { estimateStudyMinutes } from '@/data/flashcards/study-session';
-import type { Theme } from '@/data/themes/themes';
+import { CARD_COUNTS, type CardCount } from '@/data/lessons/deck-schemas';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
 import { playHaptic } from '@/lib/haptics';
 

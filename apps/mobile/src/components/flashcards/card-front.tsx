@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
-import type { Flashcard } from '@/data/flashcards/flashcard-schemas';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
+import type { Flashcard } from '@/data/lessons/deck-schemas';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
-import { getQuestionTextStyle } from '@/lib/card-text';
 import { getMaxHeadingScale } from '@/lib/comic/heading-scale';
 
 import { CardArt } from './card-art';
 import { CardHint, HINT_AREA_HEIGHT } from './card-hint';
 import { CARD_TEXT_INSET, cardStyles } from './card-styles';
+import { getQuestionTextStyle } from './card-text';
 import { useIsCompactCard } from './use-is-compact-card';
 
 const ART_HEIGHT_PER_PAGE_WIDTH = 250 / 390;

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { Transition } from '@/components/ui/transition';
 import { FIXED_COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { countCharacters } from '@/lib/text';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { getGlowShadow } from '@/constants/shadows';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 import { useThemeColors } from '@/hooks/use-colors';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 

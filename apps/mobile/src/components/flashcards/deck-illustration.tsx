@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/layout';
 import { getGlowShadow } from '@/constants/shadows';
 import { getThemeArt } from '@/constants/theme-art';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 import { useThemeColors } from '@/hooks/use-colors';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 

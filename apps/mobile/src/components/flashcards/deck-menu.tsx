@@ -9,7 +9,7 @@ import { showErrorToast } from '@/components/ui/error-toast';
 import { FormModal } from '@/components/ui/form-modal';
 import { IconButton } from '@/components/ui/icon-button';
 import { showToast } from '@/components/ui/toast';
-import type { Flashcard } from '@/data/flashcards/flashcard-schemas';
+import type { Flashcard } from '@/data/lessons/deck-schemas';
 import { MAX_TEXT_LENGTH } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 

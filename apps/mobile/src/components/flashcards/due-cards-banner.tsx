@@ -1,4 +1,5 @@
 import { useValue } from '@legendapp/state/react';
+import { useEffect } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
@@ -7,7 +8,7 @@ import { PressableScale } from '@/components/ui/pressable-scale';
 import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
-import { listDueCards } from '@/data/flashcards/due-cards';
+import { summarizeDueCards } from '@/data/flashcards/due-cards';
 import { estimateStudyMinutes } from '@/data/flashcards/study-session';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -16,8 +17,6 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { useLessonTheme } from '@/hooks/use-lesson';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { formatCount, formatNumber } from '@/lib/format';
-
-import { useAllDecks } from './use-all-decks';
 
 /** Below this page width, at a font scale of 1, the text needs the width of the icons. */
 const MIN_PAGE_WIDTH_FOR_ICONS = 350;
@@ -49,27 +48,29 @@ function CardIcon({ lessonId, layoutIndex }: { lessonId: string; layoutIndex: nu
 
 /** Opens the review of all due cards. Renders nothing when none is due. */
 export function DueCardsBanner({ style }: Pick<ViewProps, 'style'>) {
-  const { flashcards } = useAppData();
+  const { flashcards, lessons } = useAppData();
   const { pushRoute } = useAppNavigation();
-  const { loadStatus, retryLoad } = useAllDecks();
+  const summaryStatus = useValue(flashcards.summaryStatus$);
   const colors = useColors();
   const { pageWidth, fontScale } = usePageMetrics();
   const now = useCurrentTime();
-  // Observing during the load would count all cards again for each deck.
-  const dueCards = useValue(() =>
-    loadStatus === 'loading' ? [] : listDueCards(flashcards.deckStates$.get(), now),
+  const { lessonIds, cardCount } = useValue(() =>
+    summarizeDueCards(Object.values(lessons.records$.get()), now),
   );
 
-  if (dueCards.length === 0) {
-    return loadStatus === 'failed' ? (
+  useEffect(() => {
+    void flashcards.loadDeckSummaries();
+  }, [flashcards]);
+
+  if (cardCount === 0) {
+    return summaryStatus === 'failed' ? (
       <Banner tone="warning" title="We couldn’t check which cards are due" style={style}>
-        <Button label="Try again" size="small" onPress={retryLoad} />
+        <Button label="Try again" size="small" onPress={() => void flashcards.loadDeckSummaries()} />
       </Banner>
     ) : null;
   }
 
-  const lessonIds = [...new Set(dueCards.map((card) => card.lessonId))];
-  const minuteCount = estimateStudyMinutes(dueCards.length);
+  const minuteCount = estimateStudyMinutes(cardCount);
 
   return (
     <PressableScale
@@ -84,7 +85,7 @@ export function DueCardsBanner({ style }: Pick<ViewProps, 'style'>) {
         </View>
       )}
       <View style={styles.text}>
-        <Text variant="headline">{`${formatCount(dueCards.length, 'card')} due`}</Text>
+        <Text variant="headline">{`${formatCount(cardCount, 'card')} due`}</Text>
         <Text variant="footnote" color="textSecondary">
           {`From ${formatCount(lessonIds.length, 'lesson')} · ${formatNumber(minuteCount)} min`}
         </Text>

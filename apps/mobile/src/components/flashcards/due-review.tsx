@@ -1,6 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { type PropsWithChildren, useState } from 'react';
+import { type PropsWithChildren, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
@@ -11,14 +11,13 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TopBar } from '@/components/ui/top-bar';
 import { SPACING } from '@/constants/layout';
-import { listDueCards, sortByDueTime } from '@/data/flashcards/due-cards';
+import { listDueCards } from '@/data/flashcards/due-cards';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useColors } from '@/hooks/use-colors';
 
 import { DeckLoadError, DeckLoading } from './deck-placeholders';
 import { StudyScreen } from './study-screen';
-import { useAllDecks } from './use-all-decks';
 import { useNextDueMessage } from './use-next-due-message';
 import { useStudySession } from './use-study-session';
 
@@ -64,7 +63,7 @@ function NextDueNote() {
 function ReviewSession({ isIncomplete, onRetry }: { isIncomplete: boolean; onRetry: () => void }) {
   const { flashcards } = useAppData();
   const { goBack } = useAppNavigation();
-  const [dueCards] = useState(() => sortByDueTime(listDueCards(flashcards.deckStates$.peek(), new Date())));
+  const [dueCards] = useState(() => listDueCards(flashcards.deckStates$.peek(), new Date()));
   const session = useStudySession(dueCards);
 
   if (session.entries.length === 0) {
@@ -96,7 +95,16 @@ function ReviewSession({ isIncomplete, onRetry }: { isIncomplete: boolean; onRet
 
 /** One deck of all due cards, across lessons. */
 export function DueReview() {
-  const { loadStatus, retryLoad } = useAllDecks();
+  const { flashcards } = useAppData();
+  const [loadStatus, setLoadStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+
+  useEffect(() => {
+    if (loadStatus !== 'loading') return;
+    void flashcards
+      .loadDueDecks(new Date())
+      .then((isComplete) => setLoadStatus(isComplete ? 'loaded' : 'failed'));
+  }, [flashcards, loadStatus]);
+
   if (loadStatus === 'loading') {
     return (
       <ReviewFrame>
@@ -104,7 +112,7 @@ export function DueReview() {
       </ReviewFrame>
     );
   }
-  return <ReviewSession isIncomplete={loadStatus === 'failed'} onRetry={retryLoad} />;
+  return <ReviewSession isIncomplete={loadStatus === 'failed'} onRetry={() => setLoadStatus('loading')} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,7 +5,7 @@ import { useState } from 'react';
 
 import type { SheetAction } from '@/components/ui/action-sheet';
 import { showErrorToast } from '@/components/ui/error-toast';
-import type { Flashcard } from '@/data/flashcards/flashcard-schemas';
+import type { Flashcard } from '@/data/lessons/deck-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsOnline } from '@/hooks/use-is-online';

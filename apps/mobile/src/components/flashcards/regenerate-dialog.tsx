@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { CARD_COUNTS, type CardCount } from '@/data/flashcards/flashcard-schemas';
+import { CARD_COUNTS, type CardCount } from '@/data/lessons/deck-schemas';
 import { formatCount } from '@/lib/format';
 
 const COUNT_OPTIONS = CARD_COUNTS.map((value) => ({ value, label: formatCount(value, 'card') }));

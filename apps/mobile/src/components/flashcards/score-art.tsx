@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { FIXED_COLORS } from '@/constants/colors';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { getThemeArt } from '@/constants/theme-art';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 import { useColors } from '@/hooks/use-colors';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import type { BubbleTail } from '@/lib/comic/bubble-tail';

@@ -8,8 +8,8 @@ import { ButtonRow } from '@/components/ui/button-row';
 import { ErrorBanner } from '@/components/ui/error-banner';
 import { Footer } from '@/components/ui/footer';
 import { Transition } from '@/components/ui/transition';
-import type { CardResult, Flashcard } from '@/data/flashcards/flashcard-schemas';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
+import type { CardResult, Flashcard } from '@/data/lessons/deck-schemas';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { CardBack } from './card-back';

@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { CaptionBox } from '@/components/art/caption-box';
 import { SPACING } from '@/constants/layout';
 import { SPRING_CONFIG } from '@/constants/motion';
-import type { CardResult } from '@/data/flashcards/flashcard-schemas';
+import type { CardResult } from '@/data/lessons/deck-schemas';
 import { clampValue } from '@/lib/geometry';
 
 import { CARD_RESULTS } from './card-results';

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
 
 import { DURATIONS_MS, SPRING_CONFIG } from '@/constants/motion';
-import type { CardResult, Flashcard } from '@/data/flashcards/flashcard-schemas';
+import type { CardResult, Flashcard } from '@/data/lessons/deck-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { useMotion } from '@/hooks/use-motion';
 import { waitForDelay } from '@/lib/abort';

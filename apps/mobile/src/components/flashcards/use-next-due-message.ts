@@ -7,8 +7,8 @@ import { formatTimeUntil } from '@/lib/format';
 
 /** Says when the next cards are due. Returns `null` if no card has a schedule. */
 export function useNextDueMessage(): string | null {
-  const { flashcards } = useAppData();
+  const { lessons } = useAppData();
   const now = useCurrentTime();
-  const nextDueAt = useValue(() => findNextDueAt(flashcards.deckStates$.get()));
+  const nextDueAt = useValue(() => findNextDueAt(Object.values(lessons.records$.get())));
   return nextDueAt && `Your next cards are due ${formatTimeUntil(nextDueAt, now)}.`;
 }

@@ -1,8 +1,8 @@
 import { useValue } from '@legendapp/state/react';
 import { useState } from 'react';
 
-import type { CardResult, Flashcard } from '@/data/flashcards/flashcard-schemas';
 import { createEntries, recordResult, refreshEntries, shuffleCards } from '@/data/flashcards/study-session';
+import type { CardResult, Flashcard } from '@/data/lessons/deck-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 
 /** One pass through `initialCards`, and the shuffled passes that follow it. */

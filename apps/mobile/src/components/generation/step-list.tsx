@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/layout';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
 
 import { STEP_STATUS_LABELS, type StepDescription } from './step-descriptions';

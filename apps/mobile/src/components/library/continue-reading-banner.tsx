@@ -32,7 +32,7 @@ function BannerArt({ lessonId, width, height }: Size & { lessonId: string }) {
   const { lessons } = useAppData();
   const { background } = useColors();
   const theme = useLessonTheme(lessonId);
-  const imagePath = useRecordField(lessonId, 'coverImagePath');
+  const imageName = useRecordField(lessonId, 'coverImageName');
   const bottomX = EDGE_STROKE_WIDTH / 2;
   const topX = bottomX + height * EDGE_SLOPE;
 
@@ -40,7 +40,7 @@ function BannerArt({ lessonId, width, height }: Size & { lessonId: string }) {
     <View style={[styles.art, { width }]}>
       <PanelThumbnail
         theme={theme}
-        imageSource={imagePath && lessons.getImageUri(imagePath)}
+        imageSource={imageName && lessons.getImageUri(lessonId, imageName)}
         size={Math.max(width, height)}
       />
       <Svg width={width} height={height} style={styles.edge}>

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { MessageBlock } from '@/components/ui/message-block';
 import { SPACING } from '@/constants/layout';
 import { getThemeArt } from '@/constants/theme-art';
-import { getTheme } from '@/data/themes/themes';
+import { getTheme } from '@/constants/themes';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useThemeColors } from '@/hooks/use-colors';
 import { usePageMetrics } from '@/hooks/use-page-metrics';

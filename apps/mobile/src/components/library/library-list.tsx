@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { DueCardsBanner } from '@/components/flashcards/due-cards-banner';
-import { Text } from '@/components/ui/text';
 import { ScreenTitle } from '@/components/ui/screen-title';
+import { Text } from '@/components/ui/text';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import type { UnreadableLesson } from '@/data/lessons/lesson-repository';
 import { useBottomInsets } from '@/hooks/use-bottom-insets';

@@ -1,6 +1,6 @@
 import { LessonCover } from '@/components/art/lesson-cover';
+import { getTheme } from '@/constants/themes';
 import type { LessonRecord } from '@/data/lessons/lesson-schemas';
-import { getTheme } from '@/data/themes/themes';
 import { useAppData } from '@/hooks/use-app-data';
 
 export const ROW_COVER_WIDTH = 62;
@@ -8,14 +8,14 @@ export const ROW_COVER_WIDTH = 62;
 /** The cover of a stored lesson. */
 export function RecordCover({ record, width = ROW_COVER_WIDTH }: { record: LessonRecord; width?: number }) {
   const { lessons } = useAppData();
-  const { title, themeId, sequenceNumber, coverImagePath } = record;
+  const { title, themeId, sequenceNumber, coverImageName } = record;
   return (
     <LessonCover
       theme={getTheme(themeId)}
       title={title}
       width={width}
       issueNumber={sequenceNumber}
-      imageSource={coverImagePath && lessons.getImageUri(coverImagePath)}
+      imageSource={coverImageName && lessons.getImageUri(record.id, coverImageName)}
     />
   );
 }

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { ThemeIcon } from '@/components/art/theme-icon';
 import { Text, TextSpan } from '@/components/ui/text';
+import { getTheme } from '@/constants/themes';
 import { TEXT_STYLES } from '@/constants/typography';
 import type { LessonRecord } from '@/data/lessons/lesson-schemas';
-import { getTheme } from '@/data/themes/themes';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { formatRelativeTime } from '@/lib/format';

@@ -6,7 +6,7 @@ import { PressableScale } from '@/components/ui/pressable-scale';
 import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/layout';
 import { getThemeArt } from '@/constants/theme-art';
-import { getTheme } from '@/data/themes/themes';
+import { getTheme } from '@/constants/themes';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { useSettings } from '@/hooks/use-settings';

@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/button';
 import { ROW_LABEL_INSET } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { RADII, SPACING } from '@/constants/layout';
+import { getTheme } from '@/constants/themes';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
-import type { StorageUsage } from '@/data/settings/storage-usage';
-import { getTheme } from '@/data/themes/themes';
+import type { StorageUsage } from '@/data/library/storage-usage';
 import { useColors } from '@/hooks/use-colors';
 import { formatByteSize, formatCount } from '@/lib/format';
 

@@ -2,7 +2,7 @@ import { useValue } from '@legendapp/state/react';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import type { StorageUsage } from '@/data/settings/storage-usage';
+import type { StorageUsage } from '@/data/library/storage-usage';
 import { useAppData } from '@/hooks/use-app-data';
 
 type Measurement = { status: 'loading' | 'failed' } | ({ status: 'loaded' } & StorageUsage);

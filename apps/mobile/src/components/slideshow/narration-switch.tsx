@@ -10,8 +10,8 @@ import { FIXED_COLORS } from '@/constants/colors';
 import { DISABLED_OPACITY, RADII, SPACING } from '@/constants/layout';
 import { SPRING_CONFIG } from '@/constants/motion';
 import { SEGMENT_SHADOW } from '@/constants/shadows';
+import type { Theme } from '@/constants/themes';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
-import type { Theme } from '@/data/themes/themes';
 import { useColors } from '@/hooks/use-colors';
 import { playHaptic } from '@/lib/haptics';
 

@@ -75,7 +75,7 @@ export function SlidePager({ pageIndex, pageWidth, onPageChange, children }: Sli
   }));
 
   return (
-    <GestureDetector gesture={panGesture} touchAction="pan-y">
+    <GestureDetector gesture={panGesture}>
       <View collapsable={false} style={styles.viewport}>
         <Animated.View style={[styles.track, { width: (lastIndex + 1) * pageWidth }, trackStyle]}>
           {Children.map(children, (child, index) => (

@@ -5,8 +5,8 @@ import { FailedArt } from '@/components/comic/failed-art';
 import { PendingArt } from '@/components/comic/pending-art';
 import { Transition } from '@/components/ui/transition';
 import { SPACING } from '@/constants/layout';
+import type { Theme } from '@/constants/themes';
 import type { Panel } from '@/data/lessons/lesson-schemas';
-import type { Theme } from '@/data/themes/themes';
 import { useThemeColors } from '@/hooks/use-colors';
 import { useIsPanelRequested } from '@/hooks/use-generation-progress';
 

@@ -1,9 +1,9 @@
 import type { ViewProps } from 'react-native';
 
 import { type ProgressSegment, SegmentedProgressBar } from '@/components/ui/progress-bar';
+import type { Theme } from '@/constants/themes';
 import type { Settings } from '@/data/settings/settings-store';
 import { estimateSpeechDurationMs, getSpokenFraction } from '@/data/speech/speech-duration';
-import type { Theme } from '@/data/themes/themes';
 import { useThemeColors } from '@/hooks/use-colors';
 import type { PlayerHandle } from '@/hooks/use-player';
 import { useSettings } from '@/hooks/use-settings';

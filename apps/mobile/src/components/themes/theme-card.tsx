@@ -10,7 +10,7 @@ import { FIXED_COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
 import { getGlowShadow } from '@/constants/shadows';
 import { getThemeArt } from '@/constants/theme-art';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
 
 const RING_WIDTH = 3;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
 
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
-import { THEMES } from '@/data/themes/themes';
+import { THEMES } from '@/constants/themes';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { useScrollIntoView } from '@/hooks/use-scroll-into-view';
 import { playHaptic } from '@/lib/haptics';

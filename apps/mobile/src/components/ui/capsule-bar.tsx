@@ -1,8 +1,8 @@
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
+import type { Theme } from '@/constants/themes';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
-import type { Theme } from '@/data/themes/themes';
 import { CAPSULE_BAR_HEIGHT, useBottomInsets } from '@/hooks/use-bottom-insets';
 import { useColors } from '@/hooks/use-colors';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
@@ -58,41 +58,45 @@ export function CapsuleBar<Value extends string>({
   }
 
   return (
-    <Transition
-      isVisible={isVisible}
-      hiddenOffset={CAPSULE_BAR_HEIGHT}
-      durationName="scrim"
-      style={[styles.container, { paddingBottom: barOffset }]}
-    >
-      <BottomFade style={styles.fade} />
-      <FloatingSurface style={[styles.bar, { maxWidth, backgroundColor: colors.surfaceElevated }]}>
-        <View accessibilityRole={TAB_LIST_ROLE} collapsable={false} aria-label={label} style={styles.tabs}>
-          <SelectionIndicator
-            options={options}
-            value={value}
-            style={{ backgroundColor: theme?.primaryColor ?? colors.surfaceStrong }}
-          />
-          {options.map((option) => (
-            <PressableScale
-              key={option.value}
-              role="tab"
-              aria-selected={option.value === value}
-              disabled={!isVisible}
-              onPress={() => selectValue(option.value)}
-              style={styles.tab}
-            >
-              <OptionContent
-                option={option}
-                color={option.value === value ? selectedColor : 'textSecondary'}
-                iconSize={22}
-                textVariant="tabLabel"
-                maxFontScale={clampValue(tabWidth / MIN_TAB_WIDTH, 1, MAX_BAR_FONT_SCALE)}
-              />
-            </PressableScale>
-          ))}
-        </View>
-      </FloatingSurface>
-    </Transition>
+    <View style={[styles.container, { paddingBottom: barOffset }]}>
+      <Transition isVisible={isVisible} durationName="scrim" style={styles.backdrop}>
+        <BottomFade style={styles.fade} />
+      </Transition>
+      <Transition
+        isVisible={isVisible}
+        hiddenOffset={CAPSULE_BAR_HEIGHT}
+        durationName="scrim"
+        style={{ width: '100%', maxWidth }}
+      >
+        <FloatingSurface style={[styles.bar, { backgroundColor: colors.surfaceElevated }]}>
+          <View accessibilityRole={TAB_LIST_ROLE} collapsable={false} aria-label={label} style={styles.tabs}>
+            <SelectionIndicator
+              options={options}
+              value={value}
+              style={{ backgroundColor: theme?.primaryColor ?? colors.surfaceStrong }}
+            />
+            {options.map((option) => (
+              <PressableScale
+                key={option.value}
+                role="tab"
+                aria-selected={option.value === value}
+                disabled={!isVisible}
+                onPress={() => selectValue(option.value)}
+                style={styles.tab}
+              >
+                <OptionContent
+                  option={option}
+                  color={option.value === value ? selectedColor : 'textSecondary'}
+                  iconSize={22}
+                  textVariant="tabLabel"
+                  maxFontScale={clampValue(tabWidth / MIN_TAB_WIDTH, 1, MAX_BAR_FONT_SCALE)}
+                />
+              </PressableScale>
+            ))}
+          </View>
+        </FloatingSurface>
+      </Transition>
+    </View>
   );
 }
 
@@ -108,7 +112,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   fade: { top: 0, bottom: 0 },
-  bar: { width: '100%', height: CAPSULE_BAR_HEIGHT, padding: SPACING.xs },
+  backdrop: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  bar: { height: CAPSULE_BAR_HEIGHT, padding: SPACING.xs },
   tabs: { flex: 1, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

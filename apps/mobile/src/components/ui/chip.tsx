@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
 import { getHitSlop, RADII } from '@/constants/layout';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 import { useColors, useScheme } from '@/hooks/use-colors';
 import { getThemeColors } from '@/lib/theme-colors';
 

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
 import { DURATIONS_MS } from '@/constants/motion';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
 
 const OPACITY_TRANSITION = { transitionProperty: 'opacity', transitionDuration: DURATIONS_MS.fade } as const;

@@ -1,6 +1,7 @@
+import { parseJson } from '@/lib/json';
+
 import type { ProgressMessage } from './generated';
 import { zProgressMessage } from './generated/zod.gen';
-import { parseJson } from '@/lib/json';
 
 const CONNECT_TIMEOUT_MS = 1_000;
 

@@ -1,11 +1,11 @@
-import { AppError } from '@/data/errors/app-error';
-import { getLessonDirectory, getSourcePath } from '@/data/lessons/lesson-paths';
+import { AppError, type FileRejection } from '@/data/errors/app-error';
+import { getLessonDirectory, getLessonFilePath, SOURCE_FILE_NAME } from '@/data/lessons/lesson-paths';
 import type { LessonRecord } from '@/data/lessons/lesson-schemas';
+import { isTextFile, validateFileMetadata, validateTextFile } from '@/data/sources/source-files';
 import { runWrite, type Storage } from '@/data/storage/storage';
 import type { DocumentPicker, PickedDocument } from '@/services/document-picker';
 
 import type { DraftFile } from './draft';
-import { type FileRejection, isTextFile, validateFileMetadata, validateTextFile } from './source-files';
 
 export const DRAFT_FILE_PATH = 'draft/source';
 
@@ -46,7 +46,7 @@ export function createDraftFileStore(storage: Storage, picker: DocumentPicker) {
   /** Returns `null` for a prompt lesson, and once the source has been deleted. */
   async function findLessonSource({ id, sourceName, errorCode }: LessonRecord): Promise<DraftFile | null> {
     const files = await storage.listFiles(getLessonDirectory(id));
-    const source = files.find((file) => file.path === getSourcePath(id));
+    const source = files.find((file) => file.path === getLessonFilePath(id, SOURCE_FILE_NAME));
     if (!source || sourceName === null) return null;
     return { ...source, name: sourceName, rejection: null, previousErrorCode: errorCode };
   }

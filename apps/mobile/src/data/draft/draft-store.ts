@@ -1,7 +1,7 @@
 import { observable } from '@legendapp/state';
 import pLimit from 'p-limit';
 
-import type { DataContext } from '@/data/data-context';
+import type { DataContext } from '@/data/context/data-context';
 import type { LessonGenerator } from '@/data/generation/lesson-generator';
 import { hasContent } from '@/data/lessons/lesson-schemas';
 import type { DocumentPicker } from '@/services/document-picker';
@@ -10,7 +10,7 @@ import { createEmptyDraft, type Draft, isDraftValid } from './draft';
 import { createDraftFileStore, DRAFT_FILE_PATH } from './draft-file-store';
 
 export function createDraftStore(context: DataContext, generator: LessonGenerator, picker: DocumentPicker) {
-  const { repository, deleter, storage } = context;
+  const { repository, storage } = context;
   const files = createDraftFileStore(storage, picker);
   const draft$ = observable(createEmptyDraft('file'));
   const isPickingFile$ = observable(false);
@@ -43,7 +43,8 @@ export function createDraftStore(context: DataContext, generator: LessonGenerato
   /** A lesson that was retried after Edit request, and now has content, is kept. */
   async function deleteReplacedLesson(lessonId: string): Promise<void> {
     const record = repository.records$.peek()[lessonId];
-    if (record && record.status !== 'generating' && !hasContent(record)) await deleter.deleteLesson(lessonId);
+    if (record && record.status !== 'generating' && !hasContent(record))
+      await repository.deleteLesson(lessonId);
   }
 
   /** Starts a lesson and empties the draft. Returns `null` for an invalid draft, as after a double tap. */
@@ -100,16 +101,16 @@ export function createDraftStore(context: DataContext, generator: LessonGenerato
     await generator.stopLesson(lessonId);
     await runExclusive(async () => {
       await fillFromLesson(lessonId);
-      await deleter.deleteLesson(lessonId, moveLessonSourceToDraft);
+      await repository.deleteLesson(lessonId, moveLessonSourceToDraft);
     });
   }
 
-  /** A lesson's source is deleted with the lesson, and when its content is saved. */
+  /** A lesson's source is deleted with the lesson, and when it becomes `ready`. */
   function clearDeletedLessonSource(): void {
     const { file, replacedLessonId } = draft$.peek();
     if (!file || file.path === DRAFT_FILE_PATH || !replacedLessonId) return;
     const record = repository.records$.peek()[replacedLessonId];
-    if (!record || hasContent(record)) updateDraft({ file: null });
+    if (!record?.sourceFileNames.length) updateDraft({ file: null });
   }
 
   repository.records$.onChange(() => void runExclusive(clearDeletedLessonSource));

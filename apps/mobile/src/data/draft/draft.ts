@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
+import type { FileRejection } from '@/data/errors/app-error';
 import { countCharacters } from '@/lib/text';
-
-import type { FileRejection } from './source-files';
 
 export const MIN_PROMPT_LENGTH = 3;
 export const MAX_PROMPT_LENGTH = 2_000;

@@ -1,6 +1,4 @@
-import type { FileRejection } from '@/data/draft/source-files';
-
-import { type AppErrorCode, getErrorCode } from './app-error';
+import { type FileRejection, type AppErrorCode, getErrorCode } from './app-error';
 
 export interface ErrorDescription {
   /** A few words, for a Library row. */

@@ -1,6 +1,6 @@
 import { unparse } from 'papaparse';
 
-import type { CardText } from './flashcard-schemas';
+import type { CardText } from '@/data/lessons/deck-schemas';
 
 /** Invisible, unlike the apostrophe or HTML entity that Anki or Quizlet would show as part of the card. */
 const WORD_JOINER = '\u2060';

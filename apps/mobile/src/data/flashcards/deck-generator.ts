@@ -2,12 +2,10 @@ import { observable } from '@legendapp/state';
 
 import type { FlashcardsResponse } from '@/data/api/generated';
 import { sendWithRetries } from '@/data/api/retry-policy';
-import type { DataContext } from '@/data/data-context';
+import type { DataContext } from '@/data/context/data-context';
 import { AppError } from '@/data/errors/app-error';
+import type { CardCount, Deck, Flashcard } from '@/data/lessons/deck-schemas';
 import type { Section } from '@/data/lessons/lesson-schemas';
-
-import type { DeckRepository } from './deck-repository';
-import type { CardCount, Deck, Flashcard } from './flashcard-schemas';
 
 const TASK_NAME = 'flashcards';
 
@@ -32,7 +30,7 @@ export function createDeck(deckId: string, sections: Section[], response: Flashc
 }
 
 /** A generation continues when its screen closes, so its state is kept here. */
-export function createDeckGenerator(context: DataContext, decks: DeckRepository) {
+export function createDeckGenerator(context: DataContext) {
   const { api, system, repository, tasks, createUuid } = context;
   /** By lesson ID. A successful or cancelled generation has no entry. */
   const generations$ = observable<Record<string, DeckGeneration>>({});
@@ -51,7 +49,8 @@ export function createDeckGenerator(context: DataContext, decks: DeckRepository)
       const generation$ = generations$[lessonId];
       generation$?.set({ status: 'running', cardCount });
       try {
-        await decks.replaceDeck(lessonId, await requestDeck(lessonId, cardCount, signal));
+        const deck = await requestDeck(lessonId, cardCount, signal);
+        await repository.updateLesson(lessonId, () => ({ deck }));
         generation$?.delete();
       } catch (error) {
         if (signal.aborted) generation$?.delete();

@@ -1,42 +1,56 @@
-import type { DataContext } from '@/data/data-context';
 import { AppError } from '@/data/errors/app-error';
-import { findLessonIds } from '@/data/lessons/lesson-paths';
+import type { DeckState } from '@/data/lessons/deck-schemas';
+import type { LessonRepository } from '@/data/lessons/lesson-repository';
+import { summarizeDeck } from '@/data/lessons/lesson-summary';
 import { createLoadTracker } from '@/data/storage/load-tracker';
-import { waitForDelay } from '@/lib/abort';
-import { splitIntoBatches } from '@/lib/batches';
 
-import type { DeckRepository } from './deck-repository';
+import { summarizeDueCards } from './due-cards';
 
-const DECKS_PER_BATCH = 5;
-/** Leaves most of the JavaScript thread to touches, renders and search. */
-const BATCH_INTERVAL_MS = 16;
+function hasReadFailure(deckState: DeckState | undefined): boolean {
+  return deckState?.status === 'failed' && deckState.errorCode === 'storage_read_failed';
+}
 
-/**
- * Reads every stored deck, for spaced review. Launch does not wait for it.
- * A `failed` status means that more cards can be due than those in memory.
- */
-export function createDeckLoader({ loader, storage }: DataContext, decks: DeckRepository) {
-  function hasReadFailure(lessonId: string): boolean {
-    const deckState = decks.deckStates$.peek()[lessonId];
-    return deckState?.status === 'failed' && deckState.errorCode === 'storage_read_failed';
+/** Reads the decks that spaced review needs. Launch waits for none of them. */
+export function createDeckLoader(repository: LessonRepository) {
+  function listRecords() {
+    return Object.values(repository.records$.peek());
   }
 
-  async function readAllDecks(): Promise<void> {
-    await loader.loadLibrary();
-    if (loader.loadStatus$.peek() === 'failed') {
+  function saveDeckSummary(lessonId: string): Promise<void> {
+    return repository.updateLesson(lessonId, async () => {
+      const deckState = await repository.loadDeck(lessonId);
+      if (hasReadFailure(deckState)) {
+        throw new AppError('storage_read_failed', `failed to read the deck of lessonId=${lessonId}`);
+      }
+      return deckState?.status === 'loaded'
+        ? { record: { deckSummary: summarizeDeck(deckState.deck) } }
+        : null;
+    });
+  }
+
+  /** A version 1 record has no `deckSummary`. It is built once, one lesson at a time. */
+  async function buildMissingSummaries(): Promise<void> {
+    await repository.loadLibrary();
+    if (repository.loadStatus$.peek() === 'failed') {
       throw new AppError('storage_read_failed', 'failed to read the lesson records');
     }
-
-    const lessonIds = findLessonIds(await storage.listKeys(), 'cards');
-    for (const [batchIndex, batchIds] of splitIntoBatches(lessonIds, DECKS_PER_BATCH).entries()) {
-      if (batchIndex > 0) await waitForDelay(BATCH_INTERVAL_MS);
-      await Promise.all(batchIds.map(decks.loadDeck));
+    const errors: unknown[] = [];
+    for (const { id } of listRecords().filter((record) => record.deckSummary === null)) {
+      if (repository.hasLesson(id)) await saveDeckSummary(id).catch((error: unknown) => errors.push(error));
     }
-
-    const failedCount = lessonIds.filter(hasReadFailure).length;
-    if (failedCount > 0) throw new AppError('storage_read_failed', `failed to read deckCount=${failedCount}`);
+    if (errors.length > 0) throw errors[0];
   }
 
-  const { loadStatus$, loadData } = createLoadTracker(readAllDecks);
-  return { loadStatus$, loadAllDecks: loadData };
+  const { loadStatus$: summaryStatus$, loadData: loadDeckSummaries } =
+    createLoadTracker(buildMissingSummaries);
+
+  /** Resolves with false if more cards can be due than those in memory. */
+  async function loadDueDecks(now: Date): Promise<boolean> {
+    await loadDeckSummaries();
+    const { lessonIds } = summarizeDueCards(listRecords(), now);
+    const deckStates = await Promise.all(lessonIds.map(repository.loadDeck));
+    return summaryStatus$.peek() === 'loaded' && !deckStates.some(hasReadFailure);
+  }
+
+  return { summaryStatus$, loadDeckSummaries, loadDueDecks };
 }

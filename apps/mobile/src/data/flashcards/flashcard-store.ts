@@ -1,37 +1,47 @@
-import type { DataContext } from '@/data/data-context';
+import type { DataContext } from '@/data/context/data-context';
+import { getCards, type CardResult, type CardText, type Flashcard } from '@/data/lessons/deck-schemas';
 import { runWrite } from '@/data/storage/storage';
 import type { Sharing } from '@/services/sharing';
 
 import { serializeCards } from './deck-export';
 import { createDeckGenerator } from './deck-generator';
 import { createDeckLoader } from './deck-loader';
-import { createDeckRepository, getCards } from './deck-repository';
-import type { CardResult, CardText, Flashcard } from './flashcard-schemas';
 import { scheduleCard } from './scheduler';
 
 /** The flashcards of all lessons. Each change is one atomic write. */
 export function createFlashcardStore(context: DataContext, sharing: Sharing) {
-  const decks = createDeckRepository(context);
+  const { repository } = context;
+
+  /** Does nothing if the lesson was deleted. */
+  async function updateCards(
+    lessonId: string,
+    transform: (cards: Flashcard[]) => Flashcard[],
+  ): Promise<void> {
+    if (!repository.hasLesson(lessonId)) return;
+    await repository.updateLesson(lessonId, async () => {
+      const deckState = await repository.loadDeck(lessonId);
+      if (deckState?.status !== 'loaded' || !deckState.deck) return null;
+      return { deck: { ...deckState.deck, cards: transform(deckState.deck.cards) } };
+    });
+  }
 
   function updateCard({ id, lessonId }: Flashcard, transform: (card: Flashcard) => Flashcard): Promise<void> {
-    return decks.editCards(lessonId, (cards) =>
-      cards.map((card) => (card.id === id ? transform(card) : card)),
-    );
+    return updateCards(lessonId, (cards) => cards.map((card) => (card.id === id ? transform(card) : card)));
   }
 
   async function exportDeck(lessonId: string): Promise<void> {
-    const fileName = context.repository.getRecord(lessonId).title;
-    const text = serializeCards(getCards(decks.deckStates$.peek()[lessonId]));
+    const fileName = repository.getRecord(lessonId).title;
+    const text = serializeCards(getCards(repository.deckStates$.peek()[lessonId]));
     await runWrite(`export the cards of lessonId=${lessonId}`, () =>
       sharing.shareTextFile({ fileName, text }),
     );
   }
 
   return {
-    ...createDeckLoader(context, decks),
-    ...createDeckGenerator(context, decks),
-    deckStates$: decks.deckStates$,
-    loadDeck: decks.loadDeck,
+    ...createDeckLoader(repository),
+    ...createDeckGenerator(context),
+    deckStates$: repository.deckStates$,
+    loadDeck: repository.loadDeck,
     exportDeck,
 
     gradeCard: (card: Flashcard, result: CardResult) =>
@@ -41,6 +51,6 @@ export function createFlashcardStore(context: DataContext, sharing: Sharing) {
       updateCard(card, (savedCard) => ({ ...savedCard, ...text })),
 
     deleteCard: ({ id, lessonId }: Flashcard) =>
-      decks.editCards(lessonId, (cards) => cards.filter((card) => card.id !== id)),
+      updateCards(lessonId, (cards) => cards.filter((card) => card.id !== id)),
   };
 }

@@ -7,7 +7,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { Grade } from 'ts-fsrs';
 import { FSRS6_DEFAULT_WEIGHTS, FSRS6Model } from 'ts-fsrs/models/fsrs-6';
 
-import type { CardResult, Flashcard } from './flashcard-schemas';
+import type { CardResult, Flashcard } from '@/data/lessons/deck-schemas';
 
 /** `Rating.Again` and `Rating.Good`. */
 const RATINGS: Record<CardResult, Grade> = { again: 1, known: 3 };

@@ -1,5 +1,4 @@
-import { type DeckStates, getCards } from './deck-repository';
-import type { CardResult, Flashcard } from './flashcard-schemas';
+import { type DeckStates, getCards, type CardResult, type Flashcard } from '@/data/lessons/deck-schemas';
 
 const CARDS_PER_MINUTE = 3;
 

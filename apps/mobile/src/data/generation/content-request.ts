@@ -1,13 +1,14 @@
+import { getTheme } from '@/constants/themes';
 import type { LessonListeners } from '@/data/api/api-client';
 import type { LessonRequest, LessonResponse } from '@/data/api/generated';
 import { sendWithRetries } from '@/data/api/retry-policy';
-import type { DataContext } from '@/data/data-context';
-import { decodeSourceText, getFileExtension } from '@/data/draft/source-files';
+import type { DataContext } from '@/data/context/data-context';
 import { AppError } from '@/data/errors/app-error';
-import { getLessonDirectory, getSourcePath } from '@/data/lessons/lesson-paths';
+import { getLessonDirectory, getLessonFilePath, SOURCE_FILE_NAME } from '@/data/lessons/lesson-paths';
 import type { LessonContent, LessonRecord } from '@/data/lessons/lesson-schemas';
+import { decodeSourceText } from '@/data/sources/source-files';
 import type { Storage } from '@/data/storage/storage';
-import { getTheme } from '@/data/themes/themes';
+import { getFileExtension } from '@/lib/file-extension';
 
 const MIME_TYPES = {
   pdf: 'application/pdf',
@@ -17,7 +18,7 @@ const MIME_TYPES = {
 async function readSource(storage: Storage, record: LessonRecord): Promise<LessonRequest['source']> {
   if (record.sourceName === null) return { type: 'prompt', text: record.prompt ?? '' };
 
-  const path = getSourcePath(record.id);
+  const path = getLessonFilePath(record.id, SOURCE_FILE_NAME);
   const files = await storage.listFiles(getLessonDirectory(record.id));
   if (!files.some((file) => file.path === path))
     throw new AppError('source_missing', `no file at path=${path}`);
@@ -38,8 +39,12 @@ export function createLessonContent(lessonId: string, response: LessonResponse):
     generatedTitle: response.title,
     languageTag: response.languageTag,
     summary: response.summary,
+    omittedTopics: [],
+    sourceErrors: [],
     sections: response.sections.map((section, order) => ({
       ...section,
+      keyTerms: [],
+      question: null,
       id: getSectionId(order),
       lessonId,
       order,
@@ -50,7 +55,9 @@ export function createLessonContent(lessonId: string, response: LessonResponse):
       lessonId,
       sectionId: getSectionId(sectionIndex),
       order,
-      imagePath: null,
+      shot: 'two_shot',
+      figure: null,
+      imageName: null,
       imageStatus: 'pending',
     })),
   };

@@ -1,12 +1,12 @@
 import pLimit from 'p-limit';
 
+import { getTheme } from '@/constants/themes';
 import { sendWithRetries } from '@/data/api/retry-policy';
-import type { DataContext } from '@/data/data-context';
+import type { DataContext } from '@/data/context/data-context';
 import { type AppErrorCode, getErrorCode } from '@/data/errors/app-error';
 import { updatePanel } from '@/data/lessons/content-edits';
-import { getImagePath } from '@/data/lessons/lesson-paths';
+import { IMAGE_EXTENSION } from '@/data/lessons/lesson-paths';
 import type { Panel } from '@/data/lessons/lesson-schemas';
-import { getTheme } from '@/data/themes/themes';
 import { rejectOnAbort } from '@/lib/abort';
 
 import type { ProgressTracker } from './progress-tracker';
@@ -36,13 +36,22 @@ function isFatalError(error: unknown): boolean {
 
 /** One queue of image requests for all lessons. */
 export function createImageGenerator(context: DataContext, progress: ProgressTracker) {
-  const { api, system, repository, contentWriter, createUuid } = context;
+  const { api, system, repository, createUuid } = context;
   const imageQueue = pLimit(MAX_CONCURRENT_IMAGES);
 
   function markPanelFailed({ id, lessonId }: Panel): Promise<void> {
-    return repository.editContent(lessonId, (content) =>
+    return repository.updateContent(lessonId, (content) =>
       updatePanel(content, id, (panel) => ({ ...panel, imageStatus: 'failed' })),
     );
+  }
+
+  function saveImage({ id, lessonId }: Panel, bytes: Uint8Array): Promise<void> {
+    const imageName = `${createUuid()}${IMAGE_EXTENSION}`;
+    const attachImage = (panel: Panel): Panel => ({ ...panel, imageName, imageStatus: 'done' });
+    return repository.updateLesson(lessonId, async () => ({
+      content: updatePanel(await repository.loadContent(lessonId), id, attachImage),
+      images: { [imageName]: bytes },
+    }));
   }
 
   function requestImage(panel: Panel, { signal, redrawInstruction }: DrawOptions): Promise<Uint8Array> {
@@ -87,12 +96,12 @@ export function createImageGenerator(context: DataContext, progress: ProgressTra
 
     // The save runs outside the queue, so that it does not delay the next request.
     async function drawPanel(panel: Panel): Promise<void> {
-      const { id, lessonId, imageStatus } = panel;
+      const { id, imageStatus } = panel;
       progress.panels.setValue(id, 'queued');
       try {
         const outcome = await rejectOnAbort(imageQueue(runQueuedRequest, panel), options.signal);
         if (typeof outcome !== 'string') {
-          await contentWriter.saveImage(lessonId, id, getImagePath(lessonId, createUuid()), outcome);
+          await saveImage(panel, outcome);
         } else if (outcome === 'failed' && imageStatus === 'pending') {
           await markPanelFailed(panel);
         }

@@ -1,4 +1,4 @@
-import type { DataContext } from '@/data/data-context';
+import type { DataContext } from '@/data/context/data-context';
 import { getErrorCode } from '@/data/errors/app-error';
 import {
   hasContent,
@@ -7,17 +7,17 @@ import {
   PROGRESS_STEPS,
 } from '@/data/lessons/lesson-schemas';
 
-import { type NewLesson, storeNewLesson } from './lesson-creation';
-import { createImageGenerator } from './image-generator';
-import { createRedrawRequests } from './redraw-requests';
-import { createProgressTracker, type JobProgress } from './progress-tracker';
 import { requestContent } from './content-request';
+import { createImageGenerator } from './image-generator';
+import { type NewLesson, storeNewLesson } from './lesson-creation';
+import { createProgressTracker, type JobProgress } from './progress-tracker';
+import { createRedrawRequests } from './redraw-requests';
 
 const GENERATION_TASK = 'generation';
 
 /** Runs generation jobs, independently of any screen. A job reports its outcome in the lesson's record. */
 export function createLessonGenerator(context: DataContext) {
-  const { repository, contentWriter, tasks } = context;
+  const { repository, tasks } = context;
   const progress = createProgressTracker();
   const imageGenerator = createImageGenerator(context, progress);
 
@@ -29,10 +29,9 @@ export function createLessonGenerator(context: DataContext) {
   /** The learner sees why the job stopped even if the write fails; the stored status is then still resumable. */
   async function reportStop(lessonId: string, changes: Partial<LessonRecord>): Promise<void> {
     try {
-      await repository.editRecord(lessonId, changes);
+      await repository.updateRecord(lessonId, changes);
     } catch {
-      const record = repository.records$.peek()[lessonId];
-      if (record) repository.publishRecord({ ...record, ...changes });
+      repository.publishRecordChanges(lessonId, changes);
     }
   }
 
@@ -41,14 +40,17 @@ export function createLessonGenerator(context: DataContext) {
       onUploadProgress: (uploadFraction) => updateProgress(lessonId, { uploadFraction }),
       onStep: (step) => updateProgress(lessonId, { step: PROGRESS_STEPS[step] }),
     });
-    await contentWriter.saveContent(lessonId, content);
+    await repository.updateLesson(lessonId, () => ({
+      content,
+      record: { progressStep: PROGRESS_STEPS.drawing },
+    }));
     return content;
   }
 
   /** Returns the saved content, if there is one. */
   async function reopenLesson(lessonId: string, progressStep: number): Promise<LessonContent | null> {
-    await repository.editRecord(lessonId, { status: 'generating', errorCode: null, progressStep });
-    return contentWriter.reconcileLesson(lessonId);
+    await repository.updateRecord(lessonId, { status: 'generating', errorCode: null, progressStep });
+    return hasContent(repository.getRecord(lessonId)) ? repository.loadContent(lessonId) : null;
   }
 
   async function runJob(lessonId: string, isFirstRun: boolean, signal: AbortSignal): Promise<void> {
@@ -60,7 +62,7 @@ export function createLessonGenerator(context: DataContext) {
       updateProgress(lessonId, { step: PROGRESS_STEPS.drawing });
       const pendingPanels = content.panels.filter((panel) => panel.imageStatus === 'pending');
       await imageGenerator.drawPanels(pendingPanels, { signal });
-      await repository.editRecord(lessonId, { status: 'ready', progressStep: PROGRESS_STEPS.complete });
+      await repository.updateRecord(lessonId, { status: 'ready', progressStep: PROGRESS_STEPS.complete });
     } catch (error) {
       await reportStop(lessonId, {
         status: signal.aborted ? 'interrupted' : 'failed',

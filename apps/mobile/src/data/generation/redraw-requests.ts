@@ -1,4 +1,4 @@
-import type { DataContext } from '@/data/data-context';
+import type { DataContext } from '@/data/context/data-context';
 import type { Panel } from '@/data/lessons/lesson-schemas';
 
 import type { ImageGenerator } from './image-generator';

@@ -1,4 +1,4 @@
-import { getFileExtension } from '@/data/draft/source-files';
+import { getFileExtension } from '@/lib/file-extension';
 
 import { joinPanelText } from './content-edits';
 import type { Panel, Section } from './lesson-schemas';

@@ -1,9 +1,11 @@
-/** `dirty` holds no data: it marks an unfinished write of files, content and record. */
+/** `dirty` holds the journal of an unfinished update. */
 const LESSON_KEY_TYPES = ['record', 'content', 'cards', 'dirty'] as const;
 
 type LessonKeyType = (typeof LESSON_KEY_TYPES)[number];
 
 export const LESSONS_DIRECTORY = 'lessons';
+export const SOURCE_FILE_NAME = 'source';
+export const IMAGE_EXTENSION = '.webp';
 
 export function getLessonKey(lessonId: string, keyType: LessonKeyType): string {
   return `lesson:${lessonId}:${keyType}`;
@@ -27,10 +29,6 @@ export function getLessonDirectory(lessonId: string): string {
   return `${LESSONS_DIRECTORY}/${lessonId}`;
 }
 
-export function getSourcePath(lessonId: string): string {
-  return `${getLessonDirectory(lessonId)}/source`;
-}
-
-export function getImagePath(lessonId: string, imageId: string): string {
-  return `${getLessonDirectory(lessonId)}/${imageId}.webp`;
+export function getLessonFilePath(lessonId: string, fileName: string): string {
+  return `${getLessonDirectory(lessonId)}/${fileName}`;
 }

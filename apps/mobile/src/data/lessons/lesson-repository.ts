@@ -1,18 +1,16 @@
 import { batch, observable, ObservableHint } from '@legendapp/state';
+import pLimit from 'p-limit';
 
-import { AppError, type AppErrorCode } from '@/data/errors/app-error';
+import { AppError, type AppErrorCode, getErrorCode } from '@/data/errors/app-error';
+import { createLoadTracker } from '@/data/storage/load-tracker';
 import type { Storage } from '@/data/storage/storage';
 
-import { getLessonDirectory, getLessonKey } from './lesson-paths';
-import { createLessonQueues } from './lesson-queues';
-import {
-  hasContent,
-  type LessonContent,
-  lessonContentSchema,
-  type LessonRecord,
-  lessonRecordSchema,
-  type Panel,
-} from './lesson-schemas';
+import type { DeckState, DeckStates } from './deck-schemas';
+import { findLessonIds, LESSONS_DIRECTORY } from './lesson-paths';
+import type { LessonContent, LessonRecord } from './lesson-schemas';
+import { createLessonStorage } from './lesson-storage';
+import { deriveRecord, type LessonValues } from './lesson-summary';
+import type { TaskRegistry } from './task-registry';
 
 /** A stored lesson whose record is corrupt or has a newer schema version. */
 export interface UnreadableLesson {
@@ -20,14 +18,28 @@ export interface UnreadableLesson {
   errorCode: AppErrorCode;
 }
 
-/** The in-memory lessons and their persistence. Memory changes only after its write succeeds. */
-export function createLessonRepository(storage: Storage) {
+export interface LessonChanges extends Omit<LessonValues, 'record'> {
+  record?: Partial<LessonRecord>;
+  /** New image files, by name. A name must be unused, so that the image it replaces stays valid. */
+  images?: Record<string, Uint8Array>;
+}
+
+/** The lessons in memory and on disk. Memory changes only after its write is committed. */
+export function createLessonRepository(storage: Storage, tasks: TaskRegistry) {
+  const lessonStorage = createLessonStorage(storage);
+  const writeQueue = pLimit(1);
   /** Newest first. Changes only when a lesson is added or removed. */
   const lessonIds$ = observable<string[]>([]);
+  // Records and decks are opaque, so that Legend State creates no node per field, which slows launch.
   const records$ = observable<Record<string, LessonRecord>>({});
+  const deckStates$ = observable<DeckStates>({});
   const contents$ = observable<Record<string, LessonContent>>({});
   const unreadableLessons$ = observable<UnreadableLesson[]>([]);
-  const { runExclusive, runExclusiveForAll } = createLessonQueues();
+  const { loadStatus$, loadData: loadLibrary } = createLoadTracker(readLibrary);
+
+  function hasLesson(lessonId: string): boolean {
+    return records$.peek()[lessonId] !== undefined;
+  }
 
   function getRecord(lessonId: string): LessonRecord {
     const record = records$.peek()[lessonId];
@@ -35,73 +47,109 @@ export function createLessonRepository(storage: Storage) {
     return record;
   }
 
-  /** Opaque, so that Legend State creates no node per field, which slows the launch of a large library. */
-  function publishRecord(record: LessonRecord): void {
-    records$.assign({ [record.id]: ObservableHint.opaque(record) });
-  }
-
-  async function writeRecord(record: LessonRecord): Promise<void> {
-    await storage.writeValue(getLessonKey(record.id, 'record'), lessonRecordSchema, record);
-  }
-
-  async function updateRecord(lessonId: string, changes: Partial<LessonRecord>): Promise<void> {
-    const record = { ...getRecord(lessonId), ...changes, updatedAt: new Date().toISOString() };
-    await writeRecord(record);
-    publishRecord(record);
-  }
-
-  /** Returns `null` before the content is saved. A panel whose image file is missing is `failed`. */
-  async function readContent(lessonId: string): Promise<LessonContent | null> {
-    const record = getRecord(lessonId);
-    const cachedContent = contents$.peek()[lessonId];
-    if (cachedContent) return cachedContent;
-
-    const [storedContent, files] = await Promise.all([
-      storage.readValue(getLessonKey(lessonId, 'content'), lessonContentSchema),
-      storage.listFiles(getLessonDirectory(lessonId)),
-    ]);
-    if (!storedContent) {
-      if (hasContent(record))
-        throw new AppError('data_corrupt', `content of lessonId=${lessonId} is missing`);
-      return null;
-    }
-    const panels = storedContent.panels.map((panel): Panel => {
-      if (panel.imagePath === null) return panel;
-      const hasImage = files.some((file) => file.path === panel.imagePath && file.sizeBytes > 0);
-      return { ...panel, imageStatus: hasImage ? 'done' : 'failed' };
+  function publishLesson({ record, content, deck }: LessonValues): void {
+    batch(() => {
+      if (!hasLesson(record.id)) lessonIds$.set((lessonIds) => [record.id, ...lessonIds]);
+      records$.assign({ [record.id]: ObservableHint.opaque(record) });
+      if (content) contents$.assign({ [record.id]: content });
+      if (deck)
+        deckStates$.assign({ [record.id]: ObservableHint.opaque<DeckState>({ status: 'loaded', deck }) });
     });
-    const content = { ...storedContent, panels };
-    contents$.assign({ [lessonId]: content });
-    return content;
   }
 
-  async function requireContent(lessonId: string): Promise<LessonContent> {
-    const content = await readContent(lessonId);
-    if (!content) throw new AppError('unexpected', `lessonId=${lessonId} has no story yet`);
-    return content;
+  async function readLibrary(): Promise<void> {
+    const library = await writeQueue(lessonStorage.readLibrary);
+    const records: LessonRecord[] = [];
+    const unreadableLessons: UnreadableLesson[] = [];
+    library.lessonIds.forEach((lessonId, index) => {
+      const record = library.records[index];
+      if (record instanceof AppError) unreadableLessons.push({ lessonId, errorCode: record.code });
+      else if (record)
+        records.push(record.status === 'generating' ? { ...record, status: 'interrupted' } : record);
+    });
+    records.sort((first, second) => second.sequenceNumber - first.sequenceNumber);
+
+    batch(() => {
+      records$.set(Object.fromEntries(records.map((record) => [record.id, ObservableHint.opaque(record)])));
+      lessonIds$.set(records.map((record) => record.id));
+      unreadableLessons$.set(unreadableLessons);
+    });
+    // Writing the content again derives the record from it, and deletes partially written images.
+    await Promise.allSettled(library.dirtyIds.map((id) => updateContent(id, (content) => content)));
   }
 
-  async function writeContent(lessonId: string, content: LessonContent): Promise<void> {
-    await storage.writeValue(getLessonKey(lessonId, 'content'), lessonContentSchema, content);
-    contents$.assign({ [lessonId]: content });
+  /** Reads the content unless it is in memory. It is empty until its first part is saved. */
+  async function loadContent(lessonId: string): Promise<LessonContent> {
+    const content = contents$.peek()[lessonId] ?? (await lessonStorage.readContent(getRecord(lessonId)));
+    // An update or deletion during the read takes precedence.
+    if (hasLesson(lessonId) && !contents$.peek()[lessonId]) contents$.assign({ [lessonId]: content });
+    return contents$.peek()[lessonId] ?? content;
   }
 
-  function editRecord(lessonId: string, changes: Partial<LessonRecord>): Promise<void> {
-    return runExclusive(lessonId, () => updateRecord(lessonId, changes));
+  /** Reads the deck unless it is in memory. A failure is reported in the returned state. */
+  async function loadDeck(lessonId: string): Promise<DeckState | undefined> {
+    const shouldRead = () => hasLesson(lessonId) && deckStates$.peek()[lessonId]?.status !== 'loaded';
+    if (shouldRead()) {
+      const deckState = await lessonStorage.readDeck(lessonId).then<DeckState, DeckState>(
+        (deck) => ({ status: 'loaded', deck }),
+        (error: unknown) => ({ status: 'failed', errorCode: getErrorCode(error) }),
+      );
+      if (shouldRead()) deckStates$.assign({ [lessonId]: ObservableHint.opaque(deckState) });
+    }
+    return deckStates$.peek()[lessonId];
   }
 
-  function loadContent(lessonId: string): Promise<LessonContent> {
-    return runExclusive(lessonId, () => requireContent(lessonId));
+  /** Stores a lesson whole or not at all, as the newest. `writeFiles` fills the lesson's directory. */
+  async function addLesson(values: LessonValues, writeFiles: () => Promise<void>): Promise<void> {
+    await loadLibrary();
+    if (loadStatus$.peek() !== 'loaded') {
+      throw new AppError('storage_read_failed', 'cannot add a lesson while loadStatus=failed');
+    }
+    await writeQueue(async () => {
+      const { id } = values.record;
+      if (hasLesson(id) || unreadableLessons$.peek().some(({ lessonId }) => lessonId === id)) {
+        throw new AppError('unexpected', `lessonId=${id} is already stored`);
+      }
+      const [newestId] = lessonIds$.peek();
+      const sequenceNumber = newestId ? getRecord(newestId).sequenceNumber + 1 : 1;
+      const newValues = { ...values, record: { ...deriveRecord(values), sequenceNumber } };
+      await lessonStorage.writeNewLesson(newValues, writeFiles);
+      publishLesson(newValues);
+    });
   }
 
-  /** For changes that affect neither the record nor a file. */
-  function editContent(
+  /**
+   * Applies the changes that `transform` returns as one recoverable step; `null` changes nothing.
+   * No other write runs meanwhile, so `transform` can await `loadContent` and `loadDeck`, but no write.
+   */
+  function updateLesson(
+    lessonId: string,
+    transform: (record: LessonRecord) => LessonChanges | null | Promise<LessonChanges | null>,
+  ): Promise<void> {
+    return writeQueue(async () => {
+      const changes = await transform(getRecord(lessonId));
+      if (!changes) return;
+      const { content, deck, images = {} } = changes;
+      const record = { ...getRecord(lessonId), ...changes.record, updatedAt: new Date().toISOString() };
+      const values = { record: deriveRecord({ record, content, deck }), content, deck };
+      await lessonStorage.writeUpdate(values, images, () => publishLesson(values));
+    });
+  }
+
+  function updateRecord(lessonId: string, record: Partial<LessonRecord>): Promise<void> {
+    return updateLesson(lessonId, () => ({ record }));
+  }
+
+  function updateContent(
     lessonId: string,
     transform: (content: LessonContent) => LessonContent,
   ): Promise<void> {
-    return runExclusive(lessonId, async () =>
-      writeContent(lessonId, transform(await requireContent(lessonId))),
-    );
+    return updateLesson(lessonId, async () => ({ content: transform(await loadContent(lessonId)) }));
+  }
+
+  /** Changes the record in memory only, to report a failure that cannot be written. */
+  function publishRecordChanges(lessonId: string, changes: Partial<LessonRecord>): void {
+    if (hasLesson(lessonId)) publishLesson({ record: { ...getRecord(lessonId), ...changes } });
   }
 
   function removeFromMemory(lessonIds: string[]): void {
@@ -112,7 +160,26 @@ export function createLessonRepository(storage: Storage) {
       for (const lessonId of lessonIds) {
         records$[lessonId]?.delete();
         contents$[lessonId]?.delete();
+        deckStates$[lessonId]?.delete();
       }
+    });
+    // A task that writes after this fails with `lesson_missing`, so it recreates nothing.
+    for (const lessonId of lessonIds) void tasks.abortTasks(lessonId);
+  }
+
+  /** `moveFiles` can move files out of the lesson's directory just before it is deleted. It must be idempotent. */
+  function deleteLesson(lessonId: string, moveFiles?: () => Promise<void>): Promise<void> {
+    return writeQueue(() =>
+      lessonStorage.deleteLessons([lessonId], () => removeFromMemory([lessonId]), moveFiles),
+    );
+  }
+
+  /** Also deletes unreadable lessons, and data whose record is missing. */
+  function deleteAllLessons(): Promise<void> {
+    return writeQueue(async () => {
+      const lessonIds = findLessonIds(await storage.listKeys());
+      await lessonStorage.deleteLessons(lessonIds, () => removeFromMemory(lessonIds));
+      await storage.deletePath(LESSONS_DIRECTORY);
     });
   }
 
@@ -120,22 +187,21 @@ export function createLessonRepository(storage: Storage) {
     lessonIds$,
     records$,
     contents$,
+    deckStates$,
     unreadableLessons$,
+    loadStatus$,
+    hasLesson,
     getRecord,
-    // These acquire the lesson's queue.
-    runExclusive,
-    runExclusiveForAll,
+    loadLibrary,
     loadContent,
-    editRecord,
-    editContent,
-    // These are steps for an operation that holds the queue.
-    publishRecord,
-    writeRecord,
+    loadDeck,
+    addLesson,
+    updateLesson,
     updateRecord,
-    readContent,
-    requireContent,
-    writeContent,
-    removeFromMemory,
+    updateContent,
+    publishRecordChanges,
+    deleteLesson,
+    deleteAllLessons,
   };
 }
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { figureSchema } from './figure-schemas';
+
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_CAPTION_LENGTH = 200;
 export const MAX_BUBBLE_LENGTH = 140;
@@ -9,30 +11,67 @@ export const MAX_TEXT_LENGTH = 2_000;
 /** `progressStep` is the index of the running step, which equals the count of completed steps. */
 export const PROGRESS_STEPS = { reading: 0, structuring: 1, writing: 2, drawing: 3, complete: 4 } as const;
 
+/** A file in the lesson's directory. It is never a path, so it cannot leave that directory. */
+const fileNameSchema = z.string().regex(/^[\w-]+(\.\w+)?$/);
+
+const deckSummarySchema = z.object({
+  cardCount: z.int(),
+  knownCardCount: z.int(),
+  /** The count of scheduled cards, by `dueAt`. */
+  dueCounts: z.record(z.string(), z.int()),
+});
+
 export const lessonRecordSchema = z.object({
   id: z.string(),
   sequenceNumber: z.int(),
   title: z.string().min(1).max(MAX_TITLE_LENGTH),
   isRenamed: z.boolean(),
   themeId: z.string(),
+
   sourceType: z.enum(['file', 'prompt']),
   sourceName: z.string().nullable(),
+  /** Empty once the lesson is `ready`, which deletes the files. */
+  sourceFileNames: z.array(fileNameSchema),
   prompt: z.string().nullable(),
   focus: z.string().nullable(),
-  status: z.enum(['draft', 'generating', 'ready', 'failed', 'interrupted']),
+
+  status: z.enum(['generating', 'ready', 'failed', 'interrupted']),
   progressStep: z.int().min(PROGRESS_STEPS.reading).max(PROGRESS_STEPS.complete),
   errorCode: z.string().nullable(),
-  /** 0 until the content is saved. */
+
+  // `summarizeContent` derives these.
+  isContentComplete: z.boolean(),
   panelCount: z.int(),
   drawnPanelCount: z.int(),
-  coverImagePath: z.string().nullable(),
+  coverImageName: fileNameSchema.nullable(),
+  questionCount: z.int(),
+  answerCount: z.int(),
+  /** Counts first tries. */
+  correctAnswerCount: z.int(),
+
+  /** `null` in an upgraded version 1 record, until its deck has been read. */
+  deckSummary: deckSummarySchema.nullable(),
+
   /** The panel at which the lesson reopens; `null` if it is unread or was read to the end. */
   lastPanelIndex: z.int().nullable(),
+  /** `null` until the lesson is opened. */
   lastReadAt: z.iso.datetime().nullable(),
+  /** When the learner first reached The End. */
+  finishedAt: z.iso.datetime().nullable(),
+
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
 });
 
+const questionSchema = z.object({
+  text: z.string(),
+  choices: z.array(z.object({ text: z.string(), feedback: z.string() })),
+  correctChoiceIndex: z.int(),
+  /** The learner's answers in order. The first is the one that is scored. */
+  selectedChoiceIndexes: z.array(z.int()),
+});
+
+/** Until the model has written the end of a section, the fields after `heading` are empty. */
 const sectionSchema = z.object({
   id: z.string(),
   lessonId: z.string(),
@@ -40,7 +79,9 @@ const sectionSchema = z.object({
   heading: z.string(),
   bodyText: z.string(),
   narration: z.string(),
+  keyTerms: z.array(z.object({ term: z.string(), definition: z.string() })),
   sourcePages: z.array(z.int()),
+  question: questionSchema.nullable(),
 });
 
 const panelSchema = z.object({
@@ -49,13 +90,15 @@ const panelSchema = z.object({
   sectionId: z.string(),
   order: z.int(),
   /** Displayable only while `imageStatus` is `done`. */
-  imagePath: z.string().nullable(),
+  imageName: fileNameSchema.nullable(),
   imageStatus: z.enum(['pending', 'done', 'failed']),
+  shot: z.enum(['two_shot', 'wide', 'close_up', 'insert', 'splash']),
   caption: z.string(),
   bubbles: z.array(z.object({ speaker: z.string(), text: z.string() })),
   slideCaption: z.string(),
   narration: z.string(),
   sceneDescription: z.string(),
+  figure: figureSchema.nullable(),
   /** Set once the learner has changed the caption or a bubble. */
   isCorrected: z.boolean().optional(),
 });
@@ -64,16 +107,35 @@ export const lessonContentSchema = z.object({
   /** The model's title. The record holds the title that is displayed. */
   generatedTitle: z.string(),
   languageTag: z.string(),
+  /** Empty until the model has written the whole lesson. */
   summary: z.string(),
-  sections: z.array(sectionSchema).min(1),
-  panels: z.array(panelSchema).min(1),
+  omittedTopics: z.array(z.object({ topic: z.string(), sourcePages: z.array(z.int()) })),
+  sourceErrors: z.array(z.string()),
+  sections: z.array(sectionSchema),
+  panels: z.array(panelSchema),
 });
 
 export type LessonRecord = z.infer<typeof lessonRecordSchema>;
+export type DeckSummary = z.infer<typeof deckSummarySchema>;
 export type LessonContent = z.infer<typeof lessonContentSchema>;
 export type Section = z.infer<typeof sectionSchema>;
+export type Question = z.infer<typeof questionSchema>;
 export type Panel = z.infer<typeof panelSchema>;
 
+/** The content of a lesson of which nothing is written yet. */
+export function createEmptyContent(): LessonContent {
+  return {
+    generatedTitle: '',
+    languageTag: '',
+    summary: '',
+    omittedTopics: [],
+    sourceErrors: [],
+    sections: [],
+    panels: [],
+  };
+}
+
+/** True once the first panel can be read. */
 export function hasContent(record: LessonRecord): boolean {
   return record.panelCount > 0;
 }

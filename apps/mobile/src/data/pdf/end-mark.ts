@@ -1,6 +1,6 @@
 import { FIXED_COLORS } from '@/constants/colors';
+import type { Theme } from '@/constants/themes';
 import { FONT_FAMILIES } from '@/constants/typography';
-import type { Theme } from '@/data/themes/themes';
 
 import { markup } from './markup';
 import { type Graphic, OUTLINE_ATTRIBUTES, renderHalftone, translateElements } from './svg-elements';

@@ -1,7 +1,7 @@
 import { FIXED_COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+import type { Theme } from '@/constants/themes';
 import { FONT_FAMILIES, TEXT_STYLES } from '@/constants/typography';
-import type { Theme } from '@/data/themes/themes';
 import { type BubbleLayout, getBubbleLeft, getBubbleTail } from '@/lib/comic/bubble-layout';
 import { getBubbleMetrics } from '@/lib/comic/bubble-metrics';
 import { BUBBLE_STROKE_WIDTH, createBubblePath } from '@/lib/comic/bubble-path';

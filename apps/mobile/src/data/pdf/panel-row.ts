@@ -1,5 +1,5 @@
+import type { Theme } from '@/constants/themes';
 import { FONT_FAMILIES } from '@/constants/typography';
-import type { Theme } from '@/data/themes/themes';
 import { getBubbleLayouts } from '@/lib/comic/bubble-layout';
 import {
   getCaptionLayout,

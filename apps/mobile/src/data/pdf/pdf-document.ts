@@ -1,6 +1,6 @@
 import { PAGE_COLORS } from '@/constants/colors';
+import type { Theme } from '@/constants/themes';
 import { FONT_FAMILIES, type FontFamily } from '@/constants/typography';
-import type { Theme } from '@/data/themes/themes';
 import { PDF_PAGE } from '@/services/sharing';
 
 import { renderComicPages } from './comic-pages';

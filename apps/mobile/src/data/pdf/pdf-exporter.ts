@@ -1,10 +1,11 @@
 import { observable } from '@legendapp/state';
 import pLimit from 'p-limit';
 
+import { getTheme } from '@/constants/themes';
 import { AppError } from '@/data/errors/app-error';
+import { getLessonFilePath } from '@/data/lessons/lesson-paths';
 import type { LessonRepository } from '@/data/lessons/lesson-repository';
 import type { Panel } from '@/data/lessons/lesson-schemas';
-import { getTheme } from '@/data/themes/themes';
 import type { Services } from '@/services/services';
 
 import { type EmbeddedFont, PDF_FONTS, renderPdfDocument } from './pdf-document';
@@ -21,8 +22,10 @@ export function createPdfExporter(
 
   /** A PDF embeds a JPEG as it is, but stores a WebP losslessly at several times the size. */
   async function loadPanel(panel: Panel): Promise<PrintablePanel> {
-    if (panel.imageStatus !== 'done' || panel.imagePath === null) return { ...panel, imageUri: null };
-    const base64 = await imageEncoder.encodeJpegBase64(fileStore.getUri(panel.imagePath));
+    if (panel.imageStatus !== 'done' || panel.imageName === null) return { ...panel, imageUri: null };
+    const base64 = await imageEncoder.encodeJpegBase64(
+      fileStore.getUri(getLessonFilePath(panel.lessonId, panel.imageName)),
+    );
     return { ...panel, imageUri: base64 && `data:image/jpeg;base64,${base64}` };
   }
 

@@ -1,5 +1,5 @@
+import type { Theme } from '@/constants/themes';
 import type { LessonContent, LessonRecord, Panel } from '@/data/lessons/lesson-schemas';
-import type { Theme } from '@/data/themes/themes';
 
 export interface PrintablePanel extends Panel {
   /** A data URI, because a printing web view cannot read the app's files. `null` without an image. */

@@ -1,8 +1,8 @@
 import { FIXED_COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+import type { Theme } from '@/constants/themes';
 import { TEXT_STYLES } from '@/constants/typography';
 import type { Section } from '@/data/lessons/lesson-schemas';
-import type { Theme } from '@/data/themes/themes';
 import { getTextDirection } from '@/lib/text';
 
 import { type Markup, markup } from './markup';

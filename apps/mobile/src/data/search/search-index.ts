@@ -2,8 +2,9 @@ import { observable, ObservableHint } from '@legendapp/state';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 
-import type { DataContext } from '@/data/data-context';
+import type { DataContext } from '@/data/context/data-context';
 import { AppError } from '@/data/errors/app-error';
+import { CONTENT_FORMAT } from '@/data/lessons/lesson-formats';
 import { getLessonKey } from '@/data/lessons/lesson-paths';
 import { lessonContentSchema } from '@/data/lessons/lesson-schemas';
 import { createLoadTracker } from '@/data/storage/load-tracker';
@@ -23,7 +24,7 @@ const transcriptSchema = z.object({
 });
 
 /** The searchable text of all lessons. Empty until `loadIndex`; from then on it follows every change. */
-export function createSearchIndex({ repository, loader, storage }: DataContext) {
+export function createSearchIndex({ repository, storage }: DataContext) {
   const { lessonIds$, records$, contents$ } = repository;
   /** In Library order. Opaque, so that Legend State does not compare the documents field by field. */
   const index$ = observable(ObservableHint.opaque({ documents: [] as SearchDocument[] }));
@@ -66,7 +67,7 @@ export function createSearchIndex({ repository, loader, storage }: DataContext) 
   /** A lesson whose content is missing or corrupt stays searchable by its title. */
   async function loadBatch(lessonIds: string[]): Promise<void> {
     const keys = lessonIds.map((lessonId) => getLessonKey(lessonId, 'content'));
-    const values = await storage.readValues(keys, transcriptSchema);
+    const values = await storage.readValues(keys, { ...CONTENT_FORMAT, schema: transcriptSchema });
     lessonIds.forEach((lessonId, index) => {
       const value = values[index];
       updateDocument(lessonId, !value || value instanceof AppError ? [] : value.sections);
@@ -75,7 +76,7 @@ export function createSearchIndex({ repository, loader, storage }: DataContext) 
 
   async function readTranscripts(): Promise<void> {
     observeLessons();
-    await loader.loadLibrary();
+    await repository.loadLibrary();
 
     // Sorted, so that the keys of a batch are adjacent in the store.
     const lessonIds = lessonIds$
@@ -88,7 +89,7 @@ export function createSearchIndex({ repository, loader, storage }: DataContext) 
     );
     updateIndex();
 
-    if (loader.loadStatus$.peek() === 'failed' || results.some(({ status }) => status === 'rejected')) {
+    if (repository.loadStatus$.peek() === 'failed' || results.some(({ status }) => status === 'rejected')) {
       throw new AppError('storage_read_failed', 'failed to read the records or a transcript batch');
     }
   }

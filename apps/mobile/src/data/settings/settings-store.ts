@@ -2,9 +2,9 @@ import { observable } from '@legendapp/state';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 
+import { DEFAULT_THEME } from '@/constants/themes';
 import { getErrorCode } from '@/data/errors/app-error';
 import type { Storage } from '@/data/storage/storage';
-import { DEFAULT_THEME } from '@/data/themes/themes';
 import { clampValue } from '@/lib/geometry';
 
 export const SPEECH_RATES = [0.75, 1, 1.25, 1.5] as const;
@@ -19,6 +19,8 @@ const settingsSchema = z.object({
   speechRate: z.literal(SPEECH_RATES),
   autoplaySeconds: z.int().min(MIN_AUTOPLAY_SECONDS).max(MAX_AUTOPLAY_SECONDS),
 });
+
+const SETTINGS_FORMAT = { schema: settingsSchema, upgrades: [] };
 
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -35,7 +37,7 @@ export function createSettingsStore(storage: Storage) {
 
   async function readSettings(): Promise<Settings> {
     try {
-      return (await storage.readValue(SETTINGS_KEY, settingsSchema)) ?? DEFAULT_SETTINGS;
+      return (await storage.readValue(SETTINGS_KEY, SETTINGS_FORMAT)) ?? DEFAULT_SETTINGS;
     } catch (error) {
       if (getErrorCode(error) === 'data_corrupt') return DEFAULT_SETTINGS;
       throw error;
@@ -51,7 +53,7 @@ export function createSettingsStore(storage: Storage) {
     return runExclusive(async () => {
       const storedSettings = await readSettings();
       const settings = { ...storedSettings, ...getChanges(storedSettings) };
-      await storage.writeValue(SETTINGS_KEY, settingsSchema, settings);
+      await storage.writeValue(SETTINGS_KEY, SETTINGS_FORMAT, settings);
       settings$.set(settings);
     });
   }

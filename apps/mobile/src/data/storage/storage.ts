@@ -1,9 +1,7 @@
-import type { z } from 'zod';
-
 import { AppError, type AppErrorCode } from '@/data/errors/app-error';
 import type { Services } from '@/services/services';
 
-import { parseStoredValue, serializeStoredValue } from './stored-value';
+import { parseStoredValue, serializeStoredValue, type StoredFormat } from './stored-value';
 
 function createOperationRunner(code: AppErrorCode) {
   return async <Result>(description: string, operation: () => Promise<Result>): Promise<Result> => {
@@ -20,30 +18,44 @@ export const runWrite = createOperationRunner('storage_write_failed');
 
 /** Versioned values and files. Every failure is an `AppError`. */
 export function createStorage({ keyValueStore, fileStore }: Pick<Services, 'keyValueStore' | 'fileStore'>) {
-  /** Returns, per key, the value, `null` if it is missing, or the `AppError` that makes it unreadable. */
-  async function readValues<Value>(keys: string[], schema: z.ZodType<Value>) {
+  /**
+   * Returns, per key, the value, `null` if it is missing, or the `AppError` that makes it unreadable.
+   * A text in `pendingTexts` takes precedence over the stored text of its key.
+   */
+  async function readValues<Value>(
+    keys: string[],
+    format: StoredFormat<Value>,
+    pendingTexts?: Record<string, string>,
+  ) {
     const texts = await runRead(`read keyCount=${keys.length}`, () => keyValueStore.readValues(keys));
     return keys.map((key, index) => {
-      const text = texts[index] ?? null;
-      return text === null ? null : parseStoredValue(key, text, schema);
+      const text = pendingTexts?.[key] ?? texts[index] ?? null;
+      return text === null ? null : parseStoredValue(key, text, format);
     });
   }
 
-  async function readValue<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | null> {
-    const [value = null] = await readValues([key], schema);
+  async function readValue<Value>(
+    key: string,
+    format: StoredFormat<Value>,
+    pendingTexts?: Record<string, string>,
+  ): Promise<Value | null> {
+    const [value = null] = await readValues([key], format, pendingTexts);
     if (value instanceof AppError) throw value;
     return value;
   }
 
-  /** Validates first: a value that fails `schema` could never be read back. */
-  async function writeValue<Value>(key: string, schema: z.ZodType<Value>, value: Value): Promise<void> {
-    const text = serializeStoredValue(schema.parse(value));
-    await runWrite(`write key=${key}`, () => keyValueStore.writeValue(key, text));
+  function writeText(key: string, text: string): Promise<void> {
+    return runWrite(`write key=${key}`, () => keyValueStore.writeValue(key, text));
+  }
+
+  async function writeValue<Value>(key: string, format: StoredFormat<Value>, value: Value): Promise<void> {
+    await writeText(key, serializeStoredValue(format, value));
   }
 
   return {
     readValues,
     readValue,
+    writeText,
     writeValue,
     listKeys: () => runRead('list keys', () => keyValueStore.listKeys()),
     deleteKeys: (keys: string[]) =>

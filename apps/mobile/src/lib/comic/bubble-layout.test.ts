@@ -1,4 +1,4 @@
-import { getTheme } from '@/data/themes/themes';
+import { getTheme } from '@/constants/themes';
 
 import { getBubbleLayouts, getBubbleLeft, getBubbleTail } from './bubble-layout';
 import { getPanelFrame } from './panel-frame';

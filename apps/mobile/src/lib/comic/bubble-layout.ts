@@ -1,5 +1,4 @@
-import type { Panel } from '@/data/lessons/lesson-schemas';
-import type { Theme } from '@/data/themes/themes';
+import type { Theme } from '@/constants/themes';
 
 import { type BubbleTail, getOuterTail, getSpeakerTail, TAIL_LENGTH } from './bubble-tail';
 import type { PanelFrame } from './panel-frame';
@@ -36,7 +35,7 @@ interface BubbleOptions {
 
 /** Returns the bubbles that precede and follow the art, in reading order. */
 export function getBubbleLayouts(
-  bubbles: Panel['bubbles'],
+  bubbles: { speaker: string; text: string }[],
   { imageSize }: PanelFrame,
   { characters, hasArt }: BubbleOptions,
 ): { topBubbles: BubbleLayout[]; bottomBubbles: BubbleLayout[] } {

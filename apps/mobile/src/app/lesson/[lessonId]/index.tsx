@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { LessonBoundary } from '@/components/lesson/lesson-boundary';
-import { LessonViewer } from '@/components/lesson/lesson-viewer';
-import { LessonActions } from '@/components/library/lesson-actions';
 import { useReportActions } from '@/components/lesson/use-report-actions';
+import { LessonActions } from '@/components/library/lesson-actions';
+import { LessonViewer } from '@/components/viewer/lesson-viewer';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 export default function LessonScreen() {

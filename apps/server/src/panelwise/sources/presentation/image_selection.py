@@ -91,7 +91,7 @@ class _ImageSelection:
         try:
             image = encode_image(self._archive.read(candidate.member))
         except Exception:
-            # Vector, damaged and oversized images raise many types, and none may fail the presentation.
+            # Vector, damaged and oversized images raise many types, and none is fatal.
             return False
         self.images_by_slide[candidate.slide_index].append(image)
         self.selected_keys.add(candidate.content_key)

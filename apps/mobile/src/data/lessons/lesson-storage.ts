@@ -1,0 +1,186 @@
+import { z } from 'zod';
+
+import { AppError } from '@/data/errors/app-error';
+import type { Storage } from '@/data/storage/storage';
+import { serializeStoredValue } from '@/data/storage/stored-value';
+
+import type { Deck } from './deck-schemas';
+import { CONTENT_FORMAT, DECK_FORMAT, RECORD_FORMAT } from './lesson-formats';
+import {
+  findLessonIds,
+  getLessonDirectory,
+  getLessonFilePath,
+  getLessonKey,
+  IMAGE_EXTENSION,
+  listLessonKeys,
+} from './lesson-paths';
+import {
+  createEmptyContent,
+  hasContent,
+  type LessonContent,
+  type LessonRecord,
+  type Panel,
+} from './lesson-schemas';
+import type { LessonValues } from './lesson-summary';
+
+const TOMBSTONE_KEY_PREFIX = 'tombstone:';
+
+/** The IDs of the lessons that launch deletes. */
+const TOMBSTONE_FORMAT = { schema: z.array(z.string()), upgrades: [] };
+/** The serialized values of a committed update, by key; `null` while its images are being written. */
+const JOURNAL_FORMAT = { schema: z.record(z.string(), z.string()).nullable(), upgrades: [] };
+
+/** The record is last, because launch lists a lesson by its record. */
+export function serializeLesson({ record, content, deck }: LessonValues): Record<string, string> {
+  return {
+    ...(content && { [getLessonKey(record.id, 'content')]: serializeStoredValue(CONTENT_FORMAT, content) }),
+    ...(deck && { [getLessonKey(record.id, 'cards')]: serializeStoredValue(DECK_FORMAT, deck) }),
+    [getLessonKey(record.id, 'record')]: serializeStoredValue(RECORD_FORMAT, record),
+  };
+}
+
+/** The order of reads and writes that keeps a lesson whole after a kill. Only the repository calls it. */
+export function createLessonStorage(storage: Storage) {
+  /** By lesson ID, the journals that are committed but not yet applied, as on a full disk. */
+  const journals = new Map<string, Record<string, string>>();
+
+  async function writeTexts(textsByKey: Record<string, string>): Promise<void> {
+    for (const [key, text] of Object.entries(textsByKey)) await storage.writeText(key, text);
+  }
+
+  async function applyJournal(lessonId: string): Promise<void> {
+    await writeTexts(journals.get(lessonId) ?? {});
+    journals.delete(lessonId);
+  }
+
+  /** Deletes finished sources and, if `content` is given, replaced or partially written images. */
+  async function deleteUnreferencedFiles({ record, content }: LessonValues): Promise<void> {
+    const imageNames = content?.panels.flatMap((panel) => panel.imageName ?? []) ?? [];
+    const paths = [...record.sourceFileNames, ...imageNames].map((name) =>
+      getLessonFilePath(record.id, name),
+    );
+    for (const { path } of await storage.listFiles(getLessonDirectory(record.id))) {
+      const isReferenced = paths.includes(path) || (!content && path.endsWith(IMAGE_EXTENSION));
+      if (!isReferenced) await storage.deletePath(path);
+    }
+  }
+
+  /** The journal write commits the update. Until then, a failure changes nothing. */
+  async function writeUpdate(
+    values: LessonValues,
+    images: Record<string, Uint8Array>,
+    onCommit: () => void,
+  ): Promise<void> {
+    const lessonId = values.record.id;
+    const journalKey = getLessonKey(lessonId, 'dirty');
+    const textsByKey = serializeLesson(values);
+    await applyJournal(lessonId);
+    for (const [imageName, bytes] of Object.entries(images)) {
+      await storage.writeValue(journalKey, JOURNAL_FORMAT, null);
+      await storage.writeBytes(getLessonFilePath(lessonId, imageName), bytes);
+    }
+    await storage.writeValue(journalKey, JOURNAL_FORMAT, textsByKey);
+    journals.set(lessonId, textsByKey);
+    onCommit();
+
+    try {
+      await applyJournal(lessonId);
+      await deleteUnreferencedFiles(values);
+      await storage.deleteKeys([journalKey]);
+    } catch {
+      // The update is saved in the journal. The next update or launch applies it.
+    }
+  }
+
+  async function writeNewLesson(values: LessonValues, writeFiles: () => Promise<void>): Promise<void> {
+    const lessonId = values.record.id;
+    try {
+      await storage.writeValue(`${TOMBSTONE_KEY_PREFIX}${lessonId}`, TOMBSTONE_FORMAT, [lessonId]);
+      await writeFiles();
+      await writeTexts(serializeLesson(values));
+      await storage.deleteKeys([`${TOMBSTONE_KEY_PREFIX}${lessonId}`]);
+    } catch (error) {
+      await deleteLessons([lessonId]);
+      throw error;
+    }
+  }
+
+  async function deleteLessons(
+    lessonIds: string[],
+    onCommit?: () => void,
+    moveFiles?: () => Promise<void>,
+  ): Promise<void> {
+    const tombstoneKey = `${TOMBSTONE_KEY_PREFIX}${lessonIds[0] ?? ''}`;
+    const writeTombstone = () => storage.writeValue(tombstoneKey, TOMBSTONE_FORMAT, lessonIds);
+    const deleteFiles = async () => {
+      await moveFiles?.();
+      await Promise.all(lessonIds.map(getLessonDirectory).map(storage.deletePath));
+    };
+    const deleteKeys = () => storage.deleteKeys(lessonIds.flatMap(listLessonKeys));
+
+    try {
+      await writeTombstone();
+    } catch {
+      // On a full disk, deleting the files can make room for the tombstone. If not, it is omitted.
+      await deleteFiles();
+      await writeTombstone().catch(deleteKeys);
+    }
+    for (const lessonId of lessonIds) journals.delete(lessonId);
+    onCommit?.();
+
+    await deleteFiles();
+    await deleteKeys();
+    await storage.deleteKeys([tombstoneKey]);
+  }
+
+  /** Completes the deletions and updates of the previous process, then reads every record. */
+  async function readLibrary() {
+    const keys = await storage.listKeys();
+    const tombstoneKeys = keys.filter((key) => key.startsWith(TOMBSTONE_KEY_PREFIX));
+    const tombstones = await storage.readValues(tombstoneKeys, TOMBSTONE_FORMAT);
+    const deletions = tombstones.filter((tombstone) => Array.isArray(tombstone));
+    const deletedIds = new Set(deletions.flat());
+    const lessonIds = findLessonIds(keys, 'record').filter((lessonId) => !deletedIds.has(lessonId));
+    const dirtyIds = findLessonIds(keys, 'dirty').filter((lessonId) => !deletedIds.has(lessonId));
+
+    for (const lessonId of dirtyIds) {
+      const [journal] = await storage.readValues([getLessonKey(lessonId, 'dirty')], JOURNAL_FORMAT);
+      if (journal && !(journal instanceof AppError)) journals.set(lessonId, journal);
+    }
+    // A failed step keeps its marker for the next launch, and must not block the other lessons.
+    await Promise.allSettled([...deletions.map((ids) => deleteLessons(ids)), ...dirtyIds.map(applyJournal)]);
+
+    const recordKeys = lessonIds.map((lessonId) => getLessonKey(lessonId, 'record'));
+    const records = await storage.readValues(
+      recordKeys,
+      RECORD_FORMAT,
+      Object.assign({}, ...journals.values()),
+    );
+    return { lessonIds, dirtyIds, records };
+  }
+
+  function readDeck(lessonId: string): Promise<Deck | null> {
+    return storage.readValue(getLessonKey(lessonId, 'cards'), DECK_FORMAT, journals.get(lessonId));
+  }
+
+  /** A panel whose image file is missing is `failed`. */
+  async function readContent(record: LessonRecord): Promise<LessonContent> {
+    const [content, files] = await Promise.all([
+      storage.readValue(getLessonKey(record.id, 'content'), CONTENT_FORMAT, journals.get(record.id)),
+      storage.listFiles(getLessonDirectory(record.id)),
+    ]);
+    if (!content) {
+      if (hasContent(record)) throw new AppError('data_corrupt', `no content for lessonId=${record.id}`);
+      return createEmptyContent();
+    }
+    const paths = files.filter((file) => file.sizeBytes > 0).map((file) => file.path);
+    const panels = content.panels.map((panel): Panel => {
+      if (panel.imageName === null) return panel;
+      const hasImage = paths.includes(getLessonFilePath(record.id, panel.imageName));
+      return { ...panel, imageStatus: hasImage ? 'done' : 'failed' };
+    });
+    return { ...content, panels };
+  }
+
+  return { readLibrary, readContent, readDeck, writeNewLesson, writeUpdate, deleteLessons };
+}

@@ -1,0 +1,79 @@
+import type { DataContext } from '@/data/context/data-context';
+import type { DraftStore } from '@/data/draft/draft-store';
+import {
+  applyPanelText,
+  applySectionText,
+  type PanelText,
+  type SectionText,
+  updatePanel,
+} from '@/data/lessons/content-edits';
+import { getLessonFilePath } from '@/data/lessons/lesson-paths';
+import { runWrite } from '@/data/storage/storage';
+import type { Services } from '@/services/services';
+
+import { createProblemReporter } from './problem-report';
+import { measureStorageUsage } from './storage-usage';
+
+/** The lesson state and operations that screens use. */
+export function createLessonLibrary(context: DataContext, services: Services, draft: DraftStore) {
+  const { repository } = context;
+  const { updateLesson, updateRecord, updateContent } = repository;
+
+  /** The last export can be a copy of a deleted lesson. */
+  const deleteExport = () => runWrite('clear the export cache', () => services.sharing.clearCache());
+
+  async function deleteLesson(lessonId: string): Promise<void> {
+    await repository.deleteLesson(lessonId);
+    await deleteExport();
+  }
+
+  async function deleteAllLessons(): Promise<void> {
+    await repository.deleteAllLessons();
+    await draft.removeFile();
+    await deleteExport();
+  }
+
+  /** `lastPanelIndex` is `null` when the learner reached the end. */
+  function saveReadingPosition(lessonId: string, lastPanelIndex: number | null): Promise<void> {
+    const lastReadAt = new Date().toISOString();
+    return updateLesson(lessonId, ({ finishedAt }) => ({
+      record: {
+        lastPanelIndex,
+        lastReadAt,
+        finishedAt: finishedAt ?? (lastPanelIndex === null ? lastReadAt : null),
+      },
+    }));
+  }
+
+  return {
+    lessonIds$: repository.lessonIds$,
+    records$: repository.records$,
+    contents$: repository.contents$,
+    unreadableLessons$: repository.unreadableLessons$,
+    loadStatus$: repository.loadStatus$,
+    loadLibrary: repository.loadLibrary,
+    loadContent: repository.loadContent,
+    deleteLesson,
+    deleteAllLessons,
+    saveReadingPosition,
+    getReadingPosition: (lessonId: string) => repository.records$.peek()[lessonId]?.lastPanelIndex ?? 0,
+    getImageUri: (lessonId: string, imageName: string) =>
+      services.fileStore.getUri(getLessonFilePath(lessonId, imageName)),
+    measureStorageUsage: (signal: AbortSignal) => measureStorageUsage(context, signal),
+    reportProblem: createProblemReporter(services, repository),
+
+    renameLesson: (lessonId: string, title: string) =>
+      updateRecord(lessonId, { title: title.trim(), isRenamed: true }),
+
+    editSummary: (lessonId: string, summary: string) =>
+      updateContent(lessonId, (content) => ({ ...content, summary: summary.trim() })),
+
+    editPanel: (lessonId: string, panelId: string, text: PanelText) =>
+      updateContent(lessonId, (content) =>
+        updatePanel(content, panelId, (panel) => applyPanelText(panel, text)),
+      ),
+
+    editSection: (lessonId: string, sectionId: string, text: SectionText) =>
+      updateContent(lessonId, (content) => applySectionText(content, sectionId, text)),
+  };
+}
