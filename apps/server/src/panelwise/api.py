@@ -12,8 +12,16 @@ from panelwise.images.router import router as images_router
 from panelwise.lessons.router import router as lessons_router
 from panelwise.progress.router import router as progress_router
 from panelwise.request_log import RequestLogMiddleware
+from panelwise.sources.router import router as sources_router
 
-ROUTERS = (lessons_router, images_router, flashcards_router, progress_router, health_router)
+ROUTERS = (
+    lessons_router,
+    sources_router,
+    images_router,
+    flashcards_router,
+    progress_router,
+    health_router,
+)
 
 
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:

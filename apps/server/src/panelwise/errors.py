@@ -11,6 +11,7 @@ class ErrorCode(StrEnum):
     PASSWORD_PROTECTED = "password_protected"
     TOO_MANY_PAGES = "too_many_pages"
     UNREADABLE_FILE = "unreadable_file"
+    LEGACY_FORMAT = "legacy_format"
     INVALID_REQUEST = "invalid_request"
     SOURCE_TOO_LARGE = "source_too_large"
     RATE_LIMITED = "rate_limited"
@@ -52,6 +53,11 @@ class TooManyPagesError(PanelwiseError):
 
 class UnreadableFileError(PanelwiseError):
     code = ErrorCode.UNREADABLE_FILE
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
+
+
+class LegacyFormatError(PanelwiseError):
+    code = ErrorCode.LEGACY_FORMAT
     status_code = HTTPStatus.UNPROCESSABLE_ENTITY
 
 

@@ -19,7 +19,7 @@ def create_compound_file(stream_name):
 REFUSED_FILES = {
     "no bytes": (b"", "empty_source"),
     "encrypted PPTX": (create_compound_file("EncryptedPackage"), "password_protected"),
-    "renamed PPT": (create_compound_file("PowerPoint Document"), "unreadable_file"),
+    "renamed PPT": (create_compound_file("PowerPoint Document"), "legacy_format"),
     "renamed Keynote file": (write_members({"Index/Document.iwa": b"\0"}), "unreadable_file"),
     "only a PDF header": (b"%PDF-1.7\n", "unreadable_file"),
 }

@@ -42,6 +42,12 @@ const ERROR_DESCRIPTIONS: Record<AppErrorCode, ErrorDescription> = {
     advice: 'It may be damaged. Download it again, or save it again as PDF or PPTX.',
     isRetryable: false,
   },
+  legacy_format: {
+    label: 'Old file format',
+    message: 'This file is in an old Word or PowerPoint format',
+    advice: 'Open it and save it as DOCX, PPTX or PDF, then choose that copy.',
+    isRetryable: false,
+  },
   source_too_large: {
     label: 'Too much material',
     message: 'This is too much material for one lesson',

@@ -2,7 +2,7 @@
 
 from typing import Literal
 
-from panelwise.errors import PasswordProtectedError, UnreadableFileError
+from panelwise.errors import LegacyFormatError, PasswordProtectedError, UnreadableFileError
 
 PDF_SIGNATURE = b"%PDF-"
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -17,7 +17,7 @@ def detect_file_format(data: bytes) -> Literal["pdf", "pptx"]:
     if data.startswith(COMPOUND_FILE_SIGNATURE):
         if ENCRYPTED_STREAM_NAME in data:
             raise PasswordProtectedError("The file is an encrypted Office document")
-        raise UnreadableFileError("The file is a binary Office document, such as PPT, not a PPTX")
+        raise LegacyFormatError("The file is a binary Office document, such as DOC or PPT")
     # Download scripts and mail gateways leave bytes before the PDF header.
     if PDF_SIGNATURE in data:
         return "pdf"

@@ -12,10 +12,11 @@ from panelwise.sources.file_format import PDF_SIGNATURE, detect_file_format
 from panelwise.sources.limits import MAX_FILE_BYTES, MAX_PARSE_SECONDS
 from panelwise.sources.material import SourceMaterial, SourcePage
 from panelwise.sources.parser_pool import ParserPool
-from panelwise.sources.pdf import count_pdf_pages, extract_pdf_pages
+from panelwise.sources.pdf.outline import read_outline
+from panelwise.sources.pdf.pages import count_pdf_pages, extract_pdf_pages
 from panelwise.sources.presentation.archive import validate_uncompressed_size
 from panelwise.sources.presentation.reader import read_presentation
-from panelwise.sources.schemas import FileSource, Source
+from panelwise.sources.schemas import FileSource, ImagesSource, PdfOutlineResponse, Source
 
 # The model reads the PDF itself, so its text is not worth a long wait.
 MAX_PDF_EXTRACTION_SECONDS = 5
@@ -28,10 +29,17 @@ _extraction_pool = ParserPool(process_count=2)
 async def read_source(source: Source) -> SourceMaterial:
     if isinstance(source, FileSource):
         return await _read_file(_decode_file(source.data_base64))
+    if isinstance(source, ImagesSource):
+        raise UnreadableFileError("source.type=images has no reader")
     material = SourceMaterial(kind=source.type, pages=(SourcePage(_normalize_text(source.text)),))
     if material.character_count == 0:
         raise EmptySourceError("source.text is blank")
     return material
+
+
+async def read_pdf_outline(data_base64: str) -> PdfOutlineResponse:
+    data = _decode_file(data_base64)
+    return await _extraction_pool.run_parser(read_outline, data, MAX_PARSE_SECONDS)
 
 
 def _normalize_text(text: str) -> str:
