@@ -28,6 +28,8 @@ export async function createBrowserServices(
     speechEngine: browserSpeechEngine,
     systemMonitor: browserSystemMonitor,
     sharing: browserSharing,
+    // The service worker serves images from IndexedDB, without a cache.
+    clearImageCache: () => Promise.resolve(),
     createUuid: () => crypto.randomUUID(),
   };
 }

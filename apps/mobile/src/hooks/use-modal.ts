@@ -9,6 +9,8 @@ export interface ModalController {
   phase: 'open' | 'closing' | 'closed';
   /** Plays the exit animation and removes the native modal, then calls `onClose` and `afterDismiss`. */
   dismiss: (afterDismiss?: () => void) => void;
+  /** The native Modal's `onShow` prop. */
+  onNativeShow?: () => void;
   /** The native Modal's `onDismiss` prop. */
   onNativeDismiss?: () => void;
 }
@@ -16,8 +18,9 @@ export interface ModalController {
 /**
  * Controls a Sheet or Dialog that is open while it is mounted; `onClose` must unmount it.
  * iOS cannot present a modal or share sheet during a dismissal, so callbacks run only after it.
+ * Focus a field in `onShow`: Android opens no keyboard for `autoFocus` in a window that is not yet shown.
  */
-export function useModal(onClose: () => void): ModalController {
+export function useModal(onClose: () => void, onShow?: () => void): ModalController {
   const [phase, setPhase] = useState<ModalController['phase']>('open');
   const pendingCallback = useRef<() => void>(undefined);
 
@@ -44,5 +47,10 @@ export function useModal(onClose: () => void): ModalController {
     return () => clearTimeout(timeoutId);
   }, [phase]);
 
-  return { phase, dismiss, onNativeDismiss: HAS_NATIVE_DISMISS_EVENT ? handleDismissed : undefined };
+  return {
+    phase,
+    dismiss,
+    onNativeShow: onShow,
+    onNativeDismiss: HAS_NATIVE_DISMISS_EVENT ? handleDismissed : undefined,
+  };
 }

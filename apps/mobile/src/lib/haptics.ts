@@ -1,6 +1,12 @@
 import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
 
-const HAPTIC_EFFECTS = {
+type HapticEffect = 'selection' | 'light' | 'medium' | 'success' | 'error';
+
+/** `Confirm` and `Reject` fail below this Android API level. */
+const MIN_OUTCOME_API_LEVEL = 30;
+
+const IOS_EFFECTS: Record<HapticEffect, () => Promise<void>> = {
   selection: () => Haptics.selectionAsync(),
   light: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light),
   medium: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
@@ -8,6 +14,21 @@ const HAPTIC_EFFECTS = {
   error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };
 
-export function playHaptic(effect: keyof typeof HAPTIC_EFFECTS): void {
-  void HAPTIC_EFFECTS[effect]();
+function getAndroidEffect(effect: HapticEffect, apiLevel: number): Haptics.AndroidHaptics {
+  const { Clock_Tick, Context_Click, Long_Press, Confirm, Reject } = Haptics.AndroidHaptics;
+  const hasOutcomeEffects = apiLevel >= MIN_OUTCOME_API_LEVEL;
+  return {
+    selection: Clock_Tick,
+    light: Context_Click,
+    medium: Long_Press,
+    success: hasOutcomeEffects ? Confirm : Context_Click,
+    error: hasOutcomeEffects ? Reject : Long_Press,
+  }[effect];
+}
+
+export function playHaptic(effect: HapticEffect): void {
+  // On Android, the iOS calls run the vibration motor and ignore the phone's touch feedback setting.
+  if (Platform.OS === 'android')
+    void Haptics.performAndroidHapticsAsync(getAndroidEffect(effect, Platform.Version));
+  else void IOS_EFFECTS[effect]();
 }

@@ -19,5 +19,7 @@ export interface Services {
   speechEngine: SpeechEngine;
   systemMonitor: SystemMonitor;
   sharing: Sharing;
+  /** Deletes the copies of displayed images that the image component keeps on disk. */
+  clearImageCache: () => Promise<unknown>;
   createUuid: () => string;
 }

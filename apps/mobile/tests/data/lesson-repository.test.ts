@@ -78,3 +78,11 @@ it('keeps the files of a lesson that is generated during Delete all', async () =
 
   expect(app.disk.files.size).toBe(12);
 });
+
+it('clears the image cache with Delete all', async () => {
+  const app = await launchApp();
+
+  await app.data.lessons.deleteAllLessons();
+
+  expect(app.services.clearImageCache).toHaveBeenCalledTimes(1);
+});

@@ -71,6 +71,7 @@ export function createFakeServices(disk: FakeDisk, supportEmail: string | null) 
     speechEngine: createFakeSpeechEngine(),
     systemMonitor: createFakeSystemMonitor(),
     sharing: createFakeSharing(),
+    clearImageCache: jest.fn().mockResolvedValue(true),
     createUuid: () => randomUUID(),
   } satisfies Services;
 }

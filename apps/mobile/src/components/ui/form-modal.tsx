@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, type TextInputInstance, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { describeError } from '@/data/errors/error-descriptions';
@@ -60,7 +60,8 @@ export function FormModal<Name extends string>({
   onSave,
   onClose,
 }: FormModalProps<Name>) {
-  const modal = useModal(onClose);
+  const inputRef = useRef<TextInputInstance>(null);
+  const modal = useModal(onClose, () => inputRef.current?.focus());
   const [editedValues, setEditedValues] = useState<Record<string, string>>({});
   const [isSaving, setIsSaving] = useState(false);
   const [saveError, setSaveError] = useState<unknown>(null);
@@ -130,7 +131,7 @@ export function FormModal<Name extends string>({
             !fieldProps.isOptional && editedValues[name]?.trim() === '' ? 'This can’t be empty.' : undefined
           }
           minHeight={fieldProps.multiline ? getMultilineMinHeight(initialValue) : undefined}
-          autoFocus={fields.length === 1}
+          ref={fields.length === 1 ? inputRef : undefined}
           enterKeyHint={fieldProps.multiline ? undefined : 'done'}
           onChangeText={(value) => setEditedValues((current) => ({ ...current, [name]: value }))}
           onSubmitEditing={fieldProps.multiline ? undefined : () => void saveValues()}

@@ -48,6 +48,7 @@ export function ModalFrame({
       aria-label={label}
       visible={modal.phase !== 'closed'}
       onRequestClose={requestClose}
+      onShow={modal.onNativeShow}
       onDismiss={modal.onNativeDismiss}
     >
       {/* On Android a Modal is a separate window, outside the app's gesture root. */}

@@ -19,18 +19,21 @@ export function createLessonLibrary(context: DataContext, services: Services, dr
   const { repository } = context;
   const { updateLesson, updateRecord, updateContent } = repository;
 
-  /** The last export can be a copy of a deleted lesson. */
-  const deleteExport = () => runWrite('clear the export cache', () => services.sharing.clearCache());
+  /** The last export and the image cache can hold copies of a deleted lesson. */
+  const clearCaches = () =>
+    runWrite('clear the caches', () =>
+      Promise.all([services.sharing.clearCache(), services.clearImageCache()]),
+    );
 
   async function deleteLesson(lessonId: string): Promise<void> {
     await repository.deleteLesson(lessonId);
-    await deleteExport();
+    await clearCaches();
   }
 
   async function deleteAllLessons(): Promise<void> {
     await repository.deleteAllLessons();
     await draft.removeFile();
-    await deleteExport();
+    await clearCaches();
   }
 
   /** `lastPanelIndex` is `null` when the learner reached the end. */

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { Image } from 'expo-image';
 
 import type { Services } from '../services';
 import { deviceAssetStore } from './device-asset-store';
@@ -21,6 +22,7 @@ export function createDeviceServices(settings: Pick<Services, 'apiUrl' | 'suppor
     speechEngine: createDeviceSpeechEngine(),
     systemMonitor: deviceSystemMonitor,
     sharing: deviceSharing,
+    clearImageCache: () => Image.clearDiskCache(),
     createUuid: randomUUID,
   };
 }
