@@ -2,9 +2,9 @@
 
 import logging
 import os
+import signal
 import time
-from functools import cache
-from pathlib import Path
+from contextlib import suppress
 
 
 def get_process_id(_data):
@@ -16,9 +16,10 @@ def sleep_for_seconds(data):
     return os.getpid()
 
 
-def write_process_id_and_block(path):
-    Path(path.decode()).write_text(str(os.getpid()))
-    time.sleep(600)
+def compute_and_ignore_errors(_data):
+    while True:
+        with suppress(Exception):
+            sum(range(100_000))
 
 
 def allocate_mebibytes(data):
@@ -33,21 +34,5 @@ def is_logging_enabled(_data):
     return logging.getLogger("pypdf").isEnabledFor(logging.CRITICAL)
 
 
-def exit_process(_data):
-    os._exit(1)
-
-
-@cache
-def load_parser(delay_seconds):
-    time.sleep(delay_seconds)
-    return len
-
-
-class SlowLoadingParser:
-    """Unpickles as `len`, after a delay the first time in each process, as a slow import does."""
-
-    def __init__(self, delay_seconds):
-        self._delay_seconds = delay_seconds
-
-    def __reduce__(self):
-        return load_parser, (self._delay_seconds,)
+def kill_process(_data):
+    os.kill(os.getpid(), signal.SIGKILL)

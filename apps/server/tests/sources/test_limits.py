@@ -116,7 +116,7 @@ async def test_reads_a_presentation_with_60_mebibytes_of_freeform_outlines(clien
 async def test_refuses_a_presentation_that_exceeds_the_parse_timeout(
     client, mock_openai, monkeypatch
 ):
-    monkeypatch.setattr(service, "MAX_PARSE_SECONDS", 0)
+    monkeypatch.setattr(service, "MAX_PARSE_SECONDS", 0.001)
 
     response = await post_lesson(client, source=load_file_source("forces.pptx"))
 
