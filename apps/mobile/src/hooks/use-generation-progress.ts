@@ -1,8 +1,11 @@
 import { useSyncExternalStore } from 'react';
 
+import { type GenerationState, getGenerationState } from '@/data/generation/generation-state';
 import type { EventStore, JobProgress, PanelActivity } from '@/data/generation/progress-tracker';
 
 import { useAppData } from './use-app-data';
+import { useIsOnline } from './use-is-online';
+import { useLessonRecord } from './use-lesson';
 
 function useEventValue<Value>(store: EventStore<Value>, id: string): Value | null {
   return useSyncExternalStore(
@@ -14,6 +17,14 @@ function useEventValue<Value>(store: EventStore<Value>, id: string): Value | nul
 /** Returns `null` while the lesson has no running job. */
 export function useJobProgress(lessonId: string): JobProgress | null {
   return useEventValue(useAppData().generator.progress.jobs, lessonId);
+}
+
+/** Returns `null` for a deleted lesson. */
+export function useGenerationState(lessonId: string): GenerationState | null {
+  const record = useLessonRecord(lessonId);
+  const job = useJobProgress(lessonId);
+  const isOnline = useIsOnline();
+  return record ? getGenerationState(record, job, isOnline) : null;
 }
 
 /** Returns `null` while no job or redraw has requested the panel. */

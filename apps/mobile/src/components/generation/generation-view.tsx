@@ -57,7 +57,7 @@ export function GenerationView({ state, isDiscarding, onDiscard }: GenerationVie
   }, [record.id, router, shouldOpenLesson]);
 
   function cancelJob(): void {
-    if (!state.isFirstRun) void generator.stopLesson(record.id);
+    if (!state.isDiscardable) void generator.stopLesson(record.id);
     else if (hasContent(record) || hasDraftInput(draft.draft$.peek())) setIsConfirming(true);
     else onDiscard();
   }

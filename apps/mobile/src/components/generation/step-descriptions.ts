@@ -45,7 +45,7 @@ export function describeSteps(state: GenerationState, sectionCount: number): Ste
     if (phase === 'ready' || step < state.step) {
       return { label, status: 'done', detail: describeResult(step, sectionCount, record.panelCount) };
     }
-    if (step > state.step) return { label, status: 'pending' };
+    if (step > state.step || phase === 'at_risk') return { label, status: 'pending' };
     if (phase === 'running') return { label, status: phase, ...describeProgress(state) };
     return { label, status: phase, detail: STEP_STATUS_LABELS[phase] };
   });

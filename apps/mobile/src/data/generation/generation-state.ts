@@ -1,20 +1,29 @@
-import { hasContent, type LessonRecord } from '@/data/lessons/lesson-schemas';
+import { hasContent, type LessonRecord, PROGRESS_STEPS } from '@/data/lessons/lesson-schemas';
 
 import type { JobProgress } from './progress-tracker';
 
-/** A lesson's stored record, combined with its running job and the connection. */
 export interface GenerationState extends JobProgress {
   record: LessonRecord;
-  phase: 'running' | 'paused' | 'interrupted' | 'failed' | 'ready';
+  /** The status that every screen displays. */
+  phase: 'running' | 'paused' | 'interrupted' | 'failed' | 'at_risk' | 'ready';
 }
 
-function getPhase({ status }: LessonRecord, hasJob: boolean, isOnline: boolean): GenerationState['phase'] {
+function getPhase(record: LessonRecord, hasJob: boolean, isOnline: boolean): GenerationState['phase'] {
+  const { status, errorCode } = record;
   if (status === 'ready') return 'ready';
   // A Retry or Resume has a job before its status is stored.
   if (hasJob || status === 'generating') return isOnline ? 'running' : 'paused';
-  return status === 'failed' ? 'failed' : 'interrupted';
+  return errorCode === 'learner_at_risk' ? 'at_risk' : status;
 }
 
+/** The first unfinished step. `requestStep` applies until a panel is saved. */
+export function getCurrentStep(record: LessonRecord, requestStep: number): number {
+  if (record.status === 'ready') return PROGRESS_STEPS.complete;
+  if (record.isContentComplete) return PROGRESS_STEPS.drawing;
+  return hasContent(record) ? PROGRESS_STEPS.writing : requestStep;
+}
+
+/** Combines a lesson's stored record with its running job and the connection. */
 export function getGenerationState(
   record: LessonRecord,
   job: JobProgress | null,
@@ -23,10 +32,10 @@ export function getGenerationState(
   return {
     record,
     phase: getPhase(record, job !== null, isOnline),
-    // Once the content is saved, the record advances before the job does.
-    step: job && !hasContent(record) ? job.step : record.progressStep,
+    step: getCurrentStep(record, job?.step ?? record.progressStep),
     uploadFraction: job?.uploadFraction ?? 0,
-    isFirstRun: job?.isFirstRun ?? false,
+    retryCode: job?.retryCode ?? null,
+    isDiscardable: job?.isDiscardable ?? !hasContent(record),
   };
 }
 

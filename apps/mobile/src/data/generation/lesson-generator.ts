@@ -55,7 +55,12 @@ export function createLessonGenerator(context: DataContext) {
 
   async function runJob(lessonId: string, isFirstRun: boolean, signal: AbortSignal): Promise<void> {
     const step = hasContent(repository.getRecord(lessonId)) ? PROGRESS_STEPS.drawing : PROGRESS_STEPS.reading;
-    progress.jobs.setValue(lessonId, { step, uploadFraction: 0, isFirstRun });
+    progress.jobs.setValue(lessonId, {
+      step,
+      uploadFraction: 0,
+      retryCode: null,
+      isDiscardable: step === PROGRESS_STEPS.reading,
+    });
     try {
       const savedContent = isFirstRun ? null : await reopenLesson(lessonId, step);
       const content = savedContent ?? (await generateContent(lessonId, signal));

@@ -1,12 +1,16 @@
 import { EventEmitter } from 'eventemitter3';
 
+import type { AppErrorCode } from '@/data/errors/app-error';
+
 /** The state of a running generation job. It is never stored. */
 export interface JobProgress {
-  /** One of `PROGRESS_STEPS`. */
+  /** The step of the content request, as one of `PROGRESS_STEPS`. */
   step: number;
   uploadFraction: number;
-  /** False for Retry and Resume, whose lesson Cancel keeps. */
-  isFirstRun: boolean;
+  /** The error that the content request is being retried for, until a new part arrives. */
+  retryCode: AppErrorCode | null;
+  /** False if a panel was saved before the job began. Cancel then only stops the job. */
+  isDiscardable: boolean;
 }
 
 export type PanelActivity = 'queued' | 'drawing';

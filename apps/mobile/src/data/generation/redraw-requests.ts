@@ -12,15 +12,16 @@ export function createRedrawRequests({ repository, tasks }: DataContext, { drawP
     return instructions.get(panelId) ?? '';
   }
 
-  /** Rejects if the image fails; the panel then keeps its previous image. */
-  function redrawPanel(panel: Panel, instruction = getRedrawInstruction(panel.id)): Promise<void> {
-    return tasks.runTask(panel.lessonId, `redraw:${panel.id}`, async (signal) => {
+  /** Resolves with `false` after `cancelRedraw`. Rejects if the image fails, which keeps the previous one. */
+  async function redrawPanel(panel: Panel, instruction = getRedrawInstruction(panel.id)): Promise<boolean> {
+    await tasks.runTask(panel.lessonId, `redraw:${panel.id}`, async (signal) => {
       instructions.set(panel.id, instruction);
       const redrawInstruction = instruction.trim() || undefined;
       const errors = await drawPanels([panel], { signal, redrawInstruction });
       if (errors.length > 0) throw errors[0];
       instructions.delete(panel.id);
     });
+    return !instructions.has(panel.id);
   }
 
   /** Tries every failed panel, then rejects with the first error, if any. */
@@ -33,5 +34,10 @@ export function createRedrawRequests({ repository, tasks }: DataContext, { drawP
     });
   }
 
-  return { getRedrawInstruction, redrawPanel, redrawFailedPanels };
+  /** The panel keeps its previous image. */
+  function cancelRedraw(panel: Panel): Promise<void> {
+    return tasks.abortTasks(panel.lessonId, `redraw:${panel.id}`);
+  }
+
+  return { getRedrawInstruction, redrawPanel, redrawFailedPanels, cancelRedraw };
 }
