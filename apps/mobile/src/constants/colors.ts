@@ -34,6 +34,8 @@ const LIGHT_COLORS = {
   dangerSurface: '#FDECEC',
   warning: '#845000',
   warningSurface: '#FFF2D6',
+  success: '#116637',
+  successSurface: '#DFF7E8',
 };
 
 export type Colors = typeof LIGHT_COLORS;
@@ -63,6 +65,8 @@ const DARK_COLORS: Colors = {
   dangerSurface: '#331416',
   warning: '#FFC657',
   warningSurface: '#2E2208',
+  success: '#62DB94',
+  successSurface: '#0C2A19',
 };
 
 export const PAGE_COLORS: Record<ColorScheme, Colors> = { light: LIGHT_COLORS, dark: DARK_COLORS };

@@ -17,6 +17,7 @@ const themeSchema = z.object({
 });
 
 export type Theme = z.infer<typeof themeSchema>;
+export type CharacterRole = Theme['characters'][number]['role'];
 
 /** The bundled themes, in picker order. */
 export const THEMES = z.tuple([themeSchema], themeSchema).parse(themeDefinitions);

@@ -11,6 +11,15 @@ export const FONT_FAMILIES = {
 
 export type FontFamily = (typeof FONT_FAMILIES)[keyof typeof FONT_FAMILIES];
 
+/** Each font's ascent plus descent, as a fraction of the font size. */
+export const NATURAL_LINE_HEIGHT_RATIOS: Record<string, number> = {
+  [FONT_FAMILIES.headingBold]: 1.2,
+  [FONT_FAMILIES.headingExtraBold]: 1.2,
+  [FONT_FAMILIES.comicMedium]: 1.34,
+  [FONT_FAMILIES.comicSemiBold]: 1.34,
+  [FONT_FAMILIES.comicExtraBold]: 1.34,
+};
+
 export const MAX_FONT_SCALE = 2;
 /** The limit for `display` text and for labels in bars. */
 export const MAX_BAR_FONT_SCALE = 1.3;
@@ -38,6 +47,7 @@ export const TEXT_STYLES = {
   callout: { fontSize: 15, lineHeight: 21 },
   footnote: { fontSize: 13, lineHeight: 18, fontWeight: '500' },
   chipLabel: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+  /** For the app's own labels only: case is part of a fact, so a lesson's text is never uppercased. */
   overline: {
     fontSize: 11,
     lineHeight: 14,
@@ -47,15 +57,13 @@ export const TEXT_STYLES = {
   },
   tabLabel: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
   bubble: { fontFamily: FONT_FAMILIES.comicSemiBold, fontSize: 16, lineHeight: 20 },
-  exclamation: {
-    fontFamily: FONT_FAMILIES.comicExtraBold,
-    fontSize: 20,
-    lineHeight: 22,
-    textTransform: 'uppercase',
-  },
+  exclamation: { fontFamily: FONT_FAMILIES.comicExtraBold, fontSize: 20, lineHeight: 22 },
   caption: { fontFamily: FONT_FAMILIES.comicMedium, fontSize: 15, lineHeight: 20 },
   slideCaption: { fontFamily: FONT_FAMILIES.comicSemiBold, fontSize: 20, lineHeight: 26 },
   slideCaptionLong: { fontFamily: FONT_FAMILIES.comicSemiBold, fontSize: 18, lineHeight: 23 },
+  figureLabel: { fontFamily: FONT_FAMILIES.comicExtraBold, fontSize: 16, lineHeight: 20 },
+  figureLabelSmall: { fontFamily: FONT_FAMILIES.comicExtraBold, fontSize: 14, lineHeight: 18 },
+  figureNumber: { fontFamily: FONT_FAMILIES.headingExtraBold, fontSize: 18, lineHeight: 21 },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -31,6 +31,11 @@ export function useLessonTheme(lessonId: string): Theme {
   return getTheme(useRecordField(lessonId, 'themeId') ?? '');
 }
 
+export function useLanguageTag(lessonId: string): string {
+  const { lessons } = useAppData();
+  return useValue(() => lessons.contents$[lessonId]?.languageTag.get()) ?? '';
+}
+
 /** Renders again on every change of the content, including each drawn panel. */
 export function useLessonContent(lessonId: string): LessonContent | undefined {
   const { lessons } = useAppData();

@@ -1,12 +1,25 @@
-import { I18nManager, type TextStyle, type ViewStyle } from 'react-native';
+import {
+  I18nManager,
+  PixelRatio,
+  StyleSheet,
+  type TextProps,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 
 import { FIXED_COLORS } from '@/constants/colors';
-import { LETTERING_SHADOW_RATIO, NON_LATIN_LINE_HEIGHT_RATIO } from '@/constants/typography';
+import {
+  LETTERING_SHADOW_RATIO,
+  NATURAL_LINE_HEIGHT_RATIOS,
+  NON_LATIN_LINE_HEIGHT_RATIO,
+} from '@/constants/typography';
 
-import { getTextDirection } from './text';
+import { getTextDirection, type TextDirection } from './text';
 
-export function getDirectionStyle(text: string): TextStyle | undefined {
-  if (getTextDirection(text) === 'ltr') return undefined;
+const ACCENTED_CAPITAL_PATTERN = /(?![A-Z])\p{Uppercase_Letter}/u;
+
+export function getDirectionStyle(text: string, languageTag?: string): TextStyle | undefined {
+  if (getTextDirection(text, languageTag) === 'ltr') return undefined;
   return {
     writingDirection: 'rtl',
     // React Native swaps 'left' and 'right' in a right-to-left layout.
@@ -16,10 +29,9 @@ export function getDirectionStyle(text: string): TextStyle | undefined {
   };
 }
 
-/** Returns the style of a row whose first child is on the side where `text` starts. */
-export function getRowDirectionStyle(text: string): ViewStyle {
-  const isRightToLeft = getTextDirection(text) === 'rtl';
-  return { flexDirection: isRightToLeft && !I18nManager.isRTL ? 'row-reverse' : 'row' };
+/** Returns the style of a row whose first child is on the side where `direction` starts. */
+export function getRowDirectionStyle(direction: TextDirection): ViewStyle {
+  return { flexDirection: direction === 'rtl' && !I18nManager.isRTL ? 'row-reverse' : 'row' };
 }
 
 export function getSystemHeadingStyle(fontSize: number): TextStyle {
@@ -42,4 +54,12 @@ export function getLetteringShadowStyle(fontSize: number): TextStyle {
     paddingRight: offset,
     paddingBottom: offset,
   };
+}
+
+/** iOS takes a tight line's missing height from the ascent, and clips a first-line É or Ñ at the view's top. */
+export function getAccentPaddingStyle(text: string, style: TextProps['style']): TextStyle | undefined {
+  const { fontFamily = '', fontSize = 0, lineHeight = 0 } = StyleSheet.flatten(style) ?? {};
+  const missingHeight = (NATURAL_LINE_HEIGHT_RATIOS[fontFamily] ?? 0) * fontSize - lineHeight;
+  if (missingHeight <= 0 || !ACCENTED_CAPITAL_PATTERN.test(text)) return undefined;
+  return { paddingTop: Math.ceil(missingHeight * PixelRatio.getFontScale()) };
 }

@@ -1,4 +1,10 @@
-import { countCharacters, getTextDirection, hasNonLatinLetters, truncateText } from './text';
+import {
+  countCharacters,
+  getLanguageDirection,
+  getTextDirection,
+  hasNonLatinLetters,
+  truncateText,
+} from './text';
 
 it('counts a surrogate pair as one character', () => {
   expect(countCharacters('a🌱')).toBe(2);
@@ -16,9 +22,29 @@ it.each([
   ['1. التمثيل الضوئي', 'rtl'],
   ['שלום', 'rtl'],
   ['The word ضوء', 'ltr'],
+  ['DNA يحمل الصفات', 'rtl'],
   ['', 'ltr'],
-])('takes the direction of "%s" from its first letter', (text, expected) => {
+])('takes the direction of "%s" from most of its letters', (text, expected) => {
   expect(getTextDirection(text)).toBe(expected);
+});
+
+it.each([
+  ['DNA polymerase إنزيم', 'ar', 'rtl'],
+  ['مرحبا بكم is hi', 'en', 'ltr'],
+  ['Try again.', 'ar', 'ltr'],
+  ['5 - 3 = 2', 'ar', 'ltr'],
+  ['שלום', 'en', 'rtl'],
+])('lays out "%s" in a lesson in %s as %s', (text, languageTag, expected) => {
+  expect(getTextDirection(text, languageTag)).toBe(expected);
+});
+
+it.each([
+  ['ar-EG', 'rtl'],
+  ['pa-Arab', 'rtl'],
+  ['ur-Latn', 'ltr'],
+  ['arn', 'ltr'],
+])('gives languageTag=%s the direction %s', (languageTag, expected) => {
+  expect(getLanguageDirection(languageTag)).toBe(expected);
 });
 
 it('truncates without splitting a surrogate pair', () => {

@@ -1,6 +1,13 @@
-const LETTER_PATTERN = /\p{Letter}/u;
+const LETTER_PATTERN = /\p{Letter}/gu;
 const NON_LATIN_LETTER_PATTERN = /(?![\p{Script=Latin}\p{Script=Common}])\p{Letter}/u;
-const RIGHT_TO_LEFT_PATTERN = /[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Syriac}\p{Script=Thaana}]/u;
+const RIGHT_TO_LEFT_LETTER_PATTERN =
+  /(?=\p{Letter})[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Syriac}\p{Script=Thaana}]/gu;
+/** A language that is written right to left unless its tag names another script, or such a script. */
+const RIGHT_TO_LEFT_TAG_PATTERN =
+  /^(?:ar|ckb|dv|fa|he|iw|ps|sd|syr|ug|ur|yi)\b(?!-[a-z]{4}\b)|-(?:arab|hebr)\b/i;
+const DIRECTION_MARKS = { ltr: '\u200E', rtl: '\u200F' };
+
+export type TextDirection = 'ltr' | 'rtl';
 
 /** Counts code points, as the server does. `text.length` counts an emoji twice. */
 export function countCharacters(text: string): number {
@@ -11,10 +18,27 @@ export function hasNonLatinLetters(text: string): boolean {
   return NON_LATIN_LETTER_PATTERN.test(text);
 }
 
-/** Follows the first letter, as the Unicode bidirectional algorithm does. */
-export function getTextDirection(text: string): 'ltr' | 'rtl' {
-  const firstLetter = LETTER_PATTERN.exec(text)?.[0] ?? '';
-  return RIGHT_TO_LEFT_PATTERN.test(firstLetter) ? 'rtl' : 'ltr';
+/** The direction of a lesson's layout. */
+export function getLanguageDirection(languageTag: string): TextDirection {
+  return RIGHT_TO_LEFT_TAG_PATTERN.test(languageTag) ? 'rtl' : 'ltr';
+}
+
+/**
+ * Text with letters of both directions follows `languageTag`, or most of its letters if the language is
+ * unknown. Other text keeps its own direction, so an English label or a formula is never reordered.
+ */
+export function getTextDirection(text: string, languageTag = ''): TextDirection {
+  const rightToLeftCount = text.match(RIGHT_TO_LEFT_LETTER_PATTERN)?.length ?? 0;
+  if (rightToLeftCount === 0) return 'ltr';
+  const leftToRightCount = (text.match(LETTER_PATTERN)?.length ?? 0) - rightToLeftCount;
+  if (leftToRightCount > 0 && languageTag) return getLanguageDirection(languageTag);
+  return rightToLeftCount >= leftToRightCount ? 'rtl' : 'ltr';
+}
+
+/** Android takes a paragraph's direction from its first letter. Returns the mark that overrides a wrong one. */
+export function getDirectionMark(text: string, direction: TextDirection): string | null {
+  const firstLetter = text[text.search(LETTER_PATTERN)] ?? '';
+  return getTextDirection(firstLetter) === direction ? null : DIRECTION_MARKS[direction];
 }
 
 export function preventLineBreaks(text: string): string {

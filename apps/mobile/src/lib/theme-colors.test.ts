@@ -54,7 +54,7 @@ describe.each(['light', 'dark'] as const)('the %s scheme', (scheme) => {
     expect(contrast).toBeGreaterThanOrEqual(MIN_CONTRAST);
   });
 
-  it.each(['danger', 'warning'] as const)('has 4.5:1 contrast in a %s banner', (tone) => {
+  it.each(['danger', 'warning', 'success'] as const)('has 4.5:1 contrast in a %s banner', (tone) => {
     expect(getMinContrast([colors[tone]], [colors[`${tone}Surface`]])).toBeGreaterThanOrEqual(MIN_CONTRAST);
   });
 });
@@ -63,4 +63,12 @@ it.each(THEMES)('has 4.5:1 contrast for white text on the color of $id', (theme)
   expect(getMinContrast([FIXED_COLORS.textOnColor], [theme.primaryColor])).toBeGreaterThanOrEqual(
     MIN_CONTRAST,
   );
+});
+
+it.each(THEMES)('has 4.5:1 contrast for themeTextOnLight of $id on captions and tints', (theme) => {
+  const { themeTextOnLight, themeTint } = getThemeColors(theme, 'dark');
+
+  const contrast = getMinContrast([themeTextOnLight], [FIXED_COLORS.captionFill, themeTint]);
+
+  expect(contrast).toBeGreaterThanOrEqual(MIN_CONTRAST);
 });

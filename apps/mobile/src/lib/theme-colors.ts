@@ -12,6 +12,8 @@ export interface ThemeColors {
   themeColor: string;
   themeTint: string;
   themeText: string;
+  /** For story content, whose paper is light in both schemes. */
+  themeTextOnLight: string;
   themeSurface: string;
   themeGradient: string;
   themeShadow: string;
@@ -39,10 +41,12 @@ function rescaleChannels(color: string): string {
 
 export function getThemeColors({ primaryColor, tintColor }: Theme, scheme: ColorScheme): ThemeColors {
   const isDark = scheme === 'dark';
+  const themeTextOnLight = blendColors(BLACK, primaryColor, 0.2);
   return {
     themeColor: primaryColor,
     themeTint: tintColor,
-    themeText: isDark ? rescaleChannels(primaryColor) : blendColors(BLACK, primaryColor, 0.2),
+    themeText: isDark ? rescaleChannels(primaryColor) : themeTextOnLight,
+    themeTextOnLight,
     themeSurface: isDark ? blendColors(primaryColor, BLACK, 0.26) : blendColors(primaryColor, WHITE, 0.1),
     themeGradient: isDark ? blendColors(primaryColor, BLACK, 0.38) : blendColors(primaryColor, WHITE, 0.16),
     themeShadow: applyAlpha(primaryColor, isDark ? 0.65 : 0.35),

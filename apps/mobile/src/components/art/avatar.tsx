@@ -4,16 +4,17 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { FIXED_COLORS } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
 import { getThemeArt } from '@/constants/theme-art';
-import type { Theme } from '@/constants/themes';
+import type { CharacterRole, Theme } from '@/constants/themes';
 import { useColors } from '@/hooks/use-colors';
 
 interface AvatarProps extends Pick<ViewProps, 'style'> {
   theme: Theme;
+  characterRole?: CharacterRole;
   size: number;
 }
 
-/** The face of the theme's guide. Decorative. */
-export function Avatar({ theme, size, style }: AvatarProps) {
+/** A character's face. Decorative. */
+export function Avatar({ theme, characterRole = 'guide', size, style }: AvatarProps) {
   const { outerOutline } = useColors();
   return (
     <View
@@ -24,7 +25,11 @@ export function Avatar({ theme, size, style }: AvatarProps) {
         style,
       ]}
     >
-      <Image accessibilityLabel="" source={getThemeArt(theme).avatar} style={styles.image} />
+      <Image
+        accessibilityLabel=""
+        source={getThemeArt(theme)[`${characterRole}Avatar`]}
+        style={styles.image}
+      />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
-import { getLeftTail, LEFT_TAIL_LENGTH } from '@/lib/comic/bubble-tail';
+import { getSideTail, SIDE_TAIL_LENGTH } from '@/lib/comic/bubble-tail';
 
 import { Avatar } from './avatar';
 import { SpeechBubble } from './speech-bubble';
@@ -21,7 +21,7 @@ export function GuideMessage({ theme, text, overline, avatarSize = 92, style }: 
       <Avatar theme={theme} size={avatarSize} />
       <SpeechBubble
         text={text}
-        getTail={getLeftTail}
+        getTail={(size) => getSideTail('left', size)}
         overline={overline ? { text: overline, color: theme.primaryColor } : undefined}
         style={styles.bubble}
       />
@@ -30,6 +30,6 @@ export function GuideMessage({ theme, text, overline, avatarSize = 92, style }: 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: LEFT_TAIL_LENGTH + SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SIDE_TAIL_LENGTH + SPACING.xs },
   bubble: { flex: 1, maxWidth: 300 },
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
@@ -5,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { FIXED_COLORS } from '@/constants/colors';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
-import { getBubbleMetrics } from '@/lib/comic/bubble-metrics';
+import { type BubbleMetrics, getBubbleMetrics } from '@/lib/comic/bubble-metrics';
 import { BUBBLE_OVERFLOW, BUBBLE_STROKE_WIDTH, createBubblePath } from '@/lib/comic/bubble-path';
 import type { BubbleTail } from '@/lib/comic/bubble-tail';
 import type { Size } from '@/lib/geometry';
@@ -33,26 +34,37 @@ function BubbleShape({ size, path }: { size: Size; path: string }) {
   );
 }
 
-interface SpeechBubbleProps extends Pick<ViewProps, 'style'> {
+export interface SpeechBubbleProps extends Pick<ViewProps, 'style'> {
   text: string;
+  /** `text` with styled spans. */
+  children?: ReactNode;
   /** Receives the bubble's measured size. The tail takes no space in the layout. */
-  getTail: (size: Size) => BubbleTail;
+  getTail?: (size: Size) => BubbleTail | undefined;
   /** A line above the text, such as the speaker's name. */
   overline?: { text: string; color: string };
+  /** Replaces the metrics that follow from the length of `text`. */
+  fixedMetrics?: BubbleMetrics;
 }
 
-export function SpeechBubble({ text, getTail, overline, style }: SpeechBubbleProps) {
+export function SpeechBubble({
+  text,
+  children = text,
+  getTail,
+  overline,
+  fixedMetrics,
+  style,
+}: SpeechBubbleProps) {
   const { pageWidth, fontScale } = usePageMetrics();
   const { size, onLayout } = useLayoutSize();
-  const metrics = getBubbleMetrics(text, pageWidth, fontScale);
+  const metrics = fixedMetrics ?? getBubbleMetrics(text, pageWidth, fontScale);
   const { variant, maxTextWidth, paddingHorizontal, paddingVertical } = metrics;
 
   return (
     <View onLayout={onLayout} style={[{ maxWidth: maxTextWidth + 2 * paddingHorizontal }, style]}>
-      {size && <BubbleShape size={size} path={createBubblePath(size, metrics, getTail(size))} />}
+      {size && <BubbleShape size={size} path={createBubblePath(size, metrics, getTail?.(size))} />}
       <View style={{ paddingHorizontal, paddingVertical }}>
         {overline && (
-          <Text variant="overline" align="center" style={{ color: overline.color }}>
+          <Text variant="overline" align="center" style={[styles.overline, { color: overline.color }]}>
             {overline.text}
           </Text>
         )}
@@ -63,7 +75,7 @@ export function SpeechBubble({ text, getTail, overline, style }: SpeechBubblePro
           textBreakStrategy="balanced"
           lineBreakStrategyIOS="standard"
         >
-          {text}
+          {children}
         </Text>
       </View>
     </View>
@@ -72,4 +84,6 @@ export function SpeechBubble({ text, getTail, overline, style }: SpeechBubblePro
 
 const styles = StyleSheet.create({
   canvas: { position: 'absolute', top: -BUBBLE_OVERFLOW, left: -BUBBLE_OVERFLOW, pointerEvents: 'none' },
+  // A speaker can be "mRNA" or "Co".
+  overline: { textTransform: 'none' },
 });

@@ -8,6 +8,7 @@ import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
 import type { Section } from '@/data/lessons/lesson-schemas';
 import { useLessonTheme } from '@/hooks/use-lesson';
+import { useLessonDirection } from '@/hooks/use-lesson-direction';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { getMaxHeadingScale } from '@/lib/comic/heading-scale';
 import { FRAME_STROKE_WIDTH } from '@/lib/comic/panel-frame';
@@ -20,12 +21,13 @@ const TITLE_INSET = 80;
 
 export function SectionHeading({ section }: { section: Section }) {
   const { primaryColor } = useLessonTheme(section.lessonId);
+  const direction = useLessonDirection();
   const titleWidth = usePageMetrics().pageWidth - TITLE_INSET;
   const maxScale = getMaxHeadingScale(section.heading, TEXT_STYLES.lettering.fontSize, titleWidth);
 
   return (
     <View style={styles.clip}>
-      <View style={[styles.band, getRowDirectionStyle(section.heading), { backgroundColor: primaryColor }]}>
+      <View style={[styles.band, getRowDirectionStyle(direction), { backgroundColor: primaryColor }]}>
         <Halftone pitch={7} />
         <View style={styles.number}>
           <NumberBox value={section.order + 1} />

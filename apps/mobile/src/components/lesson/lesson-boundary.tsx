@@ -11,7 +11,8 @@ import { Screen } from '@/components/ui/screen';
 import { TopBar } from '@/components/ui/top-bar';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { type LessonLoadState, useLessonLoadState } from '@/hooks/use-lesson';
+import { type LessonLoadState, useLanguageTag, useLessonLoadState } from '@/hooks/use-lesson';
+import { LanguageTagContext } from '@/hooks/use-lesson-direction';
 
 import { LessonSkeleton } from './lesson-skeleton';
 
@@ -53,9 +54,12 @@ function UnavailableLesson({ lessonId, loadState }: { lessonId: string; loadStat
 /** Renders `children` once the lesson's content is in memory, and otherwise a screen that says why not. */
 export function LessonBoundary({ lessonId, children }: PropsWithChildren<{ lessonId: string }>) {
   const loadState = useLessonLoadState(lessonId);
+  const languageTag = useLanguageTag(lessonId);
   const { goBack } = useAppNavigation();
 
-  if (loadState.status === 'loaded') return children;
+  if (loadState.status === 'loaded') {
+    return <LanguageTagContext value={languageTag}>{children}</LanguageTagContext>;
+  }
   return (
     <Screen testID="lesson-boundary-screen">
       <TopBar onBack={goBack} />

@@ -16,6 +16,7 @@ import {
   usePanelCount,
   usePanelImageUri,
 } from '@/hooks/use-lesson';
+import { useLessonDirection } from '@/hooks/use-lesson-direction';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { fitTitle } from '@/lib/comic/cover-title';
 import { getMaxHeadingScale } from '@/lib/comic/heading-scale';
@@ -44,7 +45,7 @@ export function LessonHeader({ lessonId }: { lessonId: string }) {
   const titleWidth = pageWidth - 2 * PAGE_MARGIN - (isLargeText ? 0 : COVER_WIDTH + SPACING.lg);
   const titleVariant = isLargeText ? 'title2' : getTitleVariant(title, titleWidth / fontScale);
   const maxScale = getMaxHeadingScale(title, TEXT_STYLES[titleVariant].fontSize, titleWidth);
-  const rowDirection = getRowDirectionStyle(title);
+  const rowDirection = getRowDirectionStyle(useLessonDirection());
 
   return (
     <View style={[styles.header, rowDirection]}>

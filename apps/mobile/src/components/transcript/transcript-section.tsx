@@ -13,6 +13,7 @@ import { formatSourcePages } from '@/data/lessons/lesson-outline';
 import type { Section } from '@/data/lessons/lesson-schemas';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useLessonTheme, useRecordField } from '@/hooks/use-lesson';
+import { useLessonDirection } from '@/hooks/use-lesson-direction';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { getMaxHeadingScale } from '@/lib/comic/heading-scale';
 import { getRowDirectionStyle } from '@/lib/text-style';
@@ -32,7 +33,7 @@ export function TranscriptSection({ section, hasDivider, onEdit }: TranscriptSec
   const theme = useLessonTheme(lessonId);
   const sourceName = useRecordField(lessonId, 'sourceName') ?? null;
   const sourceLabel = formatSourcePages(sourcePages, sourceName);
-  const rowDirection = getRowDirectionStyle(heading);
+  const rowDirection = getRowDirectionStyle(useLessonDirection());
   const headingWidth = usePageMetrics().pageWidth - HEADING_INSET;
   const maxScale = getMaxHeadingScale(heading, TEXT_STYLES.title2.fontSize, headingWidth);
 

@@ -1,4 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
+import { PixelRatio } from 'react-native';
+
+import { LanguageTagContext } from '@/hooks/use-lesson-direction';
 
 import { Text, TextSpan } from './text';
 
@@ -22,4 +25,22 @@ it('keeps centered Arabic centered', async () => {
   await render(<Text align="center">ضوء</Text>);
 
   expect(screen.getByText('ضوء')).toHaveStyle({ textAlign: 'center' });
+});
+
+it('lays out Arabic that starts with Latin letters from the right', async () => {
+  await render(
+    <LanguageTagContext value="ar">
+      <Text>DNA polymerase إنزيم</Text>
+    </LanguageTagContext>,
+  );
+
+  expect(screen.getByText('\u200FDNA polymerase إنزيم')).toHaveStyle({ writingDirection: 'rtl' });
+});
+
+it('pads a tight line so that iOS does not clip an accented capital', async () => {
+  jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1);
+
+  await render(<Text variant="exclamation">¡ÑU!</Text>);
+
+  expect(screen.getByText('¡ÑU!')).toHaveStyle({ paddingTop: 5 });
 });

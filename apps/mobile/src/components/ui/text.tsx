@@ -1,13 +1,27 @@
-import { Children, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
+import { Children, isValidElement, type PropsWithChildren, type ReactNode, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
 import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
-import { hasNonLatinLetters } from '@/lib/text';
-import { getDirectionStyle, getLetteringShadowStyle, getSystemHeadingStyle } from '@/lib/text-style';
+import { LanguageTagContext } from '@/hooks/use-lesson-direction';
+import { getDirectionMark, getTextDirection, hasNonLatinLetters } from '@/lib/text';
+import {
+  getAccentPaddingStyle,
+  getDirectionStyle,
+  getLetteringShadowStyle,
+  getSystemHeadingStyle,
+} from '@/lib/text-style';
 
-const HEADING_VARIANTS: TextVariant[] = ['display', 'title1', 'title2', 'lettering', 'exclamation'];
+const HEADING_VARIANTS: TextVariant[] = [
+  'display',
+  'title1',
+  'title2',
+  'lettering',
+  'exclamation',
+  'figureLabel',
+  'figureLabelSmall',
+];
 
 interface TextSpanProps extends NativeTextProps {
   color?: ColorToken;
@@ -28,25 +42,35 @@ function getPlainText(children: ReactNode): string {
 export function Text({ variant = 'body', color, align, style, children, ...textProps }: TextProps) {
   const colors = useColors();
   const plainText = getPlainText(children);
+  const languageTag = use(LanguageTagContext);
+  const directionMark = getDirectionMark(plainText, getTextDirection(plainText, languageTag));
   const isLettering = variant === 'lettering';
   const fontSize = StyleSheet.flatten(style)?.fontSize ?? TEXT_STYLES[variant].fontSize;
   const needsSystemFont = HEADING_VARIANTS.includes(variant) && hasNonLatinLetters(plainText);
+  const textStyle: NativeTextProps['style'] = [
+    TEXT_STYLES[variant],
+    { color: colors[color ?? (isLettering ? 'textOnColor' : 'textPrimary')] },
+    getDirectionStyle(plainText, languageTag),
+    align && { textAlign: align },
+    isLettering && getLetteringShadowStyle(fontSize),
+    style,
+    needsSystemFont && getSystemHeadingStyle(fontSize),
+  ];
 
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'display' ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
       {...textProps}
-      style={[
-        TEXT_STYLES[variant],
-        { color: colors[color ?? (isLettering ? 'textOnColor' : 'textPrimary')] },
-        getDirectionStyle(plainText),
-        align && { textAlign: align },
-        isLettering && getLetteringShadowStyle(fontSize),
-        style,
-        needsSystemFont && getSystemHeadingStyle(fontSize),
-      ]}
+      style={[getAccentPaddingStyle(plainText, textStyle), textStyle]}
     >
-      {children}
+      {directionMark ? (
+        <>
+          {directionMark}
+          {children}
+        </>
+      ) : (
+        children
+      )}
     </NativeText>
   );
 }

@@ -1,6 +1,9 @@
 import { TEXT_STYLES } from '@/constants/typography';
 import { countCharacters } from '@/lib/text';
 
+export const BUBBLE_AVATAR_SIZE = 48;
+export const BUBBLE_AVATAR_OVERLAP = 8;
+
 const MAX_EXCLAMATION_LENGTH = 32;
 const EXCLAMATION_PATTERN = /[!！]$/;
 const LONG_TEXT_LENGTH = 90;

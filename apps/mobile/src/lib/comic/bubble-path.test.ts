@@ -16,6 +16,7 @@ it.each([
   ['bottom', { x: 70, y: 120 }],
   ['top', { x: 70, y: -20 }],
   ['left', { x: -14, y: 70 }],
+  ['right', { x: 214, y: 70 }],
 ] as const)('puts the tip outside the %s edge', (edge, expectedTip) => {
   expect(parsePoints(createPath('Why?', edge))).toContainEqual(expectedTip);
 });
@@ -34,4 +35,13 @@ it.each(['bottom', 'top', 'left'] as const)('stays within BUBBLE_OVERFLOW with a
 
 it('draws 16 spikes, 17 notches and the tip on an outline about 480 long', () => {
   expect(parsePoints(createPath('Wow!', 'bottom'))).toHaveLength(16 + 17 + 1);
+});
+
+it.each(['Why?', 'Wow!'])('keeps "%s" inside its box without a tail', (text) => {
+  const points = parsePoints(createBubblePath(SIZE, getBubbleMetrics(text, 390, 1)));
+
+  expect(Math.max(...points.flatMap(({ x, y }) => [-x, -y, x - SIZE.width, y - SIZE.height]))).toBeCloseTo(
+    0,
+    0,
+  );
 });

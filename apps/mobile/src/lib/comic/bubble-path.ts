@@ -1,7 +1,7 @@
 import { formatPoint, type Point, type Size } from '@/lib/geometry';
 
 import type { BubbleMetrics, BubbleVariant } from './bubble-metrics';
-import { LEFT_TAIL_LENGTH, TAIL_LENGTH, type BubbleTail } from './bubble-tail';
+import { SIDE_TAIL_LENGTH, TAIL_LENGTH, type BubbleTail } from './bubble-tail';
 import { findExponent, getBottomAngleAtX, getPointAtAngle, type Superellipse } from './superellipse';
 
 export const BUBBLE_STROKE_WIDTH = 2.25;
@@ -9,7 +9,7 @@ export const BUBBLE_STROKE_WIDTH = 2.25;
 export const BUBBLE_OVERFLOW = Math.ceil(TAIL_LENGTH + BUBBLE_STROKE_WIDTH);
 
 const TAIL_BASE_WIDTHS: Record<BubbleVariant, number> = { bubble: 22, exclamation: 32 };
-const LEFT_TAIL_BASE_WIDTH = 16;
+const SIDE_TAIL_BASE_WIDTH = 16;
 const TAIL_CONTROL_ACROSS = 0.15;
 const TAIL_CONTROL_ALONG = 0.65;
 const SMOOTH_SEGMENT_COUNT = 120;
@@ -69,19 +69,27 @@ function getTailControlPoint(base: Point, tip: Point): Point {
 /** Maps a point of a centered bubble with a bottom tail into the box of a bubble with its tail on `edge`. */
 function transformPoint({ x, y }: Point, edge: BubbleTail['edge'], { width, height }: Size): Point {
   if (edge === 'left') return { x: width / 2 - y, y: height / 2 + x };
+  if (edge === 'right') return { x: width / 2 + y, y: height / 2 + x };
   return { x: width / 2 + x, y: height / 2 + (edge === 'top' ? -y : y) };
 }
 
 /** Returns one closed SVG path for body and tail. `size` is the padded box, whose top left is the origin. */
-export function createBubblePath(size: Size, metrics: BubbleMetrics, tail: BubbleTail): string {
+export function createBubblePath(size: Size, metrics: BubbleMetrics, tail?: BubbleTail): string {
   const isExclamation = metrics.variant === 'exclamation';
   const textSize = insetSize(size, metrics.paddingHorizontal, metrics.paddingVertical);
   const exponent = findExponent(textSize, isExclamation ? insetSize(size, MAX_SPIKE_DEPTH) : size);
+  const formatPoints = (points: Point[]) =>
+    points.map((point) => formatPoint(transformPoint(point, tail?.edge ?? 'bottom', size))).join(' ');
 
-  const isLeftTail = tail.edge === 'left';
-  const shape = isLeftTail ? { width: size.height, height: size.width, exponent } : { ...size, exponent };
+  if (!tail) {
+    const fullArc = { shape: { ...size, exponent }, startAngle: 0, endAngle: 2 * Math.PI };
+    return `M${formatPoints(isExclamation ? getSpikedOutline(fullArc) : getSmoothOutline(fullArc))}Z`;
+  }
+
+  const isSideTail = tail.edge === 'left' || tail.edge === 'right';
+  const shape = isSideTail ? { width: size.height, height: size.width, exponent } : { ...size, exponent };
   const baseX = tail.basePosition - shape.width / 2;
-  const halfBaseWidth = (isLeftTail ? LEFT_TAIL_BASE_WIDTH : TAIL_BASE_WIDTHS[metrics.variant]) / 2;
+  const halfBaseWidth = (isSideTail ? SIDE_TAIL_BASE_WIDTH : TAIL_BASE_WIDTHS[metrics.variant]) / 2;
   const arc = {
     shape,
     startAngle: getBottomAngleAtX(shape, baseX - halfBaseWidth),
@@ -89,10 +97,8 @@ export function createBubblePath(size: Size, metrics: BubbleMetrics, tail: Bubbl
   };
   const tip = {
     x: baseX + tail.tipOffset,
-    y: shape.height / 2 + (isLeftTail ? LEFT_TAIL_LENGTH : TAIL_LENGTH),
+    y: shape.height / 2 + (isSideTail ? SIDE_TAIL_LENGTH : TAIL_LENGTH),
   };
-  const formatPoints = (points: Point[]) =>
-    points.map((point) => formatPoint(transformPoint(point, tail.edge, size))).join(' ');
 
   if (isExclamation) return `M${formatPoints([tip])}L${formatPoints(getSpikedOutline(arc))}Z`;
 

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { MAX_CONTENT_WIDTH } from '@/constants/layout';
+import type { CutoutPose } from '@/constants/theme-art';
+import type { Theme } from '@/constants/themes';
+import { useLessonDirection } from '@/hooks/use-lesson-direction';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
+import type { BubbleMetrics } from '@/lib/comic/bubble-metrics';
+import { getSideTail, SIDE_TAIL_LENGTH } from '@/lib/comic/bubble-tail';
+
+import { AvatarBubble } from './avatar-bubble';
+import { Cutout } from './cutout';
+import { SpeechBubble } from './speech-bubble';
+
+const METRICS: BubbleMetrics = {
+  variant: 'bubble',
+  maxTextWidth: MAX_CONTENT_WIDTH,
+  paddingHorizontal: 20,
+  paddingVertical: 18,
+};
+const CHARACTER_SIDES = {
+  ltr: { guide: 'left', learner: 'right' },
+  rtl: { guide: 'right', learner: 'left' },
+} as const;
+
+interface CutoutBubbleProps extends Pick<ViewProps, 'style'> {
+  theme: Theme;
+  pose: CutoutPose;
+  text: string;
+  /** Drawn behind the cutout. */
+  backdrop?: ReactNode;
+}
+
+/** A cutout with a bubble that fills the rest of the row. Large text needs the width, so it gets an avatar. */
+export function CutoutBubble({ theme, pose, text, backdrop, style }: CutoutBubbleProps) {
+  const { isLargeText } = usePageMetrics();
+  const characterRole = pose === 'guideExplaining' ? 'guide' : 'learner';
+  const side = CHARACTER_SIDES[useLessonDirection()][characterRole];
+
+  if (isLargeText) {
+    return <AvatarBubble theme={theme} characterRole={characterRole} side={side} text={text} style={style} />;
+  }
+  return (
+    <View style={[styles.row, { flexDirection: side === 'left' ? 'row' : 'row-reverse' }, style]}>
+      <Cutout theme={theme} pose={pose}>
+        {backdrop}
+      </Cutout>
+      <SpeechBubble
+        text={text}
+        fixedMetrics={METRICS}
+        getTail={(size) => getSideTail(side, size)}
+        style={styles.bubble}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', gap: SIDE_TAIL_LENGTH },
+  bubble: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { type CutoutPose, getThemeArt } from '@/constants/theme-art';
+import type { Theme } from '@/constants/themes';
+import { useLessonDirection } from '@/hooks/use-lesson-direction';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
+
+const SIZE = { width: 104, height: 136 };
+const COMPACT_SIZE = { width: 80, height: 112 };
+const MIN_REGULAR_PAGE_WIDTH = 360;
+
+interface CutoutProps extends Pick<ViewProps, 'style' | 'children'> {
+  theme: Theme;
+  pose: CutoutPose;
+}
+
+/** A decorative full-length character, mirrored in a right-to-left lesson. `children` are drawn behind it. */
+export function Cutout({ theme, pose, style, children }: CutoutProps) {
+  const size = usePageMetrics().pageWidth < MIN_REGULAR_PAGE_WIDTH ? COMPACT_SIZE : SIZE;
+  const direction = useLessonDirection();
+
+  return (
+    <View aria-hidden style={[size, direction === 'rtl' && styles.mirrored, style]}>
+      {children}
+      <Image
+        testID={`cutout-${pose}`}
+        accessibilityLabel=""
+        source={getThemeArt(theme)[pose]}
+        contentFit="contain"
+        style={size}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mirrored: { transform: [{ scaleX: -1 }] },
+});
