@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { Flashcard, LessonResponse } from '@/data/api/generated';
+import type { Flashcard } from '@/data/api/generated';
 import { createLessonContent } from '@/data/generation/content-request';
 import { createLessonRecord } from '@/data/generation/lesson-creation';
 import { getLessonFilePath } from '@/data/lessons/lesson-paths';
@@ -14,12 +14,13 @@ import {
 } from '@/data/lessons/lesson-schemas';
 import { serializeLesson } from '@/data/lessons/lesson-storage';
 import { deriveRecord } from '@/data/lessons/lesson-summary';
-import { createSampleResponse } from '@tests/support/sample-response';
+import { createSampleResponse, type PlainResponse } from '@tests/support/sample-response';
 
 import type { Device } from './device';
 import { REPOSITORY_ROOT } from './environment';
 
 const DEV_SERVER_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/server/panelwise_dev');
+const SAMPLE_DIRECTORY = path.join(REPOSITORY_ROOT, 'apps/mobile/tests/fixtures/lessons');
 
 type SampleName = 'photosynthesis' | 'blue-sky' | 'inflation' | 'vaccines' | 'fall-of-rome' | 'how-to-study';
 
@@ -27,7 +28,7 @@ export interface LessonSeed {
   sampleName?: SampleName;
   themeId?: string;
   /** Overrides fields of the sample's content. */
-  response?: Partial<LessonResponse>;
+  response?: Partial<PlainResponse>;
   /** Overrides fields of the record, which is `ready` by default. */
   record?: Partial<LessonRecord>;
   getImageStatus?: (panelIndex: number) => Panel['imageStatus'];
@@ -42,12 +43,10 @@ export interface SeededLesson {
 
 export function readSampleLesson(sampleName: SampleName): {
   prompt: string;
-  lesson: LessonResponse;
+  lesson: PlainResponse;
   cards: Flashcard[];
 } {
-  return JSON.parse(
-    readFileSync(path.join(DEV_SERVER_DIRECTORY, `sample_lessons/${sampleName}.json`), 'utf8'),
-  );
+  return JSON.parse(readFileSync(path.join(SAMPLE_DIRECTORY, `${sampleName}.json`), 'utf8'));
 }
 
 export function readScenes(themeId: string): Buffer[] {

@@ -13,8 +13,8 @@ from panelwise.lessons.schemas import (
     MIN_SECTION_COUNT,
     Bubble,
     GeneratedLesson,
+    GeneratedPanel,
     GeneratedSection,
-    Panel,
 )
 from panelwise.schemas import MAX_NAME_LENGTH, MAX_PANEL_COUNT, MAX_SECTION_COUNT, MAX_TEXT_LENGTH
 from panelwise.sources.material import SourceMaterial
@@ -88,9 +88,9 @@ def build_section(sentences: list[Sentence]) -> GeneratedSection:
     )
 
 
-def build_panels(section_groups: list[list[Sentence]]) -> list[Panel]:
+def build_panels(section_groups: list[list[Sentence]]) -> list[GeneratedPanel]:
     panel_counts = allocate_panels([len(sentences) for sentences in section_groups])
-    panels: list[Panel] = []
+    panels: list[GeneratedPanel] = []
     for section_index, sentences in enumerate(section_groups):
         texts = [sentence.text for sentence in sentences]
         for panel_texts in split_evenly(texts, panel_counts[section_index]):
@@ -111,14 +111,14 @@ def allocate_panels(sentence_counts: list[int]) -> list[int]:
     return panel_counts
 
 
-def build_panel(texts: list[str], section_index: int, panel_index: int) -> Panel:
+def build_panel(texts: list[str], section_index: int, panel_index: int) -> GeneratedPanel:
     speakers = ["guide", "learner"] if panel_index % 2 else ["learner", "guide"]
     caption, *bubble_texts = sample_evenly(texts, 1 + len(speakers))
     bubbles = [
         Bubble(speaker=speaker, text=truncate_text(text, MAX_BUBBLE_LENGTH))
         for speaker, text in zip(speakers, bubble_texts, strict=False)
     ]
-    return Panel(
+    return GeneratedPanel(
         section_index=section_index,
         caption=caption,
         bubbles=[NO_KEY_NOTICE, *bubbles[:1]] if panel_index == 0 else bubbles,

@@ -11,6 +11,7 @@ from panelwise.errors import (
     ErrorCode,
     InvalidRequestError,
     PanelwiseError,
+    ProviderError,
     RateLimitedError,
     SafetyError,
     SourceTooLargeError,
@@ -52,6 +53,7 @@ GENERATION_ERROR_TYPES = (
     RateLimitedError,
     DailyLimitExceededError,
     BadOutputError,
+    ProviderError,
     UnavailableError,
     DeadlineExceededError,
 )

@@ -7,6 +7,7 @@ from typing import ClassVar
 
 class ErrorCode(StrEnum):
     SAFETY = "safety"
+    LEARNER_AT_RISK = "learner_at_risk"
     EMPTY_SOURCE = "empty_source"
     PASSWORD_PROTECTED = "password_protected"
     TOO_MANY_PAGES = "too_many_pages"
@@ -17,6 +18,7 @@ class ErrorCode(StrEnum):
     RATE_LIMITED = "rate_limited"
     DAILY_LIMIT_EXCEEDED = "daily_limit_exceeded"
     BAD_OUTPUT = "bad_output"
+    PROVIDER_ERROR = "provider_error"
     UNAVAILABLE = "unavailable"
     TIMEOUT = "timeout"
 
@@ -33,6 +35,11 @@ class PanelwiseError(Exception):
 
 class SafetyError(PanelwiseError):
     code = ErrorCode.SAFETY
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
+
+
+class LearnerAtRiskError(PanelwiseError):
+    code = ErrorCode.LEARNER_AT_RISK
     status_code = HTTPStatus.UNPROCESSABLE_ENTITY
 
 
@@ -83,6 +90,13 @@ class DailyLimitExceededError(PanelwiseError):
 
 class BadOutputError(PanelwiseError):
     code = ErrorCode.BAD_OUTPUT
+    status_code = HTTPStatus.BAD_GATEWAY
+
+
+class ProviderError(PanelwiseError):
+    """A provider failure that a retry cannot fix."""
+
+    code = ErrorCode.PROVIDER_ERROR
     status_code = HTTPStatus.BAD_GATEWAY
 
 

@@ -18,6 +18,13 @@ const ERROR_DESCRIPTIONS: Record<AppErrorCode, ErrorDescription> = {
     advice: 'Try different wording or other material.',
     isRetryable: false,
   },
+  learner_at_risk: {
+    label: 'Help is available',
+    message: 'You don’t have to face this alone',
+    advice:
+      'Talk to someone you trust, or find a free helpline at findahelpline.com. If you’re in danger now, call your emergency number.',
+    isRetryable: false,
+  },
   empty_source: {
     label: 'Nothing to read',
     message: 'We found nothing to read in this',
@@ -89,6 +96,12 @@ const ERROR_DESCRIPTIONS: Record<AppErrorCode, ErrorDescription> = {
     message: 'That didn’t come out right',
     advice: 'Another try usually fixes it.',
     isRetryable: true,
+  },
+  provider_error: {
+    label: 'Service problem',
+    message: 'Panelwise can’t make this right now',
+    advice: 'The problem is on our side, not with your material. Please come back later.',
+    isRetryable: false,
   },
   unavailable: {
     label: 'No connection',

@@ -2,7 +2,15 @@ from typing import Literal, get_args
 
 from pydantic import Field
 
-from panelwise.schemas import MAX_SECTION_COUNT, ApiModel, GeneratedText, Name, SectionIndex, Text
+from panelwise.schemas import (
+    MAX_SECTION_COUNT,
+    ApiModel,
+    GeneratedText,
+    GenerationRequest,
+    Name,
+    SectionIndex,
+    Text,
+)
 
 CardCount = Literal[10, 20, 30]
 MIN_CARD_COUNT = min(get_args(CardCount))
@@ -14,7 +22,7 @@ class SectionText(ApiModel):
     body_text: Text
 
 
-class FlashcardsRequest(ApiModel):
+class FlashcardsRequest(GenerationRequest):
     summary: Text
     sections: list[SectionText] = Field(min_length=1, max_length=MAX_SECTION_COUNT)
     card_count: CardCount

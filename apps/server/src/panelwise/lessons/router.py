@@ -6,6 +6,7 @@ from panelwise.dependencies import ProgressBrokerDependency, ProviderDependency
 from panelwise.error_responses import GENERATION_ERROR_TYPES, describe_error_responses
 from panelwise.errors import (
     EmptySourceError,
+    LearnerAtRiskError,
     PasswordProtectedError,
     TooManyPagesError,
     UnreadableFileError,
@@ -16,18 +17,26 @@ from panelwise.lessons.schemas import LessonRequest, LessonResponse
 from panelwise.rate_limits.dependencies import TextQuotaDependency
 from panelwise.uploads.route_classes import UploadRoute
 
+EVENT_STREAM_CONTENT = {
+    "text/event-stream": {"schema": {"$ref": "#/components/schemas/LessonEvent"}}
+}
+
 router = APIRouter(route_class=UploadRoute)
 
 
 @router.post(
     "/v1/lesson",
-    responses=describe_error_responses(
-        *GENERATION_ERROR_TYPES,
-        EmptySourceError,
-        PasswordProtectedError,
-        TooManyPagesError,
-        UnreadableFileError,
-    ),
+    responses={
+        200: {"content": EVENT_STREAM_CONTENT},
+        **describe_error_responses(
+            *GENERATION_ERROR_TYPES,
+            LearnerAtRiskError,
+            EmptySourceError,
+            PasswordProtectedError,
+            TooManyPagesError,
+            UnreadableFileError,
+        ),
+    },
 )
 async def generate_lesson(
     body: LessonRequest,

@@ -1,77 +1,152 @@
-from typing import Annotated
+from typing import Annotated, Literal, Self
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
-from panelwise.progress.schemas import ProgressId
+from panelwise.figures.schemas import Figure
 from panelwise.schemas import (
-    MAX_CAPTION_LENGTH,
     MAX_CHARACTER_COUNT,
     MAX_PANEL_COUNT,
     MAX_SECTION_COUNT,
-    TEXT_VALIDATOR,
     ApiModel,
     Character,
     GeneratedName,
     GeneratedText,
+    GenerationRequest,
+    Label,
+    LanguageTag,
     Name,
+    Paragraph,
+    Phrase,
+    RandomId,
     SectionIndex,
+    Sentence,
+    Shot,
     Text,
+    TrimmedTo,
 )
 from panelwise.sources.schemas import Source
 
 MIN_SECTION_COUNT = 3
 MIN_PANEL_COUNT = 6
 MAX_BUBBLE_COUNT = 3
+MAX_KEY_TERM_COUNT = 2
+CHOICE_COUNT = 3
+MAX_OMITTED_TOPIC_COUNT = 5
+MAX_SOURCE_ERROR_COUNT = 3
 MAX_TITLE_LENGTH = 80
 MAX_BUBBLE_LENGTH = 140
 MAX_SLIDE_CAPTION_LENGTH = 120
 MAX_FOCUS_LENGTH = 300
 
-Title = Annotated[str, Field(min_length=1, max_length=MAX_TITLE_LENGTH), TEXT_VALIDATOR]
-LanguageTag = Annotated[str, Field(pattern=r"^[A-Za-z]{2,3}(-[A-Za-z0-9]{2,8}){0,3}$")]
-
-
-class LessonRequest(ApiModel):
-    source: Source
-    theme_id: Name
-    story_voice: Text
-    characters: list[Character] = Field(min_length=1, max_length=MAX_CHARACTER_COUNT)
-    focus: str | None = Field(default=None, max_length=MAX_FOCUS_LENGTH)
-    progress_id: ProgressId | None = None
+Title = Annotated[str, TrimmedTo(MAX_TITLE_LENGTH)]
+BubbleText = Annotated[str, TrimmedTo(MAX_BUBBLE_LENGTH)]
+SlideCaption = Annotated[str, TrimmedTo(MAX_SLIDE_CAPTION_LENGTH)]
+EducationLevel = Literal["beginner", "high_school", "university"]
 
 
 class Bubble(ApiModel):
-    speaker: GeneratedName
-    text: Annotated[str, Field(min_length=1, max_length=MAX_BUBBLE_LENGTH), TEXT_VALIDATOR]
+    speaker: Name
+    text: BubbleText
 
 
 class Panel(ApiModel):
     section_index: SectionIndex
-    caption: Annotated[str, Field(min_length=1, max_length=MAX_CAPTION_LENGTH), TEXT_VALIDATOR]
+    shot: Shot
+    caption: Sentence
     bubbles: list[Bubble] = Field(max_length=MAX_BUBBLE_COUNT)
-    slide_caption: Annotated[
-        str, Field(min_length=1, max_length=MAX_SLIDE_CAPTION_LENGTH), TEXT_VALIDATOR
-    ]
-    narration: GeneratedText
-    scene_description: GeneratedText
+    scene_description: Paragraph
+    slide_caption: SlideCaption
+    narration: Paragraph
+    figure: Figure | None
 
 
-Panels = Annotated[list[Panel], Field(min_length=MIN_PANEL_COUNT, max_length=MAX_PANEL_COUNT)]
+class KeyTerm(ApiModel):
+    term: Label
+    definition: Sentence
 
 
-class Section(ApiModel):
-    heading: GeneratedName
-    body_text: GeneratedText
-    narration: GeneratedText
-    source_pages: list[Annotated[int, Field(ge=1)]]
+class Choice(ApiModel):
+    text: Phrase
+    feedback: Sentence
+
+
+class Question(ApiModel):
+    text: Sentence
+    choices: list[Choice] = Field(min_length=CHOICE_COUNT, max_length=CHOICE_COUNT)
+    correct_choice_index: int = Field(ge=0, le=CHOICE_COUNT - 1)
+
+
+class PartialSection(ApiModel):
+    """A section whose `bodyText` is empty if its end is not written yet."""
+
+    heading: Phrase
+    body_text: Paragraph | Literal[""]
+    narration: Paragraph | Literal[""]
+    key_terms: list[KeyTerm] = Field(max_length=MAX_KEY_TERM_COUNT)
+    source_pages: list[int]
+    question: Question | None
+
+
+class Section(PartialSection):
+    body_text: Paragraph
+    narration: Paragraph
+
+
+class OmittedTopic(ApiModel):
+    topic: Sentence
+    source_pages: list[int]
 
 
 class LessonResponse(ApiModel):
     title: Title
     language_tag: LanguageTag
-    summary: GeneratedText
+    summary: Paragraph
+    omitted_topics: list[OmittedTopic] = Field(max_length=MAX_OMITTED_TOPIC_COUNT)
+    source_errors: list[Paragraph] = Field(max_length=MAX_SOURCE_ERROR_COUNT)
     sections: list[Section] = Field(min_length=MIN_SECTION_COUNT, max_length=MAX_SECTION_COUNT)
-    panels: Panels
+    panels: list[Panel] = Field(min_length=MIN_PANEL_COUNT, max_length=MAX_PANEL_COUNT)
+
+
+class PartialLesson(ApiModel):
+    """The parts that the app has saved, with the learner's edits. Text over a limit is trimmed."""
+
+    language_tag: LanguageTag
+    title: Title
+    sections: list[PartialSection] = Field(max_length=MAX_SECTION_COUNT)
+    panels: list[Panel] = Field(max_length=MAX_PANEL_COUNT)
+
+    @model_validator(mode="after")
+    def validate_order(self) -> Self:
+        if not all(section.body_text for section in self.sections[:-1]):
+            raise ValueError("only the last section may have an empty bodyText")
+        section_indexes = [panel.section_index for panel in self.panels]
+        if section_indexes != sorted(section_indexes):
+            raise ValueError("panels are not in the order of sectionIndex")
+        complete_indexes = {index for index, item in enumerate(self.sections) if item.body_text}
+        if not complete_indexes <= set(section_indexes) <= set(range(len(self.sections))):
+            raise ValueError("a complete section has no panel, or a panel has no section")
+        return self
+
+
+class LessonRequest(GenerationRequest):
+    source: Source
+    theme_id: Name
+    story_voice: Text
+    characters: list[Character] = Field(min_length=1, max_length=MAX_CHARACTER_COUNT)
+    focus: str | None = Field(default=None, max_length=MAX_FOCUS_LENGTH)
+    language_tag: LanguageTag | None = None
+    education_level: EducationLevel | None = None
+    partial_lesson: PartialLesson | None = None
+    progress_id: RandomId | None = None
+
+
+class GeneratedPanel(ApiModel):
+    section_index: SectionIndex
+    caption: Sentence
+    bubbles: list[Bubble] = Field(max_length=MAX_BUBBLE_COUNT)
+    slide_caption: SlideCaption
+    narration: GeneratedText
+    scene_description: GeneratedText
 
 
 class GeneratedSection(ApiModel):
@@ -91,7 +166,7 @@ class GeneratedLesson(ApiModel):
         min_length=MIN_SECTION_COUNT, max_length=MAX_SECTION_COUNT
     )
     summary: GeneratedText
-    panels: Panels
+    panels: list[GeneratedPanel] = Field(min_length=MIN_PANEL_COUNT, max_length=MAX_PANEL_COUNT)
 
 
 class LessonOutput(ApiModel):

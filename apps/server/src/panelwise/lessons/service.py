@@ -8,6 +8,7 @@ from panelwise.lessons.schemas import (
     LessonOutput,
     LessonRequest,
     LessonResponse,
+    Panel,
     Section,
 )
 from panelwise.progress.schemas import ProgressStep
@@ -39,7 +40,9 @@ async def generate_lesson(
         language_tag=lesson.language_tag,
         summary=lesson.summary,
         sections=[complete_section(section, page_count) for section in lesson.sections],
-        panels=lesson.panels,
+        panels=[Panel(**dict(panel), shot="two_shot", figure=None) for panel in lesson.panels],
+        omitted_topics=[],
+        source_errors=[],
     )
 
 
@@ -68,6 +71,8 @@ def validate_panel_order(lesson: GeneratedLesson) -> None:
 def complete_section(section: GeneratedSection, page_count: int) -> Section:
     return Section(
         heading=section.heading,
+        key_terms=[],
+        question=None,
         body_text=section.body_text,
         narration=section.narration or section.body_text,
         source_pages=sorted({page for page in section.source_pages if 1 <= page <= page_count}),

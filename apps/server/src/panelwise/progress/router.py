@@ -6,8 +6,9 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketExceptio
 from panelwise.concurrency import wait_for_first
 from panelwise.dependencies import ProgressBrokerDependency
 from panelwise.errors import UnavailableError
-from panelwise.progress.schemas import ProgressId, ProgressMessage, ProgressStep
+from panelwise.progress.schemas import ProgressMessage, ProgressStep
 from panelwise.rate_limits.dependencies import ClientKeyDependency
+from panelwise.schemas import RandomId
 
 # The socket opens before the upload, and 20 MiB can take minutes.
 MAX_SOCKET_LIFETIME_SECONDS = 15 * 60
@@ -18,7 +19,7 @@ router = APIRouter()
 @router.websocket("/v1/progress/{progress_id}")
 async def stream_progress(
     websocket: WebSocket,
-    progress_id: ProgressId,
+    progress_id: RandomId,
     client_key: ClientKeyDependency,
     progress_broker: ProgressBrokerDependency,
 ) -> None:

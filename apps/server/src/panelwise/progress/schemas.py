@@ -1,10 +1,7 @@
-from typing import Annotated, Literal
-
-from pydantic import StringConstraints
+from typing import Literal
 
 from panelwise.schemas import ApiModel
 
-ProgressId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]+$", max_length=100)]
 ProgressStep = Literal["reading", "structuring", "writing"]
 
 
