@@ -4,10 +4,16 @@ import pLimit from 'p-limit';
 import type { DataContext } from '@/data/context/data-context';
 import type { LessonGenerator } from '@/data/generation/lesson-generator';
 import { hasContent } from '@/data/lessons/lesson-schemas';
+import { getFileExtension } from '@/lib/file-extension';
 import type { DocumentPicker } from '@/services/document-picker';
 
 import { createEmptyDraft, type Draft, isDraftValid } from './draft';
 import { createDraftFileStore, DRAFT_FILE_PATH } from './draft-file-store';
+
+function getFormat(fileName: string) {
+  const extension = getFileExtension(fileName);
+  return extension === 'pdf' || extension === 'pptx' ? extension : 'text';
+}
 
 export function createDraftStore(context: DataContext, generator: LessonGenerator, picker: DocumentPicker) {
   const { repository, storage } = context;
@@ -55,7 +61,13 @@ export function createDraftStore(context: DataContext, generator: LessonGenerato
       const lessonId = await generator.startLesson({
         source:
           draft.sourceType === 'file' && draft.file
-            ? { type: 'file', name: draft.file.name, path: draft.file.path }
+            ? {
+                type: 'file',
+                name: draft.file.name,
+                format: getFormat(draft.file.name),
+                paths: [draft.file.path],
+                pageRanges: null,
+              }
             : { type: 'prompt', text: draft.prompt.trim() },
         themeId,
         focus: draft.focus.trim() || null,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { FileRejection } from '@/data/errors/app-error';
+import type { LessonRecord } from '@/data/lessons/lesson-schemas';
 import { countCharacters } from '@/lib/text';
 
 export const MIN_PROMPT_LENGTH = 3;
@@ -52,6 +53,11 @@ export function isPromptTooShort(prompt: string): boolean {
 /** True if restoring another request would overwrite the learner's input. */
 export function hasDraftInput({ prompt, file, focus }: Draft): boolean {
   return prompt.trim() !== '' || focus.trim() !== '' || file?.rejection === null;
+}
+
+/** True if returning the request of `record` to Create would overwrite the learner's input. */
+export function wouldOverwriteDraft(draft: Draft, record: Pick<LessonRecord, 'id'>): boolean {
+  return draft.replacedLessonId !== record.id && hasDraftInput(draft);
 }
 
 /** Appends `topic` to `focus` as a sentence of its own. */

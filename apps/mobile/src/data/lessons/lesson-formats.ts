@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { StoredFormat } from '@/data/storage/stored-value';
+import { getFileExtension } from '@/lib/file-extension';
 
 import { type Deck, deckSchema } from './deck-schemas';
 import { SOURCE_FILE_NAME } from './lesson-paths';
@@ -10,6 +11,7 @@ import {
   type LessonRecord,
   lessonRecordSchema,
 } from './lesson-schemas';
+import type { SourceFormat } from './request-schemas';
 
 // A schema of an older version lists only the fields that its upgrade reads.
 const recordV1Schema = z.looseObject({
@@ -27,6 +29,12 @@ function getFileName(path: string | null): string | null {
   return path?.split('/').at(-1) ?? null;
 }
 
+/** Version 1 took the format from the name. */
+function getV1SourceFormat(sourceName: string): SourceFormat {
+  const extension = getFileExtension(sourceName);
+  return extension === 'pdf' || extension === 'pptx' ? extension : 'text';
+}
+
 function upgradeRecordToV2(value: unknown): unknown {
   const record = recordV1Schema.parse(value);
   return {
@@ -37,6 +45,10 @@ function upgradeRecordToV2(value: unknown): unknown {
       record.sourceName !== null && record.panelCount === 0 && record.status !== 'draft'
         ? [SOURCE_FILE_NAME]
         : [],
+    sourceFormat: record.sourceName === null ? null : getV1SourceFormat(record.sourceName),
+    pageRanges: null,
+    requestedLanguageTag: null,
+    educationLevel: null,
     isContentComplete: record.panelCount > 0,
     coverImageName: getFileName(record.coverImagePath),
     questionCount: 0,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { figureSchema } from './figure-schemas';
+import { educationLevelSchema, pageRangeSchema, sourceFormatSchema } from './request-schemas';
 
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_CAPTION_LENGTH = 200;
@@ -30,10 +31,16 @@ export const lessonRecordSchema = z.object({
 
   sourceType: z.enum(['file', 'prompt']),
   sourceName: z.string().nullable(),
+  sourceFormat: sourceFormatSchema.nullable(),
   /** Empty once the lesson is `ready`, which deletes the files. */
   sourceFileNames: z.array(fileNameSchema),
+  /** `null` is the whole file. */
+  pageRanges: z.array(pageRangeSchema).nullable(),
   prompt: z.string().nullable(),
   focus: z.string().nullable(),
+  // With `null`, these two follow the material.
+  requestedLanguageTag: z.string().nullable(),
+  educationLevel: educationLevelSchema.nullable(),
 
   status: z.enum(['generating', 'ready', 'failed', 'interrupted']),
   progressStep: z.int().min(PROGRESS_STEPS.reading).max(PROGRESS_STEPS.complete),
