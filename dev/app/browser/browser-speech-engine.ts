@@ -14,8 +14,6 @@ async function loadVoices(): Promise<SpeechSynthesisVoice[]> {
 }
 
 export const browserSpeechEngine: SpeechEngine = {
-  systemLanguageTag: navigator.language,
-
   async listVoices() {
     const voices = await loadVoices();
     return voices.map(({ voiceURI, name, lang }) => ({ id: voiceURI, name, languageTag: lang }));

@@ -14,4 +14,6 @@ export const browserSystemMonitor: SystemMonitor = {
 
   // Browsers do not expose whether a screen reader is running.
   observeScreenReader: (listener) => listener(false),
+
+  getLanguageTag: () => navigator.language,
 };

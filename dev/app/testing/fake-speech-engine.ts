@@ -24,7 +24,6 @@ export function createFakeSpeechEngine(options: HarnessOptions): SpeechEngine & 
     finishUtterance: () => endUtterance('onDone'),
     failUtterance: () => endUtterance('onError'),
     stopSpeech,
-    systemLanguageTag: 'en-US',
     listVoices: async () => options.voices,
 
     speakUtterance(utterance) {

@@ -18,5 +18,6 @@ export function createFakeSystemMonitor(options: HarnessOptions): SystemMonitor 
     observeConnection: (listener) => observeOption('isOnline', listener),
     observeForeground: (listener) => observeOption('isForeground', listener),
     observeScreenReader: (listener) => listener(false),
+    getLanguageTag: () => navigator.language,
   };
 }

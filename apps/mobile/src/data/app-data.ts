@@ -30,6 +30,9 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
   const settings = createSettingsStore(storage);
   const speech = createSpeechController(services.speechEngine, system, settings.settings$);
 
+  // Every Try again after a failed read loads the library, so the settings are retried with it.
+  repository.loadStatus$.onChange(() => void settings.loadSettings());
+
   /** Launch. The Library reports unreadable storage, so no failure is thrown from here. */
   async function loadStoredData(): Promise<void> {
     await Promise.allSettled([

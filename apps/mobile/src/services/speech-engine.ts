@@ -6,7 +6,7 @@ export interface Voice {
 
 export interface Utterance {
   text: string;
-  /** `null` selects the phone's default voice for `languageTag`. */
+  /** `null` selects the phone's default voice, and requires `languageTag` to be the phone's language. */
   voiceId: string | null;
   languageTag: string;
   rate: number;
@@ -16,8 +16,6 @@ export interface Utterance {
 }
 
 export interface SpeechEngine {
-  /** The language of the phone's default voice. */
-  systemLanguageTag: string;
   listVoices(): Promise<Voice[]>;
   /** A native failure can fire no callback at all. */
   speakUtterance(utterance: Utterance): void;

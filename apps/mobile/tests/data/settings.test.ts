@@ -1,3 +1,4 @@
+import { createAppData } from '@/data/app-data';
 import { getLessonKey } from '@/data/lessons/lesson-paths';
 import { LESSONS_PER_BATCH } from '@/data/library/storage-usage';
 import { MIN_AUTOPLAY_SECONDS } from '@/data/settings/settings-store';
@@ -13,6 +14,47 @@ function measureUsage(app: TestApp) {
 }
 
 afterEach(() => jest.useRealTimers());
+
+describe('loadSettings', () => {
+  it('keeps the voice of version 1 settings', async () => {
+    const app = await launchApp();
+    const value = { defaultThemeId: 'space', voiceId: 'daniel', speechRate: 1, autoplaySeconds: 6 };
+    app.disk.values.set('settings', JSON.stringify({ schemaVersion: 1, value }));
+
+    const { settings } = (await relaunchApp(app)).data;
+
+    expect(settings.settings$.voiceIds.peek()).toEqual(['daniel']);
+  });
+
+  it('runs again when the library is retried after a failed launch', async () => {
+    const previousApp = await launchApp();
+    await generateLesson(previousApp);
+    await previousApp.data.settings.updateSettings({ autoplaySeconds: 9 });
+    const data = createAppData(previousApp.services, previousApp.api);
+    previousApp.disk.faults.read = () => true;
+    await data.loadStoredData();
+    previousApp.disk.faults.read = undefined;
+
+    await data.lessons.loadLibrary();
+    await flushPromises();
+
+    expect(data.settings.settings$.autoplaySeconds.peek()).toBe(9);
+  });
+});
+
+describe('saveVoice', () => {
+  it.each([
+    ['samantha', ['samantha', 'monica']],
+    [null, ['monica']],
+  ])('replaces only the voice of the same language with voiceId=%s', async (voiceId, expectedVoiceIds) => {
+    const { settings } = (await launchApp()).data;
+    await settings.updateSettings({ voiceIds: ['monica', 'daniel'] });
+
+    await settings.saveVoice(voiceId, ['daniel', 'samantha']);
+
+    expect(settings.settings$.voiceIds.peek()).toEqual(expectedVoiceIds);
+  });
+});
 
 describe('adjustAutoplaySeconds', () => {
   it('applies every one of several concurrent calls', async () => {

@@ -46,6 +46,29 @@ describe('voice list', () => {
     expect(player.state$.peek()).toMatchObject({ errorCode: 'voice_missing', isPlaying: false });
   });
 
+  it.each([
+    ['rejects', () => Promise.reject(new Error('engine unavailable'))],
+    ['never settles', () => new Promise<never>(() => {})],
+  ])('keeps the known voices when a later request %s', async (_, listVoices) => {
+    await app.data.speech.refreshVoices();
+    engine.listVoices.mockImplementation(listVoices);
+
+    void app.data.speech.refreshVoices();
+    await jest.runAllTimersAsync();
+
+    expect(app.data.speech.voices$.peek()).toEqual(INSTALLED_VOICES);
+  });
+
+  it('speaks with a known voice while a later request hangs', async () => {
+    await app.data.speech.refreshVoices();
+    engine.listVoices.mockReturnValue(new Promise(() => {}));
+    void app.data.speech.refreshVoices();
+
+    await startPlayer(app);
+
+    expect(engine.listQueuedTexts()).toEqual(['One.']);
+  });
+
   it('finds a voice that was added while the app was in the background', async () => {
     engine.listVoices.mockResolvedValueOnce(INSTALLED_VOICES.slice(1));
     await app.data.speech.refreshVoices();
@@ -60,15 +83,28 @@ describe('voice list', () => {
 
 describe('voice choice', () => {
   it('uses the saved voice', async () => {
-    await app.data.settings.updateSettings({ voiceId: 'daniel' });
+    await app.data.settings.updateSettings({ voiceIds: ['daniel'] });
 
     await startPlayer(app);
 
     expect(engine.queue).toMatchObject([{ voiceId: 'daniel', languageTag: 'en-GB' }]);
   });
 
+  it.each([
+    ['en', 'daniel'],
+    ['es', 'paulina'],
+  ])('uses the saved voice of languageTag=%s', async (languageTag, expectedVoiceId) => {
+    const paulina = { id: 'paulina', name: 'Paulina', languageTag: 'es-MX' };
+    engine.listVoices.mockResolvedValue([...INSTALLED_VOICES, paulina]);
+    await app.data.settings.updateSettings({ voiceIds: ['paulina', 'daniel'] });
+
+    await startPlayer(app, { languageTag });
+
+    expect(engine.queue).toMatchObject([{ voiceId: expectedVoiceId }]);
+  });
+
   it('uses the default voice when the saved voice is gone', async () => {
-    await app.data.settings.updateSettings({ voiceId: 'uninstalled' });
+    await app.data.settings.updateSettings({ voiceIds: ['uninstalled'] });
 
     await startPlayer(app);
 
@@ -82,7 +118,7 @@ describe('voice choice', () => {
   });
 
   it('ignores a saved voice of another language', async () => {
-    await app.data.settings.updateSettings({ voiceId: 'daniel' });
+    await app.data.settings.updateSettings({ voiceIds: ['daniel'] });
 
     await startPlayer(app, { languageTag: 'es-MX' });
 

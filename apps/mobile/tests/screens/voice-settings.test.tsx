@@ -22,7 +22,7 @@ describe('voice row', () => {
     ['daniel', /Daniel/],
     ['uninstalled', /Phone default/],
   ])('shows the saved voiceId=%s as %s', async (voiceId, expectedName) => {
-    await app.data.settings.updateSettings({ voiceId });
+    await app.data.settings.updateSettings({ voiceIds: [voiceId] });
 
     await renderApp(app, '/settings');
 
@@ -45,7 +45,18 @@ describe('voice sheet', () => {
 
     await fireEvent.press(screen.getByRole('radio', { name: /Daniel/ }));
 
-    expect((await relaunchApp(app)).data.settings.settings$.voiceId.peek()).toBe('daniel');
+    expect((await relaunchApp(app)).data.settings.settings$.voiceIds.peek()).toEqual(['daniel']);
+  });
+
+  it('keeps the English voice when a Spanish one is selected', async () => {
+    await app.data.settings.updateSettings({ voiceIds: ['daniel'] });
+    await openVoiceSheet();
+    await pressButton(/Spanish/);
+
+    await fireEvent.press(screen.getByRole('radio', { name: /Mónica/ }));
+
+    expect(screen.getByRole('radio', { name: /Mónica/ })).toBeChecked();
+    expect(screen.getByRole('radio', { name: /Daniel/ })).toBeChecked();
   });
 
   it('reports a failed save', async () => {
@@ -61,7 +72,7 @@ describe('voice sheet', () => {
     ['Samantha', 'samantha'],
     ['Phone default', null],
   ])('previews %s instead of the saved voice', async (name, expectedVoiceId) => {
-    await app.data.settings.updateSettings({ voiceId: 'daniel' });
+    await app.data.settings.updateSettings({ voiceIds: ['daniel'] });
     await openVoiceSheet();
 
     await pressButton(`Preview ${name}`);

@@ -12,7 +12,6 @@ export function createFakeSpeechEngine() {
 
   return {
     queue,
-    systemLanguageTag: 'en-US',
     listVoices: jest.fn(async () => INSTALLED_VOICES),
     speakUtterance: jest.fn((utterance: Utterance) => {
       queue.push(utterance);

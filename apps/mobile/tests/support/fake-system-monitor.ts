@@ -15,6 +15,7 @@ export function createFakeSystemMonitor() {
     observeScreenReader(listener) {
       screenReaderListener = listener;
     },
+    getLanguageTag: () => 'en-US',
   };
 
   return {

@@ -22,22 +22,29 @@ const NEUTRAL_PREVIEW_TEXT = '1, 2, 3, 4, 5';
 export const DEFAULT_VOICE_NAME = 'Phone default';
 export const VOICE_LABEL_INSET = PREVIEW_BUTTON_SIZE + 2 * SPACING.md;
 
+function describeVoice(voice: Voice | null, isSystemLanguage: boolean) {
+  if (voice) return { name: voice.name, description: getLocaleName(voice.languageTag) };
+  return isSystemLanguage
+    ? { name: DEFAULT_VOICE_NAME, description: 'Follows your phone’s settings' }
+    : { name: 'Automatic', description: 'Picks a voice to match the lesson' };
+}
+
 interface VoiceOptionProps {
-  /** `null` is the phone's default voice. */
+  /** `null` is the default voice for `languageTag`. */
   voice: Voice | null;
+  languageTag: string;
   isSelected: boolean;
   onSelect: () => void;
 }
 
-export function VoiceOption({ voice, isSelected, onSelect }: VoiceOptionProps) {
+export function VoiceOption({ voice, languageTag, isSelected, onSelect }: VoiceOptionProps) {
   const colors = useColors();
-  const { speech } = useAppData();
-  const name = voice?.name ?? DEFAULT_VOICE_NAME;
-  const languageTag = voice?.languageTag ?? speech.systemLanguageTag;
+  const { system } = useAppData();
+  const { name, description } = describeVoice(voice, isSameLanguage(languageTag, system.getLanguageTag()));
   const preview = usePlayer({
     texts: [isSameLanguage(languageTag, 'en') ? ENGLISH_PREVIEW_TEXT : NEUTRAL_PREVIEW_TEXT],
     languageTag,
-    voiceId: voice?.id ?? null,
+    voiceIds: voice ? [voice.id] : [],
   });
 
   return (
@@ -56,7 +63,7 @@ export function VoiceOption({ voice, isSelected, onSelect }: VoiceOptionProps) {
           role="radio"
           aria-checked={isSelected}
           label={name}
-          description={voice ? getLocaleName(languageTag) : 'Follows your phone’s settings'}
+          description={description}
           trailing={isSelected && <Check size={20} strokeWidth={2.5} color={colors.textPrimary} />}
           onPress={onSelect}
           style={styles.radio}

@@ -2,6 +2,8 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import { useState } from 'react';
 
 import { ListRow } from '@/components/ui/list-row';
+import { filterVoicesByLanguage, findPreferredVoice } from '@/data/speech/voice-selection';
+import { useAppData } from '@/hooks/use-app-data';
 import { useSettings } from '@/hooks/use-settings';
 import { useVoices } from '@/hooks/use-voices';
 
@@ -10,7 +12,8 @@ import { VoiceSheet } from './voice-sheet';
 
 export function VoiceRow() {
   const voices = useVoices();
-  const { voiceId } = useSettings();
+  const { system } = useAppData();
+  const { voiceIds } = useSettings();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   if (voices === null) return <ListRow label="Voice" icon={AudioLines} value="Loading…" />;
@@ -25,7 +28,7 @@ export function VoiceRow() {
     );
   }
 
-  const selectedVoice = voices.find((voice) => voice.id === voiceId) ?? null;
+  const selectedVoice = findPreferredVoice(filterVoicesByLanguage(voices, system.getLanguageTag()), voiceIds);
   return (
     <>
       <ListRow
@@ -35,9 +38,7 @@ export function VoiceRow() {
         hasChevron
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && (
-        <VoiceSheet voices={voices} selectedVoice={selectedVoice} onClose={() => setIsSheetOpen(false)} />
-      )}
+      {isSheetOpen && <VoiceSheet voices={voices} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

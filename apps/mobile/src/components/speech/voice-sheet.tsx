@@ -9,62 +9,68 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { SPACING } from '@/constants/layout';
-import { groupVoices, type VoiceGroup } from '@/data/speech/voice-selection';
+import { findPreferredVoice, groupVoices, type VoiceGroup } from '@/data/speech/voice-selection';
 import { useAppData } from '@/hooks/use-app-data';
 import { useColors } from '@/hooks/use-colors';
 import { useModal } from '@/hooks/use-modal';
+import { useSettings } from '@/hooks/use-settings';
 import { formatCount } from '@/lib/format';
 import { playHaptic } from '@/lib/haptics';
+import { getLanguageName } from '@/lib/language-tags';
 import type { Voice } from '@/services/speech-engine';
 
 import { VOICE_LABEL_INSET, VoiceOption } from './voice-option';
 
 interface VoiceSheetProps {
   voices: Voice[];
-  selectedVoice: Voice | null;
   onClose: () => void;
 }
 
 /** A phone can have 200 voices, so only the system language and one other are expanded. */
-export function VoiceSheet({ voices, selectedVoice, onClose }: VoiceSheetProps) {
+export function VoiceSheet({ voices, onClose }: VoiceSheetProps) {
   const colors = useColors();
   const modal = useModal(onClose);
-  const { settings, speech } = useAppData();
-  const [expandedLanguageName, setExpandedLanguageName] = useState<string | null>(null);
+  const { settings, system } = useAppData();
+  const { voiceIds } = useSettings();
+  const [expandedLanguageCode, setExpandedLanguageCode] = useState<string | null>(null);
   const [saveError, setSaveError] = useState<unknown>(null);
-  const { systemVoices, otherGroups } = groupVoices(voices, speech.systemLanguageTag);
+  const systemLanguageTag = system.getLanguageTag();
+  const { systemVoices, otherGroups } = groupVoices(voices, systemLanguageTag);
 
-  function saveVoice(voice: Voice | null): void {
+  function saveVoice(voice: Voice | null, languageVoices: Voice[]): void {
+    const languageVoiceIds = languageVoices.map(({ id }) => id);
     playHaptic('selection');
     setSaveError(null);
-    settings.updateSettings({ voiceId: voice?.id ?? null }).catch(setSaveError);
+    settings.saveVoice(voice?.id ?? null, languageVoiceIds).catch(setSaveError);
   }
 
-  function renderOption(voice: Voice | null) {
-    return (
+  function renderOptions(languageTag: string, languageVoices: Voice[]) {
+    const selectedVoice = findPreferredVoice(languageVoices, voiceIds);
+    return [null, ...languageVoices].map((voice) => (
       <VoiceOption
-        key={voice?.id}
+        key={voice?.id ?? `${languageTag}-default`}
         voice={voice}
+        languageTag={voice?.languageTag ?? languageTag}
         isSelected={voice?.id === selectedVoice?.id}
-        onSelect={() => saveVoice(voice)}
+        onSelect={() => saveVoice(voice, languageVoices)}
       />
-    );
+    ));
   }
 
-  function renderGroup(group: VoiceGroup) {
-    const isExpanded = group.languageName === expandedLanguageName;
+  function renderGroup({ languageCode, voices: languageVoices }: VoiceGroup) {
+    const isExpanded = languageCode === expandedLanguageCode;
     const Chevron = isExpanded ? ChevronUp : ChevronDown;
-    const selectedName = group.voices.find((voice) => voice.id === selectedVoice?.id)?.name;
+    const selectedVoice = findPreferredVoice(languageVoices, voiceIds);
     return [
       <ListRow
-        key={group.languageName}
+        key={languageCode}
         aria-expanded={isExpanded}
-        label={group.languageName}
-        value={selectedName ?? formatCount(group.voices.length, 'voice')}
+        label={getLanguageName(languageCode)}
+        value={selectedVoice?.name ?? formatCount(languageVoices.length, 'voice')}
         trailing={<Chevron size={18} color={colors.textSecondary} />}
-        onPress={() => setExpandedLanguageName(isExpanded ? null : group.languageName)}
+        onPress={() => setExpandedLanguageCode(isExpanded ? null : languageCode)}
       />,
-      ...(isExpanded ? group.voices.map(renderOption) : []),
+      ...(isExpanded ? renderOptions(languageCode, languageVoices) : []),
     ];
   }
 
@@ -79,15 +85,12 @@ export function VoiceSheet({ voices, selectedVoice, onClose }: VoiceSheetProps) 
         </View>
       }
     >
-      <ListGroup dividerInset={VOICE_LABEL_INSET}>
-        {renderOption(null)}
-        {systemVoices.map(renderOption)}
-      </ListGroup>
+      <ListGroup dividerInset={VOICE_LABEL_INSET}>{renderOptions(systemLanguageTag, systemVoices)}</ListGroup>
       {otherGroups.length > 0 && (
         <View style={styles.otherLanguages}>
           <ListGroup
             title="Other languages"
-            footnote="A voice only reads lessons in its own language. Other lessons get a matching voice."
+            footnote="Each language keeps its own voice. A lesson is read by the voice of its language."
             dividerInset={SPACING.lg}
           >
             {otherGroups.flatMap(renderGroup)}

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { DEFAULT_THEME } from '@/constants/themes';
 import { getErrorCode } from '@/data/errors/app-error';
+import { createLoadTracker } from '@/data/storage/load-tracker';
 import type { Storage } from '@/data/storage/storage';
 import { clampValue } from '@/lib/geometry';
 
@@ -15,18 +16,24 @@ const SETTINGS_KEY = 'settings';
 
 const settingsSchema = z.object({
   defaultThemeId: z.string(),
-  voiceId: z.string().nullable(),
+  /** The chosen voice of each language, newest first. */
+  voiceIds: z.array(z.string()),
   speechRate: z.literal(SPEECH_RATES),
   autoplaySeconds: z.int().min(MIN_AUTOPLAY_SECONDS).max(MAX_AUTOPLAY_SECONDS),
 });
 
-const SETTINGS_FORMAT = { schema: settingsSchema, upgrades: [] };
+function upgradeSettingsToV2(value: unknown): unknown {
+  const settings = z.looseObject({ voiceId: z.string().nullable() }).parse(value);
+  return { ...settings, voiceIds: settings.voiceId === null ? [] : [settings.voiceId] };
+}
+
+const SETTINGS_FORMAT = { schema: settingsSchema, upgrades: [upgradeSettingsToV2] };
 
 export type Settings = z.infer<typeof settingsSchema>;
 
 const DEFAULT_SETTINGS: Settings = {
   defaultThemeId: DEFAULT_THEME.id,
-  voiceId: null,
+  voiceIds: [],
   speechRate: 1,
   autoplaySeconds: 6,
 };
@@ -44,9 +51,9 @@ export function createSettingsStore(storage: Storage) {
     }
   }
 
-  function loadSettings(): Promise<void> {
-    return runExclusive(async () => settings$.set({ ...(await readSettings()) }));
-  }
+  const { loadData: loadSettings } = createLoadTracker(() =>
+    runExclusive(async () => settings$.set({ ...(await readSettings()) })),
+  );
 
   /** Merges into the stored value, so that defaults shown after a failed read never overwrite it. */
   function applyChanges(getChanges: (storedSettings: Settings) => Partial<Settings>): Promise<void> {
@@ -69,5 +76,13 @@ export function createSettingsStore(storage: Storage) {
     }));
   }
 
-  return { settings$, loadSettings, updateSettings, adjustAutoplaySeconds };
+  /** Replaces the choice among `languageVoiceIds`, the voices of one language. `null` removes it. */
+  function saveVoice(voiceId: string | null, languageVoiceIds: string[]): Promise<void> {
+    return applyChanges(({ voiceIds }) => {
+      const otherVoiceIds = voiceIds.filter((id) => !languageVoiceIds.includes(id));
+      return { voiceIds: voiceId === null ? otherVoiceIds : [voiceId, ...otherVoiceIds] };
+    });
+  }
+
+  return { settings$, loadSettings, updateSettings, adjustAutoplaySeconds, saveVoice };
 }

@@ -13,8 +13,8 @@ import { selectVoice } from './voice-selection';
 
 interface VoiceOptions {
   languageTag: string;
-  /** Defaults to the saved `voiceId`. */
-  voiceId?: string | null;
+  /** Defaults to the saved `voiceIds`. */
+  voiceIds?: string[];
 }
 
 export type SpeechPlayerOptions = PlayerOptions & VoiceOptions;
@@ -25,15 +25,15 @@ export function createSpeechController(
   system: SystemState,
   settings$: Observable<Settings>,
 ) {
-  const { systemLanguageTag } = engine;
   const { voices$, refreshVoices, getVoices } = createVoiceCatalog(engine, system);
   let activePlayer: Player | null = null;
 
   async function speakSentence(text: string, options: VoiceOptions, signal: AbortSignal): Promise<void> {
     // Android cannot stop an utterance that was queued before its engine listed the voices.
     const voices = await getVoices();
-    const { languageTag, voiceId = settings$.voiceId.peek() } = options;
-    const voice = selectVoice(voices, { languageTag, systemLanguageTag, preferredVoiceId: voiceId });
+    const { languageTag, voiceIds = settings$.voiceIds.peek() } = options;
+    const systemLanguageTag = system.getLanguageTag();
+    const voice = selectVoice(voices, { languageTag, systemLanguageTag, preferredVoiceIds: voiceIds });
     if (!voice) throw new AppError('voice_missing', `no voice for languageTag=${languageTag}`);
     await runUtterance(engine, { text, ...voice, rate: settings$.speechRate.peek() }, signal);
   }
@@ -61,5 +61,5 @@ export function createSpeechController(
     if (state?.isPlaying && state.isNarrated) activePlayer?.startPlayback();
   });
 
-  return { systemLanguageTag, voices$, refreshVoices, createSpeechPlayer };
+  return { voices$, refreshVoices, createSpeechPlayer };
 }

@@ -14,11 +14,12 @@ export function createVoiceCatalog(engine: SpeechEngine, system: SystemState) {
   const voices$ = observable<Voice[] | null>(null);
   let pendingLoad: Promise<Voice[]> | null = null;
 
-  /** On Android the request can reject or never settle; neither leaves a usable voice. */
+  /** On Android the request can reject or never settle; both keep the voices of the previous request. */
   function requestVoices(): Promise<Voice[]> {
     const { promise, resolve } = Promise.withResolvers<Voice[]>();
-    const timer = setTimeout(() => resolve([]), LIST_TIMEOUT_MS);
-    engine.listVoices().then(resolve, () => resolve([]));
+    const keepVoices = () => resolve(voices$.peek() ?? []);
+    const timer = setTimeout(keepVoices, LIST_TIMEOUT_MS);
+    engine.listVoices().then(resolve, keepVoices);
     return promise.finally(() => clearTimeout(timer));
   }
 
@@ -39,8 +40,10 @@ export function createVoiceCatalog(engine: SpeechEngine, system: SystemState) {
     return pendingLoad;
   }
 
+  /** Waits for a running request only while no voice is known. */
   async function getVoices(): Promise<Voice[]> {
-    return pendingLoad ?? voices$.peek() ?? refreshVoices();
+    const voices = voices$.peek();
+    return voices?.length ? voices : (pendingLoad ?? voices ?? refreshVoices());
   }
 
   // Voices are added and removed in the phone's settings, while the app is in the background.

@@ -13,11 +13,11 @@ const DEFAULT_REGION_CODES: Record<string, string> = { en: 'US', pt: 'BR', zh: '
 interface VoiceCriteria {
   languageTag: string;
   systemLanguageTag: string;
-  preferredVoiceId: string | null;
+  preferredVoiceIds: string[];
 }
 
 export interface VoiceGroup {
-  languageName: string;
+  languageCode: string;
   voices: Voice[];
 }
 
@@ -25,13 +25,18 @@ export function filterVoicesByLanguage(voices: Voice[], languageTag: string): Vo
   return voices.filter((voice) => isSameLanguage(voice.languageTag, languageTag));
 }
 
-/** Returns `null` if no voice speaks `languageTag`. A missing or foreign `preferredVoiceId` is ignored. */
+/** Returns the voice of the first of `preferredVoiceIds` that is among `voices`. */
+export function findPreferredVoice(voices: Voice[], preferredVoiceIds: string[]): Voice | undefined {
+  return preferredVoiceIds.flatMap((voiceId) => voices.filter((voice) => voice.id === voiceId))[0];
+}
+
+/** Returns `null` if no voice speaks `languageTag`. Missing and foreign preferred voices are ignored. */
 export function selectVoice(
   voices: Voice[],
-  { languageTag, systemLanguageTag, preferredVoiceId }: VoiceCriteria,
+  { languageTag, systemLanguageTag, preferredVoiceIds }: VoiceCriteria,
 ): Pick<Utterance, 'voiceId' | 'languageTag'> | null {
   const candidates = filterVoicesByLanguage(voices, languageTag);
-  const preferredVoice = candidates.find((voice) => voice.id === preferredVoiceId);
+  const preferredVoice = findPreferredVoice(candidates, preferredVoiceIds);
   if (preferredVoice) return { voiceId: preferredVoice.id, languageTag: preferredVoice.languageTag };
 
   const languageCode = getLanguageCode(languageTag);
@@ -60,13 +65,13 @@ export function groupVoices(voices: Voice[], systemLanguageTag: string) {
       compare(getLocaleName(first.languageTag), getLocaleName(second.languageTag)) ||
       compare(first.name, second.name),
   );
-  const voicesByLanguage = Map.groupBy(sortedVoices, (voice) => getLanguageName(voice.languageTag));
-  voicesByLanguage.delete(getLanguageName(systemLanguageTag));
+  const voicesByLanguage = Map.groupBy(sortedVoices, (voice) => getLanguageCode(voice.languageTag));
+  voicesByLanguage.delete(getLanguageCode(systemLanguageTag));
 
   return {
     systemVoices: filterVoicesByLanguage(sortedVoices, systemLanguageTag),
-    otherGroups: Array.from(voicesByLanguage, ([languageName, voices]): VoiceGroup => ({
-      languageName,
+    otherGroups: Array.from(voicesByLanguage, ([languageCode, voices]): VoiceGroup => ({
+      languageCode,
       voices,
     })),
   };

@@ -31,6 +31,7 @@ export function createSystemState(monitor: SystemMonitor) {
     isScreenReaderEnabled$,
     waitWhilePaused,
     getPauseCount: () => pauseCount,
+    getLanguageTag: () => monitor.getLanguageTag(),
   };
 }
 

@@ -49,8 +49,14 @@ describe('createDeviceSpeechEngine', () => {
   });
 
   if (Platform.OS === 'android') {
-    it('passes only the primary language subtag', () => {
-      expect(speakUtterance({ languageTag: 'es-MX' }).nativeOptions?.language).toBe('es');
+    it('passes only the primary language subtag with a voice', () => {
+      const { nativeOptions } = speakUtterance({ voiceId: 'es-us-x-sfb-local', languageTag: 'es-US' });
+
+      expect(nativeOptions?.language).toBe('es');
+    });
+
+    it('passes no language for the default voice, which keeps its region', () => {
+      expect(speakUtterance({ voiceId: null, languageTag: 'en-GB' }).nativeOptions?.language).toBeUndefined();
     });
 
     it('passes a fast rate unchanged', () => {
@@ -82,10 +88,13 @@ describe('createDeviceSpeechEngine', () => {
   }
 
   if (Platform.OS === 'ios') {
-    it('sets the audio session to sound with the silent switch on', () => {
+    it('sets the audio session to ignore the silent switch and to interrupt other audio', () => {
       createDeviceSpeechEngine();
 
-      expect(setAudioModeAsync).toHaveBeenCalledWith({ playsInSilentMode: true });
+      expect(setAudioModeAsync).toHaveBeenCalledWith({
+        playsInSilentMode: true,
+        interruptionMode: 'doNotMix',
+      });
     });
 
     it('passes the whole language tag', () => {

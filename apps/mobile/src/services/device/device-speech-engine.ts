@@ -24,23 +24,21 @@ function numberVoicesByLanguage(voices: Voice[]): Voice[] {
   );
 }
 
-function getPlatformOptions({ languageTag, rate }: Utterance): Speech.SpeechOptions {
+function getPlatformOptions({ voiceId, languageTag, rate }: Utterance): Speech.SpeechOptions {
   if (Platform.OS === 'android') {
-    // Android falls back to the phone's language when `language` has a region or script subtag.
-    return { language: languageTag.split('-')[0], rate };
+    // `language` cannot hold a region on Android. Without it, the phone's language and region apply.
+    return { language: voiceId === null ? undefined : languageTag.split('-')[0], rate };
   }
   return { language: languageTag, rate: rate > 1 ? 1 + (rate - 1) / IOS_FAST_RATE_GAIN : rate };
 }
 
 export function createDeviceSpeechEngine(): SpeechEngine {
   if (Platform.OS === 'ios') {
-    // The silent switch mutes speech in the default audio session category.
-    void setAudioModeAsync({ playsInSilentMode: true });
+    // By default, the silent switch mutes speech, and other apps' audio plays over it.
+    void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
   }
 
   return {
-    systemLanguageTag: new Intl.DateTimeFormat().resolvedOptions().locale,
-
     async listVoices() {
       const nativeVoices = await Speech.getAvailableVoicesAsync();
       const voices = nativeVoices

@@ -5,6 +5,9 @@ import { AccessibilityInfo, AppState, type AppStateStatus } from 'react-native';
 
 import { deviceSystemMonitor } from './device-system-monitor';
 
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'es-MX' }, { languageTag: 'en-US' }],
+}));
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(), getNetworkStateAsync: jest.fn() }));
 
 function recordValues(observe: (listener: (value: boolean) => void) => void) {
@@ -92,5 +95,11 @@ describe('observeScreenReader', () => {
     await setImmediate();
 
     expect(values).toEqual([true]);
+  });
+});
+
+describe('getLanguageTag', () => {
+  it('returns the first preferred language', () => {
+    expect(deviceSystemMonitor.getLanguageTag()).toBe('es-MX');
   });
 });

@@ -1,3 +1,4 @@
+import { getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AccessibilityInfo, AppState } from 'react-native';
 
@@ -50,4 +51,7 @@ export const deviceSystemMonitor: SystemMonitor = {
     AccessibilityInfo.addEventListener('screenReaderChanged', listener);
     void AccessibilityInfo.isScreenReaderEnabled().then(listener);
   },
+
+  // On iOS, Intl reports the language of the app instead.
+  getLanguageTag: () => getLocales()[0].languageTag,
 };
