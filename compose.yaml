@@ -5,10 +5,18 @@ x-database-environment: &database-environment
   # Outside the URL, so that the password needs no percent-encoding.
   PGPASSWORD: ${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}
 
+x-logging: &logging
+  driver: json-file
+  options:
+    max-size: 10m
+    max-file: '5'
+
 x-server: &server
   build: apps/server
   environment: *database-environment
   init: true
+  logging: *logging
+  mem_limit: 512m
   restart: unless-stopped
   depends_on:
     migration:
@@ -18,9 +26,17 @@ services:
   api:
     <<: *server
     env_file: .env
+    environment:
+      <<: *database-environment
+      # A proxy on the host connects from the network's gateway.
+      FORWARDED_ALLOW_IPS: ${FORWARDED_ALLOW_IPS:-172.30.80.1}
     ports:
       - 127.0.0.1:8000:8000
-    # Lets a lesson that is being written finish.
+    mem_limit: 1g
+    ulimits:
+      # Each request holds a socket to its client and one to the provider.
+      nofile: 16384
+    # Longer than the image's --timeout-graceful-shutdown, which lets most lessons finish.
     stop_grace_period: 90s
     healthcheck:
       test: python -c "import urllib.request; urllib.request.urlopen('http://127.0.0.1:8000/health')"
@@ -40,6 +56,8 @@ services:
 
   database:
     image: postgres:17
+    logging: *logging
+    mem_limit: 512m
     restart: unless-stopped
     environment:
       POSTGRES_USER: panelwise
@@ -56,7 +74,6 @@ networks:
   default:
     ipam:
       config:
-        # A proxy on the host connects from the gateway, which FORWARDED_ALLOW_IPS must name.
         - subnet: 172.30.80.0/24
           gateway: 172.30.80.1
 

@@ -15,4 +15,5 @@ USER panelwise
 
 EXPOSE 8000
 # The app sends nothing on the progress socket, so uvicorn need not buffer 16 MB messages.
-CMD ["uvicorn", "panelwise.main:app", "--host=0.0.0.0", "--ws-max-size=1024"]
+# Without a shutdown timeout, one slow upload keeps the process alive.
+CMD ["uvicorn", "panelwise.main:app", "--host=0.0.0.0", "--ws-max-size=1024", "--timeout-graceful-shutdown=80"]
