@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from panelwise.api import create_api
-from panelwise.database import create_database_engine
+from panelwise.database import Database
 from panelwise.logs import configure_logging
 from panelwise.progress.broker import ProgressBroker
 from panelwise.provider.protocol import Provider
@@ -16,9 +16,9 @@ from panelwise.uploads.budget import UploadBudget
 def create_app(settings: Settings, provider: Provider) -> FastAPI:
     """Builds the API. It starts even if PostgreSQL is down, and connects when it can."""
     configure_logging()
-    engine = create_database_engine(settings.sqlalchemy_url)
+    database = Database(settings.sqlalchemy_url)
     # A client needs one socket for each lesson that it may start.
-    progress_broker = ProgressBroker(engine, settings.client_text_requests_per_minute)
+    progress_broker = ProgressBroker(database, settings.client_text_requests_per_minute)
 
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
@@ -26,12 +26,12 @@ def create_app(settings: Settings, provider: Provider) -> FastAPI:
             relay_task = task_group.create_task(progress_broker.relay_steps())
             yield
             relay_task.cancel()
-        await engine.dispose()
+        await database.engine.dispose()
 
     app = create_api(run_lifespan)
     app.state.settings = settings
     app.state.provider = provider
-    app.state.engine = engine
+    app.state.database = database
     app.state.progress_broker = progress_broker
     app.state.upload_budget = UploadBudget()
     return app

@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -14,6 +15,7 @@ from panelwise.errors import UnavailableError
 
 POOL_SIZE = 5
 DATABASE_TIMEOUT_SECONDS = 5
+QUEUE_TIMEOUT_SECONDS = 30
 
 # Without these, a connection that the network dropped silently looks open for hours.
 CONNECTION_OPTIONS = {
@@ -45,20 +47,38 @@ def disable_synchronous_commit(connection: DBAPIConnection, _connection_record: 
     connection.cursor().execute("SET synchronous_commit = off")
 
 
-@asynccontextmanager
-async def acquire_connection(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
-    """Raises `UnavailableError` if PostgreSQL fails or does not answer in time."""
-    try:
-        # asyncio.timeout cancels only once, and psycopg then waits 10 s more for the server.
-        with anyio.fail_after(DATABASE_TIMEOUT_SECONDS):
-            async with engine.connect() as connection:
-                yield connection
-    except DBAPIError as error:
-        raise UnavailableError(f"database failed with {type(error.orig).__name__}") from error
-    except TimeoutError as error:
-        raise UnavailableError(
-            f"database exceeded timeout_seconds={DATABASE_TIMEOUT_SECONDS}"
-        ) from error
+class Database:
+    def __init__(self, url: URL) -> None:
+        self.engine = create_database_engine(url)
+        # Requests queue here, outside the timeout, so that a burst is not taken for an outage.
+        self._connection_semaphore = asyncio.Semaphore(POOL_SIZE)
+
+    @asynccontextmanager
+    async def acquire_connection(self) -> AsyncIterator[AsyncConnection]:
+        """Raises `UnavailableError` if PostgreSQL fails or does not answer in time."""
+        await self._wait_for_free_connection()
+        try:
+            # asyncio.timeout cancels only once, and psycopg then waits 10 s more for the server.
+            with anyio.fail_after(DATABASE_TIMEOUT_SECONDS):
+                async with self.engine.connect() as connection:
+                    yield connection
+        except DBAPIError as error:
+            raise UnavailableError(f"database failed with {type(error.orig).__name__}") from error
+        except TimeoutError as error:
+            raise UnavailableError(
+                f"database exceeded timeout_seconds={DATABASE_TIMEOUT_SECONDS}"
+            ) from error
+        finally:
+            self._connection_semaphore.release()
+
+    async def _wait_for_free_connection(self) -> None:
+        try:
+            async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
+                await self._connection_semaphore.acquire()
+        except TimeoutError as error:
+            raise UnavailableError(
+                f"no connection was free within QUEUE_TIMEOUT_SECONDS={QUEUE_TIMEOUT_SECONDS}"
+            ) from error
 
 
 def upgrade_database(url: URL) -> None:

@@ -4,8 +4,8 @@ from typing import Annotated, cast
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy.ext.asyncio import AsyncEngine
 
+from panelwise.database import Database
 from panelwise.progress.broker import ProgressBroker
 from panelwise.provider.protocol import Provider
 from panelwise.settings import Settings
@@ -15,8 +15,8 @@ async def get_settings(connection: HTTPConnection) -> Settings:
     return cast(Settings, connection.app.state.settings)
 
 
-async def get_engine(connection: HTTPConnection) -> AsyncEngine:
-    return cast(AsyncEngine, connection.app.state.engine)
+async def get_database(connection: HTTPConnection) -> Database:
+    return cast(Database, connection.app.state.database)
 
 
 async def get_provider(connection: HTTPConnection) -> Provider:
@@ -28,6 +28,6 @@ async def get_progress_broker(connection: HTTPConnection) -> ProgressBroker:
 
 
 SettingsDependency = Annotated[Settings, Depends(get_settings)]
-EngineDependency = Annotated[AsyncEngine, Depends(get_engine)]
+DatabaseDependency = Annotated[Database, Depends(get_database)]
 ProviderDependency = Annotated[Provider, Depends(get_provider)]
 ProgressBrokerDependency = Annotated[ProgressBroker, Depends(get_progress_broker)]

@@ -43,14 +43,14 @@ class DatabaseSettings(EnvironmentSettings):
 
 class Settings(DatabaseSettings):
     rate_limit_secret: SecretStr = Field(min_length=MIN_SECRET_LENGTH)
-    # uvicorn reads the same variable to decide whose X-Forwarded-For it applies.
-    forwarded_allow_ips: str | None = None
 
-    client_text_requests_per_minute: PositiveInt = 30
-    client_text_requests_per_day: PositiveInt = 100
-    global_text_requests_per_day: PositiveInt = 1_000
-    client_image_requests_per_minute: PositiveInt = 120
-    client_image_requests_per_day: PositiveInt = 600
+    # A client is an address, so these fit a class of 30 who each make two lessons of 16 panels,
+    # with flashcards, questions and a few redraws, and who all start in the same minute.
+    client_text_requests_per_minute: PositiveInt = 150
+    client_text_requests_per_day: PositiveInt = 600
+    global_text_requests_per_day: PositiveInt = 3_000
+    client_image_requests_per_minute: PositiveInt = 720
+    client_image_requests_per_day: PositiveInt = 1_200
     global_image_requests_per_day: PositiveInt = 6_000
 
 

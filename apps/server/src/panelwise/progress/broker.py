@@ -9,9 +9,8 @@ import psycopg
 import structlog
 from pydantic import BaseModel, ValidationError
 from sqlalchemy import text
-from sqlalchemy.ext.asyncio import AsyncEngine
 
-from panelwise.database import acquire_connection
+from panelwise.database import Database
 from panelwise.errors import UnavailableError
 from panelwise.progress.schemas import ProgressStep
 
@@ -33,8 +32,8 @@ class ProgressNotification(BaseModel):
 
 
 class ProgressBroker:
-    def __init__(self, engine: AsyncEngine, max_subscriptions_per_client: int) -> None:
-        self._engine = engine
+    def __init__(self, database: Database, max_subscriptions_per_client: int) -> None:
+        self._database = database
         self._max_subscriptions_per_client = max_subscriptions_per_client
         self._progress_id_by_queue: dict[asyncio.Queue[ProgressStep], str] = {}
         self._subscription_counts: Counter[str] = Counter()
@@ -83,14 +82,14 @@ class ProgressBroker:
             while not self._pending_payloads.empty():
                 payloads.append(self._pending_payloads.get_nowait())
             with suppress(UnavailableError):
-                async with acquire_connection(self._engine) as connection:
+                async with self._database.acquire_connection() as connection:
                     await connection.execute(NOTIFY_STATEMENT, {"payloads": payloads})
 
     async def _run_listener(self) -> None:
-        url = self._engine.url.set(drivername="postgresql").render_as_string(hide_password=False)
+        url = self._database.engine.url.set(drivername="postgresql")
         while True:
             with suppress(psycopg.Error):
-                await self._receive_notifications(url)
+                await self._receive_notifications(url.render_as_string(hide_password=False))
             if self._is_listening.is_set():
                 self._is_listening.clear()
                 logger.warning("progress_listener_disconnected")

@@ -5,8 +5,8 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 
-from panelwise.dependencies import EngineDependency, SettingsDependency
-from panelwise.rate_limits.client_key import derive_client_key, get_client_address
+from panelwise.dependencies import DatabaseDependency, SettingsDependency
+from panelwise.rate_limits.client_key import UNKNOWN_ADDRESS, derive_client_key
 from panelwise.rate_limits.counter import WindowCounter
 from panelwise.rate_limits.service import RequestQuota
 
@@ -21,7 +21,8 @@ RequestTimeDependency = Annotated[datetime, Depends(get_request_time)]
 async def get_client_key(
     connection: HTTPConnection, settings: SettingsDependency, request_time: RequestTimeDependency
 ) -> str:
-    host = get_client_address(connection, has_trusted_proxy=bool(settings.forwarded_allow_ips))
+    # uvicorn has applied X-Forwarded-For if the peer is in FORWARDED_ALLOW_IPS.
+    host = connection.client.host if connection.client else UNKNOWN_ADDRESS
     secret = settings.rate_limit_secret.get_secret_value()
     return derive_client_key(host, request_time.date(), secret)
 
@@ -30,14 +31,14 @@ ClientKeyDependency = Annotated[str, Depends(get_client_key)]
 
 
 async def get_text_quota(
-    engine: EngineDependency,
+    database: DatabaseDependency,
     settings: SettingsDependency,
     client_key: ClientKeyDependency,
     request_time: RequestTimeDependency,
 ) -> RequestQuota:
     create_counter = partial(WindowCounter, "text", request_time)
     return RequestQuota(
-        engine,
+        database,
         create_counter("minute", settings.client_text_requests_per_minute, client_key),
         create_counter("day", settings.client_text_requests_per_day, client_key),
         create_counter("day", settings.global_text_requests_per_day),
@@ -45,14 +46,14 @@ async def get_text_quota(
 
 
 async def get_image_quota(
-    engine: EngineDependency,
+    database: DatabaseDependency,
     settings: SettingsDependency,
     client_key: ClientKeyDependency,
     request_time: RequestTimeDependency,
 ) -> RequestQuota:
     create_counter = partial(WindowCounter, "image", request_time)
     return RequestQuota(
-        engine,
+        database,
         create_counter("minute", settings.client_image_requests_per_minute, client_key),
         create_counter("day", settings.client_image_requests_per_day, client_key),
         create_counter("day", settings.global_image_requests_per_day),

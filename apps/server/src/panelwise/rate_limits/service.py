@@ -4,9 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 
-from sqlalchemy.ext.asyncio import AsyncEngine
-
-from panelwise.database import acquire_connection
+from panelwise.database import Database
 from panelwise.errors import RateLimitedError
 from panelwise.rate_limits.counter import WindowCounter
 
@@ -15,13 +13,13 @@ from panelwise.rate_limits.counter import WindowCounter
 class RequestQuota:
     """The limits that apply to one request."""
 
-    engine: AsyncEngine
+    database: Database
     client_minute_counter: WindowCounter
     client_day_counter: WindowCounter
     global_day_counter: WindowCounter
 
     async def count_client_request(self) -> None:
-        async with acquire_connection(self.engine) as connection:
+        async with self.database.acquire_connection() as connection:
             try:
                 await self.client_minute_counter.increment_count(connection)
             except RateLimitedError:
@@ -33,12 +31,12 @@ class RequestQuota:
     @asynccontextmanager
     async def count_provider_call(self) -> AsyncIterator[None]:
         """Counts toward the global limit. A call that the provider rate-limits is refunded."""
-        async with acquire_connection(self.engine) as connection:
+        async with self.database.acquire_connection() as connection:
             await self.global_day_counter.increment_count(connection)
         try:
             yield
         except RateLimitedError:
-            async with acquire_connection(self.engine) as connection:
+            async with self.database.acquire_connection() as connection:
                 await self.client_day_counter.decrement_count(connection)
                 await self.global_day_counter.decrement_count(connection)
             raise
