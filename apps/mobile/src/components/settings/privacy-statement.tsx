@@ -1,6 +1,7 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Send from 'lucide-react-native/icons/send';
 import Server from 'lucide-react-native/icons/server';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
@@ -14,22 +15,27 @@ const PARAGRAPHS = [
   {
     icon: Smartphone,
     heading: 'Your lessons stay with you',
-    text: 'Comics, flashcards and settings are saved on this phone, and in its own backup if you have that turned on.',
+    text: 'Comics, flashcards and settings are saved on this phone, and in its own backup if you have that turned on. Android’s cloud backup leaves out the pictures.',
   },
   {
     icon: Send,
-    heading: 'Only your material is sent',
-    text: 'Your file or question passes through our server to OpenAI, as do your instructions and the lesson text needed for pictures and flashcards. OpenAI doesn’t train on it, and may keep it for up to 30 days to check for abuse, or longer if the law requires.',
+    heading: 'What is sent to make a lesson',
+    text: 'Your question, file or photos pass through our server to OpenAI, as do your instructions and the lesson text needed for pictures and flashcards. OpenAI doesn’t train on them. It may keep and review them for up to 30 days to check for abuse, or longer if the law or someone’s safety requires.',
   },
   {
     icon: Server,
     heading: 'Our server keeps none of it',
-    text: 'It logs whether a request worked, its size and how long it took. To keep use fair, it counts requests for about a day under a scrambled code made from your network address, which it doesn’t save.',
+    text: 'It logs how a request ended, its size and how long it took. To keep use fair, it counts requests for about a day under a scrambled code made from your network address, which it doesn’t save.',
   },
   {
     icon: EyeOff,
     heading: 'No account, no tracking',
-    text: 'There is no sign-in, no advertising and no analytics.',
+    text: 'There is no sign-in, no advertising and no analytics. Requests carry a random code, not your name, so that OpenAI can block misuse. Deleting all lessons gives you a new code.',
+  },
+  {
+    icon: ShieldCheck,
+    heading: 'Keep personal details out',
+    text: 'Leave names, addresses and photos of people out of what you send. If you’re under 18, check with a parent, guardian or teacher before you make lessons.',
   },
   {
     icon: Sparkles,
