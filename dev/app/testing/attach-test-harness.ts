@@ -2,6 +2,7 @@ import type { Services } from '@/services/services';
 
 import { createFakeSpeechEngine } from './fake-speech-engine';
 import { createFakeSystemMonitor } from './fake-system-monitor';
+import { simulateFontScale } from './font-scale';
 import { injectStorageFaults } from './storage-faults';
 import type { SharedItems } from './test-harness';
 import { createBrowserDocumentPicker } from '../browser/browser-document-picker';
@@ -14,6 +15,7 @@ export function attachTestHarness(services: BrowserServices): Services {
     return services;
   }
 
+  if (harness.options.fontScale) simulateFontScale(harness.options.fontScale);
   const stores = injectStorageFaults(services, harness.options);
   const speech = createFakeSpeechEngine(harness.options);
   const sharedItems: SharedItems = { pdfs: [], textFiles: [], emails: [] };

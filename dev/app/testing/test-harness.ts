@@ -4,9 +4,12 @@ import type { Utterance, Voice } from '@/services/speech-engine';
 
 import type { BrowserFileStore } from '../browser/browser-file-store';
 
-/** To change any option but `apiUrl` while the app runs, assign it and dispatch `harnessoptionschange`. */
+/** To change an option while the app runs, assign it and dispatch `harnessoptionschange`. */
 export interface HarnessOptions {
+  /** Read only at launch. */
   apiUrl: string;
+  /** The phone's text size, where 2 is 200%. Read only at launch. */
+  fontScale?: number;
   isOnline: boolean;
   isForeground: boolean;
   /** Empty for a phone without a voice. */
