@@ -8,14 +8,15 @@ import { FONT_FAMILIES, MAX_BAR_FONT_SCALE } from '@/constants/typography';
 
 interface NumberBoxProps {
   value: number;
-  /** Fills the box with the theme's color instead of white. */
+  /** Fills the box with the theme's color instead of `fill`. */
   theme?: Theme;
+  fill?: string;
   size?: number;
 }
 
-/** A section number in a tilted, outlined square. */
-export function NumberBox({ value, theme, size = 34 }: NumberBoxProps) {
-  const backgroundColor = theme?.primaryColor ?? FIXED_COLORS.bubbleFill;
+/** A section's or step's number in a tilted, outlined square. */
+export function NumberBox({ value, theme, fill = FIXED_COLORS.bubbleFill, size = 34 }: NumberBoxProps) {
+  const backgroundColor = theme?.primaryColor ?? fill;
   return (
     <View style={[styles.box, { minWidth: size, minHeight: size, backgroundColor }]}>
       <Text

@@ -63,3 +63,4 @@ export const figureSchema = z.discriminatedUnion('kind', [
 ]);
 
 export type Figure = z.infer<typeof figureSchema>;
+export type FigureOfKind<Kind> = Extract<Figure, { kind: Kind }>;

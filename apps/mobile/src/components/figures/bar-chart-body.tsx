@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+
+import { FIXED_COLORS } from '@/constants/colors';
+import { drawBars } from '@/lib/figures/bar-chart';
+import { FIGURE_PADDING } from '@/lib/figures/figure-layout';
+
+import { CornerTab } from './corner-tab';
+import { DrawingView } from './drawing-view';
+import type { FigureBodyProps } from './figure-props';
+import { figureStyles } from './figure-styles';
+import { FigureText } from './figure-text';
+
+export function BarChartBody({ figure: { unit, bars }, layout }: FigureBodyProps<'bar_chart'>) {
+  return (
+    <>
+      {unit ? (
+        <CornerTab backgroundColor={FIXED_COLORS.captionFill}>
+          <FigureText style={figureStyles.semiBold}>{unit}</FigureText>
+        </CornerTab>
+      ) : null}
+      <View style={styles.bars}>
+        {drawBars(bars, layout).map(({ label, drawing }, barIndex) => (
+          <View key={barIndex}>
+            <FigureText style={figureStyles.semiBold}>{label}</FigureText>
+            <DrawingView drawing={drawing} />
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bars: { flexGrow: 1, justifyContent: 'center', gap: 9, padding: FIGURE_PADDING },
+});

@@ -1,0 +1,11 @@
+import type { ComponentProps } from 'react';
+
+import { Text } from '@/components/ui/text';
+import { useLessonDirection } from '@/hooks/use-lesson-direction';
+
+import { START_SIDES } from './figure-styles';
+
+/** Ink on a figure's paper, which is light in both color schemes. */
+export function FigureText(textProps: ComponentProps<typeof Text>) {
+  return <Text variant="caption" color="outline" align={START_SIDES[useLessonDirection()]} {...textProps} />;
+}
