@@ -4,7 +4,12 @@ import { useEffect, useState } from 'react';
 import { getTheme, type Theme } from '@/constants/themes';
 import { type AppErrorCode, getErrorCode } from '@/data/errors/app-error';
 import { type OutlineEntry, getOutline } from '@/data/lessons/lesson-outline';
-import type { LessonContent, LessonRecord, Panel } from '@/data/lessons/lesson-schemas';
+import {
+  createEmptyContent,
+  type LessonContent,
+  type LessonRecord,
+  type Panel,
+} from '@/data/lessons/lesson-schemas';
 
 import { useAppData } from './use-app-data';
 
@@ -42,13 +47,20 @@ export function useLessonContent(lessonId: string): LessonContent | undefined {
   return useValue(() => lessons.contents$[lessonId]?.get());
 }
 
-/** Does not track the panels, whose order and sections never change. */
-export function useOutline(lessonId: string): OutlineEntry[] {
+/** Renders again only when the selected value, which must be JSON, has changed by value. */
+export function useContentValue<Value>(
+  lessonId: string,
+  selectValue: (content: LessonContent) => Value,
+): Value {
   const { lessons } = useAppData();
-  return useValue(() => {
-    const content$ = lessons.contents$[lessonId];
-    return getOutline(content$?.sections.get() ?? [], content$?.panels.peek() ?? []);
-  });
+  const json = useValue(() =>
+    JSON.stringify(selectValue(lessons.contents$[lessonId]?.get() ?? createEmptyContent())),
+  );
+  return JSON.parse(json) as Value;
+}
+
+export function useOutline(lessonId: string): OutlineEntry[] {
+  return useContentValue(lessonId, ({ sections, panels }) => getOutline(sections, panels));
 }
 
 export function usePanelCount(lessonId: string): number {

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type TextProps, type ViewProps } from 'react-native';
 
 import { Text } from '@/components/ui/text';
@@ -7,7 +8,7 @@ import { getHardShadow } from '@/constants/shadows';
 import type { TextVariant } from '@/constants/typography';
 
 interface CaptionBoxProps extends Omit<ViewProps, 'children'>, Pick<TextProps, 'allowFontScaling'> {
-  text: string;
+  text: ReactNode;
   variant?: TextVariant;
   align?: 'center';
   hasShadow?: boolean;

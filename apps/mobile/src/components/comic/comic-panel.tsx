@@ -1,17 +1,16 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/icon-button';
 import { describePanel } from '@/data/lessons/lesson-outline';
 import type { Panel } from '@/data/lessons/lesson-schemas';
 import { useIsPanelRequested } from '@/hooks/use-generation-progress';
 import { usePanelCount } from '@/hooks/use-lesson';
-import { PANEL_GAP } from '@/lib/comic/panel-frame';
+import { SHOT_LAYOUTS } from '@/lib/comic/shots';
 import { playHaptic } from '@/lib/haptics';
 
 import { FailedArt } from './failed-art';
 import { LetteredPanel } from './lettered-panel';
+import { PanelActions } from './panel-actions';
 import type { PanelModal } from './panel-modals';
 import { PendingArt } from './pending-art';
 import { PinchableView } from './pinchable-view';
@@ -45,17 +44,6 @@ export function ComicPanel({ panel, onPress, onOpenModal }: ComicPanelProps) {
     openActions();
   }
 
-  const actionsButton = (
-    <IconButton
-      icon={Ellipsis}
-      label={`Options for panel ${panelIndex + 1}`}
-      variant="overlay"
-      size={26}
-      iconSize={16}
-      onPress={openActions}
-    />
-  );
-
   return (
     <PinchableView
       testID={`comic-panel-${panelIndex + 1}`}
@@ -71,21 +59,21 @@ export function ComicPanel({ panel, onPress, onOpenModal }: ComicPanelProps) {
         onLongPress={handleLongPress}
         style={StyleSheet.absoluteFill}
       />
-      <View style={styles.panel}>
+      <View style={[styles.panel, { paddingTop: SHOT_LAYOUTS[panel.shot].gapAbove }]}>
         <LetteredPanel
           panel={{ ...panel, imageStatus }}
-          cornerButton={actionsButton}
           onImageError={() => setUnreadableImageName(panel.imageName)}
         >
           {imageStatus === 'pending' && <PendingArt lessonId={lessonId} isRequested={isRequested} />}
           {imageStatus === 'failed' && <FailedArt panel={panel} />}
           {imageStatus === 'done' && isRequested && <RedrawIndicator />}
         </LetteredPanel>
+        <PanelActions subject={`panel ${panelIndex + 1}`} onOpenOptions={openActions} />
       </View>
     </PinchableView>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingVertical: PANEL_GAP / 2, pointerEvents: 'box-none' },
+  panel: { pointerEvents: 'box-none' },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Theme } from '@/constants/themes';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useMotion } from '@/hooks/use-motion';
-import { MIRROR_TINT_OPACITY, MIRRORED_IMAGE_RATIO } from '@/lib/comic/panel-frame';
+import { MIRROR_TINT_OPACITY, MIRRORED_IMAGE_RATIO, type PanelFrame } from '@/lib/comic/panel-frame';
 import { applyAlpha } from '@/lib/theme-colors';
 
 // The mirror starts under the image, so that pixel rounding leaves no seam between them.
@@ -13,20 +13,20 @@ const MIRROR_OVERLAP = 1;
 
 interface PanelImageProps {
   uri: string;
-  imageSize: number;
+  frame: PanelFrame;
   theme: Theme;
   onError?: () => void;
 }
 
-/** Fills its parent: the square image at the bottom, and its stretched mirror image above. */
-export function PanelImage({ uri, imageSize, theme, onError }: PanelImageProps) {
+/** Fills its parent: the image at the bottom, and its stretched mirror image above. */
+export function PanelImage({ uri, frame, theme, onError }: PanelImageProps) {
   const { timingConfig } = useMotion();
   const { size: mirrorSize, onLayout } = useLayoutSize();
   const imageProps = {
     accessibilityLabel: '',
     source: uri,
     transition: timingConfig.duration,
-    style: { width: imageSize, height: imageSize },
+    style: { width: frame.width, height: frame.imageHeight },
   };
 
   return (
@@ -38,7 +38,7 @@ export function PanelImage({ uri, imageSize, theme, onError }: PanelImageProps) 
               styles.mirror,
               {
                 top: mirrorSize.height + MIRROR_OVERLAP,
-                transform: [{ scaleY: -mirrorSize.height / (MIRRORED_IMAGE_RATIO * imageSize) }],
+                transform: [{ scaleY: -mirrorSize.height / (MIRRORED_IMAGE_RATIO * frame.imageHeight) }],
               },
             ]}
           >

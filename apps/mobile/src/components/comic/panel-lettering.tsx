@@ -1,72 +1,149 @@
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AvatarBubble } from '@/components/art/avatar-bubble';
 import { CaptionBox } from '@/components/art/caption-box';
 import { SpeechBubble } from '@/components/art/speech-bubble';
+import { PressableScale } from '@/components/ui/pressable-scale';
+import { TextSpan } from '@/components/ui/text';
 import type { Theme } from '@/constants/themes';
-import type { Panel } from '@/data/lessons/lesson-schemas';
-import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { FONT_FAMILIES } from '@/constants/typography';
+import type { KeyTerm, KeyTermUse } from '@/data/lessons/key-term-uses';
 import {
   BUBBLE_SLOT_INSET,
   type BubbleLayout,
   getBubbleTail,
   getMinSlotWidth,
 } from '@/lib/comic/bubble-layout';
-import { FRAME_STROKE_WIDTH, getCaptionLayout, type PanelFrame } from '@/lib/comic/panel-frame';
+import { type CaptionLayout, FRAME_STROKE_WIDTH, type PanelFrame } from '@/lib/comic/panel-frame';
+import { splitTextRuns } from '@/lib/term-ranges';
+import { hasNonLatinLetters } from '@/lib/text';
+import { getThemeColors } from '@/lib/theme-colors';
 
-// Lettering is hidden from screen readers, which read the panel's label instead.
+// Lettering is hidden from screen readers, which read the panel's label and actions instead.
 
-export function PanelCaption({ panel, frame }: { panel: Panel; frame: PanelFrame }) {
-  const { fontScale } = usePageMetrics();
-  const { rotationDegrees, ...layout } = getCaptionLayout(panel.caption, frame, {
-    hasBubbles: panel.bubbles.length > 0,
-    fontScale,
-  });
+export interface KeyTermHandlers {
+  onPress: (keyTerms: KeyTerm[]) => void;
+  onLongPress: () => void;
+}
 
-  return (
-    <CaptionBox
-      aria-hidden
-      text={panel.caption}
-      style={[
-        styles.caption,
-        layout,
-        frame.isFullBleed ? { transform: [{ rotate: `${rotationDegrees}deg` }] } : styles.flushCaption,
-      ]}
-    />
+interface LetteringProps {
+  theme: Theme;
+  keyTermUses: KeyTermUse[];
+  keyTermHandlers?: KeyTermHandlers;
+}
+
+/** Returns spans rather than a component, because Text reads its direction from its children. */
+function renderKeyTermSpans(text: string, keyTermUses: KeyTermUse[], theme: Theme): ReactNode {
+  const color = getThemeColors(theme, 'light').themeTextOnLight;
+  return splitTextRuns(text, keyTermUses).map((run, runIndex) =>
+    run.isTerm ? (
+      <TextSpan
+        key={runIndex}
+        style={[styles.keyTerm, hasNonLatinLetters(run.text) && styles.systemKeyTerm, { color }]}
+      >
+        {run.text}
+      </TextSpan>
+    ) : (
+      run.text
+    ),
   );
 }
 
-interface PanelBubblesProps {
-  bubbles: BubbleLayout[];
-  frame: PanelFrame;
-  theme: Theme;
+/** Lettering without a key term passes its touches to the panel behind it. */
+function KeyTermTarget({
+  keyTermUses,
+  keyTermHandlers,
+  children,
+}: PropsWithChildren<Omit<LetteringProps, 'theme'>>) {
+  const isEnabled = keyTermHandlers !== undefined && keyTermUses.length > 0;
+  return (
+    <PressableScale
+      tabIndex={-1}
+      onPress={() => keyTermHandlers?.onPress(keyTermUses)}
+      onLongPress={keyTermHandlers?.onLongPress}
+      style={!isEnabled && styles.inert}
+    >
+      {children}
+    </PressableScale>
+  );
 }
 
-export function PanelBubbles({ bubbles, frame, theme }: PanelBubblesProps) {
-  return bubbles.map((bubble, bubbleIndex) => (
+interface PanelCaptionProps extends LetteringProps {
+  text: string;
+  layout: CaptionLayout;
+}
+
+export function PanelCaption({ text, layout, theme, keyTermUses, keyTermHandlers }: PanelCaptionProps) {
+  const { side, inset, maxWidth, marginBottom, rotationDegrees } = layout;
+  const ownUses = keyTermUses.filter((use) => use.bubbleIndex === null);
+  const isLeft = side === 'left';
+  const flushStyle = isLeft ? styles.flushLeft : styles.flushRight;
+
+  return (
     <View
-      key={bubbleIndex}
       aria-hidden
       style={[
-        styles.slot,
-        {
-          alignSelf: bubble.side === 'left' ? 'flex-start' : 'flex-end',
-          minWidth: getMinSlotWidth(frame.pageWidth),
-          marginTop: bubble.marginTop,
-          marginBottom: bubble.marginBottom,
-        },
+        styles.layer,
+        styles[side],
+        { maxWidth, marginBottom },
+        isLeft ? { marginLeft: inset } : { marginRight: inset },
       ]}
     >
-      <SpeechBubble
-        text={bubble.text}
-        overline={bubble.speakerLabel ? { text: bubble.speakerLabel, color: theme.primaryColor } : undefined}
-        getTail={({ width }) => getBubbleTail(bubble, width, frame)}
-      />
+      <KeyTermTarget keyTermUses={ownUses} keyTermHandlers={keyTermHandlers}>
+        <CaptionBox
+          text={renderKeyTermSpans(text, ownUses, theme)}
+          style={rotationDegrees === 0 ? flushStyle : { transform: [{ rotate: `${rotationDegrees}deg` }] }}
+        />
+      </KeyTermTarget>
     </View>
-  ));
+  );
+}
+
+interface PanelBubbleProps extends LetteringProps {
+  bubble: BubbleLayout;
+  frame: PanelFrame;
+}
+
+export function PanelBubble({ bubble, frame, theme, keyTermUses, keyTermHandlers }: PanelBubbleProps) {
+  const { text, side, avatarRole, speakerLabel, marginTop, marginBottom } = bubble;
+  const ownUses = keyTermUses.filter((use) => use.bubbleIndex === bubble.bubbleIndex);
+  const spans = renderKeyTermSpans(text, ownUses, theme);
+  const minWidth = getMinSlotWidth(bubble, frame.pageWidth);
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.layer, styles.slot, styles[side], { minWidth, marginTop, marginBottom }]}
+    >
+      <KeyTermTarget keyTermUses={ownUses} keyTermHandlers={keyTermHandlers}>
+        {avatarRole ? (
+          <AvatarBubble text={text} theme={theme} characterRole={avatarRole} side={side}>
+            {spans}
+          </AvatarBubble>
+        ) : (
+          <SpeechBubble
+            text={text}
+            overline={speakerLabel ? { text: speakerLabel, color: theme.primaryColor } : undefined}
+            getTail={({ width }) => getBubbleTail(bubble, width, frame)}
+          >
+            {spans}
+          </SpeechBubble>
+        )}
+      </KeyTermTarget>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  caption: { alignSelf: 'flex-start', pointerEvents: 'none' },
-  flushCaption: { borderTopWidth: FRAME_STROKE_WIDTH, borderLeftWidth: FRAME_STROKE_WIDTH },
-  slot: { alignItems: 'center', marginHorizontal: BUBBLE_SLOT_INSET, pointerEvents: 'none' },
+  // Lettering that precedes the art covers its edge.
+  layer: { zIndex: 1, pointerEvents: 'box-none' },
+  left: { alignSelf: 'flex-start' },
+  right: { alignSelf: 'flex-end' },
+  inert: { pointerEvents: 'none' },
+  flushLeft: { borderTopWidth: FRAME_STROKE_WIDTH, borderLeftWidth: FRAME_STROKE_WIDTH },
+  flushRight: { borderTopWidth: FRAME_STROKE_WIDTH, borderRightWidth: FRAME_STROKE_WIDTH },
+  slot: { alignItems: 'center', marginHorizontal: BUBBLE_SLOT_INSET },
+  keyTerm: { fontFamily: FONT_FAMILIES.comicExtraBold, textDecorationLine: 'underline' },
+  systemKeyTerm: { fontFamily: 'System', fontWeight: '800' },
 });

@@ -15,13 +15,13 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ModalFrame } from '@/components/ui/modal-frame';
 import { TopBar } from '@/components/ui/top-bar';
 import { Transition } from '@/components/ui/transition';
+import { SPACING } from '@/constants/layout';
 import { describePanel } from '@/data/lessons/lesson-outline';
 import type { Panel } from '@/data/lessons/lesson-schemas';
 import { useColors } from '@/hooks/use-colors';
 import { usePanelCount } from '@/hooks/use-lesson';
 import { useModal } from '@/hooks/use-modal';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
-import { PANEL_GAP } from '@/lib/comic/panel-frame';
 import { MIN_ZOOM_SCALE, ZOOM_STEP, type ZoomTransform } from '@/lib/comic/zoom';
 
 import { LetteredPanel } from './lettered-panel';
@@ -118,5 +118,5 @@ const styles = StyleSheet.create({
   page: { flex: 1, alignSelf: 'stretch' },
   bar: { zIndex: 1 },
   viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  content: { paddingVertical: PANEL_GAP / 2 },
+  content: { paddingVertical: SPACING.lg },
 });

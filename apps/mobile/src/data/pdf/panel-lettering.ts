@@ -58,7 +58,7 @@ export function renderBubbleStack(bubbles: BubbleLayout[], frame: PanelFrame, th
   let height = 0;
   for (const bubble of bubbles) {
     const graphic = renderBubble(bubble, frame, theme);
-    const x = getBubbleLeft(bubble.side, graphic.width, frame.pageWidth);
+    const x = getBubbleLeft(bubble, graphic.width, frame.pageWidth);
     elements.push(translateElements({ x, y: height + bubble.marginTop }, graphic.elements));
     height += bubble.marginTop + graphic.height + bubble.marginBottom;
   }

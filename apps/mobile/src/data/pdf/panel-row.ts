@@ -19,8 +19,8 @@ const COLUMN_WIDTH = 400;
 export const PANELS_PER_ROW = 2;
 export const ROW_WIDTH = PANELS_PER_ROW * COLUMN_WIDTH;
 
-const CENTERED_FRAME = getPanelFrame(0, COLUMN_WIDTH);
-const IMAGE_SIZE = CENTERED_FRAME.imageSize;
+const CENTERED_FRAME = getPanelFrame('two_shot', COLUMN_WIDTH);
+const IMAGE_SIZE = CENTERED_FRAME.width;
 const HALFTONE_PITCH = 22;
 /** Hides the antialiased seam between the art and its mirror image. */
 const MIRROR_OVERLAP = 1;
@@ -61,7 +61,8 @@ function layOutPanel(panel: PrintablePanel, theme: Theme) {
     hasArt: panel.imageUri !== null,
   });
   const { maxWidth, marginBottom } = getCaptionLayout(panel.caption, CENTERED_FRAME, {
-    hasBubbles: panel.bubbles.length > 0,
+    hasTopBubbles: topBubbles.length > 0,
+    direction: 'ltr',
     fontScale: FONT_SCALE,
   });
   const caption = renderCaption(panel.caption, maxWidth);

@@ -1,99 +1,135 @@
-import type { Theme } from '@/constants/themes';
+import type { CharacterRole, Theme } from '@/constants/themes';
 
-import { type BubbleTail, getOuterTail, getSpeakerTail, TAIL_LENGTH } from './bubble-tail';
+import { BUBBLE_AVATAR_OVERLAP, BUBBLE_AVATAR_SIZE } from './bubble-metrics';
+import { type BubbleTail, getOuterTail, getSpeakerTail, type Side, TAIL_LENGTH } from './bubble-tail';
 import type { PanelFrame } from './panel-frame';
+import { type Shot, SHOT_LAYOUTS } from './shots';
 
 /** The distance from a bubble's slot to its side of the page. */
 export const BUBBLE_SLOT_INSET = 8;
+export const ROLE_SIDES = { guide: 'left', learner: 'right' } as const;
 
 const MIN_SLOT_WIDTH_RATIO = 0.54;
 const SPEAKER_X_RATIOS = { left: 0.29, right: 0.71 };
-const ROLE_SIDES = { guide: 'left', learner: 'right' } as const;
 const TOP_OVERLAP_RATIO = 0.2;
-const BOTTOM_OVERLAP_RATIO = 0.1;
 /** A tail and its stroke. */
 const TAIL_CLEARANCE = TAIL_LENGTH + 2;
-const STACKED_BUBBLE_GAP = 4;
+const BUBBLE_GAP = 4;
+const CONTINUED_BUBBLE_OVERLAP = 8;
 
-type Side = 'left' | 'right';
+export interface Bubble {
+  speaker: string;
+  text: string;
+}
 
 export interface BubbleLayout {
+  /** The index in the panel's bubbles. */
+  bubbleIndex: number;
   text: string;
-  /** The name to show above the text; `null` when the tail identifies the speaker. */
-  speakerLabel: string | null;
   side: Side;
-  /** `stacked` is above another top bubble; `top` and `bottom` overlap that edge of the art. */
-  position: 'stacked' | 'top' | 'bottom';
+  /** `top` and `bottom` overlap that edge of the art; `aboveTop` and `belowBottom` are stacked on them. */
+  position: 'aboveTop' | 'top' | 'bottom' | 'belowBottom';
+  hasTail: boolean;
+  /** The character whose avatar overlaps the bubble on `side`. */
+  avatarRole: CharacterRole | null;
+  /** The name to show above the text; `null` when a tail or an avatar identifies the speaker. */
+  speakerLabel: string | null;
   marginTop: number;
   marginBottom: number;
 }
 
-interface BubbleOptions {
+export interface BubbleOptions {
   characters: Theme['characters'];
   hasArt: boolean;
 }
 
+export function findSpeakerRole(
+  bubble: Bubble | undefined,
+  characters: Theme['characters'],
+): CharacterRole | null {
+  return characters.find((character) => character.name === bubble?.speaker)?.role ?? null;
+}
+
+/** Returns how far a top bubble, with its tail, reaches into the art. */
+export function getTopOverlap({ width, imageHeight }: PanelFrame): number {
+  return Math.floor(TOP_OVERLAP_RATIO * Math.min(width, imageHeight));
+}
+
+function getBubblePosition(bubbleIndex: number, topCount: number): BubbleLayout['position'] {
+  if (bubbleIndex < topCount) return bubbleIndex === topCount - 1 ? 'top' : 'aboveTop';
+  return bubbleIndex === topCount ? 'bottom' : 'belowBottom';
+}
+
+/** An `insert` shows no character, and those of a `splash` are at its bottom. */
+function canTailReachSpeaker(shot: Shot, position: BubbleLayout['position']): boolean {
+  if (shot === 'insert' || position === 'belowBottom') return false;
+  return shot !== 'splash' || position === 'bottom';
+}
+
 /** Returns the bubbles that precede and follow the art, in reading order. */
 export function getBubbleLayouts(
-  bubbles: { speaker: string; text: string }[],
-  { imageSize }: PanelFrame,
+  bubbles: Bubble[],
+  frame: PanelFrame,
   { characters, hasArt }: BubbleOptions,
 ): { topBubbles: BubbleLayout[]; bottomBubbles: BubbleLayout[] } {
-  const topCount = Math.ceil(bubbles.length / 2);
-  const margins = {
-    stacked: { marginTop: 0, marginBottom: STACKED_BUBBLE_GAP },
-    top: { marginTop: 0, marginBottom: TAIL_CLEARANCE - getTopOverlap(imageSize) },
-    bottom: { marginTop: TAIL_CLEARANCE - Math.floor(BOTTOM_OVERLAP_RATIO * imageSize), marginBottom: 0 },
-  };
+  const { hasTopBubbles, bottomOverlap } = SHOT_LAYOUTS[frame.shot];
+  const topCount = hasTopBubbles ? Math.ceil(bubbles.length / 2) : 0;
 
   const layouts: BubbleLayout[] = [];
-  for (const [bubbleIndex, { speaker, text }] of bubbles.entries()) {
-    const role = characters.find((character) => character.name === speaker)?.role;
-    const oppositeSide = layouts.at(-1)?.side === 'left' ? 'right' : 'left';
+  for (const [bubbleIndex, bubble] of bubbles.entries()) {
+    const role = findSpeakerRole(bubble, characters);
     const position = getBubblePosition(bubbleIndex, topCount);
+    const hasTail = canTailReachSpeaker(frame.shot, position);
+    const isContinuation =
+      position === 'belowBottom' && role !== null && bubbles[bubbleIndex - 1]?.speaker === bubble.speaker;
+    const isTailAmbiguous = hasTail && (position === 'aboveTop' || !hasArt);
+    const oppositeSide = layouts.at(-1)?.side === 'left' ? 'right' : 'left';
+    const margins = {
+      aboveTop: { marginTop: 0, marginBottom: BUBBLE_GAP },
+      top: { marginTop: 0, marginBottom: (hasTail ? TAIL_CLEARANCE : 0) - getTopOverlap(frame) },
+      bottom: { marginTop: -bottomOverlap, marginBottom: 0 },
+      belowBottom: { marginTop: isContinuation ? -CONTINUED_BUBBLE_OVERLAP : BUBBLE_GAP, marginBottom: 0 },
+    };
     layouts.push({
-      text,
-      speakerLabel: position === 'stacked' || !role || !hasArt ? speaker : null,
+      bubbleIndex,
+      text: bubble.text,
       side: role ? ROLE_SIDES[role] : oppositeSide,
       position,
+      hasTail,
+      avatarRole: hasTail || isContinuation ? null : role,
+      speakerLabel: !role || isTailAmbiguous ? bubble.speaker : null,
       ...margins[position],
     });
   }
   return { topBubbles: layouts.slice(0, topCount), bottomBubbles: layouts.slice(topCount) };
 }
 
-/** Returns how far a top bubble, with its tail, reaches into the art. */
-export function getTopOverlap(imageSize: number): number {
-  return Math.floor(TOP_OVERLAP_RATIO * imageSize);
+/** A bubble is centered in a slot that is at least this wide. An avatar stays at the page's edge. */
+export function getMinSlotWidth({ avatarRole }: BubbleLayout, pageWidth: number): number {
+  return avatarRole ? 0 : MIN_SLOT_WIDTH_RATIO * pageWidth;
 }
 
-function getBubblePosition(bubbleIndex: number, topCount: number): BubbleLayout['position'] {
-  if (bubbleIndex >= topCount) return 'bottom';
-  return bubbleIndex === topCount - 1 ? 'top' : 'stacked';
-}
-
-/** A bubble is centered in a slot that is at least this wide. */
-export function getMinSlotWidth(pageWidth: number): number {
-  return MIN_SLOT_WIDTH_RATIO * pageWidth;
-}
-
-/** Returns the distance from the page's left edge to the bubble. */
-export function getBubbleLeft(side: Side, bubbleWidth: number, pageWidth: number): number {
-  const inset = BUBBLE_SLOT_INSET + Math.max(0, getMinSlotWidth(pageWidth) - bubbleWidth) / 2;
-  return side === 'left' ? inset : pageWidth - inset - bubbleWidth;
+/** Returns the distance from the page's left edge to the bubble's body. */
+export function getBubbleLeft(bubble: BubbleLayout, bubbleWidth: number, pageWidth: number): number {
+  const avatarWidth = bubble.avatarRole ? BUBBLE_AVATAR_SIZE - BUBBLE_AVATAR_OVERLAP : 0;
+  const slotPadding = Math.max(0, getMinSlotWidth(bubble, pageWidth) - bubbleWidth) / 2;
+  const inset = BUBBLE_SLOT_INSET + avatarWidth + slotPadding;
+  return bubble.side === 'left' ? inset : pageWidth - inset - bubbleWidth;
 }
 
 export function getBubbleTail(
-  { side, position }: Pick<BubbleLayout, 'side' | 'position'>,
+  bubble: BubbleLayout,
   bubbleWidth: number,
-  { left, imageSize, pageWidth }: PanelFrame,
-): BubbleTail {
-  if (position === 'stacked') return getOuterTail(side, bubbleWidth);
+  { left, width, pageWidth }: PanelFrame,
+): BubbleTail | undefined {
+  const { hasTail, side, position } = bubble;
+  if (!hasTail) return undefined;
+  if (position === 'aboveTop') return getOuterTail(side, bubbleWidth);
   return getSpeakerTail({
     edge: position === 'top' ? 'bottom' : 'top',
-    bubbleLeft: getBubbleLeft(side, bubbleWidth, pageWidth),
+    bubbleLeft: getBubbleLeft(bubble, bubbleWidth, pageWidth),
     bubbleWidth,
-    speakerX: left + SPEAKER_X_RATIOS[side] * imageSize,
+    speakerX: left + SPEAKER_X_RATIOS[side] * width,
     pageWidth,
   });
 }

@@ -1,33 +1,57 @@
 import { getCaptionLayout, getPanelFrame } from './panel-frame';
+import { countShotRepeats } from './shots';
 
-const CAPTION_OPTIONS = { hasBubbles: true, fontScale: 1 };
-const CENTERED_FRAME = getPanelFrame(0, 390);
-const FULL_BLEED_FRAME = getPanelFrame(2, 390);
+const CAPTION_OPTIONS = { hasTopBubbles: true, fontScale: 1, direction: 'ltr' } as const;
+const TWO_SHOT_FRAME = getPanelFrame('two_shot', 390);
 
 it.each([
-  { panelIndex: 0, left: 16, imageSize: 358 },
-  { panelIndex: 1, left: 44, imageSize: 330 },
-  { panelIndex: 2, left: 0, imageSize: 390 },
-  { panelIndex: 3, left: 16, imageSize: 330 },
-  { panelIndex: 4, left: 16, imageSize: 358 },
-])('positions panel $panelIndex at left=$left with imageSize=$imageSize', ({ panelIndex, ...expected }) => {
-  expect(getPanelFrame(panelIndex, 390)).toMatchObject(expected);
+  { shot: 'two_shot', left: 16, width: 358, imageHeight: 358, slant: 0 },
+  { shot: 'wide', left: 0, width: 390, imageHeight: 260, slant: 0 },
+  { shot: 'close_up', left: 0, width: 346, imageHeight: 231, slant: 0 },
+  { shot: 'insert', left: 28, width: 334, imageHeight: 334, slant: 0 },
+  { shot: 'splash', left: 0, width: 390, imageHeight: 585, slant: 20 },
+] as const)('gives a $shot art of $width by $imageHeight', (expected) => {
+  expect(getPanelFrame(expected.shot, 390)).toMatchObject(expected);
 });
 
-it('slants and lowers the full-bleed frame', () => {
-  expect(FULL_BLEED_FRAME).toMatchObject({ top: 16, slant: 20 });
+it('bleeds a close-up off its speaker’s side', () => {
+  expect(getPanelFrame('close_up', 390, { speakerSide: 'right' })).toMatchObject({ left: 44, right: 0 });
+});
+
+it('varies the frames of two-shots from the third in a row', () => {
+  const panels = [{ shot: 'insert' }, ...Array(6).fill({ shot: 'two_shot' })];
+
+  const frames = panels.map(({ shot }, index) =>
+    getPanelFrame(shot, 390, { repeatCount: countShotRepeats(panels, index) }),
+  );
+
+  expect(frames.map(({ left, right }) => `${left}/${right}`).join(' ')).toBe(
+    '28/28 16/16 16/16 0/0 16/44 16/16 44/16',
+  );
 });
 
 it('aligns the caption with the left edge of its frame', () => {
-  const layout = getCaptionLayout('Short.', getPanelFrame(1, 390), CAPTION_OPTIONS);
+  const layout = getCaptionLayout('Short.', getPanelFrame('insert', 390), CAPTION_OPTIONS);
 
-  expect(layout).toEqual({ marginLeft: 44, marginBottom: 10, maxWidth: 298, rotationDegrees: 0 });
+  expect(layout).toEqual({ side: 'left', inset: 28, marginBottom: 10, maxWidth: 302, rotationDegrees: 0 });
 });
 
-it('insets and rotates the caption of a full-bleed panel', () => {
-  const layout = getCaptionLayout('a'.repeat(200), FULL_BLEED_FRAME, CAPTION_OPTIONS);
+it('starts a right-to-left caption at the right', () => {
+  expect(getCaptionLayout('ضوء', TWO_SHOT_FRAME, { ...CAPTION_OPTIONS, direction: 'rtl' }).side).toBe(
+    'right',
+  );
+});
 
-  expect(layout).toMatchObject({ marginLeft: 12, maxWidth: 366, rotationDegrees: -1.5 });
+it('puts the caption of a close-up opposite the speaker', () => {
+  const frame = getPanelFrame('close_up', 390, { speakerSide: 'left' });
+
+  expect(getCaptionLayout('Short.', frame, CAPTION_OPTIONS).side).toBe('right');
+});
+
+it.each(['wide', 'splash'] as const)('insets and rotates the caption of a %s', (shot) => {
+  const layout = getCaptionLayout('a'.repeat(200), getPanelFrame(shot, 390), CAPTION_OPTIONS);
+
+  expect(layout).toMatchObject({ inset: 12, maxWidth: 366, rotationDegrees: -1.5 });
 });
 
 it.each([
@@ -35,13 +59,13 @@ it.each([
   { length: 101, fontScale: 1, maxWidth: 358 },
   { length: 70, fontScale: 1.6, maxWidth: 358 },
 ])('limits $length characters at fontScale=$fontScale to $maxWidth', ({ length, fontScale, maxWidth }) => {
-  const layout = getCaptionLayout('a'.repeat(length), CENTERED_FRAME, { hasBubbles: true, fontScale });
+  const layout = getCaptionLayout('a'.repeat(length), TWO_SHOT_FRAME, { ...CAPTION_OPTIONS, fontScale });
 
   expect(layout.maxWidth).toBe(maxWidth);
 });
 
-it('overlaps the art with the caption when there are no bubbles', () => {
-  const layout = getCaptionLayout('Short.', CENTERED_FRAME, { hasBubbles: false, fontScale: 1 });
+it('overlaps the art with the caption when there is no top bubble', () => {
+  const layout = getCaptionLayout('Short.', TWO_SHOT_FRAME, { ...CAPTION_OPTIONS, hasTopBubbles: false });
 
   expect(layout.marginBottom).toBe(-32);
 });
