@@ -12,6 +12,7 @@ import { startApp } from '@/start-app';
 
 import { createBrowserServices } from './browser/browser-services';
 import { preventRetargetedClicks } from './browser/touch-targets';
+import { addDemoNotice } from './demo-notice';
 import { attachTestHarness } from './testing/attach-test-harness';
 
 const DEV_API_PORT = 8000;
@@ -26,7 +27,10 @@ function getDevSettings(bundleUrl: string) {
 
 if (Platform.OS === 'web') {
   preventRetargetedClicks();
-  void createBrowserServices(getDevSettings(location.href)).then(attachTestHarness).then(startApp);
+  void createBrowserServices(getDevSettings(location.href))
+    .then(attachTestHarness)
+    .then(addDemoNotice)
+    .then(startApp);
 } else {
-  startApp(createDeviceServices(getDevSettings(`http://${Constants.expoConfig?.hostUri}`)));
+  startApp(addDemoNotice(createDeviceServices(getDevSettings(`http://${Constants.expoConfig?.hostUri}`))));
 }

@@ -6,7 +6,7 @@ import { API_URL, PREVIEW_URL } from './environment';
 function isHandledRequestFailure(message: ConsoleMessage): boolean {
   const { url } = message.location();
   return (
-    url.startsWith(`${API_URL}/v1/`) ||
+    url.startsWith(`${API_URL}/`) ||
     url.startsWith(`${PREVIEW_URL}/file-store/`) ||
     message.text().startsWith('WebSocket connection to')
   );

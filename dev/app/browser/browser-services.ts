@@ -5,6 +5,7 @@ import { createBrowserDocumentPicker } from './browser-document-picker';
 import { type BrowserFileStore, createBrowserFileStore } from './browser-file-store';
 import { browserImageEncoder } from './browser-image-encoder';
 import { createBrowserKeyValueStore } from './browser-key-value-store';
+import { browserPhotoPicker } from './browser-photo-picker';
 import { browserSharing } from './browser-sharing';
 import { browserSpeechEngine } from './browser-speech-engine';
 import { browserSystemMonitor } from './browser-system-monitor';
@@ -25,11 +26,13 @@ export async function createBrowserServices(
     assetStore: browserAssetStore,
     imageEncoder: browserImageEncoder,
     documentPicker: createBrowserDocumentPicker(fileStore),
+    photoPicker: browserPhotoPicker,
     speechEngine: browserSpeechEngine,
     systemMonitor: browserSystemMonitor,
     sharing: browserSharing,
     // The service worker serves images from IndexedDB, without a cache.
     clearImageCache: () => Promise.resolve(),
+    openAppSettings: async () => alert('On a phone, this opens the settings of Panelwise.'),
     createUuid: () => crypto.randomUUID(),
   };
 }

@@ -23,6 +23,11 @@ def create_app_with_cors(settings: Settings, provider: Provider) -> FastAPI:
         allow_headers=["*"],
         expose_headers=["Retry-After"],
     )
+
+    @app.get("/dev/provider", include_in_schema=False)
+    async def describe_provider() -> dict[str, bool]:
+        return {"isFake": isinstance(provider, FakeProvider)}
+
     return app
 
 

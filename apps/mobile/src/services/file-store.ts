@@ -1,4 +1,4 @@
-interface StoredFile {
+export interface StoredFile {
   path: string;
   sizeBytes: number;
 }

@@ -1,6 +1,14 @@
 export const JPEG_QUALITY = 0.8;
 
+export interface JpegOptions {
+  /** From 0 to 1. */
+  quality: number;
+  /** A larger image is scaled down to this width and height. */
+  maxSidePixels?: number;
+}
+
+/** The JPEG is upright and has no metadata. Both return `null` if the file at `uri` is missing or is not an image. */
 export interface ImageEncoder {
-  /** Returns `null` if the file at `uri` is missing or is not an image. */
+  encodeJpeg(uri: string, options: JpegOptions): Promise<Uint8Array | null>;
   encodeJpegBase64(uri: string): Promise<string | null>;
 }

@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import type { AssetStore } from '@/services/asset-store';
 import type { DocumentPicker } from '@/services/document-picker';
 import type { ImageEncoder } from '@/services/image-encoder';
+import type { PhotoPicker } from '@/services/photo-picker';
 import type { Services } from '@/services/services';
 import type { Sharing } from '@/services/sharing';
 
@@ -39,6 +40,16 @@ function createFakeDocumentPicker({ fileStore }: FakeDisk) {
   return { ...picker, setNextDocument };
 }
 
+function createFakePhotoPicker(): jest.Mocked<PhotoPicker> {
+  return {
+    requestCameraPermission: jest.fn().mockResolvedValue(true),
+    takePhoto: jest.fn().mockResolvedValue(null),
+    pickPhotos: jest.fn().mockResolvedValue([]),
+    getPendingPhotos: jest.fn().mockResolvedValue([]),
+    clearCache: jest.fn().mockResolvedValue(undefined),
+  };
+}
+
 function createFakeAssetStore(): jest.Mocked<AssetStore> {
   return {
     readFontBase64: jest.fn(async (fontFamily) => btoa(fontFamily)),
@@ -46,8 +57,12 @@ function createFakeAssetStore(): jest.Mocked<AssetStore> {
   };
 }
 
+/** The content of each JPEG is the URI of its original. */
 function createFakeImageEncoder(): jest.Mocked<ImageEncoder> {
-  return { encodeJpegBase64: jest.fn(async (uri) => btoa(uri)) };
+  return {
+    encodeJpeg: jest.fn(async (uri, _options) => new Uint8Array(Buffer.from(uri))),
+    encodeJpegBase64: jest.fn(async (uri) => btoa(uri)),
+  };
 }
 
 function createFakeSharing(): jest.Mocked<Sharing> {
@@ -68,10 +83,13 @@ export function createFakeServices(disk: FakeDisk, supportEmail: string | null) 
     assetStore: createFakeAssetStore(),
     imageEncoder: createFakeImageEncoder(),
     documentPicker: createFakeDocumentPicker(disk),
+    photoPicker: createFakePhotoPicker(),
     speechEngine: createFakeSpeechEngine(),
     systemMonitor: createFakeSystemMonitor(),
     sharing: createFakeSharing(),
     clearImageCache: jest.fn().mockResolvedValue(true),
+    openAppSettings: jest.fn().mockResolvedValue(undefined),
+    loadProviderNotice: jest.fn().mockResolvedValue(null),
     createUuid: () => randomUUID(),
   } satisfies Services;
 }

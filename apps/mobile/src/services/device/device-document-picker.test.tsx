@@ -45,10 +45,10 @@ describe('deviceDocumentPicker', () => {
     expect(await originalFile.text()).toBe('# Cells');
   });
 
-  it('offers files that a provider reports as octet-stream', async () => {
+  it('offers a file whatever type its provider reports', async () => {
     await deviceDocumentPicker.pickDocument();
 
-    expect(jest.mocked(getDocumentAsync).mock.lastCall?.[0]?.type).toContain('application/octet-stream');
+    expect(jest.mocked(getDocumentAsync).mock.lastCall?.[0]?.type).toBe('*/*');
   });
 
   it('measures the cached copy when the picker reports size 0', async () => {

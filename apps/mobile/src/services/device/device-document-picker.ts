@@ -5,13 +5,6 @@ import { Platform } from 'react-native';
 import type { DocumentPicker } from '../document-picker';
 import { createParentDirectory, deleteIfExists, moveToDocumentPath } from './file-system';
 
-const SELECTABLE_MIME_TYPES = [
-  'application/pdf',
-  'application/vnd.openxmlformats-officedocument.presentationml.presentation',
-  'text/*',
-  // Many document providers report Markdown as octet-stream, so the caller decides by extension.
-  'application/octet-stream',
-];
 // On iOS, expo-document-picker copies every picked file to this cache subdirectory and never deletes it.
 const PICKER_CACHE_DIRECTORY = 'DocumentPicker';
 
@@ -19,7 +12,8 @@ const PICKER_CACHE_DIRECTORY = 'DocumentPicker';
 async function pickIntoCache(): Promise<{ name: string; cachedFile: File } | null> {
   // Android's picker would copy on the main thread, to a directory that Expo Go does not let the app read.
   const copyToCacheDirectory = Platform.OS !== 'android';
-  const { assets } = await getDocumentAsync({ type: SELECTABLE_MIME_TYPES, copyToCacheDirectory });
+  // A provider derives the type from the name, so a filter would hide a PDF that has no extension.
+  const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory });
   if (!assets?.[0]) return null;
 
   const { name, uri } = assets[0];

@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
 
 import { clearMockFileSystem, listFileNamesRecursively } from '@tests/support/mock-file-system';
 
@@ -9,7 +10,7 @@ const mockImage = { saveAsync: jest.fn(), release: jest.fn() };
 const mockContext = { renderAsync: jest.fn(), release: jest.fn() };
 
 jest.mock('expo-image-manipulator', () => ({
-  ImageManipulator: { manipulate: () => mockContext },
+  ImageManipulator: { manipulate: jest.fn(() => mockContext) },
   SaveFormat: { JPEG: 'jpeg' },
 }));
 
@@ -20,13 +21,21 @@ describe('deviceImageEncoder', () => {
     mockImage.saveAsync.mockImplementation(async () => {
       const file = new File(Paths.cache, 'generated-name.jpg');
       await file.write('JPEG');
-      return { uri: file.uri, base64: btoa('JPEG') };
+      return { uri: file.uri };
     });
   });
 
   it('returns the JPEG without leaving its file in the cache', async () => {
     expect(await deviceImageEncoder.encodeJpegBase64(IMAGE_URI)).toBe(btoa('JPEG'));
     expect(listFileNamesRecursively(Paths.cache)).toEqual([]);
+  });
+
+  it('decodes a photo within maxSidePixels and saves it at the given quality', async () => {
+    const bytes = await deviceImageEncoder.encodeJpeg(IMAGE_URI, { quality: 0.5, maxSidePixels: 2048 });
+
+    expect(Buffer.from(bytes!).toString()).toBe('JPEG');
+    expect(ImageManipulator.manipulate).toHaveBeenCalledWith(IMAGE_URI, { maxWidth: 2048, maxHeight: 2048 });
+    expect(mockImage.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.5 });
   });
 
   it('returns null for a file that cannot be decoded', async () => {

@@ -1,21 +1,28 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { type ImageEncoder, JPEG_QUALITY } from '../image-encoder';
+import { type ImageEncoder, JPEG_QUALITY, type JpegOptions } from '../image-encoder';
 import { deleteIfExists } from './file-system';
 
+async function convertToJpeg<Result>(
+  uri: string,
+  { quality, maxSidePixels }: JpegOptions,
+  readJpeg: (file: File) => Promise<Result>,
+): Promise<Result | null> {
+  const context = ImageManipulator.manipulate(uri, { maxWidth: maxSidePixels, maxHeight: maxSidePixels });
+  const image = await context.renderAsync().catch(() => null);
+  try {
+    if (!image) return null;
+    const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+    const file = new File(jpeg.uri);
+    return await readJpeg(file).finally(() => deleteIfExists(file));
+  } finally {
+    image?.release();
+    context.release();
+  }
+}
+
 export const deviceImageEncoder: ImageEncoder = {
-  async encodeJpegBase64(uri) {
-    const context = ImageManipulator.manipulate(uri);
-    const image = await context.renderAsync().catch(() => null);
-    try {
-      if (!image) return null;
-      const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
-      deleteIfExists(new File(jpeg.uri));
-      return jpeg.base64 ?? null;
-    } finally {
-      image?.release();
-      context.release();
-    }
-  },
+  encodeJpeg: (uri, options) => convertToJpeg(uri, options, (file) => file.bytes()),
+  encodeJpegBase64: (uri) => convertToJpeg(uri, { quality: JPEG_QUALITY }, (file) => file.base64()),
 };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
+import { Linking } from 'react-native';
 
 import type { Services } from '../services';
 import { deviceAssetStore } from './device-asset-store';
@@ -7,6 +8,7 @@ import { deviceDocumentPicker } from './device-document-picker';
 import { deviceFileStore } from './device-file-store';
 import { deviceImageEncoder } from './device-image-encoder';
 import { deviceKeyValueStore } from './device-key-value-store';
+import { devicePhotoPicker } from './device-photo-picker';
 import { deviceSharing } from './device-sharing';
 import { createDeviceSpeechEngine } from './device-speech-engine';
 import { deviceSystemMonitor } from './device-system-monitor';
@@ -19,10 +21,12 @@ export function createDeviceServices(settings: Pick<Services, 'apiUrl' | 'suppor
     assetStore: deviceAssetStore,
     imageEncoder: deviceImageEncoder,
     documentPicker: deviceDocumentPicker,
+    photoPicker: devicePhotoPicker,
     speechEngine: createDeviceSpeechEngine(),
     systemMonitor: deviceSystemMonitor,
     sharing: deviceSharing,
     clearImageCache: () => Image.clearDiskCache(),
+    openAppSettings: () => Linking.openSettings(),
     createUuid: randomUUID,
   };
 }
