@@ -10,7 +10,7 @@ from pptx.opc.packuri import PackURI
 from pptx.oxml import parse_xml
 from pptx.util import Inches
 
-from panelwise.sources.presentation.ooxml import NAMESPACES
+from panelwise.sources.ooxml.elements import NAMESPACES
 from panelwise.sources.presentation.reader import read_presentation
 
 TITLE_AND_CONTENT_LAYOUT = 1

@@ -11,10 +11,10 @@ from panelwise.errors import (
 from panelwise.sources.file_format import PDF_SIGNATURE, detect_file_format
 from panelwise.sources.limits import MAX_FILE_BYTES, MAX_PARSE_SECONDS
 from panelwise.sources.material import SourceMaterial, SourcePage
+from panelwise.sources.ooxml.archive import validate_uncompressed_size
 from panelwise.sources.parser_pool import ParserPool
 from panelwise.sources.pdf.outline import read_outline
 from panelwise.sources.pdf.pages import count_pdf_pages, extract_pdf_pages
-from panelwise.sources.presentation.archive import validate_uncompressed_size
 from panelwise.sources.presentation.reader import read_presentation
 from panelwise.sources.schemas import FileSource, ImagesSource, PdfOutlineResponse, Source
 

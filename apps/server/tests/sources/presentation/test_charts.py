@@ -6,8 +6,8 @@ from pptx.enum.chart import XL_CHART_TYPE
 from pptx.opc.constants import RELATIONSHIP_TYPE
 from pptx.util import Inches
 
-from panelwise.sources.presentation.number_formats import EPOCH_1900, format_chart_value
-from panelwise.sources.presentation.ooxml import find_element
+from panelwise.sources.ooxml.elements import find_element
+from panelwise.sources.ooxml.number_formats import EPOCH_1900, format_chart_value
 from tests.sources.presentations import (
     XMLNS,
     add_part,

@@ -5,9 +5,9 @@ from dataclasses import dataclass
 from pptx.opc.constants import RELATIONSHIP_TYPE
 from pptx.opc.package import Part
 
+from panelwise.sources.ooxml.elements import Element, find_element, find_elements, parse_part
+from panelwise.sources.ooxml.package import find_part_by_type
 from panelwise.sources.presentation.geometry import Bounds, read_shape_bounds
-from panelwise.sources.presentation.ooxml import Element, find_element, find_elements, parse_part
-from panelwise.sources.presentation.package import find_part_by_type
 
 TITLE_TYPES = ("title", "ctrTitle")
 HEADER_FOOTER_TYPES = ("hdr", "ftr", "dt", "sldNum")

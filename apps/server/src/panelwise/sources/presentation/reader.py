@@ -11,9 +11,9 @@ from pptx.opc.package import Part
 from panelwise.errors import EmptySourceError, SourceTooLargeError, UnreadableFileError
 from panelwise.sources.limits import MAX_SOURCE_TEXT_LENGTH
 from panelwise.sources.material import ContentLabel, SourceMaterial, SourcePage
-from panelwise.sources.presentation.image_selection import attach_images
-from panelwise.sources.presentation.package import find_part_by_type, read_slide_parts
+from panelwise.sources.ooxml.package import find_part_by_type, read_slide_parts
 from panelwise.sources.presentation.placeholders import LayoutBounds, read_layout_bounds
+from panelwise.sources.presentation.slide_images import attach_images
 from panelwise.sources.presentation.slides import SlideContent, read_slide
 
 UNREADABLE_SLIDE = SlideContent(ContentLabel.UNREADABLE)

@@ -7,9 +7,7 @@ from pptx.opc.constants import RELATIONSHIP_TYPE
 from pptx.opc.package import Part
 
 from panelwise.sources.material import ContentLabel, SourcePage, add_label
-from panelwise.sources.presentation.geometry import Bounds, apply_group_transform, read_shape_bounds
-from panelwise.sources.presentation.graphic_frames import find_diagram_part, read_graphic_frame
-from panelwise.sources.presentation.ooxml import (
+from panelwise.sources.ooxml.elements import (
     FALSE_VALUES,
     Element,
     find_attribute,
@@ -17,7 +15,10 @@ from panelwise.sources.presentation.ooxml import (
     get_local_name,
     parse_part,
 )
-from panelwise.sources.presentation.package import find_part_by_id, find_part_by_type
+from panelwise.sources.ooxml.graphic_frames import find_diagram_part, read_graphic_frame
+from panelwise.sources.ooxml.package import find_part_by_id, find_part_by_type
+from panelwise.sources.ooxml.text import read_text_body
+from panelwise.sources.presentation.geometry import Bounds, apply_group_transform, read_shape_bounds
 from panelwise.sources.presentation.placeholders import (
     HEADER_FOOTER_TYPES,
     TITLE_TYPES,
@@ -26,7 +27,6 @@ from panelwise.sources.presentation.placeholders import (
     read_placeholder,
 )
 from panelwise.sources.presentation.reading_order import TextBlock, join_in_reading_order
-from panelwise.sources.presentation.text import read_text_body
 
 SHAPE_NAMES = ("sp", "grpSp", "graphicFrame", "pic", "cxnSp")
 

@@ -7,8 +7,7 @@ chartEx, with the prefix `cx`.
 from collections.abc import Iterator
 from datetime import datetime
 
-from panelwise.sources.presentation.number_formats import EPOCH_1900, EPOCH_1904, format_chart_value
-from panelwise.sources.presentation.ooxml import (
+from panelwise.sources.ooxml.elements import (
     TRUE_VALUES,
     Element,
     find_attribute,
@@ -17,7 +16,8 @@ from panelwise.sources.presentation.ooxml import (
     find_text,
     get_local_name,
 )
-from panelwise.sources.presentation.text import read_single_line
+from panelwise.sources.ooxml.number_formats import EPOCH_1900, EPOCH_1904, format_chart_value
+from panelwise.sources.ooxml.text import read_single_line
 
 MISSING_VALUE = "no value"
 

@@ -4,8 +4,8 @@ import re
 import unicodedata
 from collections.abc import Callable
 
-from panelwise.sources.presentation.characters import format_subscript, format_superscript
-from panelwise.sources.presentation.ooxml import (
+from panelwise.sources.ooxml.characters import format_subscript, format_superscript
+from panelwise.sources.ooxml.elements import (
     FALSE_VALUES,
     Element,
     find_attribute,

@@ -1,7 +1,7 @@
 """Writes a table as one line per row."""
 
-from panelwise.sources.presentation.ooxml import TRUE_VALUES, Element, find_elements
-from panelwise.sources.presentation.text import read_single_line
+from panelwise.sources.ooxml.elements import TRUE_VALUES, Element, find_elements
+from panelwise.sources.ooxml.text import read_single_line
 
 
 def read_table(table: Element) -> str:

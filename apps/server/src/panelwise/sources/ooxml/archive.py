@@ -5,17 +5,16 @@ from io import BytesIO
 from zipfile import BadZipFile, ZipFile
 
 from panelwise.errors import SourceTooLargeError
-from panelwise.sources.limits import MAX_UNCOMPRESSED_PRESENTATION_BYTES
+from panelwise.sources.limits import MAX_UNCOMPRESSED_BYTES
 
 
 def validate_uncompressed_size(data: bytes) -> None:
     # zipfile returns no more than a member's declared size, so a false size cannot evade this.
     with ZipFile(BytesIO(data)) as archive:
         byte_count = sum(member.file_size for member in archive.infolist())
-    if byte_count > MAX_UNCOMPRESSED_PRESENTATION_BYTES:
+    if byte_count > MAX_UNCOMPRESSED_BYTES:
         raise SourceTooLargeError(
-            f"byte_count={byte_count} exceeds "
-            f"MAX_UNCOMPRESSED_PRESENTATION_BYTES={MAX_UNCOMPRESSED_PRESENTATION_BYTES}"
+            f"byte_count={byte_count} exceeds MAX_UNCOMPRESSED_BYTES={MAX_UNCOMPRESSED_BYTES}"
         )
 
 

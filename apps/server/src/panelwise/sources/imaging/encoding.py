@@ -4,8 +4,8 @@ from io import BytesIO
 
 from PIL import Image, ImageOps, ImageStat
 
+from panelwise.sources.imaging.metafiles import extract_metafile_bitmap
 from panelwise.sources.material import SourceImage
-from panelwise.sources.presentation.metafiles import extract_metafile_bitmap
 
 # The range for a downscaled image's longer side. Most images reach it by an integer factor,
 # which is several times faster than resampling to an exact size.

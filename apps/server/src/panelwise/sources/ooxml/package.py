@@ -6,13 +6,13 @@ from pptx.opc.package import Part
 from pptx.package import Package
 
 from panelwise.errors import UnreadableFileError
-from panelwise.sources.presentation.normalization import normalize_archive
-from panelwise.sources.presentation.ooxml import (
+from panelwise.sources.ooxml.elements import (
     find_attribute,
     find_elements,
     get_local_name,
     parse_part,
 )
+from panelwise.sources.ooxml.normalization import normalize_archive
 
 
 def read_slide_parts(archive: ZipFile) -> list[Part | None]:

@@ -3,14 +3,12 @@
 from collections.abc import Callable, Iterator
 from itertools import groupby
 
-from panelwise.sources.presentation.characters import (
+from panelwise.sources.ooxml.characters import (
     decode_symbol_fonts,
     format_subscript,
     format_superscript,
 )
-from panelwise.sources.presentation.equations import format_equation
-from panelwise.sources.presentation.numbering import ListNumbering
-from panelwise.sources.presentation.ooxml import (
+from panelwise.sources.ooxml.elements import (
     Element,
     find_attribute,
     find_elements,
@@ -18,6 +16,8 @@ from panelwise.sources.presentation.ooxml import (
     find_text,
     get_local_name,
 )
+from panelwise.sources.ooxml.equations import format_equation
+from panelwise.sources.ooxml.numbering import ListNumbering
 
 LEVEL_INDENT = "  "
 MAX_LIST_LEVEL = 8

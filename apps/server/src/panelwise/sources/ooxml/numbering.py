@@ -2,7 +2,7 @@
 
 from string import ascii_lowercase
 
-from panelwise.sources.presentation.ooxml import Element, find_attribute, find_integer
+from panelwise.sources.ooxml.elements import Element, find_attribute, find_integer
 
 ROMAN_UNITS = ("", "i", "ii", "iii", "iv", "v", "vi", "vii", "viii", "ix")
 

@@ -5,9 +5,9 @@ from dataclasses import dataclass
 from zipfile import ZipFile, ZipInfo
 
 from panelwise.errors import SourceTooLargeError
-from panelwise.sources.limits import MAX_PRESENTATION_IMAGES
+from panelwise.sources.imaging.encoding import encode_image
+from panelwise.sources.limits import MAX_EMBEDDED_IMAGES
 from panelwise.sources.material import ContentLabel, SourceImage, SourcePage
-from panelwise.sources.presentation.image_encoding import encode_image
 from panelwise.sources.presentation.slides import SlideContent
 
 
@@ -28,10 +28,10 @@ def attach_images(archive: ZipFile, slides: list[SlideContent]) -> tuple[SourceP
     image_only_indexes = [
         index for index, slide in enumerate(slides) if slide.images and slide.character_count == 0
     ]
-    if len(image_only_indexes) > MAX_PRESENTATION_IMAGES:
+    if len(image_only_indexes) > MAX_EMBEDDED_IMAGES:
         raise SourceTooLargeError(
             f"image_only_slide_count={len(image_only_indexes)} exceeds "
-            f"MAX_PRESENTATION_IMAGES={MAX_PRESENTATION_IMAGES}"
+            f"MAX_EMBEDDED_IMAGES={MAX_EMBEDDED_IMAGES}"
         )
 
     candidates = _list_candidates_by_size(archive, slides)
@@ -45,7 +45,7 @@ def attach_images(archive: ZipFile, slides: list[SlideContent]) -> tuple[SourceP
             if selection.add_candidate(candidate):
                 break
     for candidate in candidates:
-        if len(selection.selected_keys) == MAX_PRESENTATION_IMAGES:
+        if len(selection.selected_keys) == MAX_EMBEDDED_IMAGES:
             break
         selection.add_candidate(candidate)
 

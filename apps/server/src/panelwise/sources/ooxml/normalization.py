@@ -11,8 +11,8 @@ from zipfile import ZipFile
 
 from lxml import etree
 
-from panelwise.sources.presentation.archive import read_member
-from panelwise.sources.presentation.ooxml import Element, find_elements, parse_xml
+from panelwise.sources.ooxml.archive import read_member
+from panelwise.sources.ooxml.elements import Element, find_elements, parse_xml
 
 CONTENT_TYPES_NAME = "[Content_Types].xml"
 NOTES_NAME_PREFIX = "ppt/notesSlides/notesSlide"

@@ -4,7 +4,7 @@ from io import BytesIO
 import pytest
 from PIL import ExifTags, Image
 
-from panelwise.sources.presentation.image_encoding import encode_image
+from panelwise.sources.imaging.encoding import encode_image
 from tests.sources.presentations import save_image
 
 RED = (255, 0, 0)

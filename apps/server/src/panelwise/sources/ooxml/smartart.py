@@ -3,8 +3,8 @@
 from collections import defaultdict
 from collections.abc import Iterator
 
-from panelwise.sources.presentation.ooxml import Element, find_elements, find_integer
-from panelwise.sources.presentation.text import LEVEL_INDENT, read_single_line
+from panelwise.sources.ooxml.elements import Element, find_elements, find_integer
+from panelwise.sources.ooxml.text import LEVEL_INDENT, read_single_line
 
 
 def read_smartart(data_model: Element) -> str:

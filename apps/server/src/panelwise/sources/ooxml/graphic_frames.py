@@ -4,18 +4,18 @@ from pptx.opc.constants import RELATIONSHIP_TYPE
 from pptx.opc.package import Part
 
 from panelwise.sources.material import ContentLabel, add_label
-from panelwise.sources.presentation.charts import read_chart
-from panelwise.sources.presentation.ooxml import (
+from panelwise.sources.ooxml.charts import read_chart
+from panelwise.sources.ooxml.elements import (
     Element,
     find_attribute,
     find_element,
     find_elements,
     parse_part,
 )
-from panelwise.sources.presentation.package import find_part_by_id, find_part_by_type
-from panelwise.sources.presentation.smartart import read_smartart
-from panelwise.sources.presentation.tables import read_table
-from panelwise.sources.presentation.text import read_text_body
+from panelwise.sources.ooxml.package import find_part_by_id, find_part_by_type
+from panelwise.sources.ooxml.smartart import read_smartart
+from panelwise.sources.ooxml.tables import read_table
+from panelwise.sources.ooxml.text import read_text_body
 
 GRAPHIC_PATH = "a:graphic/a:graphicData"
 
