@@ -16,10 +16,7 @@ from panelwise.request_log import add_request_log_fields
 
 # nginx's status for a request that its client abandoned. It is only ever logged.
 CLIENT_CLOSED_REQUEST_STATUS = 499
-SOURCE_CONTENT_LOCATIONS = {
-    ("body", "source", "text", "text"),
-    ("body", "source", "file", "dataBase64"),
-}
+SOURCE_TEXT_LOCATION = ("body", "source", "text", "text")
 
 
 def create_error_response(status_code: int, code: ErrorCode, message: str) -> Response:
@@ -35,10 +32,9 @@ def convert_error(error: PanelwiseError) -> Response:
 
 
 def is_oversized_source(validation_error: Mapping[str, Any]) -> bool:
-    return (
-        validation_error["loc"] in SOURCE_CONTENT_LOCATIONS
-        and validation_error["type"] == "string_too_long"
-    )
+    location = validation_error["loc"]
+    is_source_content = location == SOURCE_TEXT_LOCATION or location[-1] == "dataBase64"
+    return bool(is_source_content and validation_error["type"] == "string_too_long")
 
 
 def register_error_handlers(app: FastAPI) -> None:

@@ -1,7 +1,7 @@
 import math
 from typing import Annotated, Literal, Self
 
-from pydantic import Field, model_validator
+from pydantic import Field, field_validator, model_validator
 
 from panelwise.schemas import MAX_TEXT_LENGTH, ApiModel
 from panelwise.sources.limits import (
@@ -9,6 +9,7 @@ from panelwise.sources.limits import (
     MAX_PHOTO_COUNT,
     MAX_SOURCE_TEXT_LENGTH,
 )
+from panelwise.sources.plain_text import omit_embedded_images
 
 MIN_PROMPT_LENGTH = 3
 MAX_PAGE_RANGE_COUNT = 500
@@ -29,6 +30,12 @@ class TextSource(ApiModel):
 
     type: Literal["text"]
     text: str = Field(max_length=MAX_SOURCE_TEXT_LENGTH)
+
+    @field_validator("text", mode="before")
+    @classmethod
+    def remove_image_data(cls, text: object) -> object:
+        """Runs before the length check, toward which an embedded image does not count."""
+        return omit_embedded_images(text) if isinstance(text, str) else text
 
 
 class PageRange(ApiModel):

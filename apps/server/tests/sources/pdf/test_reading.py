@@ -102,14 +102,14 @@ async def test_refuses_a_file_with_a_user_password(algorithm):
 async def test_keeps_a_file_whose_text_extraction_fails():
     data = create_pdf_with_content(b"BT /F1 12 Tf (unterminated")
 
-    assert await read_file(data) == SourceMaterial("pdf", (SourcePage(""),), data)
+    assert await read_file(data) == SourceMaterial("pdf", (SourcePage(""),), data, (1,))
 
 
 async def test_keeps_a_file_whose_text_extraction_times_out(monkeypatch):
     monkeypatch.setattr(service, "MAX_PDF_EXTRACTION_SECONDS", 0.5)
     data = create_pdf_with_content(b"BT /F1 12 Tf (word) Tj ET\n" * 500_000)
 
-    assert await read_file(data) == SourceMaterial("pdf", (SourcePage(""),), data)
+    assert await read_file(data) == SourceMaterial("pdf", (SourcePage(""),), data, (1,))
 
 
 async def test_keeps_a_page_of_vector_handwriting():

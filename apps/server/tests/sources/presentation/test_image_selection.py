@@ -45,11 +45,11 @@ def replace_first_image(presentation, content):
     )
 
 
-def test_sends_an_image_in_a_placeholder(presentation):
+def test_sends_an_image_as_its_placeholder_crops_it(presentation):
     slide = presentation.add_slide(layout_index=IMAGE_LAYOUT)
     slide.placeholders[1].insert_picture(BytesIO(create_image()))
 
-    assert list_image_widths(presentation.read_pages()) == [[100]]
+    assert list_image_widths(presentation.read_pages()) == [[66]]
 
 
 def test_sends_an_image_in_a_nested_group(presentation):

@@ -97,7 +97,7 @@ def test_labels_malformed_speaker_notes(members):
 def test_refuses_a_presentation_without_a_readable_slide(members, prefix):
     truncate_members(members, prefix)
 
-    with pytest.raises(UnreadableFileError, match="slide_count=6"):
+    with pytest.raises(UnreadableFileError, match="page_count=6"):
         read_pages(members)
 
 

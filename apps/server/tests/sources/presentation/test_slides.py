@@ -95,7 +95,7 @@ def test_labels_an_image_without_a_part(presentation):
     image = '<p:pic><p:blipFill><a:blip r:embed="rId99"/></p:blipFill></p:pic>'
     presentation.add_slide(image, create_text_box("Mass", top=1))
 
-    assert presentation.read_lines() == ["[Omitted image]", "Mass"]
+    assert presentation.read_lines() == ["Mass", "[Omitted image]"]
 
 
 @pytest.mark.parametrize("value", ["12.5", "2cm", "NaN", "1e308", ""])

@@ -1,46 +1,94 @@
-"""Converts a presentation's image to a downscaled JPEG without metadata."""
+"""Converts the visible part of an image to a downscaled JPEG without metadata."""
 
+from dataclasses import dataclass
 from io import BytesIO
 
 from PIL import Image, ImageOps, ImageStat
+from pypdfium2 import PdfDocument
 
-from panelwise.sources.imaging.metafiles import extract_metafile_bitmap
+from panelwise.sources.imaging.metafiles import extract_metafile_bitmap, extract_metafile_pdf
+from panelwise.sources.imaging.view import FULL_VIEW, Crop, ImageView, Orientation
 from panelwise.sources.material import SourceImage
 
-# The range for a downscaled image's longer side. Most images reach it by an integer factor,
-# which is several times faster than resampling to an exact size.
-MIN_IMAGE_SIDE = 1000
-MAX_IMAGE_SIDE = 1536
+
+@dataclass(frozen=True)
+class SideRange:
+    """The range for a downscaled image's longer side.
+
+    Most images reach it by an integer factor, which is several times faster than resampling.
+    """
+
+    minimum: int
+    maximum: int
+
+
+EMBEDDED_IMAGE_SIDES = SideRange(1000, 1536)
+# A page of handwriting needs more pixels than a figure.
+PHOTO_SIDES = SideRange(2000, 2048)
 # Conversion and filtering copy the whole image, which must fit in the parser's memory.
 MAX_FILTERED_SIDE = 4096
 JPEG_QUALITY = 80
 # Excludes formats such as EPS, which Pillow passes to an external program.
 RASTER_FORMATS = ("JPEG", "PNG", "GIF", "BMP", "DIB", "TIFF", "WEBP")
 MIN_LIGHT_LUMINANCE = 240
+TRANSPARENT_WHITE = (255, 255, 255, 0)
 
 
-def encode_image(data: bytes) -> SourceImage:
-    raster_data = extract_metafile_bitmap(data) or data
-    image = _downscale_image(Image.open(BytesIO(raster_data), formats=RASTER_FORMATS))
-    ImageOps.exif_transpose(image, in_place=True)
-    buffer = BytesIO()
-    _flatten_transparency(image).save(buffer, "JPEG", quality=JPEG_QUALITY, comment="")
-    return SourceImage(mime_type="image/jpeg", data=buffer.getvalue())
+def encode_image(data: bytes, view: ImageView = FULL_VIEW) -> SourceImage:
+    """Encodes an image that is embedded in a presentation or document."""
+    if pdf_data := extract_metafile_pdf(data):
+        image = _render_pdf(pdf_data, view.crop)
+    else:
+        raster_data = extract_metafile_bitmap(data) or data
+        image = _decode_raster(raster_data, view.crop, EMBEDDED_IMAGE_SIDES)
+    return SourceImage("image/jpeg", _encode_jpeg(image, view.orientation, EMBEDDED_IMAGE_SIDES))
 
 
-def _downscale_image(image: Image.Image) -> Image.Image:
-    factor = _get_reduction_factor(image)
+def encode_photo(data: bytes) -> SourceImage:
+    jpeg_data = _encode_jpeg(_decode_raster(data, Crop(), PHOTO_SIDES), Orientation(), PHOTO_SIDES)
+    return SourceImage("image/jpeg", jpeg_data, needs_full_resolution=True)
+
+
+def _render_pdf(data: bytes, crop: Crop) -> Image.Image:
+    with PdfDocument(data) as document:
+        page = document[0]
+        width, height = page.get_size()
+        left, right = (width * max(0, inset) for inset in (crop.left, crop.right))
+        top, bottom = (height * max(0, inset) for inset in (crop.top, crop.bottom))
+        scale = EMBEDDED_IMAGE_SIDES.maximum / max(width - left - right, height - top - bottom)
+        bitmap = page.render(scale, crop=(left, bottom, right, top), fill_color=TRANSPARENT_WHITE)
+        image: Image.Image = bitmap.to_pil()
+        return image
+
+
+def _decode_raster(data: bytes, crop: Crop, sides: SideRange) -> Image.Image:
+    """Returns the visible part, with no side over MAX_FILTERED_SIDE."""
+    image = Image.open(BytesIO(data), formats=RASTER_FORMATS)
+    factor = _get_reduction_factor(crop.get_visible_size(image.size), sides)
     # Makes the JPEG decoder produce the reduced size directly.
     image.draft(None, (max(1, image.width // factor), max(1, image.height // factor)))
-    image.thumbnail((MAX_FILTERED_SIDE, MAX_FILTERED_SIDE), Image.Resampling.NEAREST)
-    image = _convert_to_rgb(image)
-    image = image.reduce(_get_reduction_factor(image))
-    image.thumbnail((MAX_IMAGE_SIDE, MAX_IMAGE_SIDE), Image.Resampling.HAMMING)
-    return image
+    width, height = crop.get_visible_size(image.size)
+    scale = min(1, MAX_FILTERED_SIDE / max(width, height))
+    size = max(1, round(width * scale)), max(1, round(height * scale))
+    # Unlike crop(), this makes no full-size copy.
+    return image.resize(size, Image.Resampling.NEAREST, crop.get_box(image.size))
 
 
-def _get_reduction_factor(image: Image.Image) -> int:
-    return max(1, max(image.size) // MIN_IMAGE_SIDE)
+def _encode_jpeg(image: Image.Image, orientation: Orientation, sides: SideRange) -> bytes:
+    image = _convert_to_rgb(image).reduce(_get_reduction_factor(image.size, sides))
+    image.thumbnail((sides.maximum, sides.maximum), Image.Resampling.HAMMING)
+    # Office stores a photo's EXIF orientation as its shape's rotation, so only one applies.
+    if orientation == Orientation():
+        ImageOps.exif_transpose(image, in_place=True)
+    else:
+        image = orientation.transpose_image(image)
+    buffer = BytesIO()
+    _flatten_transparency(image).save(buffer, "JPEG", quality=JPEG_QUALITY, comment="")
+    return buffer.getvalue()
+
+
+def _get_reduction_factor(size: tuple[int, int], sides: SideRange) -> int:
+    return max(1, max(size) // sides.minimum)
 
 
 def _convert_to_rgb(image: Image.Image) -> Image.Image:

@@ -1,4 +1,4 @@
-"""Extracts the bitmap of an Enhanced Metafile (EMF), whose records are specified in MS-EMF.
+"""Extracts the PDF or bitmap of an Enhanced Metafile (EMF), a format specified in MS-EMF.
 
 Office wraps many pasted images and PDF clippings in an EMF, which Pillow renders only on Windows.
 """
@@ -6,12 +6,23 @@ Office wraps many pasted images and PDF clippings in an EMF, which Pillow render
 from collections.abc import Iterator
 from struct import Struct
 
+from panelwise.sources.file_format import PDF_SIGNATURE
+
 SIGNATURE = b" EMF"
 SIGNATURE_OFFSET = 40
 EMR_STRETCHDIBITS = 81
+PDF_END_MARKER = b"%%EOF"
 
 RECORD_HEADER = Struct("<II")
 BITMAP_FIELDS = Struct("<48x4I")
+
+
+def extract_metafile_pdf(data: bytes) -> bytes | None:
+    """Returns the PDF of a figure that was pasted on macOS. Older versions store it unwrapped."""
+    if not (data.startswith(SIGNATURE, SIGNATURE_OFFSET) or data.startswith(PDF_SIGNATURE)):
+        return None
+    start, end = data.find(PDF_SIGNATURE), data.rfind(PDF_END_MARKER)
+    return data[start : end + len(PDF_END_MARKER)] if 0 <= start < end else None
 
 
 def extract_metafile_bitmap(data: bytes) -> bytes | None:

@@ -1,6 +1,10 @@
-"""Converts formatting that carries meaning, scripts and symbol fonts, to Unicode text."""
+"""Converts formatting that carries meaning (scripts, strikeout, symbol fonts) to plain text."""
 
 # ruff: noqa: RUF001
+
+from dataclasses import dataclass
+
+from panelwise.sources.material import format_struck_text
 
 SUPERSCRIPTS = dict(
     zip(
@@ -44,6 +48,20 @@ PRIVATE_USE_CHARACTERS = {
     typeface: {PRIVATE_USE_OFFSET + code: character for code, character in characters.items()}
     for typeface, characters in FONT_CHARACTERS.items()
 }
+
+
+@dataclass(frozen=True)
+class RunFormat:
+    is_superscript: bool
+    is_subscript: bool
+    is_struck: bool
+
+    def format_text(self, text: str) -> str:
+        if self.is_superscript:
+            text = format_superscript(text)
+        elif self.is_subscript:
+            text = format_subscript(text)
+        return format_struck_text(text) if self.is_struck else text
 
 
 def format_superscript(text: str) -> str:

@@ -4,6 +4,7 @@ Shapes are read as XML because python-pptx's shape classes omit equations, Smart
 charts, and raise on attribute values that other presentation programs write.
 """
 
+from collections.abc import Iterator
 from typing import TypeAlias
 
 from lxml import etree
@@ -20,9 +21,14 @@ NAMESPACES = {
     "mc": "http://schemas.openxmlformats.org/markup-compatibility/2006",
     "p": "http://schemas.openxmlformats.org/presentationml/2006/main",
     "r": "http://schemas.openxmlformats.org/officeDocument/2006/relationships",
+    "v": "urn:schemas-microsoft-com:vml",
+    "w": "http://schemas.openxmlformats.org/wordprocessingml/2006/main",
+    "wp": "http://schemas.openxmlformats.org/drawingml/2006/wordprocessingDrawing",
 }
 TRUE_VALUES = ("1", "true", "on")
 FALSE_VALUES = ("0", "false", "off")
+NO_STRIKE = "noStrike"
+ROTATION_UNITS_PER_DEGREE = 60_000
 RESOURCE_ERROR_CODES = (etree.ErrorTypes.ERR_NO_MEMORY, etree.ErrorTypes.ERR_RESOURCE_LIMIT)
 
 
@@ -36,6 +42,15 @@ def find_element(element: Element, path: str) -> Element | None:
 
 def find_elements(element: Element, path: str) -> list[Element]:
     return element.findall(path, NAMESPACES)
+
+
+def iterate_outermost(element: Element, local_names: tuple[str, ...]) -> Iterator[Element]:
+    """Yields the matches inside any wrapper, such as a hyperlink, but not inside another match."""
+    for child in element:
+        if get_local_name(child) in local_names:
+            yield child
+        else:
+            yield from iterate_outermost(child, local_names)
 
 
 def find_text(element: Element, path: str) -> str:
@@ -56,6 +71,26 @@ def find_integer(element: Element, path: str, name: str, default: int = 0) -> in
         return int(float(find_attribute(element, path, name)))
     except (ValueError, OverflowError):
         return default
+
+
+def find_percentage(element: Element, path: str, name: str) -> float:
+    """Strict OOXML writes "30%" where Transitional writes "30000"."""
+    value = find_attribute(element, path, name)
+    try:
+        return float(value[:-1]) if value.endswith("%") else float(value) / 1000
+    except ValueError:
+        return 0
+
+
+def is_toggle_on(toggle: Element | None) -> bool:
+    """Reads a property such as `w:strike`, which is on if it is present without a false `val`."""
+    return toggle is not None and toggle.get(etree.QName(toggle, "val")) not in FALSE_VALUES
+
+
+def remove_elements(elements: list[Element]) -> None:
+    for element in elements:
+        if (parent := element.getparent()) is not None:
+            parent.remove(element)
 
 
 def parse_xml(xml: bytes) -> Element:

@@ -4,14 +4,17 @@ import re
 import unicodedata
 from collections.abc import Callable
 
+from panelwise.sources.material import format_struck_text
 from panelwise.sources.ooxml.characters import format_subscript, format_superscript
 from panelwise.sources.ooxml.elements import (
     FALSE_VALUES,
+    NO_STRIKE,
     Element,
     find_attribute,
     find_elements,
     find_text,
     get_local_name,
+    is_toggle_on,
 )
 
 # PowerPoint stores variables as mathematical bold or italic letters, Latin and Greek.
@@ -60,9 +63,27 @@ def _group_operand(text: str) -> str:
 
 
 def _format_run(element: Element) -> str:
-    return STYLED_LETTER_PATTERN.sub(
-        lambda match: unicodedata.normalize("NFKC", match[0]), find_text(element, "m:t")
+    text = STYLED_LETTER_PATTERN.sub(
+        lambda match: unicodedata.normalize("NFKC", match[0]), find_text(element, "{*}t")
     )
+    return format_struck_text(text) if _is_struck_run(element) else text
+
+
+def _is_struck_run(run: Element) -> bool:
+    """A math run has DrawingML properties in a presentation, and Word's in a document."""
+    word_toggles = find_elements(run, "w:rPr/w:strike") + find_elements(run, "w:rPr/w:dstrike")
+    drawing_strike = find_attribute(run, "a:rPr", "strike", NO_STRIKE)
+    return drawing_strike != NO_STRIKE or any(map(is_toggle_on, word_toggles))
+
+
+def _format_border_box(element: Element) -> str:
+    """Formats a boxed term, or a cancelled one, which is stored as a box with a line across it."""
+    is_struck = any(
+        get_local_name(toggle).startswith("strike") and is_toggle_on(toggle)
+        for toggle in find_elements(element, "m:borderBoxPr/*")
+    )
+    text = _format_argument(element, "m:e")
+    return format_struck_text(text) if is_struck else text
 
 
 def _format_fraction(element: Element) -> str:
@@ -157,6 +178,7 @@ def _format_phantom(element: Element) -> str:
 FORMATTERS: dict[str, Callable[[Element], str]] = {
     "acc": _format_accent,
     "bar": _format_bar,
+    "borderBox": _format_border_box,
     "d": _format_delimiters,
     "eqArr": _format_equation_array,
     "f": _format_fraction,

@@ -1,4 +1,4 @@
-"""Rewrites a PPTX archive into a form that python-pptx loads, and loads in little memory.
+"""Rewrites an OOXML archive into a form that python-pptx loads, and loads in little memory.
 
 python-pptx holds every member in memory, recognizes only Transitional OOXML, and fails the whole
 package for one malformed part or undeclared content type.
@@ -11,13 +11,19 @@ from zipfile import ZipFile
 
 from lxml import etree
 
-from panelwise.sources.ooxml.archive import read_member
-from panelwise.sources.ooxml.elements import Element, find_elements, parse_xml
+from panelwise.sources.ooxml.archive import CONTENT_TYPES_NAME, read_member
+from panelwise.sources.ooxml.elements import (
+    TRUE_VALUES,
+    Element,
+    find_elements,
+    parse_xml,
+    remove_elements,
+)
 
-CONTENT_TYPES_NAME = "[Content_Types].xml"
 NOTES_NAME_PREFIX = "ppt/notesSlides/notesSlide"
 STRICT_NAMESPACE_PATTERN = re.compile(rb"http://purl\.oclc\.org/ooxml/(\w+)/")
 TRANSITIONAL_NAMESPACE_TEMPLATE = rb"http://schemas.openxmlformats.org/\1/2006/"
+READABLE_CONTENT_PATHS = (".//a:t", ".//m:t", ".//w:t", ".//cx:chart", ".//w:drawing//a:blip")
 
 
 def normalize_archive(archive: ZipFile) -> BytesIO:
@@ -46,6 +52,7 @@ def _normalize_xml_member(archive: ZipFile, name: str) -> bytes | None:
     # Reversed, so that nested alternatives are resolved first.
     for alternatives in reversed(find_elements(root, ".//mc:AlternateContent")):
         _resolve_alternatives(alternatives)
+    _remove_hidden_shapes(root)
     return etree.tostring(root, encoding="utf-8")
 
 
@@ -57,6 +64,12 @@ def _declare_extensions(content_types: Element, member_names: list[str]) -> None
         etree.SubElement(
             content_types, tag, Extension=extension, ContentType="application/octet-stream"
         )
+
+
+def _remove_hidden_shapes(root: Element) -> None:
+    for value in TRUE_VALUES:
+        remove_elements(find_elements(root, f".//{{*}}cNvPr[@hidden='{value}']/../.."))
+        remove_elements(find_elements(root, f".//wp:docPr[@hidden='{value}']/.."))
 
 
 def _resolve_alternatives(alternatives: Element) -> None:
@@ -74,4 +87,4 @@ def _resolve_alternatives(alternatives: Element) -> None:
 
 
 def _has_readable_content(choice: Element) -> bool:
-    return any(find_elements(choice, path) for path in (".//a:t", ".//m:t", ".//cx:chart"))
+    return any(find_elements(choice, path) for path in READABLE_CONTENT_PATHS)

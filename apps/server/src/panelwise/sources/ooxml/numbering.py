@@ -24,7 +24,7 @@ class ListNumbering:
         self._end_nested_lists(level)
         self._lists_by_level[level] = (scheme, start_number)
         self._numbers_by_level[level] = number
-        return f"{_format_number(number, scheme)}. " if scheme else ""
+        return f"{format_list_number(number, scheme)}. " if scheme else ""
 
     def _end_nested_lists(self, parent_level: int) -> None:
         for level in list(self._lists_by_level):
@@ -32,10 +32,11 @@ class ListNumbering:
                 del self._lists_by_level[level]
 
 
-def _format_number(number: int, scheme: str) -> str:
+def format_list_number(number: int, scheme: str) -> str:
+    """`scheme` is a DrawingML numbering scheme or its prefix, such as "romanUc"."""
     if scheme.startswith("alpha"):
         numeral = ascii_lowercase[(number - 1) % len(ascii_lowercase)]
-    elif scheme.startswith("roman") and number < 40:
+    elif scheme.startswith("roman") and 0 < number < 40:
         numeral = "x" * (number // 10) + ROMAN_UNITS[number % 10]
     else:
         numeral = str(number)

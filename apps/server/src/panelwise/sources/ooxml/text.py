@@ -1,18 +1,19 @@
 """Reads a DrawingML text body, the text container of shapes, table cells, charts and SmartArt."""
 
-from collections.abc import Callable, Iterator
+from collections.abc import Iterator
 from itertools import groupby
 
 from panelwise.sources.ooxml.characters import (
+    RunFormat,
     decode_symbol_fonts,
-    format_subscript,
-    format_superscript,
 )
 from panelwise.sources.ooxml.elements import (
+    NO_STRIKE,
     Element,
     find_attribute,
     find_elements,
     find_integer,
+    find_percentage,
     find_text,
     get_local_name,
 )
@@ -42,36 +43,36 @@ def _iterate_lines(body: Element) -> Iterator[str]:
         text = _read_paragraph(paragraph).strip()
         if not text or text == find_text(paragraph, "a:fld[@type='slidenum']/a:t"):
             continue
-        level = min(find_integer(paragraph, "a:pPr", "lvl"), MAX_LIST_LEVEL)
+        level = _get_level(paragraph)
         for line in (numbering.create_marker(paragraph, level) + text).splitlines():
             if line.strip():
                 yield LEVEL_INDENT * level + line.strip()
 
 
+def _get_level(paragraph: Element) -> int:
+    return max(0, min(find_integer(paragraph, "a:pPr", "lvl"), MAX_LIST_LEVEL))
+
+
 def _read_paragraph(paragraph: Element) -> str:
     runs = [run for run in paragraph if not get_local_name(run).endswith("Pr")]
+    list_style_path = f"../a:lstStyle/a:lvl{_get_level(paragraph) + 1}pPr/a:defRPr"
+    list_strike = find_attribute(paragraph, list_style_path, "strike", NO_STRIKE)
+    default_strike = find_attribute(paragraph, "a:pPr/a:defRPr", "strike", list_strike)
     # Editors split a word or an exponent into runs at any character.
+    groups = groupby(runs, lambda run: _read_format(run, default_strike))
     return "".join(
-        format_script("".join(map(_read_run, adjacent_runs)))
-        for format_script, adjacent_runs in groupby(runs, _select_script_formatter)
+        run_format.format_text("".join(map(_read_run, adjacent_runs)))
+        for run_format, adjacent_runs in groups
     )
 
 
-def _select_script_formatter(run: Element) -> Callable[[str], str]:
-    offset_percent = _parse_percentage(find_attribute(run, "a:rPr", "baseline", "0"))
-    if offset_percent >= MIN_SCRIPT_OFFSET_PERCENT:
-        return format_superscript
-    if offset_percent <= -MIN_SCRIPT_OFFSET_PERCENT:
-        return format_subscript
-    return str
-
-
-def _parse_percentage(value: str) -> float:
-    """Strict OOXML writes "30%" where Transitional writes "30000"."""
-    try:
-        return float(value[:-1]) if value.endswith("%") else float(value) / 1000
-    except ValueError:
-        return 0
+def _read_format(run: Element, default_strike: str) -> RunFormat:
+    offset_percent = find_percentage(run, "a:rPr", "baseline")
+    return RunFormat(
+        is_superscript=offset_percent >= MIN_SCRIPT_OFFSET_PERCENT,
+        is_subscript=offset_percent <= -MIN_SCRIPT_OFFSET_PERCENT,
+        is_struck=find_attribute(run, "a:rPr", "strike", default_strike) != NO_STRIKE,
+    )
 
 
 def _read_run(run: Element) -> str:

@@ -4,9 +4,14 @@ import cmath
 import math
 from dataclasses import dataclass
 
-from panelwise.sources.ooxml.elements import TRUE_VALUES, Element, find_element, find_integer
+from panelwise.sources.ooxml.elements import (
+    ROTATION_UNITS_PER_DEGREE,
+    TRUE_VALUES,
+    Element,
+    find_element,
+    find_integer,
+)
 
-ROTATION_UNITS_PER_DEGREE = 60_000
 TRANSFORM_PATHS = ("p:spPr/a:xfrm", "p:grpSpPr/a:xfrm", "p:xfrm")
 
 

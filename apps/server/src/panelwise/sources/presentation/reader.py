@@ -8,10 +8,16 @@ from zipfile import ZipFile
 from pptx.opc.constants import RELATIONSHIP_TYPE
 from pptx.opc.package import Part
 
-from panelwise.errors import EmptySourceError, SourceTooLargeError, UnreadableFileError
-from panelwise.sources.limits import MAX_SOURCE_TEXT_LENGTH
-from panelwise.sources.material import ContentLabel, SourceMaterial, SourcePage
-from panelwise.sources.ooxml.package import find_part_by_type, read_slide_parts
+from panelwise.errors import UnreadableFileError
+from panelwise.sources.material import ContentLabel, SourceMaterial
+from panelwise.sources.ooxml.elements import (
+    find_attribute,
+    find_elements,
+    get_local_name,
+    parse_part,
+)
+from panelwise.sources.ooxml.package import find_part_by_id, find_part_by_type, open_main_part
+from panelwise.sources.ooxml.validation import validate_character_count, validate_pages
 from panelwise.sources.presentation.placeholders import LayoutBounds, read_layout_bounds
 from panelwise.sources.presentation.slide_images import attach_images
 from panelwise.sources.presentation.slides import SlideContent, read_slide
@@ -22,15 +28,27 @@ UNREADABLE_SLIDE = SlideContent(ContentLabel.UNREADABLE)
 def read_presentation(data: bytes) -> SourceMaterial:
     with ZipFile(BytesIO(data)) as archive:
         slides = _read_slides(archive)
-        _validate_character_count(slides)
+        validate_character_count(sum(slide.character_count for slide in slides))
         pages = attach_images(archive, slides)
-    _validate_content(pages)
-    return SourceMaterial(kind="pptx", pages=pages)
+    validate_pages(pages)
+    return SourceMaterial("pptx", pages, source_page_numbers=tuple(range(1, len(pages) + 1)))
 
 
 def _read_slides(archive: ZipFile) -> list[SlideContent]:
     get_layout_bounds = cache(read_layout_bounds)
-    return [_read_slide_part(part, get_layout_bounds) for part in read_slide_parts(archive)]
+    return [_read_slide_part(part, get_layout_bounds) for part in _list_slide_parts(archive)]
+
+
+def _list_slide_parts(archive: ZipFile) -> list[Part | None]:
+    """Lists the slides in the order shown, with None for a slide whose part is missing."""
+    presentation_part = open_main_part(archive)
+    presentation = parse_part(presentation_part)
+    if get_local_name(presentation) != "presentation":
+        raise UnreadableFileError("The file is an Office document other than a presentation")
+    return [
+        find_part_by_id(presentation_part, find_attribute(slide_id, ".", "r:id"))
+        for slide_id in find_elements(presentation, "p:sldIdLst/p:sldId")
+    ]
 
 
 def _read_slide_part(
@@ -46,20 +64,3 @@ def _read_slide_part(
     except Exception:
         # Well-formed XML can still hold any value or depth, and no slide may fail the presentation.
         return UNREADABLE_SLIDE
-
-
-def _validate_character_count(slides: list[SlideContent]) -> None:
-    character_count = sum(slide.character_count for slide in slides)
-    if character_count > MAX_SOURCE_TEXT_LENGTH:
-        raise SourceTooLargeError(
-            f"character_count={character_count} exceeds "
-            f"MAX_SOURCE_TEXT_LENGTH={MAX_SOURCE_TEXT_LENGTH}"
-        )
-
-
-def _validate_content(pages: tuple[SourcePage, ...]) -> None:
-    if any(page.character_count or page.images for page in pages):
-        return
-    has_missing_content_label = any(page.text for page in pages)
-    error_type = UnreadableFileError if has_missing_content_label else EmptySourceError
-    raise error_type(f"No slide has readable text or a raster image, slide_count={len(pages)}")

@@ -1,7 +1,7 @@
 """Reads one slide: its shapes' text in reading order, its speaker notes and its images."""
 
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from pptx.opc.constants import RELATIONSHIP_TYPE
 from pptx.opc.package import Part
@@ -10,13 +10,17 @@ from panelwise.sources.material import ContentLabel, SourcePage, add_label
 from panelwise.sources.ooxml.elements import (
     FALSE_VALUES,
     Element,
-    find_attribute,
     find_elements,
     get_local_name,
     parse_part,
 )
-from panelwise.sources.ooxml.graphic_frames import find_diagram_part, read_graphic_frame
-from panelwise.sources.ooxml.package import find_part_by_id, find_part_by_type
+from panelwise.sources.ooxml.graphic_frames import read_graphic_frame
+from panelwise.sources.ooxml.image_references import (
+    ImageReference,
+    list_image_references,
+    read_image_reference,
+)
+from panelwise.sources.ooxml.package import find_part_by_type
 from panelwise.sources.ooxml.text import read_text_body
 from panelwise.sources.presentation.geometry import Bounds, apply_group_transform, read_shape_bounds
 from panelwise.sources.presentation.placeholders import (
@@ -32,15 +36,10 @@ SHAPE_NAMES = ("sp", "grpSp", "graphicFrame", "pic", "cxnSp")
 
 
 @dataclass(frozen=True)
-class ImageReference:
-    member_name: str
-    displayed_area: float
-
-
-@dataclass(frozen=True)
 class SlideContent:
     text: str
     images: tuple[ImageReference, ...] = ()
+    is_hidden: bool = False
 
     @property
     def character_count(self) -> int:
@@ -52,10 +51,7 @@ def read_slide(slide_part: Part, layout_bounds: LayoutBounds) -> SlideContent:
     notes_part = find_part_by_type(slide_part, RELATIONSHIP_TYPE.NOTES_SLIDE)
     notes = _SlideReader(notes_part, layout_bounds={}).read_text() if notes_part else ""
     text = f"{slide.read_text()}\n{add_label(ContentLabel.SPEAKER_NOTES, notes)}".strip("\n")
-    return SlideContent(
-        text=add_label(ContentLabel.HIDDEN_SLIDE, text) if slide.is_hidden else text,
-        images=tuple(slide.iterate_images()),
-    )
+    return SlideContent(text, tuple(slide.iterate_images()), slide.is_hidden)
 
 
 class _SlideReader:
@@ -77,15 +73,12 @@ class _SlideReader:
 
     def iterate_images(self) -> Iterator[ImageReference]:
         for shape in _find_content_shapes(self._root, "p:cSld/p:spTree//p:*"):
-            if get_local_name(shape) == "grpSp":
-                continue
             bounds = self._get_slide_bounds(shape)
-            for name in _list_image_names(shape, self._part):
-                yield ImageReference(name, displayed_area=bounds.width * bounds.height)
-        # A background is usually decoration, so it ranks below the images in front of it.
+            for image in _list_shape_images(shape, self._part):
+                yield replace(image, displayed_area=bounds.width * bounds.height)
+        # A background is usually decoration, so it gets no area and ranks below other images.
         for background in find_elements(self._root, "p:cSld/p:bg"):
-            for name in _list_image_names(background, self._part):
-                yield ImageReference(name, displayed_area=0)
+            yield from list_image_references(background, self._part)
 
     def _read_shapes(self, shapes: list[Element]) -> str:
         blocks = [
@@ -101,8 +94,6 @@ class _SlideReader:
                 return self._read_shapes(_find_content_shapes(shape, "*"))
             case "graphicFrame":
                 return read_graphic_frame(shape, self._part)
-            case "pic" if not _list_image_names(shape, self._part):
-                return ContentLabel.OMITTED_IMAGE
             case _:
                 return "\n".join(map(read_text_body, find_elements(shape, "p:txBody")))
 
@@ -129,13 +120,10 @@ def _is_placeholder(shape: Element, types: tuple[str, ...]) -> bool:
     return placeholder is not None and placeholder.type in types
 
 
-def _list_image_names(element: Element, part: Part) -> list[str]:
-    """Lists the archive members of the embedded images and image fills in `element`."""
-    names = [
-        image_part.partname.membername
-        for blip in find_elements(element, ".//{*}blipFill/a:blip")
-        if (image_part := find_part_by_id(part, find_attribute(blip, ".", "r:embed")))
-    ]
-    if diagram_part := find_diagram_part(element, part):
-        names += _list_image_names(parse_part(diagram_part), diagram_part)
-    return names
+def _list_shape_images(shape: Element, part: Part) -> list[ImageReference]:
+    if get_local_name(shape) != "grpSp":
+        return list_image_references(shape, part)
+    # A group's fill is visible only in the children that use it.
+    fills = find_elements(shape, "p:grpSpPr/a:blipFill")
+    is_fill_visible = bool(fills and find_elements(shape, ".//a:grpFill"))
+    return [read_image_reference(fill, part) for fill in fills if is_fill_visible]
