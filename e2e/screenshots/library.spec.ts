@@ -67,7 +67,7 @@ test('library-statuses', async ({ page, device, api, captureScreen }) => {
   await seedLessons(device, [
     createDatedSeed('Why Continents Move', 'dinosaurs', 0, createInterruptedSeed(7)),
     createDatedSeed('The Magna Carta', 'medieval', 20, createInterruptedSeed(4)),
-    createDatedSeed('Protein Synthesis', 'cooking', HOUR_MINUTES, createFailedSeed('unavailable')),
+    createDatedSeed('Protein Synthesis', 'cooking', HOUR_MINUTES, createFailedSeed('no_connection')),
     createDatedSeed('Organic Chemistry', 'detective', HOUR_MINUTES, createFailedSeed('too_many_pages')),
     ...READY_SEEDS.slice(0, 3),
   ]);

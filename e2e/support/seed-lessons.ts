@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Flashcard } from '@/data/api/generated';
-import { createLessonContent } from '@/data/generation/content-request';
+import { createLessonContent } from '@/data/generation/content-parts';
 import { createLessonRecord } from '@/data/generation/lesson-creation';
 import { getLessonFilePath } from '@/data/lessons/lesson-paths';
 import {

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 
+import { JobWakeLock } from '@/components/generation/job-wake-lock';
 import { RootErrorBoundary, ScreenErrorBoundary } from '@/components/recovery/error-boundaries';
 import { AppShell } from '@/components/ui/app-shell';
 import { useMotion } from '@/hooks/use-motion';
@@ -19,6 +20,7 @@ export default function RootLayout() {
       <Stack
         screenOptions={({ route }) => ({ headerShown: false, ...getScreenTransition(route.name, isReduced) })}
       />
+      <JobWakeLock />
     </AppShell>
   );
 }

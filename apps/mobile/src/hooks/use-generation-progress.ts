@@ -1,7 +1,8 @@
 import { useSyncExternalStore } from 'react';
 
+import type { AppErrorCode } from '@/data/errors/app-error';
 import { type GenerationState, getGenerationState } from '@/data/generation/generation-state';
-import type { EventStore, JobProgress, PanelActivity } from '@/data/generation/progress-tracker';
+import type { EventStore, PanelActivity } from '@/data/generation/progress-tracker';
 
 import { useAppData } from './use-app-data';
 import { useIsOnline } from './use-is-online';
@@ -14,17 +15,17 @@ function useEventValue<Value>(store: EventStore<Value>, id: string): Value | nul
   );
 }
 
-/** Returns `null` while the lesson has no running job. */
-export function useJobProgress(lessonId: string): JobProgress | null {
-  return useEventValue(useAppData().generator.progress.jobs, lessonId);
-}
-
 /** Returns `null` for a deleted lesson. */
 export function useGenerationState(lessonId: string): GenerationState | null {
   const record = useLessonRecord(lessonId);
-  const job = useJobProgress(lessonId);
+  const job = useEventValue(useAppData().generator.progress.jobs, lessonId);
   const isOnline = useIsOnline();
   return record ? getGenerationState(record, job, isOnline) : null;
+}
+
+/** The error that one of the lesson's images is being retried for, such as `rate_limited`. */
+export function useImageRetryCode(lessonId: string): AppErrorCode | null {
+  return useEventValue(useAppData().generator.progress.imageRetryCodes, lessonId);
 }
 
 /** Returns `null` while no job or redraw has requested the panel. */

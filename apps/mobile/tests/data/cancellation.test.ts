@@ -60,9 +60,9 @@ describe('Cancel', () => {
     expect(app.data.draft.draft$.peek()).toMatchObject({ sourceType: 'prompt', ...request });
   });
 
-  it('returns a file that can be submitted again', async () => {
+  it('returns a file that can be submitted again, after drawing has started', async () => {
     const app = await launchApp();
-    deferResponses(app.api.generateLesson);
+    deferResponses(app.api.generateImage);
     await app.data.draft.discardLesson(await generateLesson(app, { file: PDF_FILE }));
 
     await app.data.draft.submitDraft('pirates');

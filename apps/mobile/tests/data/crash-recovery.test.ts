@@ -1,5 +1,6 @@
-import { deferResponses, IMAGE_BYTES } from '@tests/support/fake-api-client';
+import { countParts, deferResponses, IMAGE_BYTES, sendParts } from '@tests/support/fake-api-client';
 import { createFakeDisk, type DiskSnapshot } from '@tests/support/fake-disk';
+import { createSampleResponse } from '@tests/support/sample-response';
 import {
   getImagePath,
   generateLesson,
@@ -37,6 +38,10 @@ async function listReferencedPaths(app: TestApp) {
 describe('killed after any write of a generation', () => {
   async function launchAfterEachWrite() {
     const app = await launchApp();
+    app.api.generateLesson.mockImplementation(async () => {
+      sendParts(app.api);
+      return createSampleResponse();
+    });
     return launchSnapshots(await app.disk.recordSnapshots(() => generateLesson(app, { file: PDF_FILE })));
   }
 
@@ -52,37 +57,56 @@ describe('killed after any write of a generation', () => {
     expect(new Set(emptyApps.map((app) => app.disk.values.size))).toEqual(new Set([0]));
   });
 
-  it('resumes to a lesson with 12 complete images', async () => {
-    for (const app of (await launchAfterEachWrite()).filter(findLessonId)) {
+  describe('Resume', () => {
+    async function resumeLesson(app: TestApp) {
       const lessonId = findLessonId(app)!;
-
+      const savedContent = await app.data.lessons.loadContent(lessonId);
       await app.data.generator.resumeLesson(lessonId);
-
-      expect(getRecord(app, lessonId)).toMatchObject({ status: 'ready', drawnPanelCount: 12 });
-      expect([...app.disk.files.values()]).toEqual(Array(12).fill(IMAGE_BYTES));
+      const lessonRequests = app.api.generateLesson.mock.calls.map(([request]) => request);
+      return { app, lessonId, savedContent, lessonRequests, panelIndexes: listRequestedPanelIndexes(app) };
     }
-  });
+    let results: Awaited<ReturnType<typeof resumeLesson>>[];
 
-  it('requests no saved content again', async () => {
-    for (const app of (await launchAfterEachWrite()).filter(findLessonId)) {
-      const lessonId = findLessonId(app)!;
-      const expectedRequestCount = app.disk.values.has(`lesson:${lessonId}:content`) ? 0 : 1;
+    beforeAll(async () => {
+      results = await Promise.all((await launchAfterEachWrite()).filter(findLessonId).map(resumeLesson));
+    });
 
-      await app.data.generator.resumeLesson(lessonId);
+    it('ends in a lesson with 12 complete images', () => {
+      for (const { app, lessonId } of results) {
+        expect(getRecord(app, lessonId)).toMatchObject({ status: 'ready', drawnPanelCount: 12 });
+        expect([...app.disk.files.values()]).toEqual(Array(12).fill(IMAGE_BYTES));
+      }
+    });
 
-      expect(app.api.generateLesson).toHaveBeenCalledTimes(expectedRequestCount);
-    }
-  });
+    it('starts from every count of saved panels', () => {
+      expect(new Set(results.map(({ savedContent }) => savedContent.panels.length)).size).toBe(13);
+    });
 
-  it('requests no done panel again', async () => {
-    for (const app of (await launchAfterEachWrite()).filter(findLessonId)) {
-      const lessonId = findLessonId(app)!;
-      const donePanels = (await loadPanels(app, lessonId)).filter((panel) => panel.imageStatus === 'done');
+    it('sends every saved part instead of requesting it again', () => {
+      for (const { savedContent, lessonRequests } of results.filter(
+        (result) => !result.savedContent.summary,
+      )) {
+        const expectedCount = savedContent.generatedTitle ? countParts(savedContent) : 0;
 
-      await app.data.generator.resumeLesson(lessonId);
+        expect(lessonRequests.map((request) => countParts(request.partialLesson))).toEqual([expectedCount]);
+      }
+    });
 
-      expect(listRequestedPanelIndexes(app)).toHaveLength(12 - donePanels.length);
-    }
+    it('requests no complete content again', () => {
+      const completeResults = results.filter(({ savedContent }) => savedContent.summary);
+
+      expect(new Set(completeResults.map(({ lessonRequests }) => lessonRequests.length))).toEqual(
+        new Set([0]),
+      );
+    });
+
+    it('requests no done panel again', () => {
+      for (const { savedContent, panelIndexes } of results) {
+        const donePanels = savedContent.panels.filter((panel) => panel.imageStatus === 'done');
+
+        expect(panelIndexes).toHaveLength(12 - donePanels.length);
+      }
+    });
   });
 });
 

@@ -36,6 +36,8 @@ describe('Generate', () => {
     expect(app.api.generateLesson.mock.calls[0]?.[0]).toEqual({
       source: { type: 'prompt', text: 'Why do stars shine?' },
       focus: 'Fusion',
+      languageTag: null,
+      educationLevel: null,
       themeId: 'space',
       storyVoice,
       characters,
@@ -201,6 +203,18 @@ describe('Resume', () => {
 
     expect(app.api.generateLesson).not.toHaveBeenCalled();
     expect(listRequestedPanelIndexes(app)).toEqual([10, 11]);
+  });
+
+  it('also draws the panels that had failed', async () => {
+    const killedApp = await launchApp();
+    deferResponses(killedApp.api.generateImage);
+    killedApp.api.generateImage.mockRejectedValueOnce(createApiError('image_refused'));
+    const lessonId = await generateLesson(killedApp);
+    const app = await relaunchApp(killedApp);
+
+    await app.data.generator.resumeLesson(lessonId);
+
+    expect(getRecord(app, lessonId)?.drawnPanelCount).toBe(12);
   });
 
   it('starts one job on a double tap', async () => {

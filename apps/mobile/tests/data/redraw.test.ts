@@ -69,6 +69,18 @@ it('keeps a caption that was edited during the request', async () => {
   expect((await loadPanel(app, lessonId, 0)).caption).toBe('Corrected');
 });
 
+it('keeps the previous image when a hung redraw is cancelled', async () => {
+  const { app, lessonId, firstPanel } = await launchWithLesson();
+  deferResponses(app.api.generateImage);
+  const redraw = app.data.generator.redrawPanel(firstPanel);
+  await flushPromises();
+
+  await app.data.generator.cancelRedraw(firstPanel);
+
+  expect(await redraw).toBe(false);
+  expect(await loadPanel(app, lessonId, 0)).toEqual(firstPanel);
+});
+
 it('sends one request on a double tap', async () => {
   const { app, firstPanel } = await launchWithLesson([0]);
 

@@ -5,6 +5,7 @@ import type { AppErrorCode } from '@/data/errors/app-error';
 import { createApiError, deferResponses, IMAGE_BYTES } from '@tests/support/fake-api-client';
 import { renderBeforeContent, renderGenerating, renderWhileDrawing } from '@tests/support/generating-screen';
 import { pressButton } from '@tests/support/press-button';
+import { renderApp } from '@tests/support/render-app';
 import {
   generateLesson,
   getRecord,
@@ -44,6 +45,12 @@ describe('a failure', () => {
     });
   });
 
+  it('of a refused file offers no Retry', async () => {
+    await renderFailure('password_protected', PDF_FILE);
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
   it('ends in the lesson after Retry', async () => {
     await renderFailure('rate_limited');
 
@@ -60,6 +67,28 @@ describe('a failure', () => {
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeEnabled();
     expect(screen.getByRole('button', { name: 'Start reading' })).toBeEnabled();
     expect(screen.queryByRole('button', { name: 'Edit request' })).toBeNull();
+  });
+});
+
+describe('learner_at_risk', () => {
+  it('points to help instead of reporting a failure', async () => {
+    const { lessonResponses } = await renderBeforeContent();
+
+    await act(() => lessonResponses[0]?.reject(createApiError('learner_at_risk')));
+
+    expect(await screen.findByRole('link', { name: 'Find a helpline' })).toBeOnTheScreen();
+    expect(screen.queryByText(/Retry|Edit request|couldn’t finish|different wording/)).toBeNull();
+  });
+
+  it('leaves a Library row that shows neither the request nor a failure', async () => {
+    const app = await launchApp();
+    app.api.generateLesson.mockRejectedValue(createApiError('learner_at_risk'));
+    await generateLesson(app, { prompt: 'A private question' });
+
+    await renderApp(app, '/');
+
+    expect(await screen.findByText('A note for you')).toBeOnTheScreen();
+    expect(screen.queryByText(/private question|Failed|Edit/, { includeHiddenElements: true })).toBeNull();
   });
 });
 
@@ -107,12 +136,16 @@ describe('Cancel of a first run', () => {
     expect(getRecord(app, lessonId)).toBeUndefined();
   });
 
-  it('says that the file must be chosen again once the content exists', async () => {
-    await renderWhileDrawing({ file: PDF_FILE });
+  it('is reachable from the lesson’s menu, and returns the file', async () => {
+    const { app, lessonId } = await renderWhileDrawing({ file: PDF_FILE });
+    await pressButton('Start reading');
+    await pressButton('Lesson options');
 
-    await pressButton('Cancel');
+    await pressButton('Cancel generating');
+    await pressButton('Discard');
 
-    expect(screen.getByText(/choose your file again/)).toBeOnTheScreen();
+    expect(await screen.findByText(PDF_FILE.name)).toBeOnTheScreen();
+    await waitFor(() => expect(getRecord(app, lessonId)).toBeUndefined());
   });
 
   it('asks before it overwrites other input', async () => {
@@ -154,6 +187,30 @@ describe('Cancel of a first run', () => {
 
     expect(await screen.findByText(/Free up some storage space/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Resume' })).toBeEnabled();
+  });
+});
+
+describe('Retry', () => {
+  it('with nothing saved is discarded by Cancel', async () => {
+    const { app, lessonId } = await renderFailure('rate_limited');
+    deferResponses(app.api.generateLesson);
+    await pressButton('Retry');
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByDisplayValue('Explain photosynthesis')).toBeOnTheScreen();
+    expect(getRecord(app, lessonId)).toBeUndefined();
+  });
+
+  it('on a Library row says why it was refused', async () => {
+    const app = await launchApp();
+    app.api.generateLesson.mockRejectedValue(createApiError('rate_limited'));
+    await generateLesson(app);
+    await renderApp(app, '/');
+
+    await pressButton('Retry Explain photosynthesis');
+
+    expect(await screen.findByText('Too many requests, try again in a minute')).toBeOnTheScreen();
   });
 });
 

@@ -7,7 +7,12 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { announceMessage } from '@/lib/announce';
 import { playHaptic } from '@/lib/haptics';
 import { createApiError, deferResponses, IMAGE_BYTES } from '@tests/support/fake-api-client';
-import { renderBeforeContent, renderGenerating, renderWhileDrawing } from '@tests/support/generating-screen';
+import {
+  renderBeforeContent,
+  renderGenerating,
+  renderWhileDrawing,
+  renderWhileWriting,
+} from '@tests/support/generating-screen';
 import { pressButton } from '@tests/support/press-button';
 import { renderApp } from '@tests/support/render-app';
 import { createSampleResponse } from '@tests/support/sample-response';
@@ -64,6 +69,34 @@ describe('steps', () => {
   });
 });
 
+describe('problems', () => {
+  it('shows an automatic retry on its step', async () => {
+    const { lessonResponses } = await renderWhileWriting();
+
+    await act(() => lessonResponses[0]?.reject(createApiError('unavailable')));
+
+    expect(await screen.findByLabelText('Writing story: Trying again')).toBeOnTheScreen();
+    expect(screen.getByText('Panelwise is having trouble right now')).toBeOnTheScreen();
+  });
+
+  it('says that images wait for the rate limit', async () => {
+    const { imageResponses } = await renderWhileWriting();
+
+    await act(() => imageResponses[0]?.reject(createApiError('rate_limited')));
+
+    expect(await screen.findByText('Too many requests, try again in a minute')).toBeOnTheScreen();
+  });
+
+  it('counts failed images instead of promising them', async () => {
+    const { imageResponses } = await renderWhileWriting();
+
+    await act(() => imageResponses[0]?.reject(createApiError('provider_error')));
+
+    expect(await screen.findByText('1 picture couldn’t be drawn')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Drawing panels: In progress, 1 failed · 0/4')).toBeOnTheScreen();
+  });
+});
+
 describe('haptics', () => {
   it('plays a light impact for a completed step', async () => {
     const { listeners } = await renderBeforeContent();
@@ -97,8 +130,8 @@ describe('opening the lesson', () => {
     expect(screen.getByRole('button', { name: 'Start reading' })).toBeDisabled();
   });
 
-  it('is possible while the panels are drawn', async () => {
-    const { router, lessonId } = await renderWhileDrawing();
+  it('is possible while the content is written', async () => {
+    const { router, lessonId } = await renderWhileWriting();
 
     await pressButton('Start reading');
 
@@ -176,19 +209,13 @@ describe('the wake lock', () => {
     });
   });
 
-  it('is held while the job runs', async () => {
-    await renderBeforeContent();
-
-    expect(useKeepAwake).toHaveBeenCalled();
-    expect(releaseWakeLock).not.toHaveBeenCalled();
-  });
-
-  it('is released when the learner leaves', async () => {
+  it('is held on any screen while the job runs', async () => {
     await renderBeforeContent();
 
     await pressButton('Close');
 
-    expect(releaseWakeLock).toHaveBeenCalledTimes(1);
+    expect(useKeepAwake).toHaveBeenCalled();
+    expect(releaseWakeLock).not.toHaveBeenCalled();
   });
 
   it('is released when the job fails', async () => {

@@ -1,9 +1,10 @@
 import type { ApiClient } from '@/data/api/api-client';
 import { AppError, type AppErrorCode } from '@/data/errors/app-error';
+import { listParts } from '@/data/generation/content-parts';
 
 import { createSampleResponse, SAMPLE_CARDS } from './sample-response';
 
-export const IMAGE_BYTES = Uint8Array.from(Buffer.from('RIFF0000WEBPimage'));
+export const IMAGE_BYTES = Uint8Array.from(Buffer.from('RIFF\x09\0\0\0WEBPimage'));
 
 export function createApiError(code: AppErrorCode, retryAfterSeconds?: number): AppError {
   return new AppError(code, `injected error with code=${code}`, { retryAfterSeconds });
@@ -16,7 +17,25 @@ export function createFakeApiClient(): jest.Mocked<ApiClient> {
     generateFlashcards: jest.fn(async (request, _signal) => ({
       cards: SAMPLE_CARDS.slice(0, request.cardCount),
     })),
+    getPdfOutline: jest.fn(async (_request, _signal) => ({ pageCount: 3, overlayPages: [], bookmarks: [] })),
   };
+}
+
+/** The title, then the start, panels and end of each section. */
+export const SAMPLE_PARTS = listParts(createSampleResponse());
+
+export function countParts(
+  partialLesson?: { sections: { bodyText: string }[]; panels: unknown[] } | null,
+): number {
+  if (!partialLesson) return 0;
+  const { sections, panels } = partialLesson;
+  return 1 + sections.length + panels.length + sections.filter((section) => section.bodyText).length;
+}
+
+/** Sends the latest lesson request the parts that follow its `partialLesson`, up to `endIndex`. */
+export function sendParts(api: jest.Mocked<ApiClient>, endIndex?: number): void {
+  const [request, , listeners] = api.generateLesson.mock.lastCall!;
+  for (const part of SAMPLE_PARTS.slice(countParts(request.partialLesson), endIndex)) listeners.onPart(part);
 }
 
 /** Makes each later call of `method` wait until the test settles its entry in the returned array. */

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { deferResponses } from './fake-api-client';
+import { deferResponses, sendParts } from './fake-api-client';
 import { renderApp } from './render-app';
 import { generateLesson, launchApp, type TestApp } from './test-app';
 
@@ -19,6 +19,15 @@ export async function renderBeforeContent(options?: LessonOptions) {
   const result = await renderGenerating(app, await generateLesson(app, options));
   const [, , listeners] = app.api.generateLesson.mock.calls[0]!;
   return { ...result, lessonResponses, listeners };
+}
+
+/** Shows a first run whose stream has sent 4 panels. Its images are pending. */
+export async function renderWhileWriting(options?: LessonOptions) {
+  const result = await renderBeforeContent(options);
+  const imageResponses = deferResponses(result.app.api.generateImage);
+  await act(() => sendParts(result.app.api, 8));
+  await screen.findByLabelText('Writing story: In progress, 4 panels so far');
+  return { ...result, imageResponses };
 }
 
 /** Shows a first run whose image requests all wait for `imageResponse`. */

@@ -1,7 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { StyleSheet, View } from 'react-native';
 
+import { StoppedLessonBanner } from '@/components/generation/stopped-lesson-banner';
 import { Button } from '@/components/ui/button';
 import { CenteredScrollView } from '@/components/ui/centered-scroll-view';
 import { MessageBlock } from '@/components/ui/message-block';
@@ -17,6 +19,19 @@ export function DeckLoading() {
       <View accessible role="progressbar" aria-label="Loading cards" style={styles.spinner}>
         <Spinner size={32} color={textSecondary} />
       </View>
+    </CenteredScrollView>
+  );
+}
+
+export function DeckAwaitingContent({ lessonId }: { lessonId: string }) {
+  return (
+    <CenteredScrollView>
+      <MessageBlock
+        icon={PenLine}
+        title="Cards come once the story is written"
+        message="They cover the whole lesson, so you can make them as soon as it’s finished."
+      />
+      <StoppedLessonBanner lessonId={lessonId} />
     </CenteredScrollView>
   );
 }

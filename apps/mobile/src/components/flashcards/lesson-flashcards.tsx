@@ -5,9 +5,9 @@ import { Screen } from '@/components/ui/screen';
 import { TopBar } from '@/components/ui/top-bar';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useLessonTheme, useLessonTitle } from '@/hooks/use-lesson';
+import { useLessonTheme, useLessonTitle, useRecordField } from '@/hooks/use-lesson';
 
-import { DeckLoadError, DeckLoading } from './deck-placeholders';
+import { DeckAwaitingContent, DeckLoadError, DeckLoading } from './deck-placeholders';
 import { EmptyDeck } from './empty-deck';
 import { LessonDeck } from './lesson-deck';
 
@@ -17,6 +17,7 @@ export function LessonFlashcards({ lessonId }: { lessonId: string }) {
   const { goBack } = useAppNavigation();
   const theme = useLessonTheme(lessonId);
   const lessonTitle = useLessonTitle(lessonId);
+  const isContentComplete = useRecordField(lessonId, 'isContentComplete');
   const deckState = useValue(() => flashcards.deckStates$.get()[lessonId]);
 
   useEffect(() => {
@@ -35,6 +36,7 @@ export function LessonFlashcards({ lessonId }: { lessonId: string }) {
         <DeckLoadError errorCode={deckState.errorCode} onRetry={() => void flashcards.loadDeck(lessonId)} />
       );
     }
+    if (!isContentComplete) return <DeckAwaitingContent lessonId={lessonId} />;
     return <EmptyDeck lessonId={lessonId} theme={theme} isCorrupt={deckState.status === 'failed'} />;
   }
 

@@ -11,13 +11,15 @@ interface DiscardDialogProps {
   onClose: () => void;
 }
 
-/** Names everything that cancelling a first run loses. */
+/** Names everything that Cancel loses. */
 export function DiscardDialog({ record, ...dialogProps }: DiscardDialogProps) {
   const draft = useDraft();
+  // The lesson can become `ready`, which deletes its source, while this dialog is open.
+  const isSourceDeleted = record.sourceType === 'file' && record.sourceFileNames.length === 0;
   const sentences = [
     hasContent(record) && 'The story and any pictures drawn so far will be deleted.',
-    hasContent(record) && record.sourceType === 'file' && 'You’ll need to choose your file again.',
-    hasDraftInput(draft) && 'This request will replace the one you’ve started in Create.',
+    isSourceDeleted ? 'You’ll need to choose your file again.' : 'Your request goes back to Create.',
+    hasDraftInput(draft) && 'It will replace the one you’ve started in Create.',
   ];
 
   return (

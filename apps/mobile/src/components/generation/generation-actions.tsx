@@ -1,56 +1,44 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Play from 'lucide-react-native/icons/play';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
+import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
-import { describeErrorCode } from '@/data/errors/error-descriptions';
-import type { GenerationState } from '@/data/generation/generation-state';
+import { type GenerationState, isRequestRejected } from '@/data/generation/generation-state';
 import { hasContent } from '@/data/lessons/lesson-schemas';
-import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useIsOnline } from '@/hooks/use-is-online';
 
 import { EditRequestButton } from './edit-request-button';
+import { ResumeButton } from './resume-button';
 
-const RESUME_BUTTONS = {
-  failed: { label: 'Retry', icon: RotateCcw },
-  interrupted: { label: 'Resume', icon: Play },
-};
-
-export function GenerationActions({ state: { record, phase } }: { state: GenerationState }) {
-  const { generator } = useAppData();
+export function GenerationActions({ state }: { state: GenerationState }) {
+  const { record, phase } = state;
   const { replaceRoute } = useAppNavigation();
+  const isOnline = useIsOnline();
   const readButtonProps = { label: 'Start reading', onPress: () => replaceRoute(`/lesson/${record.id}`) };
 
   if (phase !== 'failed' && phase !== 'interrupted') {
     return <Button {...readButtonProps} icon={BookOpen} disabled={!hasContent(record)} />;
   }
-
-  const resumeButtonProps = {
-    ...RESUME_BUTTONS[phase],
-    style: styles.pairedButton,
-    onPress: () => void generator.resumeLesson(record.id),
-  };
-
-  if (phase === 'failed' && !hasContent(record) && !describeErrorCode(record.errorCode).isRetryable) {
-    return (
-      <ButtonRow>
-        <Button {...resumeButtonProps} variant="tonal" />
-        <EditRequestButton lessonId={record.id} style={styles.pairedButton} />
-      </ButtonRow>
-    );
-  }
+  if (isRequestRejected(state)) return <EditRequestButton lessonId={record.id} />;
   return (
-    <ButtonRow>
-      {hasContent(record) ? (
-        <Button {...readButtonProps} variant="tonal" style={styles.pairedButton} />
-      ) : (
-        <EditRequestButton lessonId={record.id} variant="tonal" style={styles.pairedButton} />
+    <>
+      {!isOnline && (
+        <Text variant="footnote" color="warning" align="center">
+          You’re offline — the rest needs a connection
+        </Text>
       )}
-      <Button {...resumeButtonProps} />
-    </ButtonRow>
+      <ButtonRow>
+        {hasContent(record) ? (
+          <Button {...readButtonProps} variant="tonal" style={styles.pairedButton} />
+        ) : (
+          <EditRequestButton lessonId={record.id} variant="tonal" style={styles.pairedButton} />
+        )}
+        <ResumeButton state={state} style={styles.pairedButton} />
+      </ButtonRow>
+    </>
   );
 }
 

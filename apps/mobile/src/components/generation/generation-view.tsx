@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
-import { KeepAwake } from '@/components/ui/keep-awake';
 import { Screen } from '@/components/ui/screen';
 import { TopBar } from '@/components/ui/top-bar';
 import { PAGE_MARGIN, SPACING, TOP_BAR_HEIGHT } from '@/constants/layout';
@@ -21,14 +20,13 @@ import { DiscardDialog } from './discard-dialog';
 import { GenerationActions } from './generation-actions';
 import { PagePreview } from './page-preview';
 import { StatusMessage } from './status-message';
-import { describeSteps } from './step-descriptions';
+import { countFailedPanels, describeSteps } from './step-descriptions';
 import { StepList } from './step-list';
 import { useGenerationHaptics } from './use-generation-haptics';
 
-/** The height of the system bars, top bar, status, steps and footer. */
-const RESERVED_HEIGHT = 480;
-/** With less room than this, or with large text, the page follows the steps, so that they stay in view. */
-const MIN_LEADING_PAGE_SIZE = 200;
+const MIN_REGULAR_HEIGHT = 700;
+/** In a lower window, or with large text, the page follows the steps, so that they stay in view. */
+const MIN_LEADING_PAGE_HEIGHT = 640;
 
 interface GenerationViewProps {
   state: GenerationState;
@@ -45,10 +43,13 @@ export function GenerationView({ state, isDiscarding, onDiscard }: GenerationVie
   const content = useLessonContent(record.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const theme = getTheme(record.themeId);
-  const maxPageSize = useWindowDimensions().height - RESERVED_HEIGHT;
+  const { height } = useWindowDimensions();
   const { isLargeText } = usePageMetrics();
-  const isPageLeading = !isLargeText && maxPageSize >= MIN_LEADING_PAGE_SIZE;
-  const pageProps = { title: record.title, theme, panels: content?.panels, isRunning: phase === 'running' };
+  const isCompact = height < MIN_REGULAR_HEIGHT;
+  const isPageLeading = !isLargeText && height >= MIN_LEADING_PAGE_HEIGHT;
+  const page = (
+    <PagePreview state={state} theme={theme} panels={content?.panels ?? []} isCompact={isCompact} />
+  );
   useGenerationHaptics(state);
 
   const shouldOpenLesson = phase === 'ready' && isFocused && !isConfirming && !isDiscarding;
@@ -64,7 +65,6 @@ export function GenerationView({ state, isDiscarding, onDiscard }: GenerationVie
 
   return (
     <Screen testID="generating-screen" theme={theme} gradientHeight={420}>
-      {isFocused && isJobActive(state) && <KeepAwake />}
       <TopBar
         backVariant="collapse"
         onBack={goBack}
@@ -80,13 +80,17 @@ export function GenerationView({ state, isDiscarding, onDiscard }: GenerationVie
           )
         }
       />
-      <ScrollView tabIndex={0} style={styles.scrollView} contentContainerStyle={styles.content}>
-        {isPageLeading && <PagePreview {...pageProps} maxSize={maxPageSize} />}
-        <View style={styles.status}>
-          <StatusMessage state={state} />
-          <StepList steps={describeSteps(state, content?.sections.length ?? 0)} theme={theme} />
+      <ScrollView
+        tabIndex={0}
+        style={styles.scrollView}
+        contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
+      >
+        {isPageLeading && page}
+        <View style={[styles.status, isCompact && styles.compactStatus]}>
+          <StatusMessage state={state} failedPanelCount={countFailedPanels(content)} isCompact={isCompact} />
+          <StepList steps={describeSteps(state, content)} theme={theme} isCompact={isCompact} />
         </View>
-        {!isPageLeading && <PagePreview {...pageProps} />}
+        {!isPageLeading && page}
       </ScrollView>
       <Footer>
         <GenerationActions state={state} />
@@ -109,4 +113,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: PAGE_MARGIN,
   },
   status: { alignSelf: 'stretch', alignItems: 'center', gap: SPACING.xxl },
+  compactContent: { gap: SPACING.xxl },
+  compactStatus: { gap: SPACING.lg },
 });

@@ -4,25 +4,27 @@ import { StyleSheet, View } from 'react-native';
 import { CaptionBox } from '@/components/art/caption-box';
 import { Halftone } from '@/components/art/halftone';
 import { Text } from '@/components/ui/text';
-import { Transition } from '@/components/ui/transition';
 import { FIXED_COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { getGlowShadow } from '@/constants/shadows';
 import { getThemeArt } from '@/constants/theme-art';
 import type { Theme } from '@/constants/themes';
-import type { Panel } from '@/data/lessons/lesson-schemas';
+import type { GenerationState } from '@/data/generation/generation-state';
+import { hasContent, type Panel } from '@/data/lessons/lesson-schemas';
 import { useThemeColors } from '@/hooks/use-colors';
+import { usePanelImageUri } from '@/hooks/use-lesson';
+import { useMotion } from '@/hooks/use-motion';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { fitTitle, TITLE_LETTER_SPACING_EM } from '@/lib/comic/cover-title';
 
-import { PanelTile } from './panel-tile';
+import { PanelGrid } from './panel-grid';
 
-const MAX_WIDTH = 322;
+const PAGE_SIZES = {
+  regular: { maxWidth: 322, imageAspectRatio: 6 / 5 },
+  compact: { maxWidth: 286, imageAspectRatio: 3 / 2 },
+};
 const MIN_SIDE_MARGIN = 34;
 const PADDING = 10;
-const COLUMN_COUNT = 4;
-const TILE_GAP = 6;
-const SAMPLE_ASPECT_RATIO = 4 / 3;
 const TITLE_BOUNDS = { height: 40, maxFontSize: 20, lineHeightRatio: 1.25 };
 const MIN_TITLE_FONT_SIZE = 12;
 
@@ -48,37 +50,26 @@ function PageHeader({ title, theme, width }: { title: string; theme: Theme; widt
   );
 }
 
-function ThemeSample({ theme, isRunning }: { theme: Theme; isRunning: boolean }) {
-  return (
-    <View style={styles.sample}>
-      <Image accessibilityLabel="" source={getThemeArt(theme).sample} style={StyleSheet.absoluteFill} />
-      <CaptionBox
-        text={isRunning ? 'Coming right up…' : 'To be continued…'}
-        variant="bubble"
-        allowFontScaling={false}
-        style={styles.caption}
-      />
-    </View>
-  );
+function getCaption({ phase, record }: GenerationState): string {
+  if (phase !== 'running') return 'To be continued…';
+  return hasContent(record) ? 'Panel 1 is ready!' : 'Coming right up…';
 }
 
 interface PagePreviewProps {
-  title: string;
+  state: GenerationState;
   theme: Theme;
-  /** Until the content supplies them, the page shows the theme's sample. */
-  panels: Panel[] | undefined;
-  isRunning: boolean;
-  /** Limits the width of the page, which is almost square. */
-  maxSize?: number;
+  panels: Panel[];
+  isCompact: boolean;
 }
 
-export function PagePreview({ title, theme, panels, isRunning, maxSize = MAX_WIDTH }: PagePreviewProps) {
+/** Shows the theme's sample, then the first image, then every panel once the content is complete. */
+export function PagePreview({ state, theme, panels, isCompact }: PagePreviewProps) {
+  const { title, isContentComplete } = state.record;
   const { themeShadow } = useThemeColors(theme);
-  const { pageWidth } = usePageMetrics();
-  const availableWidth = Math.min(MAX_WIDTH, maxSize, pageWidth - 2 * MIN_SIDE_MARGIN);
-  const totalSpacing = 2 * PADDING + (COLUMN_COUNT - 1) * TILE_GAP;
-  const tileSize = Math.floor((availableWidth - totalSpacing) / COLUMN_COUNT);
-  const width = COLUMN_COUNT * tileSize + totalSpacing;
+  const { timingConfig } = useMotion();
+  const firstImageUri = usePanelImageUri(panels[0]);
+  const { maxWidth, imageAspectRatio } = PAGE_SIZES[isCompact ? 'compact' : 'regular'];
+  const width = Math.min(maxWidth, usePageMetrics().pageWidth - 2 * MIN_SIDE_MARGIN);
 
   return (
     <View
@@ -88,15 +79,29 @@ export function PagePreview({ title, theme, panels, isRunning, maxSize = MAX_WID
       style={[styles.page, { width, boxShadow: getGlowShadow(themeShadow, width / 2) }]}
     >
       <PageHeader title={title} theme={theme} width={width} />
-      {panels ? (
-        <Transition testID="panel-tiles" style={styles.grid}>
-          {panels.map((panel) => (
-            <PanelTile key={panel.id} panel={panel} theme={theme} size={tileSize} />
-          ))}
-        </Transition>
-      ) : (
-        <ThemeSample theme={theme} isRunning={isRunning} />
-      )}
+      <View style={styles.body}>
+        {isContentComplete && panels.length > 0 ? (
+          <PanelGrid panels={panels} theme={theme} width={width - 2 * PADDING} />
+        ) : (
+          <View
+            testID={firstImageUri ? 'first-image' : 'theme-sample'}
+            style={[styles.image, { aspectRatio: imageAspectRatio }]}
+          >
+            <Image
+              accessibilityLabel=""
+              source={firstImageUri ?? getThemeArt(theme).sample}
+              transition={timingConfig.duration}
+              style={StyleSheet.absoluteFill}
+            />
+            <CaptionBox
+              text={getCaption(state)}
+              variant="bubble"
+              allowFontScaling={false}
+              style={styles.caption}
+            />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -113,12 +118,7 @@ const styles = StyleSheet.create({
     borderBottomColor: FIXED_COLORS.outline,
     overflow: 'hidden',
   },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP, margin: PADDING },
-  sample: {
-    aspectRatio: SAMPLE_ASPECT_RATIO,
-    margin: PADDING,
-    borderWidth: 2,
-    borderColor: FIXED_COLORS.outline,
-  },
+  body: { alignItems: 'center', padding: PADDING },
+  image: { width: '100%', borderWidth: 2, borderColor: FIXED_COLORS.outline },
   caption: { position: 'absolute', right: -2, bottom: -2, maxWidth: '100%' },
 });

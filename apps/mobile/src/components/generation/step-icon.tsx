@@ -26,7 +26,7 @@ export function StepIcon({ step, ringColor }: { step: StepDescription; ringColor
 
   if (status === 'pending')
     return <View style={[styles.circle, styles.pending, { borderColor: colors.border }]} />;
-  if (status === 'running') {
+  if (status === 'running' || status === 'retrying') {
     const ringProps = { size: STEP_ICON_SIZE, strokeWidth: 3, color: ringColor };
     return progress ? <ProgressRing {...ringProps} progress={progress} /> : <Spinner {...ringProps} />;
   }

@@ -9,6 +9,8 @@ import { STEP_STATUS_LABELS, type StepDescription } from './step-descriptions';
 import { STEP_ICON_SIZE, StepIcon } from './step-icon';
 
 const CONNECTOR_WIDTH = 2;
+const CONNECTOR_HEIGHT = 14;
+const COMPACT_CONNECTOR_HEIGHT = 4;
 
 function getAccessibleLabel({ label, status, detail }: StepDescription): string {
   const statusLabel = STEP_STATUS_LABELS[status];
@@ -21,9 +23,10 @@ interface StepRowProps {
   step: StepDescription;
   theme: Theme;
   hasConnector: boolean;
+  isCompact: boolean;
 }
 
-function StepRow({ step, theme, hasConnector }: StepRowProps) {
+function StepRow({ step, theme, hasConnector, isCompact }: StepRowProps) {
   const colors = useColors();
   const { themeText } = useThemeColors(theme);
   const isPending = step.status === 'pending';
@@ -32,18 +35,19 @@ function StepRow({ step, theme, hasConnector }: StepRowProps) {
     done: colors.textSecondary,
     pending: colors.textSecondary,
     running: themeText,
+    retrying: colors.warning,
     paused: colors.warning,
     interrupted: colors.warning,
     failed: colors.danger,
   };
+  const connectorStyle = {
+    height: isCompact ? COMPACT_CONNECTOR_HEIGHT : CONNECTOR_HEIGHT,
+    backgroundColor: isPending ? colors.border : colors.textPrimary,
+  };
 
   return (
     <View accessible role="listitem" aria-label={getAccessibleLabel(step)}>
-      {hasConnector && (
-        <View
-          style={[styles.connector, { backgroundColor: isPending ? colors.border : colors.textPrimary }]}
-        />
-      )}
+      {hasConnector && <View style={[styles.connector, connectorStyle]} />}
       <View style={styles.row}>
         <StepIcon step={step} ringColor={themeText} />
         <View style={styles.text}>
@@ -67,11 +71,15 @@ function StepRow({ step, theme, hasConnector }: StepRowProps) {
   );
 }
 
-export function StepList({ steps, theme }: { steps: StepDescription[]; theme: Theme }) {
+interface StepListProps extends Pick<StepRowProps, 'theme' | 'isCompact'> {
+  steps: StepDescription[];
+}
+
+export function StepList({ steps, ...rowProps }: StepListProps) {
   return (
     <View role="list" style={styles.list}>
       {steps.map((step, index) => (
-        <StepRow key={step.label} step={step} theme={theme} hasConnector={index > 0} />
+        <StepRow key={step.label} {...rowProps} step={step} hasConnector={index > 0} />
       ))}
     </View>
   );
@@ -81,7 +89,6 @@ const styles = StyleSheet.create({
   list: { width: '100%', maxWidth: 338, paddingHorizontal: SPACING.sm },
   connector: {
     width: CONNECTOR_WIDTH,
-    height: 14,
     marginVertical: 4,
     marginLeft: (STEP_ICON_SIZE - CONNECTOR_WIDTH) / 2,
     borderRadius: RADII.round,

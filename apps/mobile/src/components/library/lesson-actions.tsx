@@ -1,20 +1,25 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DiscardDialog } from '@/components/generation/discard-dialog';
 import { useSharePdf } from '@/components/lesson/use-share-pdf';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { FormModal } from '@/components/ui/form-modal';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { getTheme } from '@/constants/themes';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { isJobActive } from '@/data/generation/generation-state';
 import { hasContent, type LessonRecord, MAX_TITLE_LENGTH } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { useLessonRecord } from '@/hooks/use-lesson';
+import { useGenerationState } from '@/hooks/use-generation-progress';
 import { formatCount, formatRelativeTime } from '@/lib/format';
 import { preventLineBreaks } from '@/lib/text';
 
@@ -54,12 +59,13 @@ interface LessonActionsProps {
 
 /** A lesson's action sheet and its dialogs. Open while mounted. */
 export function LessonActions({ lessonId, extraActions = [], onDelete, onClose }: LessonActionsProps) {
-  const { lessons } = useAppData();
-  const record = useLessonRecord(lessonId);
+  const { draft, generator, lessons } = useAppData();
+  const { goToCreate } = useAppNavigation();
+  const state = useGenerationState(lessonId);
   const { sharePdf, isSharing } = useSharePdf(lessonId);
-  const [openModal, setOpenModal] = useState<'sheet' | 'rename' | 'delete' | null>('sheet');
+  const [openModal, setOpenModal] = useState<'sheet' | 'rename' | 'discard' | 'delete' | null>('sheet');
   const closeModal = () => setOpenModal(null);
-  const isClosed = openModal === null || !record;
+  const isClosed = openModal === null || !state;
 
   // The sheet closes before its action opens a dialog, so only a rendered `null` means that all is closed.
   useEffect(() => {
@@ -67,6 +73,22 @@ export function LessonActions({ lessonId, extraActions = [], onDelete, onClose }
   }, [isClosed, onClose]);
 
   if (isClosed) return null;
+  const { record, isDiscardable } = state;
+
+  function cancelJob(): void {
+    if (isDiscardable) setOpenModal('discard');
+    else void generator.stopLesson(lessonId);
+  }
+
+  // The viewer closes first, so that it does not show its lesson as deleted.
+  function discardLesson(): void {
+    goToCreate();
+    draft.discardLesson(lessonId).catch(showErrorToast);
+  }
+
+  if (openModal === 'discard') {
+    return <DiscardDialog record={record} onConfirm={discardLesson} onClose={closeModal} />;
+  }
 
   if (openModal === 'delete') {
     return <DeleteLessonDialog lessonId={lessonId} onDelete={onDelete} onClose={closeModal} />;
@@ -102,6 +124,7 @@ export function LessonActions({ lessonId, extraActions = [], onDelete, onClose }
           ? [{ label: 'Share as PDF', icon: Share, disabled: isSharing, onPress: sharePdf }]
           : []),
         ...extraActions,
+        ...(isJobActive(state) ? [{ label: 'Cancel generating', icon: CircleX, onPress: cancelJob }] : []),
         { label: 'Delete', icon: Trash2, isDestructive: true, onPress: () => setOpenModal('delete') },
       ]}
       onClose={closeModal}

@@ -1,12 +1,13 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from 'expo-router';
 
 import { EditRequestButton } from '@/components/generation/edit-request-button';
 import { Button } from '@/components/ui/button';
+import { showToast } from '@/components/ui/toast';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
-import { hasContent, type LessonRecord } from '@/data/lessons/lesson-schemas';
+import { type GenerationState, isRequestRejected } from '@/data/generation/generation-state';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useLessonRecord } from '@/hooks/use-lesson';
+import { useGenerationState } from '@/hooks/use-generation-progress';
 
 import { getLessonHref } from './lesson-href';
 import { LessonStatus } from './lesson-status';
@@ -14,24 +15,28 @@ import { RecordCover } from './record-cover';
 import { RowFrame } from './row-frame';
 import { ThemeLine, TitleLine } from './row-lines';
 
-/** Returns `null` unless the lesson stopped and the learner can continue it. */
-function renderRecoveryButton(record: LessonRecord, resumeLesson: () => void): ReactNode {
-  const { id, title, status, errorCode } = record;
-  if (status !== 'interrupted' && status !== 'failed') return null;
+function RecoveryButton({ state }: { state: GenerationState }) {
+  const { id, title } = state.record;
+  const { generator, lessons } = useAppData();
+  const navigation = useNavigation();
 
-  if (status === 'interrupted' || describeErrorCode(errorCode).isRetryable) {
-    const label = status === 'interrupted' ? 'Resume' : 'Retry';
-    return <Button label={label} aria-label={`${label} ${title}`} size="small" onPress={resumeLesson} />;
+  // A job that fails again at once leaves the row as it was, so a toast gives the reason.
+  async function resumeLesson(): Promise<void> {
+    await generator.resumeLesson(id);
+    const errorCode = lessons.records$.peek()[id]?.errorCode;
+    if (errorCode && errorCode !== 'learner_at_risk' && navigation.isFocused()) {
+      showToast(describeErrorCode(errorCode).message, 'error');
+    }
   }
-  if (hasContent(record)) return null;
+
+  if (isRequestRejected(state)) {
+    return (
+      <EditRequestButton lessonId={id} label="Edit" aria-label={`Edit request for ${title}`} size="small" />
+    );
+  }
+  const label = state.phase === 'interrupted' ? 'Resume' : 'Retry';
   return (
-    <EditRequestButton
-      key={id}
-      lessonId={id}
-      label="Edit"
-      aria-label={`Edit request for ${title}`}
-      size="small"
-    />
+    <Button label={label} aria-label={`${label} ${title}`} size="small" onPress={() => void resumeLesson()} />
   );
 }
 
@@ -41,16 +46,17 @@ interface LessonRowProps {
 }
 
 export function LessonRow({ lessonId, onShowActions }: LessonRowProps) {
-  const { generator } = useAppData();
   const { pushRoute } = useAppNavigation();
-  const record = useLessonRecord(lessonId);
-  if (!record) return null;
+  const state = useGenerationState(lessonId);
+  if (!state) return null;
 
+  const { record, phase } = state;
+  const isStopped = phase === 'interrupted' || phase === 'failed';
   return (
     <RowFrame
       title={record.title}
       cover={<RecordCover record={record} />}
-      button={renderRecoveryButton(record, () => void generator.resumeLesson(lessonId))}
+      button={isStopped && <RecoveryButton key={lessonId} state={state} />}
       onPress={() => pushRoute(getLessonHref(record))}
       onShowActions={() => onShowActions(lessonId)}
     >

@@ -2,77 +2,114 @@ import Brush from 'lucide-react-native/icons/brush';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import PenLine from 'lucide-react-native/icons/pen-line';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 
 import { STEP_LABELS } from '@/components/generation/step-descriptions';
+import { Chip } from '@/components/ui/chip';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { SPACING } from '@/constants/layout';
 import { getTheme } from '@/constants/themes';
+import type { AppErrorCode } from '@/data/errors/app-error';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
-import { getGenerationState } from '@/data/generation/generation-state';
-import { hasContent, type LessonRecord, PROGRESS_STEPS } from '@/data/lessons/lesson-schemas';
+import type { GenerationState } from '@/data/generation/generation-state';
+import { hasContent, type LessonRecord } from '@/data/lessons/lesson-schemas';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
-import { useJobProgress } from '@/hooks/use-generation-progress';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { useGenerationState, useImageRetryCode } from '@/hooks/use-generation-progress';
 import { formatCount } from '@/lib/format';
 
 import { StatusLine } from './row-lines';
 
-function formatDrawnCount(record: LessonRecord): string | undefined {
-  return hasContent(record) ? `${record.drawnPanelCount}/${record.panelCount}` : undefined;
+/** Stands in for the unknown total while the content is written, so that the bar never moves back. */
+const MAX_PANEL_COUNT = 16;
+
+function formatProgress(record: LessonRecord): string | undefined {
+  if (record.isContentComplete) return `${record.drawnPanelCount}/${record.panelCount}`;
+  return hasContent(record) ? `${formatCount(record.panelCount, 'panel')} so far` : undefined;
 }
 
-function GeneratingStatus({ record }: { record: LessonRecord }) {
+/** Returns `null` unless something delays the job. */
+function describeDelay({ phase }: GenerationState, retryCode: AppErrorCode | null) {
+  if (phase === 'paused') return { icon: WifiOff, label: 'Paused', detail: 'You’re offline' };
+  return retryCode && { icon: RotateCcw, label: 'Trying again', detail: describeErrorCode(retryCode).label };
+}
+
+function GeneratingStatus({ state }: { state: GenerationState }) {
+  const { record, step } = state;
+  const { isContentComplete, drawnPanelCount, panelCount } = record;
   const { warning } = useColors();
   const { themeText } = useThemeColors(getTheme(record.themeId));
-  const isOnline = useIsOnline();
-  const { step } = getGenerationState(record, useJobProgress(record.id), isOnline);
-  const { drawnPanelCount, panelCount } = record;
+  const imageRetryCode = useImageRetryCode(record.id);
+  const delayLine = describeDelay(state, state.retryCode ?? imageRetryCode);
+  const stepLine = {
+    icon: isContentComplete ? Brush : PenLine,
+    label: STEP_LABELS[step] ?? '',
+    detail: formatProgress(record),
+  };
+  const color = delayLine ? warning : themeText;
+  const progress = drawnPanelCount / (isContentComplete ? panelCount : MAX_PANEL_COUNT);
 
   return (
     <>
-      {isOnline ? (
-        <StatusLine
-          icon={step === PROGRESS_STEPS.drawing ? Brush : PenLine}
-          color={themeText}
-          label={STEP_LABELS[step] ?? ''}
-          detail={formatDrawnCount(record)}
-        />
-      ) : (
-        <StatusLine icon={WifiOff} color={warning} label="Paused" detail="You’re offline" />
-      )}
+      <StatusLine {...(delayLine ?? stepLine)} color={color} />
       <View aria-hidden style={styles.progress}>
-        <ProgressBar
-          label="Panels drawn"
-          progress={hasContent(record) ? drawnPanelCount / panelCount : 0}
-          color={isOnline ? themeText : warning}
-        />
+        <ProgressBar label="Panels drawn" progress={progress} color={color} />
       </View>
+    </>
+  );
+}
+
+function ReadyStatus({ record: { panelCount, drawnPanelCount } }: { record: LessonRecord }) {
+  const { textSecondary } = useColors();
+  const missingCount = panelCount - drawnPanelCount;
+  return (
+    <>
+      <StatusLine
+        icon={CircleCheck}
+        color={textSecondary}
+        label="Ready"
+        detail={formatCount(panelCount, 'panel')}
+      />
+      {missingCount > 0 && (
+        <View style={styles.chips}>
+          <Chip tone="warning" icon={ImageOff} label={`${formatCount(missingCount, 'picture')} missing`} />
+        </View>
+      )}
     </>
   );
 }
 
 export function LessonStatus({ record }: { record: LessonRecord }) {
   const colors = useColors();
-  const { status, errorCode, panelCount } = record;
+  const state = useGenerationState(record.id);
+  if (!state) return null;
 
-  if (status === 'ready') {
-    const detail = formatCount(panelCount, 'panel');
-    return <StatusLine icon={CircleCheck} color={colors.textSecondary} label="Ready" detail={detail} />;
+  switch (state.phase) {
+    case 'ready':
+      return <ReadyStatus record={record} />;
+    case 'interrupted': {
+      const detail = record.isContentComplete ? `${formatProgress(record)} drawn` : formatProgress(record);
+      return <StatusLine icon={CirclePause} color={colors.warning} label="Interrupted" detail={detail} />;
+    }
+    case 'failed': {
+      const { label } = describeErrorCode(record.errorCode);
+      return <StatusLine icon={CircleAlert} color={colors.danger} label="Failed" detail={label} />;
+    }
+    case 'at_risk': {
+      const { label } = describeErrorCode(record.errorCode);
+      return <StatusLine icon={MessageCircle} color={colors.textSecondary} label={label} />;
+    }
+    case 'running':
+    case 'paused':
+      return <GeneratingStatus state={state} />;
   }
-  if (status === 'interrupted') {
-    const detail = formatDrawnCount(record);
-    return <StatusLine icon={CirclePause} color={colors.warning} label="Interrupted" detail={detail} />;
-  }
-  if (status === 'failed') {
-    const detail = describeErrorCode(errorCode).label;
-    return <StatusLine icon={CircleAlert} color={colors.danger} label="Failed" detail={detail} />;
-  }
-  return <GeneratingStatus record={record} />;
 }
 
 const styles = StyleSheet.create({
   progress: { paddingTop: SPACING.xs, paddingEnd: SPACING.md },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

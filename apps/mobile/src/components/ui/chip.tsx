@@ -21,15 +21,18 @@ interface ChipProps {
   theme?: Theme;
   /** Fills the chip with the theme's color instead of a tint of it. */
   isSolid?: boolean;
+  /** Colors the chip by its meaning instead of by a theme. */
+  tone?: 'warning';
   size?: keyof typeof CHIP_SIZES;
   onPress?: () => void;
   disabled?: boolean;
   'aria-label'?: string;
 }
 
-function useChipColors(theme: Theme | undefined, isSolid: boolean) {
+function useChipColors(theme: Theme | undefined, isSolid: boolean, tone: ChipProps['tone']) {
   const colors = useColors();
   const scheme = useScheme();
+  if (tone) return { backgroundColor: colors[`${tone}Surface`], color: colors[tone] };
   if (!theme) return { backgroundColor: colors.surface, color: colors.textSecondary };
   if (isSolid) return { backgroundColor: theme.primaryColor, color: colors.textOnColor };
   const { themeSurface, themeText } = getThemeColors(theme, scheme);
@@ -41,11 +44,12 @@ export function Chip({
   icon: Icon,
   theme,
   isSolid = false,
+  tone,
   size = 'small',
   onPress,
   ...pressableProps
 }: ChipProps) {
-  const { backgroundColor, color } = useChipColors(theme, isSolid);
+  const { backgroundColor, color } = useChipColors(theme, isSolid, tone);
   const chipStyle = [styles.chip, CHIP_SIZES[size], { backgroundColor }];
   const content = (
     <>

@@ -1,6 +1,6 @@
-import axios, { type AxiosProgressEvent } from 'axios';
-
-import { AppError } from '@/data/errors/app-error';
+import type { AppErrorCode } from '@/data/errors/app-error';
+import { createStorage } from '@/data/storage/storage';
+import { parseJson } from '@/lib/json';
 import type { Services } from '@/services/services';
 
 import type {
@@ -9,24 +9,29 @@ import type {
   ImageRequest,
   LessonRequest,
   LessonResponse,
+  PdfOutlineRequest,
+  PdfOutlineResponse,
   ProgressMessage,
 } from './generated';
+import { zPdfOutlineResponse } from './generated/zod.gen';
+import { createInstallIdLoader } from './install-id';
+import { type LessonPart, streamLesson } from './lesson-stream';
+import { postRequest } from './post-request';
 import { openProgressSocket } from './progress-socket';
-import { createRequestDeadline } from './request-deadline';
 import {
+  parseBody,
   parseErrorResponse,
   parseFlashcardsResponse,
   parseImageResponse,
-  parseLessonResponse,
 } from './response-parsers';
 
 const TEXT_TIMEOUT_MS = 90_000;
 const IMAGE_TIMEOUT_MS = 60_000;
-const UPLOAD_IDLE_TIMEOUT_MS = 30_000;
 
 export interface LessonListeners {
   onUploadProgress: (uploadFraction: number) => void;
   onStep: (step: ProgressMessage['step']) => void;
+  onPart: (part: LessonPart) => void;
 }
 
 /** Each method sends one request, and rejects with an `AppError` or with `signal.reason`. */
@@ -39,55 +44,34 @@ export interface ApiClient {
   /** Resolves with WebP bytes. */
   generateImage(request: ImageRequest, signal: AbortSignal): Promise<Uint8Array>;
   generateFlashcards(request: FlashcardsRequest, signal: AbortSignal): Promise<FlashcardsResponse>;
+  getPdfOutline(request: PdfOutlineRequest, signal: AbortSignal): Promise<PdfOutlineResponse>;
 }
 
-interface PostOptions {
-  signal: AbortSignal;
-  timeoutMs: number;
-  /** When set, `timeoutMs` starts at the end of the upload. */
-  onUploadProgress?: LessonListeners['onUploadProgress'];
-}
+export function createApiClient(
+  services: Pick<Services, 'apiUrl' | 'createUuid' | 'keyValueStore' | 'fileStore'>,
+): ApiClient {
+  const apiUrl = services.apiUrl.replace(/\/$/, '');
+  const loadInstallId = createInstallIdLoader(createStorage(services), services.createUuid);
 
-async function postJson(url: string, body: object, options: PostOptions): Promise<ArrayBuffer> {
-  const { timeoutMs, onUploadProgress } = options;
-  const deadline = createRequestDeadline();
-  const signal = AbortSignal.any([options.signal, deadline.signal]);
-
-  function handleUploadProgress({ progress = 0 }: AxiosProgressEvent): void {
-    deadline.restartTimer(progress < 1 ? UPLOAD_IDLE_TIMEOUT_MS : timeoutMs);
-    onUploadProgress?.(progress);
+  async function postJson(
+    path: string,
+    body: object,
+    signal: AbortSignal,
+    refusalCode?: AppErrorCode,
+  ): Promise<unknown> {
+    const response = await postRequest(`${apiUrl}${path}`, body, { signal, timeoutMs: TEXT_TIMEOUT_MS });
+    if (response.status !== 200) throw parseErrorResponse(response, response.data, refusalCode);
+    return response.data;
   }
 
-  deadline.restartTimer(onUploadProgress ? UPLOAD_IDLE_TIMEOUT_MS : timeoutMs);
-  const response = await axios
-    .post<ArrayBuffer>(url, body, {
-      signal,
-      responseType: 'arraybuffer',
-      validateStatus: null,
-      onUploadProgress: onUploadProgress && handleUploadProgress,
-    })
-    .catch((cause: unknown) => {
-      signal.throwIfAborted();
-      throw new AppError('unavailable', `no response from url=${url}`, { cause });
-    })
-    .finally(deadline.disposeTimer);
-
-  if (response.status !== 200) throw parseErrorResponse(response);
-  return response.data;
-}
-
-export function createApiClient(services: Pick<Services, 'apiUrl' | 'createUuid'>): ApiClient {
-  const apiUrl = services.apiUrl.replace(/\/$/, '');
-
   return {
-    async generateLesson(request, signal, { onUploadProgress, onStep }) {
+    async generateLesson(request, signal, { onUploadProgress, onStep, onPart }) {
       const progressId = services.createUuid();
+      const body = { ...request, progressId, installId: await loadInstallId() };
       const socket = await openProgressSocket(apiUrl, progressId, onStep);
       try {
-        const options = { signal, timeoutMs: TEXT_TIMEOUT_MS, onUploadProgress };
-        return parseLessonResponse(
-          await postJson(`${apiUrl}/v1/lesson`, { ...request, progressId }, options),
-        );
+        const options = { signal, timeoutMs: TEXT_TIMEOUT_MS, onUploadProgress, onPart };
+        return await streamLesson(`${apiUrl}/v1/lesson`, body, options);
       } finally {
         socket.onmessage = null;
         socket.close();
@@ -95,14 +79,24 @@ export function createApiClient(services: Pick<Services, 'apiUrl' | 'createUuid'
     },
 
     async generateImage(request, signal) {
-      const body: ImageRequest = { ...request, imageFormat: 'webp' };
-      const options = { signal, timeoutMs: IMAGE_TIMEOUT_MS };
-      return parseImageResponse(await postJson(`${apiUrl}/v1/image`, body, options));
+      const body: ImageRequest = { ...request, imageFormat: 'webp', installId: await loadInstallId() };
+      const options = { signal, timeoutMs: IMAGE_TIMEOUT_MS, responseType: 'arraybuffer' } as const;
+      const response = await postRequest<ArrayBuffer>(`${apiUrl}/v1/image`, body, options);
+      if (response.status === 200) return parseImageResponse(response.data);
+
+      // `responseType` is set before the status is known, so an error body also arrives as bytes.
+      const errorBody = parseJson(new TextDecoder().decode(response.data));
+      const refusalCode = request.redrawInstruction ? 'instruction_refused' : 'image_refused';
+      throw parseErrorResponse(response, errorBody, refusalCode);
     },
 
     async generateFlashcards(request, signal) {
-      const options = { signal, timeoutMs: TEXT_TIMEOUT_MS };
-      return parseFlashcardsResponse(await postJson(`${apiUrl}/v1/flashcards`, request, options), request);
+      const body: FlashcardsRequest = { ...request, installId: await loadInstallId() };
+      return parseFlashcardsResponse(await postJson('/v1/flashcards', body, signal, 'deck_refused'), request);
+    },
+
+    async getPdfOutline(request, signal) {
+      return parseBody(await postJson('/v1/pdf/outline', request, signal), zPdfOutlineResponse);
     },
   };
 }

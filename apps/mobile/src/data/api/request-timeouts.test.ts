@@ -1,6 +1,7 @@
 import axios, { type AxiosProgressEvent } from 'axios';
 
 import { rejectOnAbort } from '@/lib/abort';
+import { createFakeDisk } from '@tests/support/fake-disk';
 import { LESSON_REQUEST } from '@tests/support/sample-response';
 
 import { createApiClient } from './api-client';
@@ -8,7 +9,11 @@ import { createApiClient } from './api-client';
 jest.useFakeTimers();
 jest.mock('./progress-socket', () => ({ openProgressSocket: async () => ({ close: jest.fn() }) }));
 
-const api = createApiClient({ apiUrl: 'http://127.0.0.1', createUuid: () => 'progress-id' });
+const api = createApiClient({
+  ...createFakeDisk(),
+  apiUrl: 'http://127.0.0.1',
+  createUuid: () => 'progress-id',
+});
 const { signal } = new AbortController();
 const postRequest = jest
   .spyOn(axios, 'post')
@@ -17,7 +22,11 @@ const postRequest = jest
   );
 
 function startLessonRequest() {
-  return api.generateLesson(LESSON_REQUEST, signal, { onUploadProgress: jest.fn(), onStep: jest.fn() });
+  return api.generateLesson(LESSON_REQUEST, signal, {
+    onUploadProgress: jest.fn(),
+    onStep: jest.fn(),
+    onPart: jest.fn(),
+  });
 }
 
 function scheduleUploadProgress(seconds: number, progress: number) {
@@ -32,16 +41,25 @@ async function measureFailure(request: Promise<unknown>) {
   return failure;
 }
 
-it('starts the 90 s text timeout when a slow upload ends', async () => {
+it('does not time out a slow upload that progresses', async () => {
   for (let step = 1; step <= 20; step += 1) scheduleUploadProgress(step * 25, step / 20);
 
   expect(await measureFailure(startLessonRequest())).toEqual({ code: 'timeout', seconds: 500 + 90 });
 });
 
-it('times out an upload after 30 s without progress', async () => {
+it('waits 90 s although the upload never reports its end', async () => {
   scheduleUploadProgress(10, 0.4);
 
-  expect(await measureFailure(startLessonRequest())).toEqual({ code: 'timeout', seconds: 10 + 30 });
+  expect(await measureFailure(startLessonRequest())).toEqual({ code: 'timeout', seconds: 10 + 90 });
+});
+
+it('times out a 3-minute stream only 90 s after its last bytes', async () => {
+  const event = { loaded: 1, event: { target: { response: ': ping\n\n' } } } as AxiosProgressEvent;
+  for (let seconds = 15; seconds <= 180; seconds += 15) {
+    setTimeout(() => postRequest.mock.lastCall?.[2]?.onDownloadProgress?.(event), seconds * 1_000);
+  }
+
+  expect(await measureFailure(startLessonRequest())).toEqual({ code: 'timeout', seconds: 180 + 90 });
 });
 
 it('times out an image after 60 s', async () => {

@@ -1,11 +1,10 @@
 import type { AxiosResponse } from 'axios';
 import type { z } from 'zod';
 
-import { AppError } from '@/data/errors/app-error';
-import { parseJson } from '@/lib/json';
+import { AppError, type AppErrorCode } from '@/data/errors/app-error';
 
-import type { ErrorCode, FlashcardsRequest, FlashcardsResponse, LessonResponse } from './generated';
-import { zErrorResponse, zFlashcardsResponse, zLessonResponse } from './generated/zod.gen';
+import type { ErrorCode, FlashcardsRequest, FlashcardsResponse } from './generated';
+import { zErrorResponse, zFlashcardsResponse } from './generated/zod.gen';
 
 /** For error responses without an API error body, such as those of a proxy. */
 const ERROR_CODES_BY_STATUS: Partial<Record<number, ErrorCode>> = {
@@ -17,37 +16,34 @@ const ERROR_CODES_BY_STATUS: Partial<Record<number, ErrorCode>> = {
 
 const WEBP_HEADER_LENGTH = 12;
 const WEBP_HEADER_PATTERN = /^RIFF[\s\S]{4}WEBP$/;
+const RIFF_SIZE_OFFSET = 4;
+/** The signature and the size field, which the size does not count. */
+const RIFF_PREFIX_LENGTH = 8;
 
-function decodeJson(body: ArrayBuffer): unknown {
-  return parseJson(new TextDecoder().decode(body));
-}
-
-function parseBody<Body>(body: ArrayBuffer, schema: z.ZodType<Body>): Body {
-  const result = schema.safeParse(decodeJson(body));
+export function parseBody<Body>(body: unknown, schema: z.ZodType<Body>): Body {
+  const result = schema.safeParse(body);
   if (!result.success) {
     throw new AppError('bad_output', 'response body does not match its schema', { cause: result.error });
   }
   return result.data;
 }
 
-export function parseErrorResponse({ status, headers, data }: AxiosResponse<ArrayBuffer>): AppError {
-  const body = zErrorResponse.safeParse(decodeJson(data)).data;
-  const code = body?.code ?? ERROR_CODES_BY_STATUS[status] ?? 'unavailable';
+/** `refusalCode` replaces `safety`, whose wording is true only of a lesson. */
+export function parseErrorResponse(
+  { status, headers }: AxiosResponse<unknown>,
+  body: unknown,
+  refusalCode: AppErrorCode = 'safety',
+): AppError {
+  const error = zErrorResponse.safeParse(body).data;
+  const code = error?.code ?? ERROR_CODES_BY_STATUS[status] ?? 'unavailable';
+  const message = error?.message ?? `request failed with status=${status}`;
   const retryAfterSeconds = Number(headers['retry-after']);
-  return new AppError(code, body?.message ?? `request failed with status=${status}`, {
+  return new AppError(code === 'safety' ? refusalCode : code, message, {
     retryAfterSeconds: retryAfterSeconds >= 0 ? retryAfterSeconds : undefined,
   });
 }
 
-export function parseLessonResponse(body: ArrayBuffer): LessonResponse {
-  const schema = zLessonResponse.refine(({ sections, panels }) => {
-    const sectionIndexes = new Set(panels.map((panel) => panel.sectionIndex));
-    return sectionIndexes.size === sections.length && sections.every((_, index) => sectionIndexes.has(index));
-  }, 'panels must reference every sectionIndex and no other');
-  return parseBody(body, schema);
-}
-
-export function parseFlashcardsResponse(body: ArrayBuffer, request: FlashcardsRequest): FlashcardsResponse {
+export function parseFlashcardsResponse(body: unknown, request: FlashcardsRequest): FlashcardsResponse {
   const schema = zFlashcardsResponse
     .refine(({ cards }) => cards.length === request.cardCount, `expected cardCount=${request.cardCount}`)
     .refine(
@@ -62,6 +58,13 @@ export function parseImageResponse(body: ArrayBuffer): Uint8Array {
   const header = String.fromCharCode(...bytes.subarray(0, WEBP_HEADER_LENGTH));
   if (!WEBP_HEADER_PATTERN.test(header)) {
     throw new AppError('bad_output', `response body of byteLength=${bytes.byteLength} is not a WebP image`);
+  }
+  const expectedLength = RIFF_PREFIX_LENGTH + new DataView(bytes.buffer).getUint32(RIFF_SIZE_OFFSET, true);
+  if (bytes.byteLength < expectedLength) {
+    throw new AppError(
+      'bad_output',
+      `WebP image is truncated: byteLength=${bytes.byteLength}, expectedLength=${expectedLength}`,
+    );
   }
   return bytes;
 }

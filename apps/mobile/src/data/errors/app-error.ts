@@ -2,6 +2,11 @@ import type { ErrorCode } from '@/data/api/generated';
 
 export type AppErrorCode =
   | ErrorCode
+  | 'no_connection'
+  | 'connection_lost'
+  | 'image_refused'
+  | 'instruction_refused'
+  | 'deck_refused'
   | 'storage_read_failed'
   | 'storage_write_failed'
   | 'mail_unavailable'

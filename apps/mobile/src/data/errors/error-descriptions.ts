@@ -7,7 +7,7 @@ export interface ErrorDescription {
   message: string;
   /** What the learner can do next. */
   advice: string;
-  /** False when the same request would fail again. */
+  /** False when the same request would always fail again. */
   isRetryable: boolean;
 }
 
@@ -18,8 +18,26 @@ const ERROR_DESCRIPTIONS: Record<AppErrorCode, ErrorDescription> = {
     advice: 'Try different wording or other material.',
     isRetryable: false,
   },
+  image_refused: {
+    label: 'Can’t be drawn',
+    message: 'This picture can’t be drawn',
+    advice: 'Redraw it with a note that describes a different scene.',
+    isRetryable: false,
+  },
+  instruction_refused: {
+    label: 'Can’t be drawn',
+    message: 'This picture can’t be drawn with that note',
+    advice: 'Try a different note.',
+    isRetryable: false,
+  },
+  deck_refused: {
+    label: 'No flashcards',
+    message: 'Flashcards can’t be made from this lesson',
+    advice: 'You can still read it and listen to it.',
+    isRetryable: false,
+  },
   learner_at_risk: {
-    label: 'Help is available',
+    label: 'Tap to read',
     message: 'You don’t have to face this alone',
     advice:
       'Talk to someone you trust, or find a free helpline at findahelpline.com. If you’re in danger now, call your emergency number.',
@@ -101,9 +119,21 @@ const ERROR_DESCRIPTIONS: Record<AppErrorCode, ErrorDescription> = {
     label: 'Service problem',
     message: 'Panelwise can’t make this right now',
     advice: 'The problem is on our side, not with your material. Please come back later.',
-    isRetryable: false,
+    isRetryable: true,
   },
   unavailable: {
+    label: 'Service is down',
+    message: 'Panelwise is having trouble right now',
+    advice: 'The problem is on our side. Try again in a few minutes.',
+    isRetryable: true,
+  },
+  connection_lost: {
+    label: 'Connection lost',
+    message: 'The connection dropped',
+    advice: 'Check your connection and try again.',
+    isRetryable: true,
+  },
+  no_connection: {
     label: 'No connection',
     message: 'We couldn’t reach Panelwise',
     advice: 'Check your connection, or try again in a few minutes.',

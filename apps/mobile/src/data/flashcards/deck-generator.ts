@@ -38,8 +38,9 @@ export function createDeckGenerator(context: DataContext) {
   async function requestDeck(lessonId: string, cardCount: CardCount, signal: AbortSignal): Promise<Deck> {
     const { summary, sections } = await repository.loadContent(lessonId);
     const sectionTexts = sections.map(({ heading, bodyText }) => ({ heading, bodyText }));
-    const sendRequest = () => api.generateFlashcards({ summary, sections: sectionTexts, cardCount }, signal);
-    const response = await sendWithRetries(sendRequest, { requestType: 'text', system, signal });
+    const request = { summary, sections: sectionTexts, cardCount };
+    const sendRequest = (attemptSignal: AbortSignal) => api.generateFlashcards(request, attemptSignal);
+    const response = await sendWithRetries(sendRequest, { system, signal });
     return createDeck(createUuid(), sections, response);
   }
 

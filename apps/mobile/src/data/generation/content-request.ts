@@ -1,45 +1,32 @@
+import pLimit from 'p-limit';
+
 import { getTheme } from '@/constants/themes';
-import type { LessonListeners } from '@/data/api/api-client';
-import type { LessonRequest, LessonResponse } from '@/data/api/generated';
+import type { LessonRequest } from '@/data/api/generated';
 import { sendWithRetries } from '@/data/api/retry-policy';
 import type { DataContext } from '@/data/context/data-context';
-import type { LessonContent, LessonRecord } from '@/data/lessons/lesson-schemas';
+import { type AppErrorCode, getErrorCode } from '@/data/errors/app-error';
+import { type LessonContent, type LessonRecord, PROGRESS_STEPS } from '@/data/lessons/lesson-schemas';
 import { readSource } from '@/data/sources/lesson-source';
+import { rejectOnAbort } from '@/lib/abort';
 
-/** Sections and panels are never added or reordered, so their IDs derive from their order. */
-export function createLessonContent(lessonId: string, response: LessonResponse): LessonContent {
-  const getSectionId = (order: number) => `${lessonId}-section-${order}`;
-  return {
-    generatedTitle: response.title,
-    languageTag: response.languageTag,
-    summary: response.summary,
-    omittedTopics: response.omittedTopics,
-    sourceErrors: response.sourceErrors,
-    sections: response.sections.map((section, order) => ({
-      ...section,
-      question: section.question && { ...section.question, selectedChoiceIndexes: [] },
-      id: getSectionId(order),
-      lessonId,
-      order,
-    })),
-    panels: response.panels.map(({ sectionIndex, ...panel }, order) => ({
-      ...panel,
-      id: `${lessonId}-panel-${order}`,
-      lessonId,
-      sectionId: getSectionId(sectionIndex),
-      order,
-      imageName: null,
-      imageStatus: 'pending',
-    })),
-  };
+import { addPart, createLessonContent, createPartialLesson } from './content-parts';
+import { createContentWriter } from './content-writer';
+import type { JobProgress } from './progress-tracker';
+
+const REFUSAL_CODES: AppErrorCode[] = ['safety', 'learner_at_risk'];
+
+interface ContentListeners {
+  onProgress: (changes: Partial<JobProgress>) => void;
+  onChange: (content: LessonContent) => void;
 }
 
+/** Saves each part as it arrives. Every attempt continues from the parts that are saved. */
 export async function requestContent(
-  { api, storage, system }: DataContext,
+  { api, repository, storage, system }: DataContext,
   record: LessonRecord,
   signal: AbortSignal,
-  listeners: LessonListeners,
-): Promise<LessonContent> {
+  { onProgress, onChange }: ContentListeners,
+): Promise<void> {
   const theme = getTheme(record.themeId);
   const request: LessonRequest = {
     source: await readSource(storage, record),
@@ -47,8 +34,40 @@ export async function requestContent(
     storyVoice: theme.storyVoice,
     characters: theme.characters,
     focus: record.focus,
+    languageTag: record.requestedLanguageTag,
+    educationLevel: record.educationLevel,
   };
-  const sendRequest = () => api.generateLesson(request, signal, listeners);
-  const response = await sendWithRetries(sendRequest, { requestType: 'text', system, signal });
-  return createLessonContent(record.id, response);
+
+  async function sendAttempt(attemptSignal: AbortSignal, restoreRetries: () => void): Promise<void> {
+    onProgress({ step: PROGRESS_STEPS.reading, uploadFraction: 0 });
+    const writer = await createContentWriter(repository, record.id, (content) => {
+      restoreRetries();
+      onProgress({ step: PROGRESS_STEPS.writing, retryCode: null });
+      onChange(content);
+    });
+    const streamSignal = AbortSignal.any([attemptSignal, writer.failureSignal]);
+    const partialLesson = createPartialLesson(writer.initialContent);
+    try {
+      const stream = api.generateLesson({ ...request, partialLesson }, streamSignal, {
+        onUploadProgress: (uploadFraction) => onProgress({ uploadFraction }),
+        onStep: (step) => onProgress({ step: PROGRESS_STEPS[step], uploadFraction: 1 }),
+        onPart: (part) => writer.enqueueWrite((content) => addPart(record.id, content, part)),
+      });
+      const response = await rejectOnAbort(stream, streamSignal);
+      writer.enqueueWrite((content) => createLessonContent(record.id, response, content));
+    } catch (error) {
+      if (REFUSAL_CODES.includes(getErrorCode(error))) await writer.discardWrites();
+      throw error;
+    } finally {
+      await writer.waitForWrites();
+    }
+  }
+
+  // An aborted attempt finishes its writes before the next one reads the saved parts.
+  const runExclusive = pLimit(1);
+  await sendWithRetries((...attempt) => runExclusive(sendAttempt, ...attempt), {
+    system,
+    signal,
+    onRetry: (retryCode) => onProgress({ retryCode }),
+  });
 }

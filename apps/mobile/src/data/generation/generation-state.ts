@@ -1,3 +1,4 @@
+import { describeErrorCode } from '@/data/errors/error-descriptions';
 import { hasContent, type LessonRecord, PROGRESS_STEPS } from '@/data/lessons/lesson-schemas';
 
 import type { JobProgress } from './progress-tracker';
@@ -41,4 +42,9 @@ export function getGenerationState(
 
 export function isJobActive({ phase }: GenerationState): boolean {
   return phase === 'running' || phase === 'paused';
+}
+
+/** True if nothing is saved and only an edited request can succeed. */
+export function isRequestRejected({ phase, record }: GenerationState): boolean {
+  return phase === 'failed' && !hasContent(record) && !describeErrorCode(record.errorCode).isRetryable;
 }

@@ -1,19 +1,18 @@
 import type { DataContext } from '@/data/context/data-context';
 import { getErrorCode } from '@/data/errors/app-error';
-import {
-  hasContent,
-  type LessonContent,
-  type LessonRecord,
-  PROGRESS_STEPS,
-} from '@/data/lessons/lesson-schemas';
+import { hasContent, type LessonRecord, PROGRESS_STEPS } from '@/data/lessons/lesson-schemas';
 
 import { requestContent } from './content-request';
+import { getCurrentStep } from './generation-state';
+import { createImageBatch } from './image-batch';
 import { createImageGenerator } from './image-generator';
 import { type NewLesson, storeNewLesson } from './lesson-creation';
 import { createProgressTracker, type JobProgress } from './progress-tracker';
 import { createRedrawRequests } from './redraw-requests';
 
 const GENERATION_TASK = 'generation';
+/** Replaces the learner's own words after `learner_at_risk`, because others can see the Library. */
+const DISCREET_TITLE = 'A note for you';
 
 /** Runs generation jobs, independently of any screen. A job reports its outcome in the lesson's record. */
 export function createLessonGenerator(context: DataContext) {
@@ -35,44 +34,42 @@ export function createLessonGenerator(context: DataContext) {
     }
   }
 
-  async function generateContent(lessonId: string, signal: AbortSignal): Promise<LessonContent> {
-    const content = await requestContent(context, repository.getRecord(lessonId), signal, {
-      onUploadProgress: (uploadFraction) => updateProgress(lessonId, { uploadFraction }),
-      onStep: (step) => updateProgress(lessonId, { step: PROGRESS_STEPS[step] }),
-    });
-    await repository.updateLesson(lessonId, () => ({
-      content,
-      record: { progressStep: PROGRESS_STEPS.drawing },
-    }));
-    return content;
+  /** Draws each panel as soon as it is saved. If the content fails, the saved panels are still drawn. */
+  async function generateMissingParts(lessonId: string, signal: AbortSignal): Promise<void> {
+    const images = createImageBatch(imageGenerator, signal);
+    images.setPanels((await repository.loadContent(lessonId)).panels);
+    const record = repository.getRecord(lessonId);
+    if (!record.isContentComplete) {
+      await requestContent(context, record, signal, {
+        onProgress: (changes) => updateProgress(lessonId, changes),
+        onChange: ({ panels }) => images.setPanels(panels),
+      });
+    }
+    await images.waitForImages();
   }
 
-  /** Returns the saved content, if there is one. */
-  async function reopenLesson(lessonId: string, progressStep: number): Promise<LessonContent | null> {
-    await repository.updateRecord(lessonId, { status: 'generating', errorCode: null, progressStep });
-    return hasContent(repository.getRecord(lessonId)) ? repository.loadContent(lessonId) : null;
-  }
-
-  async function runJob(lessonId: string, isFirstRun: boolean, signal: AbortSignal): Promise<void> {
-    const step = hasContent(repository.getRecord(lessonId)) ? PROGRESS_STEPS.drawing : PROGRESS_STEPS.reading;
-    progress.jobs.setValue(lessonId, {
-      step,
-      uploadFraction: 0,
-      retryCode: null,
-      isDiscardable: step === PROGRESS_STEPS.reading,
-    });
+  async function runJob(lessonId: string, signal: AbortSignal): Promise<void> {
+    const record = repository.getRecord(lessonId);
+    const step = getCurrentStep(record, PROGRESS_STEPS.reading);
+    const isDiscardable = !hasContent(record);
+    progress.jobs.setValue(lessonId, { step, uploadFraction: 0, retryCode: null, isDiscardable });
     try {
-      const savedContent = isFirstRun ? null : await reopenLesson(lessonId, step);
-      const content = savedContent ?? (await generateContent(lessonId, signal));
-      updateProgress(lessonId, { step: PROGRESS_STEPS.drawing });
-      const pendingPanels = content.panels.filter((panel) => panel.imageStatus === 'pending');
-      await imageGenerator.drawPanels(pendingPanels, { signal });
+      if (record.status !== 'generating') {
+        await repository.updateRecord(lessonId, {
+          status: 'generating',
+          errorCode: null,
+          progressStep: step,
+        });
+      }
+      await generateMissingParts(lessonId, signal);
       await repository.updateRecord(lessonId, { status: 'ready', progressStep: PROGRESS_STEPS.complete });
     } catch (error) {
+      const errorCode = signal.aborted ? null : getErrorCode(error);
       await reportStop(lessonId, {
         status: signal.aborted ? 'interrupted' : 'failed',
-        errorCode: signal.aborted ? null : getErrorCode(error),
+        errorCode,
         progressStep: progress.jobs.getValue(lessonId)?.step ?? step,
+        ...(errorCode === 'learner_at_risk' && !record.isRenamed && { title: DISCREET_TITLE }),
       });
     } finally {
       progress.jobs.setValue(lessonId, null);
@@ -82,7 +79,7 @@ export function createLessonGenerator(context: DataContext) {
   /** Resolves with the lesson's ID once it is stored; its job continues. */
   async function startLesson(newLesson: NewLesson): Promise<string> {
     const lessonId = await storeNewLesson(context, newLesson);
-    void tasks.runTask(lessonId, GENERATION_TASK, (signal) => runJob(lessonId, true, signal));
+    void tasks.runTask(lessonId, GENERATION_TASK, (signal) => runJob(lessonId, signal));
     return lessonId;
   }
 
@@ -90,7 +87,7 @@ export function createLessonGenerator(context: DataContext) {
   async function resumeLesson(lessonId: string): Promise<void> {
     const status = repository.records$.peek()[lessonId]?.status;
     if (status === undefined || status === 'ready') return;
-    await tasks.runTask(lessonId, GENERATION_TASK, (signal) => runJob(lessonId, false, signal));
+    await tasks.runTask(lessonId, GENERATION_TASK, (signal) => runJob(lessonId, signal));
   }
 
   /** Aborts the job and leaves the lesson `interrupted`. */
@@ -100,6 +97,7 @@ export function createLessonGenerator(context: DataContext) {
 
   return {
     progress,
+    hasRunningTasks$: tasks.hasRunningTasks$,
     startLesson,
     resumeLesson,
     stopLesson,

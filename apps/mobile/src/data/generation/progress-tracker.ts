@@ -1,6 +1,7 @@
 import { EventEmitter } from 'eventemitter3';
 
 import type { AppErrorCode } from '@/data/errors/app-error';
+import type { Panel } from '@/data/lessons/lesson-schemas';
 
 /** The state of a running generation job. It is never stored. */
 export interface JobProgress {
@@ -40,11 +41,24 @@ function createEventStore<Value>() {
 export type EventStore<Value> = ReturnType<typeof createEventStore<Value>>;
 
 export function createProgressTracker() {
+  const imageRetryCodes = createEventStore<AppErrorCode>();
+  const retriesByPanelId = new Map<string, { lessonId: string; code: AppErrorCode }>();
+
+  function setImageRetryCode({ id, lessonId }: Panel, code: AppErrorCode | null): void {
+    if (code === null) retriesByPanelId.delete(id);
+    else retriesByPanelId.set(id, { lessonId, code });
+    const lessonRetry = [...retriesByPanelId.values()].find((retry) => retry.lessonId === lessonId);
+    imageRetryCodes.setValue(lessonId, lessonRetry?.code ?? null);
+  }
+
   return {
     /** By lesson ID. */
     jobs: createEventStore<JobProgress>(),
     /** By panel ID. */
     panels: createEventStore<PanelActivity>(),
+    /** By lesson ID, the error that one of its images is being retried for. */
+    imageRetryCodes,
+    setImageRetryCode,
   };
 }
 

@@ -1,4 +1,4 @@
-import { createLessonContent } from '@/data/generation/content-request';
+import { createLessonContent } from '@/data/generation/content-parts';
 import { createSampleResponse } from '@tests/support/sample-response';
 
 import { estimateReadingMinutes, formatSourcePages, getOutline } from './lesson-outline';

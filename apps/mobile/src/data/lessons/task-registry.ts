@@ -1,3 +1,5 @@
+import { observable } from '@legendapp/state';
+
 interface Task {
   lessonId: string;
   name: string;
@@ -8,6 +10,7 @@ interface Task {
 /** The running network tasks of each lesson: at most one per name, each abortable. */
 export function createTaskRegistry() {
   const tasks = new Set<Task>();
+  const hasRunningTasks$ = observable(false);
 
   function findTasks(lessonId: string, name?: string): Task[] {
     return [...tasks].filter((task) => task.lessonId === lessonId && (!name || task.name === name));
@@ -27,9 +30,13 @@ export function createTaskRegistry() {
       .catch((error: unknown) => {
         if (!controller.signal.aborted) throw error;
       })
-      .finally(() => tasks.delete(task));
+      .finally(() => {
+        tasks.delete(task);
+        hasRunningTasks$.set(tasks.size > 0);
+      });
     const task: Task = { lessonId, name, controller, result };
     tasks.add(task);
+    hasRunningTasks$.set(true);
     return result;
   }
 
@@ -40,7 +47,7 @@ export function createTaskRegistry() {
     await Promise.allSettled(matchingTasks.map((task) => task.result));
   }
 
-  return { runTask, abortTasks };
+  return { hasRunningTasks$, runTask, abortTasks };
 }
 
 export type TaskRegistry = ReturnType<typeof createTaskRegistry>;

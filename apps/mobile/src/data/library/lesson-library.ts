@@ -1,3 +1,4 @@
+import { deleteInstallId } from '@/data/api/install-id';
 import type { DataContext } from '@/data/context/data-context';
 import type { DraftStore } from '@/data/draft/draft-store';
 import {
@@ -32,6 +33,7 @@ export function createLessonLibrary(context: DataContext, services: Services, dr
 
   async function deleteAllLessons(): Promise<void> {
     await repository.deleteAllLessons();
+    await deleteInstallId(context.storage);
     await draft.removeFile();
     await clearCaches();
   }

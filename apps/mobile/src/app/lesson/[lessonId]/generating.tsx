@@ -2,26 +2,24 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { GenerationView } from '@/components/generation/generation-view';
+import { SupportView } from '@/components/generation/support-view';
 import { LessonBoundary } from '@/components/lesson/lesson-boundary';
 import { showErrorToast } from '@/components/ui/error-toast';
-import { type GenerationState, getGenerationState } from '@/data/generation/generation-state';
+import type { GenerationState } from '@/data/generation/generation-state';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useJobProgress } from '@/hooks/use-generation-progress';
-import { useIsOnline } from '@/hooks/use-is-online';
-import { useLessonLoadState, useLessonRecord } from '@/hooks/use-lesson';
+import { useGenerationState } from '@/hooks/use-generation-progress';
+import { useLessonLoadState } from '@/hooks/use-lesson';
 
 export default function GeneratingScreen() {
   const { lessonId } = useLocalSearchParams<{ lessonId: string }>();
   const { draft } = useAppData();
   const { goToCreate } = useAppNavigation();
   const loadState = useLessonLoadState(lessonId);
-  const record = useLessonRecord(lessonId);
-  const job = useJobProgress(lessonId);
-  const isOnline = useIsOnline();
+  const currentState = useGenerationState(lessonId);
   // Displayed from Cancel until Create opens, in place of the stopped and then deleted lesson.
   const [discardedState, setDiscardedState] = useState<GenerationState | null>(null);
-  const state = discardedState ?? (record ? getGenerationState(record, job, isOnline) : null);
+  const state = discardedState ?? currentState;
 
   async function discardLesson(): Promise<void> {
     setDiscardedState(state);
@@ -35,6 +33,7 @@ export default function GeneratingScreen() {
   }
 
   if (!state || loadState.status === 'failed') return <LessonBoundary lessonId={lessonId} />;
+  if (state.phase === 'at_risk') return <SupportView />;
   return (
     <GenerationView
       state={state}
