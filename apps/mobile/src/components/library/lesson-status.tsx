@@ -16,16 +16,13 @@ import { SPACING } from '@/constants/layout';
 import { getTheme } from '@/constants/themes';
 import type { AppErrorCode } from '@/data/errors/app-error';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
-import type { GenerationState } from '@/data/generation/generation-state';
+import { type GenerationState, MAX_PANEL_COUNT } from '@/data/generation/generation-state';
 import { hasContent, type LessonRecord } from '@/data/lessons/lesson-schemas';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
 import { useGenerationState, useImageRetryCode } from '@/hooks/use-generation-progress';
 import { formatCount } from '@/lib/format';
 
 import { StatusLine } from './row-lines';
-
-/** Stands in for the unknown total while the content is written, so that the bar never moves back. */
-const MAX_PANEL_COUNT = 16;
 
 function formatProgress(record: LessonRecord): string | undefined {
   if (record.isContentComplete) return `${record.drawnPanelCount}/${record.panelCount}`;
@@ -51,6 +48,7 @@ function GeneratingStatus({ state }: { state: GenerationState }) {
     detail: formatProgress(record),
   };
   const color = delayLine ? warning : themeText;
+  // A growing `panelCount` would move the bar back.
   const progress = drawnPanelCount / (isContentComplete ? panelCount : MAX_PANEL_COUNT);
 
   return (

@@ -3,6 +3,9 @@ import { hasContent, type LessonRecord, PROGRESS_STEPS } from '@/data/lessons/le
 
 import type { JobProgress } from './progress-tracker';
 
+/** The total is unknown until the content is complete. */
+export const MAX_PANEL_COUNT = 16;
+
 export interface GenerationState extends JobProgress {
   record: LessonRecord;
   /** The status that every screen displays. */
