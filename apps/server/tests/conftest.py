@@ -164,6 +164,6 @@ def start_production_server(exit_stack, production_environment, tmp_path):
         )
         client = await exit_stack.enter_async_context(create_network_client(port))
         await wait_until(lambda: is_healthy(client))
-        return SimpleNamespace(client=client, pid=process.pid, read_log=log_path.read_text)
+        return SimpleNamespace(client=client, process=process, read_log=log_path.read_text)
 
     return start_production_server

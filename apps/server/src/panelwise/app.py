@@ -10,7 +10,7 @@ from panelwise.logs import configure_logging
 from panelwise.progress.broker import ProgressBroker
 from panelwise.provider.protocol import Provider
 from panelwise.settings import Settings
-from panelwise.uploads.budget import UploadBudget
+from panelwise.uploads.request_memory import MemoryBudgets
 
 
 def create_app(settings: Settings, provider: Provider) -> FastAPI:
@@ -33,5 +33,5 @@ def create_app(settings: Settings, provider: Provider) -> FastAPI:
     app.state.provider = provider
     app.state.database = database
     app.state.progress_broker = progress_broker
-    app.state.upload_budget = UploadBudget()
+    app.state.memory_budgets = MemoryBudgets()
     return app

@@ -4,11 +4,16 @@ import logging
 import os
 import signal
 import time
+import uuid
 from contextlib import suppress
 
 
 def get_process_id(_data):
     return os.getpid()
+
+
+def create_unique_id(_data):
+    return uuid.uuid4()
 
 
 def sleep_for_seconds(data):

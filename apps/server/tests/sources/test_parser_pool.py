@@ -6,7 +6,7 @@ import psutil
 import pytest
 
 from panelwise.errors import SourceTooLargeError, UnavailableError, UnreadableFileError
-from panelwise.sources import parser_pool
+from panelwise.sources import parser_process
 from panelwise.sources.parser_pool import MIN_LARGE_FILE_BYTES, ParserPool
 from tests.sources import parsers
 from tests.support.servers import wait_until
@@ -41,7 +41,10 @@ async def test_starts_no_more_processes_than_process_count():
     pool = ParserPool(process_count=2)
 
     process_ids = await asyncio.gather(
-        *(pool.run_parser(parsers.sleep_for_seconds, b"0.05", MAX_CPU_SECONDS) for _ in range(10))
+        *(
+            pool.run_parser(parsers.get_process_id, bytes(size), MAX_CPU_SECONDS)
+            for size in range(10)
+        )
     )
 
     assert len(set(process_ids)) == 2
@@ -49,13 +52,35 @@ async def test_starts_no_more_processes_than_process_count():
 
 async def test_parses_large_files_one_at_a_time():
     pool = ParserPool(process_count=2)
-    data = bytes(MIN_LARGE_FILE_BYTES)
+    files = [bytes(MIN_LARGE_FILE_BYTES + index) for index in range(3)]
 
     process_ids = await asyncio.gather(
-        *(pool.run_parser(parsers.get_process_id, data, MAX_CPU_SECONDS) for _ in range(3))
+        *(pool.run_parser(parsers.get_process_id, data, MAX_CPU_SECONDS) for data in files)
     )
 
     assert len(set(process_ids)) == 1
+
+
+async def test_parses_the_same_file_once_for_concurrent_requests(pool):
+    files = [b"class notes", b"class notes", b"other notes"]
+
+    first_id, same_file_id, other_file_id = await asyncio.gather(
+        *(pool.run_parser(parsers.create_unique_id, data, MAX_CPU_SECONDS) for data in files)
+    )
+
+    assert first_id == same_file_id != other_file_id
+
+
+async def test_a_cancelled_request_does_not_fail_one_that_shares_its_parse(pool):
+    first_task, second_task = (
+        asyncio.create_task(pool.run_parser(parsers.sleep_for_seconds, b"0.2", MAX_CPU_SECONDS))
+        for _ in range(2)
+    )
+    await asyncio.sleep(0.05)
+
+    first_task.cancel()
+
+    assert await second_task in [worker.pid for worker in list_workers()]
 
 
 async def test_counts_only_cpu_time(pool):
@@ -69,7 +94,7 @@ async def test_reports_excess_cpu_time_as_source_too_large(pool):
 
 async def test_reports_a_stalled_parser_as_unavailable(pool, monkeypatch):
     await pool.run_parser(parsers.get_process_id, b"", MAX_CPU_SECONDS)
-    monkeypatch.setattr(parser_pool, "WALL_TIMEOUT_SECONDS", 0.1)
+    monkeypatch.setattr(parser_process, "WALL_TIMEOUT_SECONDS", 0.1)
 
     with pytest.raises(UnavailableError, match="WALL_TIMEOUT_SECONDS"):
         await pool.run_parser(parsers.sleep_for_seconds, b"600", MAX_CPU_SECONDS)

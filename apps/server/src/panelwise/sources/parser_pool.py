@@ -1,38 +1,31 @@
-"""Runs file parsers in worker processes, which can be killed where a thread cannot."""
+"""Queues files for a bounded number of parser processes."""
 
 import asyncio
-import gc
-import logging
-import signal
-import sys
-from collections.abc import AsyncIterator, Callable, Iterator
-from contextlib import AsyncExitStack, asynccontextmanager, contextmanager
-from functools import partial
-from typing import NoReturn, TypeVar
+import pickle
+from collections.abc import AsyncIterator, Callable
+from contextlib import AsyncExitStack, asynccontextmanager
+from dataclasses import dataclass, field
+from typing import Any, Generic
+from weakref import WeakValueDictionary
 
-from anyio import BrokenWorkerProcess, CapacityLimiter, to_process
+from anyio import CapacityLimiter
 from anyio.lowlevel import RunVar
 
-from panelwise.errors import (
-    PanelwiseError,
-    SourceTooLargeError,
-    UnavailableError,
-    UnreadableFileError,
-)
 from panelwise.sources.limits import MEBIBYTE
+from panelwise.sources.parser_process import ParserResult, ResultT, run_in_process
+from panelwise.uploads.request_memory import reserve_parser_result_memory
 
-MAX_PARSER_MEMORY_BYTES = 320 * MEBIBYTE
 # Large uploads already hold hundreds of megabytes in the server process, which leaves room under
 # 1 GB for only one parser at its memory limit.
 MIN_LARGE_FILE_BYTES = 10 * MEBIBYTE
-# Ends a parser that gets no CPU time, or whose native code never lets the signal handler run.
-WALL_TIMEOUT_SECONDS = 120
-
-ResultT = TypeVar("ResultT")
 
 
-class CpuTimeExceeded(BaseException):
-    """Not an `Exception`, which parsers catch to skip a damaged slide or image."""
+@dataclass
+class _SharedParse(Generic[ResultT]):
+    """Exists only while requests wait for it. If one of them fails, the next parses again."""
+
+    lock: asyncio.Lock = field(default_factory=asyncio.Lock)
+    result: ParserResult[ResultT] | None = None
 
 
 class ParserPool:
@@ -43,19 +36,33 @@ class ParserPool:
         # A limiter belongs to one event loop.
         self._process_limiter = RunVar[CapacityLimiter]("process_limiter")
         self._large_file_limiter = RunVar[CapacityLimiter]("large_file_limiter")
+        self._shared_parses = WeakValueDictionary[tuple[bytes, bytes], _SharedParse[Any]]()
 
     async def run_parser(
         self, parser: Callable[[bytes], ResultT], data: bytes, max_cpu_seconds: float
     ) -> ResultT:
         """The limit is on CPU time, so an idle and a busy server give a file the same answer."""
+        # A class sends the same file at the same time, and one parse serves them all.
+        key = (pickle.dumps(parser), data)
+        parse: _SharedParse[ResultT] = self._shared_parses.setdefault(key, _SharedParse())
+        async with parse.lock:
+            if parse.result is None:
+                parse.result = await self._parse_file(parser, data, max_cpu_seconds)
+            return parse.result.value
+
+    async def _parse_file(
+        self, parser: Callable[[bytes], ResultT], data: bytes, max_cpu_seconds: float
+    ) -> ParserResult[ResultT]:
         async with self._reserve_process(len(data)):
-            function = partial(_run_with_limits, parser, data, max_cpu_seconds)
-            task = asyncio.create_task(_run_in_worker(function))
+            task = asyncio.create_task(run_in_process(parser, data, max_cpu_seconds))
             try:
                 # AnyIO leaks a process whose start is cancelled, so a started parser runs on.
-                return await asyncio.shield(task)
+                result = await asyncio.shield(task)
             finally:
                 await asyncio.wait([task])
+            # The process stays reserved meanwhile, so results cannot pile up outside the budget.
+            await reserve_parser_result_memory(result.byte_count)
+            return result
 
     @asynccontextmanager
     async def _reserve_process(self, byte_count: int) -> AsyncIterator[None]:
@@ -70,60 +77,3 @@ def _get_limiter(variable: RunVar[CapacityLimiter], capacity: int) -> CapacityLi
     if variable.get(None) is None:
         variable.set(CapacityLimiter(capacity))
     return variable.get()
-
-
-async def _run_in_worker(function: Callable[[], ResultT]) -> ResultT:
-    try:
-        async with asyncio.timeout(WALL_TIMEOUT_SECONDS):
-            # AnyIO's default limiter would add a second queue, inside the timeout.
-            return await to_process.run_sync(function, cancellable=True, limiter=CapacityLimiter(1))
-    except TimeoutError:
-        raise UnavailableError(
-            f"The parser exceeded WALL_TIMEOUT_SECONDS={WALL_TIMEOUT_SECONDS}"
-        ) from None
-    except (BrokenWorkerProcess, OSError) as error:
-        raise UnavailableError("The parser process did not start or was killed") from error
-
-
-def _run_with_limits(
-    parser: Callable[[bytes], ResultT], data: bytes, max_cpu_seconds: float
-) -> ResultT:
-    # The parsing libraries quote the file in their log records and exception messages.
-    logging.disable()
-    _limit_memory()
-    # The previous presentation is a reference cycle that would count against the memory limit.
-    gc.collect()
-    try:
-        with _limit_cpu_time(max_cpu_seconds):
-            return parser(data)
-    except PanelwiseError:
-        raise
-    except CpuTimeExceeded:
-        raise SourceTooLargeError(f"Parsing exceeded max_cpu_seconds={max_cpu_seconds}") from None
-    except MemoryError:
-        raise SourceTooLargeError(
-            f"Parsing exceeded MAX_PARSER_MEMORY_BYTES={MAX_PARSER_MEMORY_BYTES}"
-        ) from None
-    except Exception as error:
-        raise UnreadableFileError(f"The parser raised {type(error).__name__}") from None
-
-
-@contextmanager
-def _limit_cpu_time(max_cpu_seconds: float) -> Iterator[None]:
-    def raise_cpu_time_exceeded(_signal_number: int, _frame: object) -> NoReturn:
-        raise CpuTimeExceeded
-
-    signal.signal(signal.SIGPROF, raise_cpu_time_exceeded)
-    signal.setitimer(signal.ITIMER_PROF, max_cpu_seconds)
-    try:
-        yield
-    finally:
-        signal.setitimer(signal.ITIMER_PROF, 0)
-
-
-def _limit_memory() -> None:
-    # Only Linux applies RLIMIT_DATA to memory mappings.
-    if sys.platform == "linux":
-        import resource
-
-        resource.setrlimit(resource.RLIMIT_DATA, (MAX_PARSER_MEMORY_BYTES, MAX_PARSER_MEMORY_BYTES))

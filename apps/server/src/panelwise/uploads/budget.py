@@ -4,24 +4,25 @@ from contextlib import asynccontextmanager
 
 from panelwise.errors import UnavailableError
 
-# A request holds about five times its body's size in memory until the provider has answered.
-UPLOAD_BUDGET_BYTES = 64 * 1024 * 1024
-QUEUE_TIMEOUT_SECONDS = 60
+# Under the app's 90 s, so that the app receives the error.
+QUEUE_TIMEOUT_SECONDS = 85
 
 
-class UploadBudget:
-    """Bounds the total size of the request bodies that one process handles at once."""
+class ByteBudget:
+    """Bounds the total size of what the requests of one process hold at once."""
 
-    def __init__(self) -> None:
-        self._available_bytes = UPLOAD_BUDGET_BYTES
+    def __init__(self, capacity_bytes: int) -> None:
+        self._capacity_bytes = capacity_bytes
+        self._reserved_bytes = 0
         self._condition = asyncio.Condition()
 
     @asynccontextmanager
     async def reserve_bytes(self, byte_count: int) -> AsyncIterator[None]:
+        """The last reservation may exceed the capacity, so a large one is never starved."""
         try:
             async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS), self._condition:
-                await self._condition.wait_for(lambda: byte_count <= self._available_bytes)
-                self._available_bytes -= byte_count
+                await self._condition.wait_for(lambda: self._reserved_bytes < self._capacity_bytes)
+                self._reserved_bytes += byte_count
         except TimeoutError as error:
             raise UnavailableError(
                 f"byte_count={byte_count} waited QUEUE_TIMEOUT_SECONDS={QUEUE_TIMEOUT_SECONDS}"
@@ -29,6 +30,6 @@ class UploadBudget:
         try:
             yield
         finally:
-            self._available_bytes += byte_count
+            self._reserved_bytes -= byte_count
             async with self._condition:
                 self._condition.notify_all()

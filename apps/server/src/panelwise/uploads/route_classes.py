@@ -14,9 +14,8 @@ from starlette.types import Message, Receive
 
 from panelwise.errors import DeadlineExceededError, SourceTooLargeError
 from panelwise.sources.schemas import MAX_FILE_BASE64_LENGTH
-from panelwise.uploads.budget import UploadBudget
+from panelwise.uploads.request_memory import MAX_SMALL_BODY_BYTES, reserve_body_memory
 
-MAX_SMALL_BODY_BYTES = 256 * 1024
 MAX_UPLOAD_BODY_BYTES = MAX_FILE_BASE64_LENGTH + MAX_SMALL_BODY_BYTES
 IDLE_TIMEOUT_SECONDS = 30
 
@@ -84,9 +83,7 @@ class BoundedBodyRoute(APIRoute):
             byte_count = int(request.headers.get("content-length", self.max_byte_count))
             validate_body_size(byte_count, self.max_byte_count)
 
-            # Small bodies reserve nothing, so they never queue behind uploads.
-            budget: UploadBudget = request.app.state.upload_budget
-            async with budget.reserve_bytes(byte_count if byte_count > MAX_SMALL_BODY_BYTES else 0):
+            async with reserve_body_memory(request.app.state.memory_budgets, byte_count):
                 receiver = BoundedReceiver(request.receive, self.max_byte_count)
                 bounded_request = Utf8JsonRequest(request.scope, receiver)
                 # Read here, because FastAPI turns an error raised during its own read into a 400.

@@ -1,0 +1,54 @@
+"""Reserves memory for a request's body and parser results, until the provider has them."""
+
+from collections.abc import AsyncIterator
+from contextlib import AsyncExitStack, asynccontextmanager
+from contextvars import ContextVar
+from dataclasses import dataclass
+
+from panelwise.sources.limits import MEBIBYTE
+from panelwise.uploads.budget import ByteBudget
+
+MAX_SMALL_BODY_BYTES = 256 * 1024
+
+# A file takes about three times its body's size. A text takes up to twelve times, because Python
+# stores every character of a string with an emoji in 4 bytes.
+LARGE_BODY_BUDGET_BYTES = 48 * MEBIBYTE
+SMALL_BODY_BUDGET_BYTES = 16 * MEBIBYTE
+# Independent of the body's size: a presentation of 2 MB can yield 20 MB of images.
+PARSER_RESULT_BUDGET_BYTES = 96 * MEBIBYTE
+
+
+class MemoryBudgets:
+    def __init__(self) -> None:
+        self.large_bodies = ByteBudget(LARGE_BODY_BUDGET_BYTES)
+        # Separate, so that a question or an image never queues behind uploads.
+        self.small_bodies = ByteBudget(SMALL_BODY_BUDGET_BYTES)
+        self.parser_results = ByteBudget(PARSER_RESULT_BUDGET_BYTES)
+
+
+@dataclass(frozen=True)
+class RequestMemory:
+    budgets: MemoryBudgets
+    reservations: AsyncExitStack
+
+
+request_memory: ContextVar[RequestMemory] = ContextVar("request_memory")
+
+
+@asynccontextmanager
+async def reserve_body_memory(budgets: MemoryBudgets, byte_count: int) -> AsyncIterator[None]:
+    budget = budgets.large_bodies if byte_count > MAX_SMALL_BODY_BYTES else budgets.small_bodies
+    async with AsyncExitStack() as reservations:
+        await reservations.enter_async_context(budget.reserve_bytes(byte_count))
+        token = request_memory.set(RequestMemory(budgets, reservations))
+        try:
+            yield
+        finally:
+            request_memory.reset(token)
+
+
+async def reserve_parser_result_memory(byte_count: int) -> None:
+    """Adds to the current request's reservation, if there is a request."""
+    if memory := request_memory.get(None):
+        reservation = memory.budgets.parser_results.reserve_bytes(byte_count)
+        await memory.reservations.enter_async_context(reservation)

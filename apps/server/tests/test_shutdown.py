@@ -1,0 +1,31 @@
+import re
+import socket
+from pathlib import Path
+
+from tests.support.servers import is_healthy
+
+SERVER_DIRECTORY = Path(__file__).parents[1]
+
+
+def read_seconds(path, prefix):
+    return int(re.search(rf"{prefix}(\d+)", path.read_text())[1])
+
+
+def test_the_container_stops_before_compose_kills_it():
+    shutdown_seconds = read_seconds(SERVER_DIRECTORY / "Dockerfile", "graceful-shutdown=")
+    grace_seconds = read_seconds(SERVER_DIRECTORY / "../../compose.yaml", "stop_grace_period: ")
+
+    assert shutdown_seconds < grace_seconds
+
+
+async def test_a_slow_upload_ends_at_the_shutdown_timeout(start_production_server):
+    server = await start_production_server(UVICORN_TIMEOUT_GRACEFUL_SHUTDOWN="0")
+    url = server.client.base_url
+    with socket.create_connection((url.host, url.port)) as connection:
+        connection.sendall(b"POST /v1/lesson HTTP/1.1\r\nHost: test\r\nContent-Length: 9\r\n\r\n{")
+        await is_healthy(server.client)
+
+        server.process.terminate()
+        await server.process.wait()
+
+    assert "Cancel 1 running task(s)" in server.read_log()
