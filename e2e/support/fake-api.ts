@@ -1,24 +1,40 @@
 import type { Page, Request } from '@playwright/test';
 
+import type { ErrorCode } from '@/data/api/generated';
+
 import { API_URL } from './environment';
 
 type ApiRoute = 'lesson' | 'image' | 'flashcards';
 
 interface Fault {
   route: ApiRoute;
-  kind: 'rate_limited' | 'daily_limit_exceeded' | 'safety' | 'unavailable' | 'slow_reply' | 'invalid_output';
+  kind: ErrorCode | 'slow_reply';
   requestCount?: number;
   panelIndex?: number;
   minPanelIndex?: number;
+  /** Applies in mid-stream, once the lesson has this many panels. */
+  afterPanelCount?: number;
   delaySeconds?: number;
   retryAfterSeconds?: number;
 }
 
 /** The body of `PUT /dev/faults`. */
 interface FaultSettings {
+  /** The time until the first character. */
   textDelaySeconds?: number;
+  /** `null` sends the text at once. */
+  charactersPerSecond?: number | null;
   imageDelaySeconds?: number;
   faults?: Fault[];
+}
+
+/** Returns a live provider's pace, with every duration multiplied by `timeScale`. */
+export function getLivePace(timeScale = 1): FaultSettings {
+  return {
+    textDelaySeconds: 2 * timeScale,
+    charactersPerSecond: 290 / timeScale,
+    imageDelaySeconds: 10 * timeScale,
+  };
 }
 
 /** Controls the API's `FakeProvider` and records the requests that the app sends. */
@@ -29,10 +45,10 @@ export class FakeApi {
     page.on('request', (request) => this.requests.push(request));
   }
 
-  /** Replaces every earlier fault. Both delays are 0 unless given. */
+  /** Replaces every earlier fault. Replies are immediate unless a pace is given. */
   async setFaults(settings: FaultSettings): Promise<void> {
     await this.page.request.put(`${API_URL}/dev/faults`, {
-      data: { textDelaySeconds: 0, imageDelaySeconds: 0, ...settings },
+      data: { textDelaySeconds: 0, charactersPerSecond: null, imageDelaySeconds: 0, ...settings },
       failOnStatusCode: true,
     });
   }

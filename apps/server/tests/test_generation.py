@@ -23,9 +23,9 @@ async def test_a_disconnect_cancels_the_provider_call(
 @pytest.mark.parametrize(
     ("post_request", "timeout_name"),
     [
-        (post_lesson, "lessons.router.TEXT_TIMEOUT_SECONDS"),
-        (post_image, "images.router.IMAGE_TIMEOUT_SECONDS"),
-        (post_flashcards, "flashcards.router.TEXT_TIMEOUT_SECONDS"),
+        (post_lesson, "generation.TEXT_TIMEOUT_SECONDS"),
+        (post_image, "images.service.IMAGE_TIMEOUT_SECONDS"),
+        (post_flashcards, "flashcards.service.TEXT_TIMEOUT_SECONDS"),
     ],
 )
 async def test_a_generation_past_its_deadline_times_out(

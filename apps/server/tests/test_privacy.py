@@ -147,7 +147,7 @@ async def test_a_request_over_a_limit_leaks_nothing(start_app, log_stream, datab
 
 
 async def test_a_timeout_leaks_nothing(client, mock_openai, monkeypatch, log_stream):
-    monkeypatch.setattr("panelwise.lessons.router.TEXT_TIMEOUT_SECONDS", 0.2)
+    monkeypatch.setattr("panelwise.generation.TEXT_TIMEOUT_SECONDS", 0.2)
     mock_openai.may_reply.clear()
 
     response = await post_marked_lesson(client)

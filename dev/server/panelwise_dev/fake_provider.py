@@ -1,73 +1,83 @@
 """A `Provider` that needs no AI key and no network."""
 
+import math
+from collections.abc import AsyncGenerator
+from itertools import islice
+
 import anyio
 from anyio import to_thread
 
-from panelwise.flashcards.schemas import FlashcardsRequest, FlashcardsResponse
 from panelwise.images.schemas import ImageRequest
-from panelwise.lessons.schemas import GeneratedLesson, LessonOutput, LessonRequest
-from panelwise.provider.protocol import WritingCallback
-from panelwise.schemas import Character
-from panelwise.sources.material import SourceMaterial
-from panelwise_dev.cloze_cards import build_cloze_cards
-from panelwise_dev.faults import FaultConfiguration
-from panelwise_dev.quoted_lesson import build_quoted_lesson
-from panelwise_dev.samples import FALLBACK_SAMPLE, find_sample_by_prompt, find_sample_by_sections
-from panelwise_dev.scene_images import load_scene, select_scene
+from panelwise.json_scanner import JsonScanner
+from panelwise.lessons.prompt import LessonTask
+from panelwise.provider.protocol import TextTask
+from panelwise_dev.fake_replies import build_reply
+from panelwise_dev.faults import Fault, FaultConfiguration
+from panelwise_dev.scene_images import load_image, select_image
 
-STRUCTURING_DELAY_FRACTION = 0.4
+DELTAS_PER_SECOND = 10
 
 
 class FakeProvider:
+    """A configured delay includes the time of the provider's own work."""
+
     def __init__(self) -> None:
         self.fault_configuration = FaultConfiguration()
 
-    async def generate_lesson(
-        self, request: LessonRequest, material: SourceMaterial, on_writing_started: WritingCallback
-    ) -> LessonOutput:
-        start_time = anyio.current_time()
-        delay_seconds = self.fault_configuration.apply_to_request("lesson")
-        output = build_lesson_output(material, request.characters)
-        await anyio.sleep_until(start_time + delay_seconds * STRUCTURING_DELAY_FRACTION)
-        await on_writing_started()
-        await anyio.sleep_until(start_time + delay_seconds)
-        return output
+    async def open_text_stream(self, task: TextTask) -> AsyncGenerator[str]:
+        first_delta_time = anyio.current_time() + self.fault_configuration.text_delay_seconds
+        route, reply = build_reply(task)
+        fault = self.fault_configuration.consume_fault(route)
+        if fault and fault.after_panel_count is None:
+            await fault.apply_to_reply()
+        await anyio.sleep_until(first_delta_time)
+
+        if fault and fault.after_panel_count is not None:
+            index = find_panel_end(reply, fault.after_panel_count - count_saved_panels(task))
+            return self._stream_around_fault(reply[:index], fault, reply[index:])
+        return self._stream_text(reply)
 
     async def generate_image(self, request: ImageRequest) -> bytes:
-        start_time = anyio.current_time()
-        delay_seconds = self.fault_configuration.apply_to_request("image", request.panel_index or 0)
-        image = await to_thread.run_sync(load_scene, select_scene(request), request.image_format)
-        await anyio.sleep_until(start_time + delay_seconds)
+        reply_time = anyio.current_time() + self.fault_configuration.image_delay_seconds
+        if fault := self.fault_configuration.consume_fault("image", request.panel_index or 0):
+            await fault.apply_to_reply()
+        image = await to_thread.run_sync(
+            load_image, select_image(request), request.shot, request.image_format
+        )
+        await anyio.sleep_until(reply_time)
         return image
 
-    async def generate_flashcards(self, request: FlashcardsRequest) -> FlashcardsResponse:
+    async def _stream_text(self, text: str) -> AsyncGenerator[str]:
+        characters_per_second = self.fault_configuration.characters_per_second
+        if characters_per_second is None:
+            yield text
+            return
         start_time = anyio.current_time()
-        delay_seconds = self.fault_configuration.apply_to_request("flashcards")
-        sample = find_sample_by_sections(request.sections)
-        cards = sample.cards[: request.card_count] if sample else build_cloze_cards(request)
-        await anyio.sleep_until(start_time + delay_seconds)
-        return FlashcardsResponse(cards=cards)
+        delta_length = math.ceil(characters_per_second / DELTAS_PER_SECOND)
+        for index in range(0, len(text), delta_length):
+            await anyio.sleep_until(start_time + index / characters_per_second)
+            yield text[index : index + delta_length]
+
+    async def _stream_around_fault(
+        self, text_before: str, fault: Fault, text_after: str
+    ) -> AsyncGenerator[str]:
+        async for delta in self._stream_text(text_before):
+            yield delta
+        await fault.apply_to_reply()
+        async for delta in self._stream_text(text_after):
+            yield delta
 
 
-def build_lesson_output(material: SourceMaterial, characters: list[Character]) -> LessonOutput:
-    has_images = material.pdf_data is not None or any(page.images for page in material.pages)
-    if material.character_count == 0 and not has_images:
-        return LessonOutput(is_source_readable=False, lesson=None)
-    lesson = assign_speakers(select_lesson(material), characters)
-    return LessonOutput(is_source_readable=True, lesson=lesson)
+def count_saved_panels(task: TextTask) -> int:
+    partial_lesson = task.request.partial_lesson if isinstance(task, LessonTask) else None
+    return len(partial_lesson.panels) if partial_lesson else 0
 
 
-def select_lesson(material: SourceMaterial) -> GeneratedLesson:
-    if material.kind == "prompt" and (sample := find_sample_by_prompt(material.pages[0].text)):
-        return sample.lesson
-    return build_quoted_lesson(material) or FALLBACK_SAMPLE.lesson
-
-
-def assign_speakers(lesson: GeneratedLesson, characters: list[Character]) -> GeneratedLesson:
-    """Replaces each role with its character's name. The first character takes a missing role."""
-    name_by_role: dict[str, str] = {character.role: character.name for character in characters}
-    lesson = lesson.model_copy(deep=True)
-    for panel in lesson.panels:
-        for bubble in panel.bubbles:
-            bubble.speaker = name_by_role.get(bubble.speaker, characters[0].name)
-    return lesson
+def find_panel_end(reply: str, panel_count: int) -> int:
+    """Returns the index in `reply` after its first `panel_count` panels."""
+    values = JsonScanner().scan_delta(reply)
+    panel_texts = (json_text for path, json_text in values if path[-2:-1] == ("panels",))
+    end_index = 0
+    for panel_text in islice(panel_texts, max(0, panel_count)):
+        end_index = reply.index(panel_text, end_index) + len(panel_text)
+    return end_index

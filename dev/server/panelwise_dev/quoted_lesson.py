@@ -1,27 +1,22 @@
-"""Arranges a source's own sentences into a lesson. A bubble's speaker is a character role."""
+"""Arranges a source's own sentences into a lesson."""
 
 import re
 from dataclasses import dataclass
-from itertools import chain, pairwise
+from itertools import chain, count, pairwise
 from typing import TypeVar
 
-from panelwise.lessons.schemas import (
-    MAX_BUBBLE_LENGTH,
-    MAX_SLIDE_CAPTION_LENGTH,
-    MAX_TITLE_LENGTH,
-    MIN_PANEL_COUNT,
-    MIN_SECTION_COUNT,
-    Bubble,
-    GeneratedLesson,
-    GeneratedPanel,
-    GeneratedSection,
-)
-from panelwise.schemas import MAX_NAME_LENGTH, MAX_PANEL_COUNT, MAX_SECTION_COUNT, MAX_TEXT_LENGTH
+from panelwise.lessons.output import GeneratedBubble, GeneratedPanel
+from panelwise.lessons.plans import MAX_PANELS_PER_SECTION, MIN_PANEL_COUNT, MIN_SECTION_COUNT
+from panelwise.schemas import MAX_PANEL_COUNT, MAX_SECTION_COUNT, MAX_TEXT_LENGTH, CharacterRole
 from panelwise.sources.material import SourceMaterial
 from panelwise_dev.language import detect_language_tag
+from panelwise_dev.lesson_scripts import LessonScript, SectionScript
+from panelwise_dev.quoted_study_aids import build_question, find_key_terms
 from panelwise_dev.sentences import split_sentences
 
-NO_KEY_NOTICE = Bubble(speaker="guide", text="No AI key is set, so we only quote from your notes.")
+NO_KEY_NOTICE = GeneratedBubble(
+    speaker_role="guide", text="No AI key is set, so we only quote from your notes."
+)
 PREFERRED_SENTENCES_PER_PANEL = 2
 MAX_SENTENCES_PER_TEXT = 200
 MARKDOWN_HEADING_PATTERN = re.compile(r"^(?=#{1,6} )", re.MULTILINE)
@@ -37,21 +32,27 @@ class Sentence:
     page_number: int
 
 
-def build_quoted_lesson(material: SourceMaterial) -> GeneratedLesson | None:
+def build_quoted_lesson(material: SourceMaterial) -> LessonScript | None:
     """Returns None if `material` has fewer than MIN_PANEL_COUNT sentences."""
     blocks = split_blocks(material)
     if sum(map(len, blocks)) < MIN_PANEL_COUNT:
         return None
 
     section_groups = group_into_sections(blocks)
-    sections = [build_section(sentences) for sentences in section_groups]
+    panel_groups = build_panel_groups(section_groups)
+    lesson_texts = list_quoted_texts(list(chain(*panel_groups)))
+    sections = [
+        build_section(sentences, panels, lesson_texts)
+        for sentences, panels in zip(section_groups, panel_groups, strict=True)
+    ]
     longest_texts = [max((item.text for item in group), key=len) for group in section_groups]
-    return GeneratedLesson(
+    return LessonScript(
         language_tag=detect_language_tag(" ".join(section.body_text for section in sections)),
-        title=truncate_text(sections[0].heading, MAX_TITLE_LENGTH),
+        title=sections[0].heading,
         sections=sections,
         summary=join_sentences(longest_texts),
-        panels=build_panels(section_groups),
+        omitted_topics=[],
+        source_errors=[],
     )
 
 
@@ -79,52 +80,73 @@ def group_into_sections(blocks: list[list[Sentence]]) -> list[list[Sentence]]:
     return split_evenly(sentences, section_count)
 
 
-def build_section(sentences: list[Sentence]) -> GeneratedSection:
-    return GeneratedSection(
-        heading=truncate_text(sentences[0].text.rstrip(".。:"), MAX_NAME_LENGTH),
+def build_section(
+    sentences: list[Sentence], panels: list[GeneratedPanel], lesson_texts: list[str]
+) -> SectionScript:
+    panel_texts = list_quoted_texts(panels)
+    return SectionScript(
+        heading=sentences[0].text.rstrip(".。:"),
+        panels=panels,
         body_text=join_sentences([sentence.text for sentence in sentences]),
         narration=None,
+        key_terms=find_key_terms(panel_texts),
         source_pages=sorted({sentence.page_number for sentence in sentences}),
+        question=build_question(panel_texts, lesson_texts),
     )
 
 
-def build_panels(section_groups: list[list[Sentence]]) -> list[GeneratedPanel]:
+def list_quoted_texts(panels: list[GeneratedPanel]) -> list[str]:
+    bubbles = [bubble for panel in panels for bubble in panel.bubbles if bubble != NO_KEY_NOTICE]
+    return [panel.caption for panel in panels] + [bubble.text for bubble in bubbles]
+
+
+def build_panel_groups(section_groups: list[list[Sentence]]) -> list[list[GeneratedPanel]]:
     panel_counts = allocate_panels([len(sentences) for sentences in section_groups])
-    panels: list[GeneratedPanel] = []
-    for section_index, sentences in enumerate(section_groups):
-        texts = [sentence.text for sentence in sentences]
-        for panel_texts in split_evenly(texts, panel_counts[section_index]):
-            panels.append(build_panel(panel_texts, section_index, panel_index=len(panels)))
-    return panels
+    panel_indexes = count()
+    return [
+        [build_panel(group, next(panel_indexes)) for group in split_evenly(sentences, panel_count)]
+        for sentences, panel_count in zip(section_groups, panel_counts, strict=True)
+    ]
 
 
 def allocate_panels(sentence_counts: list[int]) -> list[int]:
     """Returns each section's panel count: at least 1, and in proportion to its sentence count."""
-    preferred_count = sum(sentence_counts) // PREFERRED_SENTENCES_PER_PANEL
-    total_count = min(max(preferred_count, MIN_PANEL_COUNT), MAX_PANEL_COUNT)
+    preferred_count = max(sum(sentence_counts) // PREFERRED_SENTENCES_PER_PANEL, MIN_PANEL_COUNT)
+    total_count = min(preferred_count, count_possible_panels(sentence_counts), MAX_PANEL_COUNT)
     panel_counts = [1] * len(sentence_counts)
     while sum(panel_counts) < total_count:
         densest_index = max(
-            range(len(panel_counts)), key=lambda index: sentence_counts[index] / panel_counts[index]
+            (
+                index
+                for index, panel_count in enumerate(panel_counts)
+                if panel_count < MAX_PANELS_PER_SECTION
+            ),
+            key=lambda index: sentence_counts[index] / panel_counts[index],
         )
         panel_counts[densest_index] += 1
     return panel_counts
 
 
-def build_panel(texts: list[str], section_index: int, panel_index: int) -> GeneratedPanel:
-    speakers = ["guide", "learner"] if panel_index % 2 else ["learner", "guide"]
-    caption, *bubble_texts = sample_evenly(texts, 1 + len(speakers))
+def count_possible_panels(sentence_counts: list[int]) -> int:
+    return sum(min(sentence_count, MAX_PANELS_PER_SECTION) for sentence_count in sentence_counts)
+
+
+def build_panel(sentences: list[Sentence], panel_index: int) -> GeneratedPanel:
+    texts = [sentence.text for sentence in sentences]
+    roles: list[CharacterRole] = ["guide", "learner"] if panel_index % 2 else ["learner", "guide"]
+    caption, *bubble_texts = sample_evenly(texts, 1 + len(roles))
     bubbles = [
-        Bubble(speaker=speaker, text=truncate_text(text, MAX_BUBBLE_LENGTH))
-        for speaker, text in zip(speakers, bubble_texts, strict=False)
+        GeneratedBubble(speaker_role=role, text=text)
+        for role, text in zip(roles, bubble_texts, strict=False)
     ]
     return GeneratedPanel(
-        section_index=section_index,
+        shot="two_shot",
         caption=caption,
         bubbles=[NO_KEY_NOTICE, *bubbles[:1]] if panel_index == 0 else bubbles,
-        slide_caption=truncate_text(caption, MAX_SLIDE_CAPTION_LENGTH),
-        narration=join_sentences(texts),
         scene_description=f"The guide and the learner act out this idea: {caption}",
+        slide_caption=caption,
+        narration=join_sentences(texts),
+        figure=None,
     )
 
 
@@ -134,10 +156,6 @@ def join_sentences(texts: list[str]) -> str:
     while len(joined_text := "\n".join(sample_evenly(texts, sample_size))) > MAX_TEXT_LENGTH:
         sample_size -= 1
     return joined_text
-
-
-def truncate_text(text: str, max_length: int) -> str:
-    return text if len(text) <= max_length else f"{text[: max_length - 1].rstrip()}…"
 
 
 def split_evenly(items: list[ItemT], group_count: int) -> list[list[ItemT]]:

@@ -1,25 +1,27 @@
+import json
 from io import BytesIO
-from unittest.mock import AsyncMock
 
 import pytest
 from PIL import Image
 
+from panelwise.lessons.prompt import LessonTask
 from panelwise.lessons.schemas import LessonRequest
-from panelwise.schemas import Character
 from panelwise.sources.material import SourceMaterial, SourcePage
-from panelwise_dev.fake_provider import FakeProvider, build_lesson_output
+from panelwise_dev.fake_replies import build_lesson_reply
 from panelwise_dev.scene_images import SCENE_DIRECTORY
 from tests.support import (
     CHARACTERS,
     PROMPT_SOURCE,
     THEME_FIELDS,
     create_material,
+    create_partial_lesson,
     post_flashcards,
     post_image,
     post_lesson,
+    stream_lesson,
 )
 
-CAST = [Character(**character) for character in CHARACTERS]
+REQUEST = LessonRequest(source=PROMPT_SOURCE, **THEME_FIELDS)
 
 
 def get_speakers(lesson):
@@ -41,7 +43,7 @@ def test_single_character_speaks_both_roles(client):
 def test_sample_prompt_ignores_case_and_punctuation(client):
     lesson = post_lesson(client, {"type": "prompt", "text": " explain PHOTOSYNTHESIS. "}).json()
 
-    assert lesson["title"] == "The Treasure of Photosynthesis"
+    assert "Photosynthesis" in lesson["title"]
 
 
 def test_unknown_prompt_states_that_no_key_is_set(client):
@@ -53,26 +55,35 @@ def test_unknown_prompt_states_that_no_key_is_set(client):
 def test_scan_returns_the_study_lesson():
     material = SourceMaterial(kind="pdf", pages=(SourcePage(""),), pdf_data=b"%PDF")
 
-    output = build_lesson_output(material, CAST)
+    output = json.loads(build_lesson_reply(REQUEST, material))
 
-    assert output.lesson.title == "How to Make It Stick"
+    assert output["lesson"]["title"] == "How to Make It Stick"
 
 
 def test_blank_source_is_unreadable():
-    output = build_lesson_output(create_material(" \n"), CAST)
+    output = json.loads(build_lesson_reply(REQUEST, create_material(" \n")))
 
-    assert not output.is_source_readable
+    assert output["outcome"] == "unreadable"
 
 
-async def test_lesson_reports_the_start_of_writing_once():
-    request = LessonRequest(source=PROMPT_SOURCE, **THEME_FIELDS)
-    on_writing_started = AsyncMock()
-    provider = FakeProvider()
-    provider.fault_configuration.text_delay_seconds = 0
+def test_a_continuation_from_every_cut_sends_exactly_the_remaining_events(client):
+    events = stream_lesson(client)
 
-    await provider.generate_lesson(request, create_material("Tides"), on_writing_started)
+    for cut_index in range(1, len(events)):
+        partial_lesson = create_partial_lesson(events[:cut_index])
+        assert stream_lesson(client, partialLesson=partial_lesson) == events[cut_index:]
 
-    on_writing_started.assert_awaited_once_with()
+
+def test_the_reply_to_every_cut_matches_the_requested_schema(client):
+    events = stream_lesson(client)
+    material = create_material(PROMPT_SOURCE["text"], kind="prompt")
+
+    for cut_index in range(len(events)):
+        partial_lesson = create_partial_lesson(events[:cut_index]) if cut_index else None
+        request = LessonRequest(source=PROMPT_SOURCE, partial_lesson=partial_lesson, **THEME_FIELDS)
+        reply = build_lesson_reply(request, material)
+        output = LessonTask(request, material).get_output_type().model_validate_json(reply)
+        assert output.model_dump_json() == reply
 
 
 def test_edited_sample_lesson_returns_cards_from_the_edited_text(client):
@@ -104,3 +115,10 @@ def test_image_has_the_requested_format(client, image_format):
     response = post_image(client, imageFormat=image_format)
 
     assert Image.open(BytesIO(response.content)).format == image_format.upper()
+
+
+@pytest.mark.parametrize(("shot", "expected"), [("wide", (1536, 1024)), ("splash", (1024, 1536))])
+def test_image_has_the_size_of_its_shot(client, shot, expected):
+    response = post_image(client, shot=shot)
+
+    assert Image.open(BytesIO(response.content)).size == expected

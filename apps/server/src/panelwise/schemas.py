@@ -1,12 +1,11 @@
 """The base model and the field types that the features' schemas share."""
 
-import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from typing import Annotated, Literal
 
 from annotated_types import GroupedMetadata, MaxLen, MinLen
-from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, Field
+from pydantic import BaseModel, BeforeValidator, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
 from panelwise.trimming import trim_text
@@ -18,9 +17,6 @@ MAX_CAPTION_LENGTH = 200
 MAX_SECTION_COUNT = 8
 MAX_PANEL_COUNT = 16
 MAX_CHARACTER_COUNT = 6
-
-# Tab and carriage return are included: an unescaped LaTeX \times or \rho parses as one of them.
-CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x09\x0b-\x1f\x7f-\x9f]")
 
 
 class ApiModel(BaseModel):
@@ -34,20 +30,8 @@ class ApiModel(BaseModel):
     )
 
 
-def validate_generated_text(text: str) -> str:
-    if text.isspace():
-        raise ValueError("text is blank")
-    if CONTROL_CHARACTER_PATTERN.search(text):
-        raise ValueError("text contains a control character")
-    return text
-
-
-TEXT_VALIDATOR = AfterValidator(validate_generated_text)
-
 Name = Annotated[str, Field(min_length=1, max_length=MAX_NAME_LENGTH)]
 Text = Annotated[str, Field(min_length=1, max_length=MAX_TEXT_LENGTH)]
-GeneratedName = Annotated[Name, TEXT_VALIDATOR]
-GeneratedText = Annotated[Text, TEXT_VALIDATOR]
 SectionIndex = Annotated[int, Field(ge=0, le=MAX_SECTION_COUNT - 1)]
 
 RandomId = Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]+$", max_length=100)]

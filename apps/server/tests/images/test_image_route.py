@@ -47,3 +47,44 @@ async def test_refuses_a_redraw_instruction_over_300_characters(client):
     response = await post_image(client, redrawInstruction="x" * 301)
 
     assert get_error(response) == (422, "invalid_request")
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_size"),
+    [
+        ({}, "1024x1024"),
+        ({"shot": "wide"}, "1536x1024"),
+        ({"shot": "close_up"}, "1536x1024"),
+        ({"shot": "insert"}, "1024x1024"),
+        ({"shot": "splash"}, "1024x1536"),
+    ],
+)
+async def test_requests_the_size_of_the_shot(client, mock_openai, overrides, expected_size):
+    await post_image(client, **overrides)
+
+    assert mock_openai.last_body["size"] == expected_size
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_names"),
+    [
+        ({"shot": "wide"}, ["Captain Marlow", "Finn"]),
+        ({"shot": "close_up", "speakerRole": "learner"}, ["Finn"]),
+        ({"shot": "close_up"}, ["Captain Marlow"]),
+        ({"shot": "insert"}, []),
+    ],
+)
+async def test_the_prompt_describes_only_the_visible_characters(
+    client, mock_openai, overrides, expected_names
+):
+    await post_image(client, characters=CHARACTERS, **overrides)
+
+    prompt = mock_openai.last_body["prompt"]
+    assert [item["name"] for item in CHARACTERS if item["name"] in prompt] == expected_names
+
+
+@pytest.mark.parametrize(("role", "expected_side"), [("guide", "left"), ("learner", "right")])
+async def test_a_close_up_is_on_its_speakers_side(client, mock_openai, role, expected_side):
+    await post_image(client, shot="close_up", speakerRole=role)
+
+    assert f"{role}'s face, in the {expected_side} half" in mock_openai.last_body["prompt"]

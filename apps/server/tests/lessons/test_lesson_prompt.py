@@ -72,3 +72,22 @@ def test_a_slide_keeps_its_number_after_a_blank_slide():
 @pytest.mark.parametrize("label", ["[Unreadable content]", "[Omitted image]"])
 def test_the_instructions_explain_a_label_for_missing_content(label):
     assert label in build_prompt("Forces", kind="pptx").instructions
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected"),
+    [
+        ({}, "Write in the language of the source"),
+        ({"languageTag": "pt-BR"}, "BCP 47 tag is pt-BR,"),
+        ({}, "Match the level that the source suggests"),
+        ({"educationLevel": "beginner"}, "The learner is a beginner"),
+        ({"educationLevel": "high_school"}, "The learner is in high school"),
+        ({"educationLevel": "university"}, "The learner is at university"),
+    ],
+)
+def test_the_instructions_state_the_language_and_the_level(overrides, expected):
+    assert expected in build_prompt("Osmosis", **overrides).instructions
+
+
+def test_a_new_lesson_has_no_continuation_instructions():
+    assert "openSection" not in build_prompt("Osmosis").instructions

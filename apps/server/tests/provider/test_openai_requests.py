@@ -49,7 +49,7 @@ async def test_asks_for_streamed_output_in_a_strict_schema(client, mock_openai):
     output_format = mock_openai.last_body["text"]["format"]
     assert mock_openai.last_body["stream"] is True
     assert output_format["strict"] is True
-    assert output_format["schema"]["required"] == ["isSourceReadable", "lesson"]
+    assert output_format["schema"]["required"] == ["outcome", "lesson"]
 
 
 @pytest.mark.parametrize("post_request", [post_lesson, post_flashcards])
@@ -111,12 +111,12 @@ async def test_sends_each_slide_image_after_its_slide_number(client, mock_openai
     assert len(images) == 3
 
 
-async def test_attaches_the_themes_reference_at_512_pixels(client, mock_openai):
+async def test_attaches_the_themes_cast_sheet(client, mock_openai):
     await post_image(client, themeId="pirates")
 
     request = mock_openai.requests[0]
     assert request.url.path == "/v1/images/edits"
-    assert Image.open(io.BytesIO(parse_form(request)["image[]"])).size == (512, 512)
+    assert Image.open(io.BytesIO(parse_form(request)["image[]"])).size == (768, 512)
 
 
 async def test_each_theme_has_its_own_reference(client, mock_openai):
@@ -139,3 +139,10 @@ async def test_compresses_only_webp(client, mock_openai, image_format, expected_
 
     assert mock_openai.last_body["output_format"] == image_format
     assert mock_openai.last_body.get("output_compression") == expected_compression
+
+
+async def test_the_schema_allows_longer_text_than_the_api(client, mock_openai):
+    await post_lesson(client)
+
+    definitions = mock_openai.last_body["text"]["format"]["schema"]["$defs"]
+    assert definitions["GeneratedBubble"]["properties"]["text"]["maxLength"] == 280

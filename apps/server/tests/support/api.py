@@ -6,9 +6,21 @@ from tests.support.factories import (
     create_lesson_request,
 )
 
+EVENT_STREAM_HEADERS = {"accept": "text/event-stream"}
+
 
 async def post_lesson(client, **overrides):
     return await client.post("/v1/lesson", json=create_lesson_request(**overrides))
+
+
+async def stream_lesson(client, **overrides):
+    body = create_lesson_request(**overrides)
+    return await client.post("/v1/lesson", json=body, headers=EVENT_STREAM_HEADERS)
+
+
+def parse_events(response):
+    lines = response.text.split("\n")
+    return [json.loads(line.removeprefix("data: ")) for line in lines if line.startswith("data: ")]
 
 
 async def post_image(client, **overrides):

@@ -37,7 +37,7 @@ def create_output_reply(output):
     return create_text_reply(json.dumps(output))
 
 
-def create_incomplete_reply(reason, text='{"isSourceReadable": tr'):
+def create_incomplete_reply(reason, text='{"outcome": "les'):
     return create_text_reply(text, "incomplete", incomplete_details={"reason": reason})
 
 

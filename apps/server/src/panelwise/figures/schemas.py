@@ -4,24 +4,27 @@ from pydantic import Field, FiniteFloat
 
 from panelwise.schemas import ApiModel, Label, Paragraph, Phrase, Sentence
 
-MAX_LATEX_LENGTH = 200
 MAX_EQUATION_LINE_COUNT = 6
 MAX_SYMBOL_COUNT = 6
+MAX_TYPESET_POINTS = 4_000
 MAX_PATH_DATA_LENGTH = 100_000
 
 
 class Typeset(ApiModel):
     """An equation as one filled SVG path, in points at font size 22, with its origin top left."""
 
-    width: FiniteFloat = Field(gt=0)
-    height: FiniteFloat = Field(gt=0)
+    width: float = Field(gt=0, le=MAX_TYPESET_POINTS)
+    height: float = Field(gt=0, le=MAX_TYPESET_POINTS)
     path_data: str = Field(max_length=MAX_PATH_DATA_LENGTH)
 
 
-class EquationLine(ApiModel):
+class EquationText(ApiModel):
     latex: Paragraph
     plain_text: Sentence
     note: Phrase
+
+
+class EquationLine(EquationText):
     typeset: Typeset | None = Field(description="Null if `latex` cannot be typeset.")
 
 

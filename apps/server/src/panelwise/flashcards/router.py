@@ -4,7 +4,7 @@ from panelwise.dependencies import ProviderDependency
 from panelwise.error_responses import GENERATION_ERROR_TYPES, describe_error_responses
 from panelwise.flashcards import service
 from panelwise.flashcards.schemas import FlashcardsRequest, FlashcardsResponse
-from panelwise.generation import TEXT_TIMEOUT_SECONDS, run_generation
+from panelwise.generation import run_generation
 from panelwise.rate_limits.dependencies import TextQuotaDependency
 from panelwise.uploads.route_classes import BoundedBodyRoute
 
@@ -19,6 +19,4 @@ async def generate_flashcards(
     quota: TextQuotaDependency,
 ) -> FlashcardsResponse:
     """Writes flashcards from a lesson's summary and sections."""
-    return await run_generation(
-        request, service.generate_flashcards(body, provider, quota), TEXT_TIMEOUT_SECONDS
-    )
+    return await run_generation(request, service.generate_flashcards(body, provider, quota))

@@ -5,9 +5,9 @@ from pydantic import Field
 from panelwise.schemas import (
     MAX_SECTION_COUNT,
     ApiModel,
-    GeneratedText,
     GenerationRequest,
     Name,
+    Paragraph,
     SectionIndex,
     Text,
 )
@@ -29,10 +29,10 @@ class FlashcardsRequest(GenerationRequest):
 
 
 class Flashcard(ApiModel):
-    question: GeneratedText
-    answer: GeneratedText
-    explanation: GeneratedText
-    hint: GeneratedText
+    question: Paragraph
+    answer: Paragraph
+    explanation: Paragraph
+    hint: Paragraph
     section_index: SectionIndex
 
 

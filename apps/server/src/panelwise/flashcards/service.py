@@ -1,5 +1,11 @@
+from collections.abc import Iterator
+
 from panelwise.errors import BadOutputError
+from panelwise.flashcards.prompt import FlashcardsTask
 from panelwise.flashcards.schemas import Flashcard, FlashcardsRequest, FlashcardsResponse
+from panelwise.generation import TEXT_TIMEOUT_SECONDS, open_text_stream
+from panelwise.json_scanner import JsonScanner
+from panelwise.model_output import parse_output, record_repair
 from panelwise.provider.protocol import Provider
 from panelwise.rate_limits.service import RequestQuota
 
@@ -8,24 +14,32 @@ async def generate_flashcards(
     request: FlashcardsRequest, provider: Provider, quota: RequestQuota
 ) -> FlashcardsResponse:
     await quota.count_client_request()
-    async with quota.count_provider_call():
-        response = await provider.generate_flashcards(request)
-    validate_cards(response.cards, request)
-    return response
+    deltas = await open_text_stream(FlashcardsTask(request), provider, quota, TEXT_TIMEOUT_SECONDS)
+    deck_json = "".join([delta async for delta in deltas])
+    return FlashcardsResponse(cards=select_cards(parse_cards(deck_json), request))
 
 
-def validate_cards(cards: list[Flashcard], request: FlashcardsRequest) -> None:
-    if len(cards) != request.card_count:
-        raise BadOutputError(f"card_count={len(cards)}, expected {request.card_count}")
+def parse_cards(deck_json: str) -> Iterator[Flashcard]:
+    """Yields the valid cards, and then the valid spare cards."""
+    for path, json_text in JsonScanner().scan_delta(deck_json):
+        match path:
+            case ("cards" | "spareCards", _):
+                try:
+                    yield parse_output(Flashcard, json_text)
+                except BadOutputError:
+                    record_repair("dropped_card")
 
-    distinct_questions = {" ".join(card.question.casefold().split()) for card in cards}
-    if len(distinct_questions) < len(cards):
-        raise BadOutputError(
-            f"distinct_question_count={len(distinct_questions)}, expected {len(cards)}"
-        )
 
-    section_index = max(card.section_index for card in cards)
-    if section_index >= len(request.sections):
-        raise BadOutputError(
-            f"section_index={section_index} is outside section_count={len(request.sections)}"
-        )
+def select_cards(cards: Iterator[Flashcard], request: FlashcardsRequest) -> list[Flashcard]:
+    cards_by_question: dict[str, Flashcard] = {}
+    for card in cards:
+        question = " ".join(card.question.casefold().split())
+        if question in cards_by_question or card.section_index >= len(request.sections):
+            record_repair("dropped_card")
+            continue
+        cards_by_question[question] = card
+        if len(cards_by_question) == request.card_count:
+            return list(cards_by_question.values())
+    raise BadOutputError(
+        f"usable_card_count={len(cards_by_question)}, expected {request.card_count}"
+    )

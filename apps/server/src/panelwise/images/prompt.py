@@ -1,9 +1,10 @@
 from importlib.resources import files
 
 from panelwise.images.schemas import ImageRequest
+from panelwise.images.shots import list_visible_roles
 from panelwise.prompting import create_boundary, render_template
 
-# Each theme's sample panel as a 512 px WebP file. It keeps the cast the same in every panel.
+# Each theme's cast sheet. It keeps the cast the same in every panel.
 REFERENCE_IMAGES_BY_THEME_ID = {
     reference_file.name.removesuffix(".webp"): reference_file.read_bytes()
     for reference_file in (files("panelwise.images") / "references").iterdir()
@@ -19,5 +20,6 @@ def build_image_prompt(request: ImageRequest) -> str:
         "images/templates/panel.md.jinja",
         boundary=create_boundary(),
         request=request,
+        visible_roles=list_visible_roles(request),
         has_reference_image=get_reference_image(request) is not None,
     )

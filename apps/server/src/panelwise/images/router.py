@@ -4,7 +4,7 @@ from fastapi import APIRouter, Request, Response
 
 from panelwise.dependencies import ProviderDependency
 from panelwise.error_responses import GENERATION_ERROR_TYPES, describe_error_responses
-from panelwise.generation import IMAGE_TIMEOUT_SECONDS, run_generation
+from panelwise.generation import run_generation
 from panelwise.images import service
 from panelwise.images.schemas import ImageFormat, ImageRequest
 from panelwise.rate_limits.dependencies import ImageQuotaDependency
@@ -29,8 +29,6 @@ router = APIRouter(route_class=BoundedBodyRoute)
 async def generate_image(
     body: ImageRequest, request: Request, provider: ProviderDependency, quota: ImageQuotaDependency
 ) -> Response:
-    """Draws one square panel, without lettering."""
-    image = await run_generation(
-        request, service.generate_image(body, provider, quota), IMAGE_TIMEOUT_SECONDS
-    )
+    """Draws one panel in the size of its shot, without lettering."""
+    image = await run_generation(request, service.generate_image(body, provider, quota))
     return Response(image, media_type=f"image/{body.image_format}")

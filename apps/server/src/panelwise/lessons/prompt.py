@@ -1,8 +1,29 @@
 from collections.abc import Iterator
+from dataclasses import dataclass
 
+from pydantic import BaseModel
+
+from panelwise.lessons.output_schema import create_lesson_output_type
+from panelwise.lessons.plans import SavedCounts
 from panelwise.lessons.schemas import LessonRequest
 from panelwise.prompting import PdfAttachment, Prompt, PromptPart, create_boundary, render_template
 from panelwise.sources.material import ContentLabel, SourceMaterial
+
+
+@dataclass(frozen=True)
+class LessonTask:
+    request: LessonRequest
+    material: SourceMaterial
+
+    def build_prompt(self) -> Prompt:
+        return build_lesson_prompt(self.request, self.material)
+
+    def get_output_type(self) -> type[BaseModel]:
+        return create_lesson_output_type(count_saved_parts(self.request))
+
+
+def count_saved_parts(request: LessonRequest) -> SavedCounts | None:
+    return request.partial_lesson.count_parts() if request.partial_lesson else None
 
 
 def build_lesson_prompt(request: LessonRequest, material: SourceMaterial) -> Prompt:
@@ -12,6 +33,9 @@ def build_lesson_prompt(request: LessonRequest, material: SourceMaterial) -> Pro
         boundary=boundary,
         kind=material.kind,
         labels=ContentLabel,
+        language_tag=(request.partial_lesson or request).language_tag,
+        education_level=request.education_level,
+        saved=count_saved_parts(request),
     )
     message = render_template(
         "lessons/templates/message.md.jinja", boundary=boundary, request=request, material=material

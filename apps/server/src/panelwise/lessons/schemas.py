@@ -3,14 +3,13 @@ from typing import Annotated, Literal, Self
 from pydantic import Field, model_validator
 
 from panelwise.figures.schemas import Figure
+from panelwise.lessons.plans import MIN_PANEL_COUNT, MIN_SECTION_COUNT, SavedCounts, list_plans
 from panelwise.schemas import (
     MAX_CHARACTER_COUNT,
     MAX_PANEL_COUNT,
     MAX_SECTION_COUNT,
     ApiModel,
     Character,
-    GeneratedName,
-    GeneratedText,
     GenerationRequest,
     Label,
     LanguageTag,
@@ -26,8 +25,6 @@ from panelwise.schemas import (
 )
 from panelwise.sources.schemas import Source
 
-MIN_SECTION_COUNT = 3
-MIN_PANEL_COUNT = 6
 MAX_BUBBLE_COUNT = 3
 MAX_KEY_TERM_COUNT = 2
 CHOICE_COUNT = 3
@@ -97,26 +94,30 @@ class OmittedTopic(ApiModel):
     source_pages: list[int]
 
 
-class LessonResponse(ApiModel):
-    title: Title
+class LessonOpening(ApiModel):
     language_tag: LanguageTag
+    title: Title
+
+
+class LessonEnding(ApiModel):
     summary: Paragraph
     omitted_topics: list[OmittedTopic] = Field(max_length=MAX_OMITTED_TOPIC_COUNT)
     source_errors: list[Paragraph] = Field(max_length=MAX_SOURCE_ERROR_COUNT)
+
+
+class LessonResponse(LessonEnding, LessonOpening):
     sections: list[Section] = Field(min_length=MIN_SECTION_COUNT, max_length=MAX_SECTION_COUNT)
     panels: list[Panel] = Field(min_length=MIN_PANEL_COUNT, max_length=MAX_PANEL_COUNT)
 
 
-class PartialLesson(ApiModel):
+class PartialLesson(LessonOpening):
     """The parts that the app has saved, with the learner's edits. Text over a limit is trimmed."""
 
-    language_tag: LanguageTag
-    title: Title
     sections: list[PartialSection] = Field(max_length=MAX_SECTION_COUNT)
     panels: list[Panel] = Field(max_length=MAX_PANEL_COUNT)
 
     @model_validator(mode="after")
-    def validate_order(self) -> Self:
+    def validate_structure(self) -> Self:
         if not all(section.body_text for section in self.sections[:-1]):
             raise ValueError("only the last section may have an empty bodyText")
         section_indexes = [panel.section_index for panel in self.panels]
@@ -125,7 +126,19 @@ class PartialLesson(ApiModel):
         complete_indexes = {index for index, item in enumerate(self.sections) if item.body_text}
         if not complete_indexes <= set(section_indexes) <= set(range(len(self.sections))):
             raise ValueError("a complete section has no panel, or a panel has no section")
+        if not list_plans(self.count_parts()):
+            raise ValueError("no lesson within the section and panel limits has these parts")
         return self
+
+    def count_parts(self) -> SavedCounts:
+        section_count = sum(bool(section.body_text) for section in self.sections)
+        panel_count = sum(panel.section_index < section_count for panel in self.panels)
+        return SavedCounts(
+            section_count=section_count,
+            panel_count=panel_count,
+            has_open_section=len(self.sections) > section_count,
+            open_panel_count=len(self.panels) - panel_count,
+        )
 
 
 class LessonRequest(GenerationRequest):
@@ -138,39 +151,3 @@ class LessonRequest(GenerationRequest):
     education_level: EducationLevel | None = None
     partial_lesson: PartialLesson | None = None
     progress_id: RandomId | None = None
-
-
-class GeneratedPanel(ApiModel):
-    section_index: SectionIndex
-    caption: Sentence
-    bubbles: list[Bubble] = Field(max_length=MAX_BUBBLE_COUNT)
-    slide_caption: SlideCaption
-    narration: GeneratedText
-    scene_description: GeneratedText
-
-
-class GeneratedSection(ApiModel):
-    """A section whose `narration` is null where it would equal `bodyText`."""
-
-    heading: GeneratedName
-    body_text: GeneratedText
-    narration: GeneratedText | None
-    source_pages: list[int]
-
-
-# The model writes fields in this order, so the summary and the panels build on the sections.
-class GeneratedLesson(ApiModel):
-    language_tag: LanguageTag
-    title: Title
-    sections: list[GeneratedSection] = Field(
-        min_length=MIN_SECTION_COUNT, max_length=MAX_SECTION_COUNT
-    )
-    summary: GeneratedText
-    panels: list[GeneratedPanel] = Field(min_length=MIN_PANEL_COUNT, max_length=MAX_PANEL_COUNT)
-
-
-class LessonOutput(ApiModel):
-    """The reply to a lesson request. `lesson` is null when the source is not readable."""
-
-    is_source_readable: bool
-    lesson: GeneratedLesson | None

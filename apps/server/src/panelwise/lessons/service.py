@@ -1,79 +1,54 @@
-from collections.abc import Awaitable, Callable
-from functools import partial
+from collections.abc import AsyncGenerator, Awaitable, Callable
+from contextlib import aclosing
 
-from panelwise.errors import BadOutputError, EmptySourceError
-from panelwise.lessons.schemas import (
-    GeneratedLesson,
-    GeneratedSection,
-    LessonOutput,
-    LessonRequest,
-    LessonResponse,
-    Panel,
-    Section,
-)
+from panelwise.generation import open_text_stream
+from panelwise.lessons.events import CompleteEvent, ContentEvent
+from panelwise.lessons.parser import LessonParser
+from panelwise.lessons.prompt import LessonTask
+from panelwise.lessons.schemas import LessonRequest, LessonResponse
 from panelwise.progress.schemas import ProgressStep
 from panelwise.provider.protocol import Provider
 from panelwise.rate_limits.service import RequestQuota
-from panelwise.sources.material import MIN_READABLE_CHARACTERS, SourceMaterial
 from panelwise.sources.service import read_source
 
+LESSON_TIMEOUT_SECONDS = 10 * 60
 
-async def generate_lesson(
-    request: LessonRequest,
-    provider: Provider,
-    quota: RequestQuota,
-    report_step: Callable[[ProgressStep], Awaitable[None]],
-) -> LessonResponse:
+StepReporter = Callable[[ProgressStep], Awaitable[None]]
+
+
+async def open_lesson_stream(
+    request: LessonRequest, provider: Provider, quota: RequestQuota, report_step: StepReporter
+) -> AsyncGenerator[ContentEvent]:
+    """Returns the events once the provider has answered. They hold no reference to the source."""
     await quota.count_client_request()
     await report_step("reading")
     material = await read_source(request.source)
 
-    async with quota.count_provider_call():
-        await report_step("structuring")
-        output = await provider.generate_lesson(request, material, partial(report_step, "writing"))
-
-    lesson = require_lesson(output, material)
-    validate_panel_order(lesson)
     page_count = len(material.pages) if material.kind in {"pdf", "pptx"} else 0
-    return LessonResponse(
-        title=lesson.title,
-        language_tag=lesson.language_tag,
-        summary=lesson.summary,
-        sections=[complete_section(section, page_count) for section in lesson.sections],
-        panels=[Panel(**dict(panel), shot="two_shot", figure=None) for panel in lesson.panels],
-        omitted_topics=[],
-        source_errors=[],
-    )
+    parser = LessonParser(request.characters, frozenset(range(1, page_count + 1)))
+    if request.partial_lesson:
+        parser.restore_parts(request.partial_lesson)
+
+    await report_step("structuring")
+    task = LessonTask(request, material)
+    deltas = await open_text_stream(task, provider, quota, LESSON_TIMEOUT_SECONDS)
+    return generate_events(deltas, parser, report_step)
 
 
-def require_lesson(output: LessonOutput, material: SourceMaterial) -> GeneratedLesson:
-    if not output.is_source_readable:
-        message = f"isSourceReadable=false with character_count={material.character_count}"
-        if material.character_count < MIN_READABLE_CHARACTERS:
-            raise EmptySourceError(message)
-        raise BadOutputError(message)
-    if output.lesson is None:
-        raise BadOutputError("lesson is null although isSourceReadable=true")
-    return output.lesson
+async def generate_events(
+    deltas: AsyncGenerator[str], parser: LessonParser, report_step: StepReporter
+) -> AsyncGenerator[ContentEvent]:
+    is_writing = False
+    async with aclosing(deltas):
+        async for delta in deltas:
+            if not is_writing:
+                is_writing = True
+                await report_step("writing")
+            async for event in parser.parse_delta(delta):
+                yield event
+    yield CompleteEvent(type="complete", lesson=parser.build_lesson())
 
 
-def validate_panel_order(lesson: GeneratedLesson) -> None:
-    section_count = len(lesson.sections)
-    section_indexes = [panel.section_index for panel in lesson.panels]
-    if section_indexes != sorted(section_indexes):
-        raise BadOutputError(f"section_indexes={section_indexes} are not in ascending order")
-    if set(section_indexes) != set(range(section_count)):
-        raise BadOutputError(
-            f"section_indexes={section_indexes} do not match section_count={section_count}"
-        )
-
-
-def complete_section(section: GeneratedSection, page_count: int) -> Section:
-    return Section(
-        heading=section.heading,
-        key_terms=[],
-        question=None,
-        body_text=section.body_text,
-        narration=section.narration or section.body_text,
-        source_pages=sorted({page for page in section.source_pages if 1 <= page <= page_count}),
-    )
+async def collect_lesson(events: AsyncGenerator[ContentEvent]) -> LessonResponse:
+    [lesson] = [event.lesson async for event in events if isinstance(event, CompleteEvent)]
+    return lesson

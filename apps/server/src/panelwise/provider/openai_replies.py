@@ -2,33 +2,37 @@
 
 import binascii
 from base64 import b64decode
+from collections.abc import AsyncGenerator
 
 from openai import AsyncStream
 from openai.types import ImagesResponse
-from openai.types.responses import Response, ResponseStreamEvent
+from openai.types.responses import Response
 
 from panelwise.errors import BadOutputError, SafetyError, UnavailableError
-from panelwise.provider.openai_errors import convert_error_code
-from panelwise.provider.protocol import WritingCallback
+from panelwise.provider.openai_errors import convert_error_code, translate_openai_errors
 from panelwise.request_log import add_request_log_fields
 
 
-async def read_final_response(
-    stream: AsyncStream[ResponseStreamEvent], on_writing_started: WritingCallback | None
-) -> Response:
-    async for event in stream:
-        match event.type:
-            case "response.output_text.delta" if on_writing_started:
-                await on_writing_started()
-                on_writing_started = None
-            case "response.completed" | "response.incomplete" | "response.failed":
-                return event.response
-            case "error":
-                raise convert_error_code(event.code)
+async def read_text_deltas(stream: AsyncStream[object]) -> AsyncGenerator[str]:
+    """`stream` yields the JSON value of each `ResponseStreamEvent`."""
+    with translate_openai_errors():
+        async with stream:
+            async for event in stream:
+                match event:
+                    case {"type": "response.output_text.delta", "delta": str(delta)}:
+                        yield delta
+                    case {
+                        "type": "response.completed" | "response.incomplete" | "response.failed",
+                        "response": dict(response),
+                    }:
+                        validate_final_response(Response.model_construct(**response))
+                        return
+                    case {"type": "error", "code": str() | None as code}:
+                        raise convert_error_code(code)
     raise UnavailableError("the provider's stream ended without a final event")
 
 
-def extract_output_text(response: Response) -> str:
+def validate_final_response(response: Response) -> None:
     if usage := response.usage:
         add_request_log_fields(input_tokens=usage.input_tokens, output_tokens=usage.output_tokens)
 
@@ -40,7 +44,6 @@ def extract_output_text(response: Response) -> str:
         reason = response.incomplete_details.reason if response.incomplete_details else None
         error_type = SafetyError if reason == "content_filter" else BadOutputError
         raise error_type(f"the reply is incomplete with reason={reason}")
-    return response.output_text
 
 
 def has_refusal(response: Response) -> bool:

@@ -1,27 +1,36 @@
-from collections.abc import Awaitable, Callable
+from collections.abc import AsyncGenerator
 from typing import Protocol
 
-from panelwise.flashcards.schemas import FlashcardsRequest, FlashcardsResponse
-from panelwise.images.schemas import ImageRequest
-from panelwise.lessons.schemas import LessonOutput, LessonRequest
-from panelwise.sources.material import SourceMaterial
+from pydantic import BaseModel
 
-WritingCallback = Callable[[], Awaitable[None]]
+from panelwise.images.schemas import ImageRequest
+from panelwise.prompting import Prompt
+from panelwise.schemas import GenerationRequest
+
+
+class TextTask(Protocol):
+    """One request for JSON text. Each feature defines its own, beside its templates."""
+
+    @property
+    def request(self) -> GenerationRequest: ...
+
+    def build_prompt(self) -> Prompt: ...
+
+    def get_output_type(self) -> type[BaseModel]:
+        """Returns the model whose JSON schema constrains the reply."""
 
 
 class Provider(Protocol):
     """The AI service. A method fails by raising a `PanelwiseError` and may be cancelled.
 
-    The caller applies the deadline and checks the output against the request.
+    The caller applies the timeouts, and parses and validates the text.
     """
 
-    async def generate_lesson(
-        self, request: LessonRequest, material: SourceMaterial, on_writing_started: WritingCallback
-    ) -> LessonOutput:
-        """Awaits `on_writing_started` once, when the first text arrives."""
+    async def open_text_stream(self, task: TextTask) -> AsyncGenerator[str]:
+        """Returns the reply's deltas once the service has accepted the request.
+
+        They hold no reference to `task`, and raise if the reply is refused or cut off.
+        """
 
     async def generate_image(self, request: ImageRequest) -> bytes:
-        """Returns a square image encoded as `request.image_format`."""
-
-    async def generate_flashcards(self, request: FlashcardsRequest) -> FlashcardsResponse:
-        """Returns `request.card_count` cards."""
+        """Returns an image in the size of `request.shot`, encoded as `request.image_format`."""
