@@ -1,6 +1,6 @@
 import { getLessonKey } from '@/data/lessons/lesson-paths';
-import { findMatchingDocuments } from '@/data/search/search-document';
-import { TRANSCRIPT_BATCH_SIZE } from '@/data/search/search-index';
+import { searchDocuments } from '@/data/search/search-document';
+import { CONTENT_BATCH_SIZE } from '@/data/search/search-index';
 import { parseQuery } from '@/data/search/search-query';
 import { flushPromises, generateLesson, launchApp, relaunchApp, type TestApp } from '@tests/support/test-app';
 
@@ -12,9 +12,15 @@ async function launchWithStoredLesson() {
   return { app: await relaunchApp(previousApp), lessonId };
 }
 
+async function launchWithTwoBatches() {
+  const previousApp = await launchApp();
+  for (let index = 0; index <= CONTENT_BATCH_SIZE; index += 1) await generateLesson(previousApp);
+  return relaunchApp(previousApp);
+}
+
 function findLessonIds(app: TestApp, queryText: string) {
   const { documents } = app.data.search.index$.peek();
-  return findMatchingDocuments(documents, parseQuery(queryText)).map((document) => document.lessonId);
+  return searchDocuments(documents, parseQuery(queryText)).map(({ document }) => document.lessonId);
 }
 
 function editFirstSection(app: TestApp, lessonId: string, bodyText: string) {
@@ -38,15 +44,27 @@ describe('loading the search index', () => {
     expect(app.data.lessons.contents$.peek()).toEqual({});
   });
 
+  it('finds the newest lessons while a later batch is still being read', async () => {
+    const app = await launchWithTwoBatches();
+    const { readValues } = app.disk.keyValueStore;
+    jest
+      .spyOn(app.disk.keyValueStore, 'readValues')
+      .mockImplementationOnce(readValues)
+      .mockReturnValueOnce(new Promise(() => {}));
+
+    void app.data.search.loadIndex();
+    await flushPromises();
+
+    expect(findLessonIds(app, TRANSCRIPT_TERM)).toEqual(app.data.lessons.lessonIds$.peek().slice(0, -1));
+  });
+
   it('reads transcripts in batches', async () => {
-    const previousApp = await launchApp();
-    for (let index = 0; index <= TRANSCRIPT_BATCH_SIZE; index += 1) await generateLesson(previousApp);
-    const app = await relaunchApp(previousApp);
+    const app = await launchWithTwoBatches();
     const readValues = jest.spyOn(app.disk.keyValueStore, 'readValues');
 
     await app.data.search.loadIndex();
 
-    expect(readValues.mock.calls.map(([keys]) => keys.length)).toEqual([TRANSCRIPT_BATCH_SIZE, 1]);
+    expect(readValues.mock.calls.map(([keys]) => keys.length)).toEqual([CONTENT_BATCH_SIZE, 1]);
   });
 
   it('reads nothing on a second load', async () => {

@@ -50,7 +50,7 @@ describe('search results', () => {
 
     await fireEvent.press(await screen.findByText('célula'));
 
-    expect(router.getSearchParams()).toEqual({ lessonId, mode: 'transcript', sectionId });
+    expect(router.getSearchParams()).toEqual({ lessonId, mode: 'transcript', sectionId, query: 'celula' });
   });
 
   it('opens a title match in the default mode', async () => {
@@ -77,7 +77,7 @@ describe('search results', () => {
 
     await searchLessons('celula');
 
-    expect(screen.getByRole('progressbar', { name: 'Searching transcripts' })).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar', { name: 'Searching lessons' })).toBeOnTheScreen();
     expect(screen.queryByText(/No lessons match/)).toBeNull();
   });
 

@@ -6,7 +6,7 @@ import { ROW_HEIGHT } from '@/components/library/row-frame';
 import { Spinner } from '@/components/ui/progress-ring';
 import { Text } from '@/components/ui/text';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
-import type { SearchDocument } from '@/data/search/search-document';
+import type { SearchResult } from '@/data/search/search-document';
 import type { SearchQuery } from '@/data/search/search-query';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useBottomInsets } from '@/hooks/use-bottom-insets';
@@ -17,32 +17,31 @@ import { SearchResultRow } from './search-result-row';
 interface ResultListProps {
   /** Scrolls with the results. */
   banner: ReactNode;
-  matches: SearchDocument[];
+  results: SearchResult[];
   query: SearchQuery;
-  /** More matches can follow. */
+  /** More results can follow. */
   isLoading: boolean;
   onShowActions: (lessonId: string) => void;
 }
 
-export function ResultList({ banner, matches, query, isLoading, onShowActions }: ResultListProps) {
+export function ResultList({ banner, results, query, isLoading, onShowActions }: ResultListProps) {
   const { pageInset } = useBottomInsets();
   const listRef = useRef<LegendListRef>(null);
-  const countLabel = formatCount(matches.length, 'lesson');
+  const countLabel = formatCount(results.length, 'lesson');
+  const termsKey = query.terms.join(' ');
   useAnnouncement(isLoading ? null : countLabel);
 
   useEffect(() => {
     void listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query.phrase]);
+  }, [termsKey]);
 
   return (
     <LegendList
       ref={listRef}
-      data={matches}
+      data={results}
       extraData={query}
-      keyExtractor={(document) => document.lessonId}
-      renderItem={({ item }) => (
-        <SearchResultRow document={item} query={query} onShowActions={onShowActions} />
-      )}
+      keyExtractor={({ document }) => document.lessonId}
+      renderItem={({ item }) => <SearchResultRow result={item} query={query} onShowActions={onShowActions} />}
       recycleItems
       estimatedItemSize={ROW_HEIGHT}
       keyboardShouldPersistTaps="handled"

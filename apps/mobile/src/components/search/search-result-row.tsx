@@ -7,12 +7,26 @@ import { RowFrame } from '@/components/library/row-frame';
 import { ThemeLine, TitleLine } from '@/components/library/row-lines';
 import { Text, TextSpan } from '@/components/ui/text';
 import { findMatchingLine } from '@/data/search/matching-line';
-import { isTitleMatch, type SearchDocument } from '@/data/search/search-document';
+import type { SearchedText, SearchResult } from '@/data/search/search-document';
 import type { SearchQuery } from '@/data/search/search-query';
 import { splitByMatches, type TextSegment } from '@/data/search/text-segments';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useLessonRecord } from '@/hooks/use-lesson';
+import { LanguageTagContext } from '@/hooks/use-lesson-direction';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
+
+import { getMatchHref } from './match-href';
+
+/** These texts are not statements of the lesson, or not whole ones, so the row says what they are. */
+const KIND_LABELS: Partial<Record<SearchedText['kind'], string>> = {
+  keyTerm: 'Key term',
+  definition: 'Definition',
+  figure: 'Figure',
+  question: 'Question',
+  choice: 'Answer choice',
+  omittedTopic: 'Not covered',
+  sourceError: 'Check your notes',
+};
 
 /** Returns spans rather than a component, because Text reads its direction from its children. */
 function renderSegments(segments: TextSegment[]) {
@@ -29,23 +43,21 @@ function renderSegments(segments: TextSegment[]) {
 }
 
 interface SearchResultRowProps {
-  document: SearchDocument;
+  result: SearchResult;
   query: SearchQuery;
   onShowActions: (lessonId: string) => void;
 }
 
-export function SearchResultRow({ document, query, onShowActions }: SearchResultRowProps) {
-  const { lessonId, sections = [] } = document;
+export function SearchResultRow({ result, query, onShowActions }: SearchResultRowProps) {
+  const { lessonId, content } = result.document;
   const { pushRoute } = useAppNavigation();
   const { isLargeText } = usePageMetrics();
   const record = useLessonRecord(lessonId);
   if (!record) return null;
 
-  const line = findMatchingLine(sections, query);
-  const href =
-    line && !isTitleMatch(document, query)
-      ? `/lesson/${lessonId}?mode=transcript&sectionId=${line.sectionId}`
-      : getLessonHref(record);
+  const line = content && !result.isTitleMatch ? findMatchingLine(content.texts, query) : null;
+  const kindLabel = line && KIND_LABELS[line.source.kind];
+  const href = line ? getMatchHref(lessonId, line.source, query) : getLessonHref(record);
 
   function openLesson(): void {
     Keyboard.dismiss();
@@ -67,9 +79,12 @@ export function SearchResultRow({ document, query, onShowActions }: SearchResult
       <TitleLine>{renderSegments(splitByMatches(record.title, query))}</TitleLine>
       <ThemeLine themeId={record.themeId} createdAt={record.createdAt} />
       {line ? (
-        <Text variant="footnote" color="textSecondary" numberOfLines={isLargeText ? 4 : 2}>
-          {renderSegments(line.segments)}
-        </Text>
+        <LanguageTagContext value={content?.languageTag ?? ''}>
+          <Text variant="footnote" color="textSecondary" numberOfLines={isLargeText ? 4 : 2}>
+            {kindLabel && `${kindLabel} · `}
+            {renderSegments(line.segments)}
+          </Text>
+        </LanguageTagContext>
       ) : (
         <LessonStatus record={record} />
       )}

@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/button';
 import { MessageBlock } from '@/components/ui/message-block';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
-import { findMatchingDocuments } from '@/data/search/search-document';
+import { searchDocuments } from '@/data/search/search-document';
 import { parseQuery } from '@/data/search/search-query';
 import { useAppData } from '@/hooks/use-app-data';
 
@@ -24,7 +24,7 @@ export function SearchResults({ queryText }: { queryText: string }) {
   const loadStatus = useValue(search.loadStatus$);
   const [selectedLessonId, setSelectedLessonId] = useState<string | null>(null);
   const query = parseQuery(queryText);
-  const matches = findMatchingDocuments(documents, query);
+  const results = searchDocuments(documents, query);
   const hasQuery = queryText !== '';
 
   useEffect(() => {
@@ -44,10 +44,10 @@ export function SearchResults({ queryText }: { queryText: string }) {
 
   return (
     <>
-      {matches.length > 0 ? (
+      {results.length > 0 ? (
         <ResultList
           banner={errorBanner}
-          matches={matches}
+          results={results}
           query={query}
           isLoading={loadStatus === 'loading'}
           onShowActions={setSelectedLessonId}
@@ -59,11 +59,11 @@ export function SearchResults({ queryText }: { queryText: string }) {
             <MessageBlock
               icon={Search}
               title="Find a lesson"
-              message="Type part of its title, or any word from its transcript."
+              message="Type part of its title, a key term, or any words from its story or figures."
               style={styles.introduction}
             />
           )}
-          {hasQuery && loadStatus === 'loading' && <SkeletonRows label="Searching transcripts" />}
+          {hasQuery && loadStatus === 'loading' && <SkeletonRows label="Searching lessons" />}
           {hasQuery && loadStatus === 'loaded' && <NoMatches queryText={queryText} />}
         </ScrollView>
       )}

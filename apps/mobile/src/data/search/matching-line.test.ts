@@ -1,22 +1,22 @@
 import { findMatchingLine } from './matching-line';
+import type { SearchedText } from './search-document';
 import { parseQuery } from './search-query';
 
-const SECTIONS = [
-  {
-    id: 'light',
-    heading: 'Catching sunbeams',
-    bodyText: 'Leaves are green. They absorb light. Water rises.',
-  },
-  {
-    id: 'sugar',
-    heading: 'Making food',
-    bodyText: 'The chloroplast traps red light, and that energy splits water.',
-  },
-  { id: 'japanese', heading: 'まとめ', bodyText: '植物は太陽の光と水と二酸化炭素を使って養分を作ります。' },
+function createText(kind: SearchedText['kind'], text: string): SearchedText {
+  return { id: text, kind, text, sectionId: 'section', panelIndex: null };
+}
+
+const TEXTS = [
+  createText('heading', 'Catching sunbeams'),
+  createText('bodyText', 'Leaves are green. They absorb light. Water rises, and then splits.'),
+  createText('bodyText', 'The chloroplast traps red light, and that energy splits water.'),
+  createText('bodyText', 'Phosphoric acid is weak. Its pH is low.'),
+  createText('bodyText', '植物は太陽の光と水と二酸化炭素を使って養分を作ります。'),
+  createText('keyTerm', 'chloroplast'),
 ];
 
 function findLineText(queryText: string) {
-  const line = findMatchingLine(SECTIONS, parseQuery(queryText));
+  const line = findMatchingLine(TEXTS, parseQuery(queryText));
   return line?.segments.map((segment) => segment.text).join('');
 }
 
@@ -29,8 +29,22 @@ describe('findMatchingLine', () => {
     expect(findLineText('sunbeams')).toBe('Catching sunbeams');
   });
 
-  it('prefers the section that contains the phrase', () => {
-    expect(findMatchingLine(SECTIONS, parseQuery('splits water'))?.sectionId).toBe('sugar');
+  it('prefers a whole word to an earlier part of a word', () => {
+    expect(findLineText('pH')).toBe('Its pH is low.');
+  });
+
+  it('prefers the text that contains the phrase', () => {
+    expect(findLineText('splits water')).toBe('…light, and that energy splits water.');
+  });
+
+  it('prefers a key term to a sentence that uses it', () => {
+    expect(findMatchingLine(TEXTS, parseQuery('chloroplast'))?.source.kind).toBe('keyTerm');
+  });
+
+  it('returns the index of the match in its text', () => {
+    expect(findMatchingLine(TEXTS, parseQuery('pH'))?.matchIndex).toBe(
+      'Phosphoric acid is weak. Its '.length,
+    );
   });
 
   it('truncates a long prefix at a space', () => {
@@ -41,7 +55,7 @@ describe('findMatchingLine', () => {
     expect(findLineText('養分')).toBe('…と二酸化炭素を使って養分を作ります。');
   });
 
-  it('returns null when no section contains a term', () => {
-    expect(findMatchingLine(SECTIONS, parseQuery('volcano'))).toBeNull();
+  it('returns null when no text contains a term', () => {
+    expect(findMatchingLine(TEXTS, parseQuery('volcano'))).toBeNull();
   });
 });

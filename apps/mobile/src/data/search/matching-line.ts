@@ -1,23 +1,34 @@
 import { splitSentences } from '@/lib/sentences';
 
 import { foldText } from './fold-text';
-import type { TranscriptSection } from './search-document';
+import { getTermQuality, hasPhrase } from './match-quality';
+import { SEARCHED_KINDS, type SearchedText } from './search-document';
 import type { SearchQuery } from './search-query';
 import { splitByMatches, splitClusters, type TextSegment } from './text-segments';
 
 /** Character counts before the first match that keep it within a row's two lines. */
 const MAX_PREFIX_LENGTH = 24;
 const MAX_UNSPACED_PREFIX_LENGTH = 10;
+/** Below 1, the smallest difference between two term scores. */
+const PHRASE_SCORE = 0.5;
 
 interface MatchingLine {
-  sectionId: string;
+  /** The text that the line is part of. */
+  source: SearchedText;
+  /** The index in `source.text` of the line's first match. */
+  matchIndex: number;
+  /** The line, shortened before its first match. */
   segments: TextSegment[];
 }
 
-/** The phrase outweighs all terms together, and a long term outweighs a short one. */
-function scoreText(text: string, { terms, phrase }: SearchQuery): number {
+/** A long term outweighs a short one, and the phrase decides between texts with equally good terms. */
+function scoreText(text: string, query: SearchQuery): number {
   const foldedText = foldText(text);
-  return [phrase, ...terms].reduce((score, term) => score + (foldedText.includes(term) ? term.length : 0), 0);
+  const termScore = query.terms.reduce(
+    (sum, term) => sum + term.length * getTermQuality(foldedText, term),
+    0,
+  );
+  return termScore + (hasPhrase(foldedText, query) ? PHRASE_SCORE : 0);
 }
 
 /** Returns the first item with the highest score, or `undefined` if no item contains a term. */
@@ -36,16 +47,19 @@ function truncatePrefix(prefix: string): string {
   return `…${suffix.slice(suffix.indexOf(' ') + 1)}`;
 }
 
-/** Returns the sentence or heading that matches `query` best, or `null` if the transcript has no term. */
-export function findMatchingLine(sections: TranscriptSection[], query: SearchQuery): MatchingLine | null {
-  const section = findBestMatch(sections, ({ heading, bodyText }) => `${heading}\n${bodyText}`, query);
-  if (!section) return null;
+/** Returns the sentence that matches `query` best, or `null` if no text has a term. */
+export function findMatchingLine(texts: SearchedText[], query: SearchQuery): MatchingLine | null {
+  const sortedTexts = SEARCHED_KINDS.flatMap((kind) => texts.filter((text) => text.kind === kind));
+  const source = findBestMatch(sortedTexts, ({ text }) => text, query);
+  if (!source) return null;
 
-  const lines = [...splitSentences(section.bodyText), section.heading];
   // A term can span two sentences in a script without spaces.
-  const line = findBestMatch(lines, (text) => text, query) ?? section.bodyText;
-  const segments = splitByMatches(line.trim(), query).map((segment, index) =>
-    index === 0 && !segment.isMatch ? { ...segment, text: truncatePrefix(segment.text) } : segment,
-  );
-  return { sectionId: section.id, segments };
+  const line = (findBestMatch(splitSentences(source.text), (text) => text, query) ?? source.text).trim();
+  const segments = splitByMatches(line, query);
+  const prefix = segments[0]?.isMatch === false ? segments[0].text : '';
+  return {
+    source,
+    matchIndex: source.text.indexOf(line) + prefix.length,
+    segments: prefix ? segments.with(0, { text: truncatePrefix(prefix), isMatch: false }) : segments,
+  };
 }

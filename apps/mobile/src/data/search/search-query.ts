@@ -1,18 +1,28 @@
 import { foldText } from './fold-text';
 
+/** A hyphen separates only words, so that "-273" and "x-1" stay whole. */
+const TERM_SEPARATOR_PATTERN = /\s+|(?<=\p{Letter})-(?=\p{Letter})/u;
 /** The punctuation around a word in a typed question or a pasted quotation. */
-const OUTER_PUNCTUATION_PATTERN = /^["'«¿¡(]+|["'».,;:?!)؟。、]+$/g;
+const OUTER_PUNCTUATION_PATTERN = /^(?:["'«¿¡(]|\.{3})+|["'».,;:?!)؟。、]+$/g;
+const PATTERN_SYNTAX_PATTERN = /[\\^$.*+?()[\]{}|]/g;
+const PHRASE_SEPARATOR_SOURCE = '[ \\p{Punctuation}]+';
 
-/** Folded text. A lesson matches if it contains every term; one that contains the phrase ranks higher. */
+/** Folded text. A lesson matches if it contains every term. */
 export interface SearchQuery {
   terms: string[];
-  phrase: string;
+  /** Matches the terms in order, with only spaces and punctuation between them. `null` below two terms. */
+  phrasePattern: RegExp | null;
+}
+
+function createPhrasePattern(terms: string[]): RegExp {
+  const escapedTerms = terms.map((term) => term.replace(PATTERN_SYNTAX_PATTERN, '\\$&'));
+  return new RegExp(escapedTerms.join(PHRASE_SEPARATOR_SOURCE), 'gu');
 }
 
 export function parseQuery(queryText: string): SearchQuery {
   const terms = foldText(queryText)
-    .split(/\s+/)
+    .split(TERM_SEPARATOR_PATTERN)
     .map((word) => word.replace(OUTER_PUNCTUATION_PATTERN, ''))
     .filter((term) => term !== '');
-  return { terms, phrase: terms.join(' ') };
+  return { terms, phrasePattern: terms.length > 1 ? createPhrasePattern(terms) : null };
 }

@@ -32,6 +32,12 @@ describe('splitByMatches', () => {
     ['the Arabic hamza and tatweel', 'الاكسجين', 'غاز [الأكســجين] هنا'],
     ['emoji before the match', 'sun', '🌱☀️ The [sun] shines'],
     ['regular expression syntax', 'c++', 'Learn [C++] today'],
+    ['a hyphen in the query', 'calvin-cycle', 'The [Calvin cycle] runs'],
+    ['a hyphen in the text', 'x ray', 'An [X-ray] image'],
+    ['a minus sign', '-273', 'Not 273 but [−273] degrees'],
+    ['punctuation inside a quoted line', '“light, and water”', 'Air and [light, and water]'],
+    ['a whole word beside a part of one', 'ion', 'An [ion] in solution'],
+    ['a repeated Japanese word', '光', '[光]、そして[光]合成'],
     ['quotation marks around the query', '“black holes”', 'How [Black Holes] Form'],
   ])('handles %s', (_description, queryText, expected) => {
     const text = expected.replace(/[[\]]/g, '');

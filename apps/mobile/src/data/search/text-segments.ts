@@ -1,4 +1,5 @@
 import { foldText } from './fold-text';
+import { findMatchRanges } from './match-quality';
 import type { SearchQuery } from './search-query';
 
 /** A character with all that composes with it: marks, Hangul jamo and half-width voicing marks. */
@@ -9,16 +10,11 @@ export interface TextSegment {
   isMatch: boolean;
 }
 
-/** Returns, for each index of `foldedText`, whether it is inside the phrase or, without that, a term. */
-function createMatchMask(foldedText: string, { terms, phrase }: SearchQuery): boolean[] {
+/** Returns, for each index of `foldedText`, whether it is inside a match. */
+function createMatchMask(foldedText: string, query: SearchQuery): boolean[] {
   const mask = Array<boolean>(foldedText.length).fill(false);
-  const substrings = terms.length > 1 && foldedText.includes(phrase) ? [phrase] : terms;
-  for (const substring of substrings) {
-    let index = foldedText.indexOf(substring);
-    while (index !== -1) {
-      mask.fill(true, index, index + substring.length);
-      index = foldedText.indexOf(substring, index + substring.length);
-    }
+  for (const { startIndex, endIndex } of findMatchRanges(foldedText, query)) {
+    mask.fill(true, startIndex, endIndex);
   }
   return mask;
 }

@@ -1,0 +1,58 @@
+import type { SearchQuery } from './search-query';
+
+/** Scripts without spaces are excluded: any of their characters can start or end a word. */
+const WORD_CHARACTER_PATTERN =
+  /(?![\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Thai}])[\p{Letter}\p{Mark}\p{Number}]/u;
+
+const MATCH_QUALITIES = { none: 0, insideWord: 1, wordStart: 2, wholeWord: 3 };
+
+export interface MatchRange {
+  startIndex: number;
+  endIndex: number;
+}
+
+function getRangeQuality(foldedText: string, { startIndex, endIndex }: MatchRange): number {
+  if (WORD_CHARACTER_PATTERN.test(foldedText.charAt(startIndex - 1))) return MATCH_QUALITIES.insideWord;
+  if (WORD_CHARACTER_PATTERN.test(foldedText.charAt(endIndex))) return MATCH_QUALITIES.wordStart;
+  return MATCH_QUALITIES.wholeWord;
+}
+
+function* findTermRanges(foldedText: string, term: string): Generator<MatchRange> {
+  let startIndex = foldedText.indexOf(term);
+  while (startIndex !== -1) {
+    const endIndex = startIndex + term.length;
+    yield { startIndex, endIndex };
+    startIndex = foldedText.indexOf(term, endIndex);
+  }
+}
+
+/** Returns 0 without `term`, and more for a whole word than for the start or the inside of one. */
+export function getTermQuality(foldedText: string, term: string): number {
+  let quality = MATCH_QUALITIES.none;
+  for (const range of findTermRanges(foldedText, term)) {
+    quality = Math.max(quality, getRangeQuality(foldedText, range));
+    if (quality === MATCH_QUALITIES.wholeWord) break;
+  }
+  return quality;
+}
+
+export function hasPhrase(foldedText: string, { phrasePattern }: SearchQuery): boolean {
+  return phrasePattern !== null && foldedText.search(phrasePattern) !== -1;
+}
+
+/** Returns the occurrences of the phrase or, without one, the best occurrences of each term. */
+export function findMatchRanges(foldedText: string, { terms, phrasePattern }: SearchQuery): MatchRange[] {
+  const phraseMatches = phrasePattern ? [...foldedText.matchAll(phrasePattern)] : [];
+  if (phraseMatches.length > 0) {
+    return phraseMatches.map((match) => ({
+      startIndex: match.index,
+      endIndex: match.index + match[0].length,
+    }));
+  }
+  return terms.flatMap((term) => {
+    const bestQuality = getTermQuality(foldedText, term);
+    return [...findTermRanges(foldedText, term)].filter(
+      (range) => getRangeQuality(foldedText, range) === bestQuality,
+    );
+  });
+}
