@@ -1,8 +1,9 @@
 import { splitSentences } from '@/lib/sentences';
 
 import { expect, test } from './support/fixtures';
+import { seedDrawnLesson } from './support/seed-drawn-lesson';
 import { seedLesson } from './support/seed-lessons';
-import { swipeFinger } from './support/touch';
+import { moveFingers, swipeFinger } from './support/touch';
 
 test(
   'acceptance check 7: narration speaks each slide and advances when speech ends',
@@ -20,7 +21,7 @@ test(
     for (const { order, narration } of content.panels) {
       for (const sentence of splitSentences(narration)) {
         await expect.poll(async () => (await device.getUtterances()).at(-1)?.text).toBe(sentence.trim());
-        await expect(slideshow.getByText(`Slide ${order + 1} of 12`)).toBeVisible();
+        await expect(slideshow.getByTestId('slide-position')).toHaveText(`${order + 1} of 12`);
         await device.finishUtterance();
       }
     }
@@ -36,6 +37,46 @@ test('a swipe to the left shows the next slide', async ({ page, device }) => {
 
   await swipeFinger(page, { x: 350, y: 350 }, { x: 40, y: 350 });
 
-  await expect(page.getByText('Slide 2 of 12')).toBeVisible();
+  await expect(page.getByTestId('slide-position')).toHaveText('2 of 12');
   await expect(page.getByText('Three ingredients')).toBeInViewport({ ratio: 1 });
+});
+
+test('a swipe during an automatic advance moves one slide', async ({ page, device }) => {
+  await device.setOptions({ utteranceDurationMs: null });
+  const { id } = await seedLesson(device, { record: { isSlideshowNarrated: true } });
+  await page.goto(`/lesson/${id}/slideshow`);
+  await page.getByRole('button', { name: 'Play', exact: true }).tap();
+  await device.finishUtterance();
+
+  const swipe = moveFingers(
+    page,
+    [
+      [
+        { x: 350, y: 350 },
+        { x: 40, y: 350 },
+      ],
+    ],
+    2_000,
+  );
+  await expect(page.getByText('Three ingredients')).toBeInViewport();
+  await device.finishUtterance();
+  await swipe;
+
+  await expect(page.getByText('Three ingredients')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('slide-position')).toHaveText('2 of 12');
+});
+
+test('a figure that is taller than its slide scrolls itself to the end', async ({ page, device }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const { id, content } = await seedDrawnLesson(device, 'supply-and-demand');
+  const { order, figure } = content.panels.find((panel) => panel.figure)!;
+  await page.goto(`/lesson/${id}/slideshow`);
+
+  for (let index = 0; index <= order; index += 1)
+    await page.getByRole('button', { name: 'Next slide' }).tap();
+
+  const comment = page.getByText(figure!.guideComment);
+  await expect(page.getByText(figure!.title)).toBeInViewport({ ratio: 1 });
+  await expect(comment).not.toBeInViewport();
+  await expect(comment).toBeInViewport({ ratio: 1, timeout: 15_000 });
 });

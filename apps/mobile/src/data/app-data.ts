@@ -28,7 +28,7 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
   const draft = createDraftStore(context, generator, services.documentPicker);
   const flashcards = createFlashcardStore(context, services.sharing);
   const settings = createSettingsStore(storage);
-  const speech = createSpeechController(services.speechEngine, system, settings.settings$);
+  const speech = createSpeechController(context, services.speechEngine, settings.settings$);
 
   // Every Try again after a failed read loads the library, so the settings are retried with it.
   repository.loadStatus$.onChange(() => void settings.loadSettings());

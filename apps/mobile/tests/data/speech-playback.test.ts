@@ -1,3 +1,4 @@
+import { createSegment } from '@/data/speech/playlist';
 import { START_TIMEOUT_MS } from '@/data/speech/utterance-runner';
 import { finishUtterances, startPlayer } from '@tests/support/speech-player';
 import { flushPromises, launchApp, type TestApp } from '@tests/support/test-app';
@@ -50,7 +51,7 @@ describe('narration', () => {
 
   it('speaks a 4,500-character segment whole, in utterances that Android accepts', async () => {
     const text = 'leaf '.repeat(900);
-    await startPlayer(app, { texts: [text] });
+    await startPlayer(app, { segments: [createSegment(text)] });
 
     await finishUtterances(app, 20);
 
@@ -62,10 +63,51 @@ describe('narration', () => {
   it('pauses one player when another starts', async () => {
     const firstPlayer = await startPlayer(app);
 
-    await startPlayer(app, { texts: ['Preview.'] });
+    await startPlayer(app, { segments: [createSegment('Preview.')] });
 
     expect(firstPlayer.state$.isPlaying.peek()).toBe(false);
     expect(engine.listQueuedTexts()).toEqual(['Preview.']);
+  });
+});
+
+describe('a growing playlist', () => {
+  const first = createSegment('One.');
+  const second = createSegment('Two.');
+
+  it('waits after the last segment, and continues with the next one', async () => {
+    const player = await startPlayer(app, { segments: [first], isGrowing: true });
+    await finishUtterances(app, 1);
+
+    player.setPlaylist({ segments: [first, second], isGrowing: true });
+    await flushPromises();
+
+    expect(engine.listQueuedTexts()).toEqual(['Two.']);
+  });
+
+  it('does not restart the sentence when a segment is added', async () => {
+    const player = await startPlayer(app, { segments: [first], isGrowing: true });
+
+    player.setPlaylist({ segments: [first, second], isGrowing: true });
+    await flushPromises();
+
+    expect(engine.speakUtterance).toHaveBeenCalledTimes(1);
+  });
+
+  it('stops waiting when the playlist stops growing', async () => {
+    const player = await startPlayer(app, { segments: [first], isGrowing: true });
+    await finishUtterances(app, 1);
+
+    player.setPlaylist({ segments: [first], isGrowing: false });
+
+    expect(player.state$.peek()).toMatchObject({ segmentIndex: 1, isPlaying: false });
+  });
+
+  it('stops speaking a segment that is removed', async () => {
+    const player = await startPlayer(app, { segments: [first, second], initialSegmentIndex: 1 });
+
+    player.setPlaylist({ segments: [first] });
+
+    expect(engine.queue).toEqual([]);
   });
 });
 

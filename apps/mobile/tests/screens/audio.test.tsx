@@ -5,7 +5,8 @@ import { router } from 'expo-router';
 import { pressButton } from '@tests/support/press-button';
 import { renderApp } from '@tests/support/render-app';
 import { finishUtterances } from '@tests/support/speech-player';
-import { generateLesson, launchApp, type TestApp } from '@tests/support/test-app';
+import { launchWithChangedLesson, truncateContent } from '@tests/support/stored-lesson';
+import { generateLesson, launchApp, relaunchApp, type TestApp } from '@tests/support/test-app';
 
 jest.mock('expo-keep-awake');
 
@@ -106,7 +107,28 @@ describe('playback', () => {
   });
 });
 
+describe('an interrupted lesson', () => {
+  it('offers Resume instead of an ending after its last written section', async () => {
+    ({ app, lessonId } = await launchWithChangedLesson(truncateContent, { status: 'interrupted' }));
+    await listenFromSection(0);
+
+    await act(() => finishUtterances(app, 10));
+
+    expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
+    expect(screen.queryByText(/whole lesson|Finished/)).toBeNull();
+  });
+});
+
 describe('leaving', () => {
+  it('resumes at its section after a restart', async () => {
+    await listenFromSection(2);
+    await screen.unmount();
+
+    await renderApp(await relaunchApp(app), `/lesson/${lessonId}/audio`);
+
+    expect(screen.getByText('Chapter 3 of 4')).toBeOnTheScreen();
+  });
+
   it('resumes at the same sentence after the background', async () => {
     await listenFromSection(1);
     await act(() => app.services.systemMonitor.setForeground(false));

@@ -1,10 +1,11 @@
+import { createSegment } from '@/data/speech/playlist';
 import type { SpeechPlayerOptions } from '@/data/speech/speech-controller';
 
 import { flushPromises, type TestApp } from './test-app';
 
 export async function startPlayer(app: TestApp, options: Partial<SpeechPlayerOptions> = {}) {
   const player = app.data.speech.createSpeechPlayer({
-    texts: ['One. Two. Three.', 'Four. Five.', 'Six.'],
+    segments: ['One. Two. Three.', 'Four. Five.', 'Six.'].map((text) => createSegment(text)),
     languageTag: 'en',
     ...options,
   });

@@ -17,6 +17,7 @@ import { SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { describeRemainingTime } from '@/data/speech/speech-duration';
+import { useThemeColors } from '@/hooks/use-colors';
 import type { PlayerHandle } from '@/hooks/use-player';
 import { useSettings } from '@/hooks/use-settings';
 
@@ -40,17 +41,28 @@ function MissingVoiceBanner({ languageName }: MissingVoice) {
   );
 }
 
-function PlaybackStatus({ player, hasVoice }: { player: PlayerHandle; hasVoice: boolean }) {
+interface PlaybackStatusProps {
+  player: PlayerHandle;
+  hasVoice: boolean;
+  isContentComplete: boolean;
+}
+
+/** An unfinished lesson has no total, end or remaining time. */
+function PlaybackStatus({ player, hasVoice, isContentComplete }: PlaybackStatusProps) {
   const { speechRate } = useSettings();
   const { segments, segmentIndex, sentenceIndex, hasEnded } = player;
-  const remainingSentences = segments.slice(segmentIndex).flat().slice(sentenceIndex);
+  const remainingSentences = segments
+    .slice(segmentIndex)
+    .flatMap(({ sentences }) => sentences)
+    .slice(sentenceIndex);
+  const total = isContentComplete ? ` of ${segments.length}` : '';
 
   return (
     <View style={styles.status}>
       <Text {...STATUS_TEXT_PROPS}>
-        {hasEnded ? 'Finished' : `Chapter ${segmentIndex + 1} of ${segments.length}`}
+        {isContentComplete && hasEnded ? 'Finished' : `Chapter ${segmentIndex + 1}${total}`}
       </Text>
-      {hasVoice && !hasEnded && (
+      {isContentComplete && hasVoice && !hasEnded && (
         <Text {...STATUS_TEXT_PROPS}>{describeRemainingTime(remainingSentences, speechRate)}</Text>
       )}
     </View>
@@ -61,10 +73,12 @@ interface AudioControlsProps {
   player: PlayerHandle;
   theme: Theme;
   missingVoice: MissingVoice | null;
+  isContentComplete: boolean;
 }
 
-export function AudioControls({ player, theme, missingVoice }: AudioControlsProps) {
+export function AudioControls({ player, theme, missingVoice, isContentComplete }: AudioControlsProps) {
   const { segments, segmentIndex, sentenceIndex, seekToSegment } = player;
+  const { themeText } = useThemeColors(theme);
   const hasVoice = missingVoice === null;
 
   return (
@@ -75,8 +89,8 @@ export function AudioControls({ player, theme, missingVoice }: AudioControlsProp
         ) : (
           <PlaybackErrorBanner errorCode={player.errorCode} style={styles.banner} />
         )}
-        <PlaybackProgress label="Audio progress" player={player} theme={theme} />
-        <PlaybackStatus player={player} hasVoice={hasVoice} />
+        <PlaybackProgress label="Audio progress" player={player} color={themeText} />
+        <PlaybackStatus player={player} hasVoice={hasVoice} isContentComplete={isContentComplete} />
         <View style={styles.transport}>
           <IconButton
             {...SKIP_BUTTON_PROPS}
@@ -90,7 +104,7 @@ export function AudioControls({ player, theme, missingVoice }: AudioControlsProp
             variant="primary"
             size={72}
             iconSize={28}
-            disabled={!hasVoice}
+            disabled={!hasVoice || (player.hasEnded && segments.length === 0)}
           />
           <IconButton
             {...SKIP_BUTTON_PROPS}

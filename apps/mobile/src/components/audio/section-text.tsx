@@ -1,15 +1,19 @@
-import { Fragment, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
+import { Fragment, useEffect, useRef, useState } from 'react';
+import { ScrollView, type ScrollViewInstance, StyleSheet } from 'react-native';
 
 import { Text, TextSpan } from '@/components/ui/text';
 import { Transition } from '@/components/ui/transition';
 import { SPACING } from '@/constants/layout';
-import { MAX_BAR_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { estimateSpeechDurationMs } from '@/data/speech/speech-duration';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useMotion } from '@/hooks/use-motion';
-import { usePageMetrics } from '@/hooks/use-page-metrics';
 import type { PlayerHandle } from '@/hooks/use-player';
+import { useSettings } from '@/hooks/use-settings';
+
+import { LineCounter, NarrationText, useNarrationLineHeight } from './narration-text';
+import { listScrollSteps } from './scroll-steps';
 
 interface SectionTextProps {
   heading: string;
@@ -20,19 +24,31 @@ interface SectionTextProps {
 
 /** The current section's narration. It follows the spoken sentence, and a tap on another seeks to it. */
 export function SectionText({ heading, player, highlightColor }: SectionTextProps) {
-  const { sentences, sentenceIndex, seekToSentence } = player;
+  const { segment, sentenceIndex, isPlaying, seekToSentence } = player;
+  const sentences = segment?.sentences ?? [];
   const scrollView = useRef<ScrollViewInstance>(null);
   const { isReduced } = useMotion();
   const { size, onLayout } = useLayoutSize();
-  const lineHeight = TEXT_STYLES.body.lineHeight * usePageMetrics().fontScale;
+  const lineHeight = useNarrationLineHeight();
+  const [firstLineIndex, setFirstLineIndex] = useState(0);
+  const [endLineIndex, setEndLineIndex] = useState(0);
+  const durationMs = estimateSpeechDurationMs(sentences[sentenceIndex] ?? '', useSettings().speechRate);
+  const visibleLineCount = Math.max(1, Math.floor((size?.height ?? 0) / lineHeight));
   // Makes the last scroll offset a whole number of lines, so that the top line is never cut.
   const paddingBottom = lineHeight + ((size?.height ?? 0) % lineHeight);
-  useAnnouncement(player.isPlaying ? null : heading);
+  useAnnouncement(isPlaying ? null : heading);
 
-  function scrollPastSpokenText(event: LayoutChangeEvent): void {
-    const lastLineTop = event.nativeEvent.layout.height - lineHeight;
-    scrollView.current?.scrollTo({ y: Math.max(0, lastLineTop), animated: !isReduced });
-  }
+  useEffect(() => {
+    const lineCount = endLineIndex - firstLineIndex;
+    const steps = listScrollSteps({ firstLineIndex, lineCount, durationMs }, visibleLineCount);
+    const timers = (isPlaying ? steps : steps.slice(0, 1)).map(({ delayMs, topLineIndex }) =>
+      setTimeout(
+        () => scrollView.current?.scrollTo({ y: topLineIndex * lineHeight, animated: !isReduced }),
+        delayMs,
+      ),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [durationMs, endLineIndex, firstLineIndex, isPlaying, isReduced, lineHeight, visibleLineCount]);
 
   function renderSentence(sentence: string, index: number) {
     const words = sentence.trimEnd();
@@ -70,17 +86,14 @@ export function SectionText({ heading, player, highlightColor }: SectionTextProp
         tabIndex={0}
         alwaysBounceVertical={false}
         onLayout={onLayout}
-        contentContainerStyle={[styles.content, { paddingBottom }]}
+        contentContainerStyle={{ paddingBottom }}
       >
-        <View>
-          {/* A nested text span reports no layout, so an invisible copy of the spoken text is measured. */}
-          <View aria-hidden style={styles.measurement} onLayout={scrollPastSpokenText}>
-            <Text style={styles.text}>{sentences.slice(0, sentenceIndex).join('')}</Text>
-          </View>
-          <Text style={styles.text}>
-            {highlightColor ? sentences.map(renderSentence) : sentences.join('')}
-          </Text>
-        </View>
+        <LineCounter
+          text={sentences.slice(0, sentenceIndex).join('')}
+          onCount={(lineCount) => setFirstLineIndex(Math.max(0, lineCount - 1))}
+        />
+        <LineCounter text={sentences.slice(0, sentenceIndex + 1).join('')} onCount={setEndLineIndex} />
+        <NarrationText>{highlightColor ? sentences.map(renderSentence) : sentences.join('')}</NarrationText>
       </ScrollView>
     </Transition>
   );
@@ -89,7 +102,4 @@ export function SectionText({ heading, player, highlightColor }: SectionTextProp
 const styles = StyleSheet.create({
   section: { flex: 1, gap: 6 },
   heading: { flexShrink: 0, paddingHorizontal: SPACING.xxl },
-  content: { paddingHorizontal: SPACING.xxl },
-  text: { fontWeight: '500' },
-  measurement: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0, pointerEvents: 'none' },
 });

@@ -20,8 +20,8 @@ const TRACK_PADDING = 3;
 const THUMB_SIZE = 24;
 const THUMB_ON_OFFSET = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
-function getDescription(isOn: boolean, missingVoice: MissingVoice | null): string {
-  if (!missingVoice) return isOn ? 'Moves on when the voice finishes' : 'Reads each slide aloud';
+function getDescription(missingVoice: MissingVoice | null): string {
+  if (!missingVoice) return 'Reads each slide aloud';
   const { languageName } = missingVoice;
   return `Add a voice ${languageName ? `for ${languageName} ` : ''}in your phone’s settings`;
 }
@@ -62,7 +62,7 @@ export function NarrationSwitch({ languageTag, theme, value, onChange }: Narrati
           Narration
         </Text>
         <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {getDescription(value, missingVoice)}
+          {getDescription(missingVoice)}
         </Text>
       </View>
       <View

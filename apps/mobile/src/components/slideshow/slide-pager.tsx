@@ -47,23 +47,35 @@ export function SlidePager({ pageIndex, pageWidth, onPageChange, children }: Sli
   const lastIndex = Children.count(children) - 1;
   const pagePosition = useSharedValue(pageIndex);
   const dragOffset = useSharedValue(0);
+  /** The page that the learner saw when the finger went down. Autoplay can advance `pageIndex` after that. */
+  const touchedIndex = useSharedValue(pageIndex);
+  const isDragging = useSharedValue(false);
 
   useEffect(() => {
-    pagePosition.set(withSpring(pageIndex, PAGE_SPRING_CONFIG));
-  }, [pageIndex, pagePosition]);
+    if (!isDragging.get()) pagePosition.set(withSpring(pageIndex, PAGE_SPRING_CONFIG));
+  }, [isDragging, pageIndex, pagePosition]);
 
   const panGesture = usePanGesture({
     testID: 'slide-pan',
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onBegin: () => {
+      touchedIndex.set(Math.round(pagePosition.get()));
+    },
+    onActivate: () => {
+      isDragging.set(true);
+    },
     onUpdate: ({ translationX }) => {
-      const isOverscroll = pageIndex === (translationX > 0 ? 0 : lastIndex);
+      const isOverscroll = touchedIndex.get() === (translationX > 0 ? 0 : lastIndex);
       dragOffset.set(isOverscroll ? translationX * OVERSCROLL_RATIO : translationX);
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       const projectedPages = canceled
         ? 0
         : (translationX + velocityX * VELOCITY_LOOKAHEAD_SECONDS) / pageWidth;
-      const targetIndex = clampValue(pageIndex - Math.sign(Math.round(projectedPages)), 0, lastIndex);
+      const direction = -Math.sign(Math.round(projectedPages));
+      const targetIndex =
+        direction === 0 ? pageIndex : clampValue(touchedIndex.get() + direction, 0, lastIndex);
+      isDragging.set(false);
       dragOffset.set(withSpring(0, PAGE_SPRING_CONFIG));
       pagePosition.set(withSpring(targetIndex, PAGE_SPRING_CONFIG));
       if (targetIndex !== pageIndex) scheduleOnRN(onPageChange, targetIndex);
@@ -90,6 +102,6 @@ export function SlidePager({ pageIndex, pageWidth, onPageChange, children }: Sli
 }
 
 const styles = StyleSheet.create({
-  viewport: { flexGrow: 1, overflow: 'hidden' },
-  track: { flexGrow: 1, flexDirection: 'row' },
+  viewport: { flex: 1, overflow: 'hidden' },
+  track: { flex: 1, flexDirection: 'row' },
 });

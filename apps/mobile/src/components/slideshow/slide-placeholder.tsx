@@ -10,24 +10,23 @@ import type { Panel } from '@/data/lessons/lesson-schemas';
 import { useThemeColors } from '@/hooks/use-colors';
 import { useIsPanelRequested } from '@/hooks/use-generation-progress';
 
-export const CAPTION_OVERLAP = 28;
+import { CAPTION_OVERLAP, HEADER_FADE_HEIGHT } from './captioned-slide';
 
 interface SlidePlaceholderProps {
   panel: Panel;
   theme: Theme;
-  minHeight: number;
   /** An off-screen slide omits its buttons, which could otherwise take keyboard focus. */
   isCurrent: boolean;
 }
 
-/** Replaces an image that is pending or failed. It grows to fit its message. */
-export function SlidePlaceholder({ panel, theme, minHeight, isCurrent }: SlidePlaceholderProps) {
+/** Replaces an image that is pending, failed or unreadable. It grows to fit its message. */
+export function SlidePlaceholder({ panel, theme, isCurrent }: SlidePlaceholderProps) {
   const { themeColor, themeSurface, themeText } = useThemeColors(theme);
   const isRequested = useIsPanelRequested(panel.id);
-  const hasFailed = panel.imageStatus === 'failed' && !isRequested;
+  const hasFailed = panel.imageStatus !== 'pending' && !isRequested;
 
   return (
-    <View style={[styles.placeholder, { minHeight, backgroundColor: hasFailed ? themeColor : themeSurface }]}>
+    <View style={[styles.placeholder, { backgroundColor: hasFailed ? themeColor : themeSurface }]}>
       <Halftone color={hasFailed ? undefined : themeText} direction="bottomRight" pitch={10} />
       {isCurrent && (
         <Transition>
@@ -44,8 +43,9 @@ export function SlidePlaceholder({ panel, theme, minHeight, isCurrent }: SlidePl
 
 const styles = StyleSheet.create({
   placeholder: {
+    flexGrow: 1,
     justifyContent: 'center',
-    paddingTop: SPACING.md,
+    paddingTop: HEADER_FADE_HEIGHT,
     paddingBottom: SPACING.md + CAPTION_OVERLAP,
   },
 });

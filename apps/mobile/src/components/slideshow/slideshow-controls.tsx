@@ -38,7 +38,7 @@ export function SlideshowControls({ player }: { player: PlayerHandle }) {
         {...SKIP_BUTTON_PROPS}
         icon={ChevronRight}
         label="Next slide"
-        disabled={hasEnded}
+        disabled={player.segment === undefined}
         onPress={() => seekToSegment(segmentIndex + 1)}
       />
     </View>

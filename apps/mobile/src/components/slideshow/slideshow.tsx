@@ -1,99 +1,67 @@
-import { useEffect, useRef } from 'react';
-import { ScrollView, type ScrollViewInstance, StyleSheet } from 'react-native';
-
 import { PlaybackErrorBanner } from '@/components/speech/playback-error-banner';
-import { PlaybackProgress } from '@/components/speech/playback-progress';
 import { Footer } from '@/components/ui/footer';
 import { KeepAwake } from '@/components/ui/keep-awake';
 import { Screen } from '@/components/ui/screen';
-import { TopBar } from '@/components/ui/top-bar';
-import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import type { LessonContent } from '@/data/lessons/lesson-schemas';
+import { estimateSegmentDurationMs } from '@/data/speech/playlist';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useLayoutSize } from '@/hooks/use-layout-size';
-import { useLessonTheme, useLessonTitle } from '@/hooks/use-lesson';
+import { useLessonTheme, useLessonTitle, useRecordField } from '@/hooks/use-lesson';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
-import { usePlayer } from '@/hooks/use-player';
-import { clampValue } from '@/lib/geometry';
+import { useSettings } from '@/hooks/use-settings';
 
+import { FigureSlide } from './figure-slide';
+import { LastSlide } from './last-slide';
 import { NarrationSwitch } from './narration-switch';
-import { EndSlide, PanelSlide } from './slide';
+import { PanelSlide } from './panel-slide';
 import { SlidePager } from './slide-pager';
+import { listSlides, type Slide } from './slides';
 import { SlideshowControls } from './slideshow-controls';
+import { SlideshowHeader } from './slideshow-header';
+import { useSlideshowPlayer } from './use-slideshow-player';
 
-const GRADIENT_HEIGHT = 420;
-const MIN_IMAGE_SIZE = 160;
-// On a short screen the art shrinks to leave this height for the caption.
-const CAPTION_AREA_HEIGHT = 110;
-
-interface SlideshowProps {
-  lessonId: string;
-  content: LessonContent;
-  initialPanelIndex: number;
+/** An unfinished lesson has neither a total nor an end. */
+function formatPosition(slideIndex: number, slideCount: number, isContentComplete: boolean): string {
+  if (slideIndex >= slideCount) return isContentComplete ? 'Finished' : 'More to come';
+  return isContentComplete ? `${slideIndex + 1} of ${slideCount}` : `Slide ${slideIndex + 1}`;
 }
 
-export function Slideshow({ lessonId, content, initialPanelIndex }: SlideshowProps) {
+export function Slideshow({ lessonId, content }: { lessonId: string; content: LessonContent }) {
   const { panels, sections, languageTag } = content;
   const theme = useLessonTheme(lessonId);
   const lessonTitle = useLessonTitle(lessonId);
-  const { goBack } = useAppNavigation();
-  const { pageWidth, fontScale } = usePageMetrics();
-  const { size, onLayout } = useLayoutSize();
-  const scrollView = useRef<ScrollViewInstance>(null);
-  const player = usePlayer({
-    texts: panels.map((panel) => panel.narration),
-    languageTag,
-    initialSegmentIndex: initialPanelIndex,
-    isNarrated: false,
-  });
+  const isContentComplete = useRecordField(lessonId, 'isContentComplete') ?? false;
+  const settings = useSettings();
+  const { pageWidth } = usePageMetrics();
+  const slides = listSlides(panels);
+  const player = useSlideshowPlayer(lessonId, slides, languageTag);
 
-  const availableHeight = size ? size.height - CAPTION_AREA_HEIGHT * fontScale : pageWidth;
-  const imageSize = clampValue(Math.floor(availableHeight), MIN_IMAGE_SIZE, pageWidth);
-  const paddingTop = Math.max(0, (availableHeight - imageSize) / 2 - SPACING.xxl);
-  const currentPanel = panels[player.segmentIndex];
-  const heading = sections.find((section) => section.id === currentPanel?.sectionId)?.heading;
-  const positionLabel = currentPanel ? `Slide ${player.segmentIndex + 1} of ${panels.length}` : 'Finished';
-  const isSpeaking = player.isPlaying && player.isNarrated;
-  useAnnouncement(isSpeaking ? null : `${positionLabel}. ${currentPanel?.slideCaption ?? ''}`);
+  const slide = slides[player.segmentIndex];
+  const heading = sections.find((section) => section.id === slide?.panel.sectionId)?.heading;
+  const positionLabel = formatPosition(player.segmentIndex, slides.length, isContentComplete);
+  const slideText = slide?.figure?.title ?? slide?.panel.slideCaption ?? '';
+  useAnnouncement(player.isPlaying && player.isNarrated ? null : `${positionLabel}. ${slideText}`);
 
-  useEffect(() => {
-    scrollView.current?.scrollTo({ y: 0, animated: false });
-  }, [player.segmentIndex]);
+  function renderSlide({ panel, figure, segment }: Slide, index: number) {
+    const slideProps = { theme, isCurrent: index === player.segmentIndex };
+    if (!figure) return <PanelSlide key={index} {...slideProps} panel={panel} />;
+    const durationMs = estimateSegmentDurationMs(segment, player.isNarrated, settings);
+    return <FigureSlide key={index} {...slideProps} figure={figure} durationMs={durationMs} />;
+  }
 
   return (
-    <Screen testID="slideshow-screen" theme={theme} gradientHeight={GRADIENT_HEIGHT}>
+    <Screen testID="slideshow-screen">
       {player.isPlaying && <KeepAwake />}
-      <TopBar backVariant="close" onBack={goBack} title={heading ?? lessonTitle} subtitle={positionLabel} />
-      <PlaybackProgress
-        label="Slideshow progress"
+      <SlideshowHeader
+        title={heading ?? lessonTitle}
+        positionLabel={positionLabel}
         player={player}
         theme={theme}
-        isCurrentFilled={!player.isPlaying}
-        style={styles.progress}
       />
-      <ScrollView
-        ref={scrollView}
-        tabIndex={0}
-        alwaysBounceVertical={false}
-        onLayout={onLayout}
-        style={styles.slides}
-        contentContainerStyle={[styles.slidesContent, { paddingTop }]}
-      >
-        <SlidePager pageIndex={player.segmentIndex} pageWidth={pageWidth} onPageChange={player.seekToSegment}>
-          {panels.map((panel) => (
-            <PanelSlide
-              key={panel.id}
-              panel={panel}
-              isCurrent={panel === currentPanel}
-              theme={theme}
-              imageSize={imageSize}
-            />
-          ))}
-          <EndSlide lessonId={lessonId} isCurrent={player.hasEnded} theme={theme} imageSize={imageSize} />
-        </SlidePager>
-      </ScrollView>
-      <Footer>
+      <SlidePager pageIndex={player.segmentIndex} pageWidth={pageWidth} onPageChange={player.seekToSegment}>
+        {slides.map(renderSlide)}
+        <LastSlide lessonId={lessonId} theme={theme} isCurrent={slide === undefined} />
+      </SlidePager>
+      <Footer hasFade={false}>
         <PlaybackErrorBanner errorCode={player.errorCode} />
         <SlideshowControls player={player} />
         <NarrationSwitch
@@ -106,9 +74,3 @@ export function Slideshow({ lessonId, content, initialPanelIndex }: SlideshowPro
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { marginTop: SPACING.sm, marginBottom: SPACING.xxl, marginHorizontal: PAGE_MARGIN },
-  slides: { flex: 1 },
-  slidesContent: { flexGrow: 1 },
-});

@@ -4,7 +4,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 
 import type { PlayerHandle } from '@/hooks/use-player';
 
-export function getPlayButtonProps({ isPlaying, hasEnded, togglePlayback: onPress }: PlayerHandle) {
-  if (hasEnded) return { label: 'Replay', icon: RotateCcw, onPress };
+export function getPlayButtonProps({ isPlaying, hasEnded, segments, togglePlayback: onPress }: PlayerHandle) {
+  if (hasEnded && segments.length > 0) return { label: 'Replay', icon: RotateCcw, onPress };
   return { label: isPlaying ? 'Pause' : 'Play', icon: isPlaying ? Pause : Play, isIconFilled: true, onPress };
 }

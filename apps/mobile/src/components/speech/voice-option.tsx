@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { SPACING } from '@/constants/layout';
+import { createSegment } from '@/data/speech/playlist';
 import { useAppData } from '@/hooks/use-app-data';
 import { useColors } from '@/hooks/use-colors';
 import { usePlayer } from '@/hooks/use-player';
@@ -15,9 +16,9 @@ import type { Voice } from '@/services/speech-engine';
 import { PlaybackErrorBanner } from './playback-error-banner';
 
 const PREVIEW_BUTTON_SIZE = 36;
-const ENGLISH_PREVIEW_TEXT = 'This is how your lessons will sound.';
+const ENGLISH_PREVIEW = [createSegment('This is how your lessons will sound.')];
 // Every voice reads digits in its own language.
-const NEUTRAL_PREVIEW_TEXT = '1, 2, 3, 4, 5';
+const NEUTRAL_PREVIEW = [createSegment('1, 2, 3, 4, 5')];
 
 export const DEFAULT_VOICE_NAME = 'Phone default';
 export const VOICE_LABEL_INSET = PREVIEW_BUTTON_SIZE + 2 * SPACING.md;
@@ -42,7 +43,7 @@ export function VoiceOption({ voice, languageTag, isSelected, onSelect }: VoiceO
   const { system } = useAppData();
   const { name, description } = describeVoice(voice, isSameLanguage(languageTag, system.getLanguageTag()));
   const preview = usePlayer({
-    texts: [isSameLanguage(languageTag, 'en') ? ENGLISH_PREVIEW_TEXT : NEUTRAL_PREVIEW_TEXT],
+    segments: isSameLanguage(languageTag, 'en') ? ENGLISH_PREVIEW : NEUTRAL_PREVIEW,
     languageTag,
     voiceIds: voice ? [voice.id] : [],
   });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { ComicContinuation } from '@/components/generation/comic-continuation';
 import { ModeList, type ModeProps } from '@/components/lesson/mode-list';
 import { FormModal } from '@/components/ui/form-modal';
 import { MAX_HEADING_LENGTH, MAX_TEXT_LENGTH, type Section } from '@/data/lessons/lesson-schemas';
@@ -49,6 +50,7 @@ export function TranscriptMode({ lessonId, sectionId, scrollState$ }: ModeProps)
         scrollState$={scrollState$}
         initialIndex={sections.findIndex((section) => section.id === sectionId)}
         data={sections}
+        footer={<ComicContinuation lessonId={lessonId} />}
         estimatedItemSize={ESTIMATED_SECTION_HEIGHT}
         alwaysRender={{ top: sections.length }}
         renderItem={({ item, index }) => (

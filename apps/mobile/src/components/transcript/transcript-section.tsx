@@ -29,6 +29,7 @@ interface TranscriptSectionProps {
 
 export function TranscriptSection({ section, hasDivider, onEdit }: TranscriptSectionProps) {
   const { id, lessonId, order, heading, bodyText, sourcePages } = section;
+  const isWritten = bodyText !== '';
   const { pushRoute } = useAppNavigation();
   const theme = useLessonTheme(lessonId);
   const sourceName = useRecordField(lessonId, 'sourceName') ?? null;
@@ -50,16 +51,22 @@ export function TranscriptSection({ section, hasDivider, onEdit }: TranscriptSec
         >
           {heading}
         </Text>
-        <EditButton label={`Edit section ${order + 1}`} onPress={() => onEdit(section)} />
+        {isWritten && <EditButton label={`Edit section ${order + 1}`} onPress={() => onEdit(section)} />}
       </View>
-      <Text selectable>{bodyText}</Text>
+      {isWritten ? (
+        <Text selectable>{bodyText}</Text>
+      ) : (
+        <Text color="textSecondary">This chapter’s text isn’t written yet.</Text>
+      )}
       <View style={[styles.chips, rowDirection]}>
         {sourceLabel && <Chip label={sourceLabel} icon={FileText} theme={theme} />}
-        <Chip
-          label="Listen from here"
-          icon={Headphones}
-          onPress={() => pushRoute(`/lesson/${lessonId}/audio?sectionId=${id}`)}
-        />
+        {isWritten && (
+          <Chip
+            label="Listen from here"
+            icon={Headphones}
+            onPress={() => pushRoute(`/lesson/${lessonId}/audio?sectionId=${id}`)}
+          />
+        )}
       </View>
       {hasDivider && <Divider />}
     </View>

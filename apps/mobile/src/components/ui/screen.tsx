@@ -21,6 +21,11 @@ function ThemeGradient({ theme, height, isVisible }: { theme: Theme; height: num
   );
 }
 
+/** The distance from the top of the window to a Screen's content. */
+export function useTopInset(): number {
+  return Math.max(useSafeAreaInsets().top, SPACING.sm);
+}
+
 interface ScreenProps extends PropsWithChildren {
   testID: string;
   /** Tints the top of the page. */
@@ -42,6 +47,7 @@ export function Screen({
 }: ScreenProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const topInset = useTopInset();
 
   return (
     <KeyboardAvoidingView
@@ -54,7 +60,7 @@ export function Screen({
       ]}
     >
       {theme && <ThemeGradient theme={theme} height={gradientHeight} isVisible={isGradientVisible} />}
-      <View style={[styles.content, { marginTop: Math.max(insets.top, SPACING.sm) }]}>{children}</View>
+      <View style={[styles.content, { marginTop: topInset }]}>{children}</View>
     </KeyboardAvoidingView>
   );
 }

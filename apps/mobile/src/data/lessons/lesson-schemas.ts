@@ -22,6 +22,11 @@ const deckSummarySchema = z.object({
   dueCounts: z.record(z.string(), z.int()),
 });
 
+/** Where Audio and the slideshow resume. Each field is absent until playback changes it. */
+const playbackFieldsSchema = z
+  .object({ audioSectionIndex: z.int(), slideIndex: z.int(), isSlideshowNarrated: z.boolean() })
+  .partial();
+
 export const lessonRecordSchema = z.object({
   id: z.string(),
   sequenceNumber: z.int(),
@@ -65,6 +70,7 @@ export const lessonRecordSchema = z.object({
   lastReadAt: z.iso.datetime().nullable(),
   /** When the learner first reached The End. */
   finishedAt: z.iso.datetime().nullable(),
+  ...playbackFieldsSchema.shape,
 
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
@@ -123,6 +129,7 @@ export const lessonContentSchema = z.object({
 });
 
 export type LessonRecord = z.infer<typeof lessonRecordSchema>;
+export type PlaybackFields = z.infer<typeof playbackFieldsSchema>;
 export type DeckSummary = z.infer<typeof deckSummarySchema>;
 export type LessonContent = z.infer<typeof lessonContentSchema>;
 export type Section = z.infer<typeof sectionSchema>;

@@ -2,21 +2,20 @@ import { observable } from '@legendapp/state';
 
 import { type AppErrorCode, getErrorCode } from '@/data/errors/app-error';
 import { clampValue } from '@/lib/geometry';
-import { splitSentences } from '@/lib/sentences';
 
-export interface PlayerOptions {
-  /** The narration of each segment: a slide or a section. */
-  texts: string[];
+import type { Playlist, Segment } from './playlist';
+
+export interface PlayerOptions extends Playlist {
   initialSegmentIndex?: number;
   isNarrated?: boolean;
 }
 
 export interface PlayerState {
-  /** Equals the segment count once playback has ended. */
+  /** Equals the segment count after the last segment. */
   segmentIndex: number;
   sentenceIndex: number;
   isPlaying: boolean;
-  /** When false, a segment lasts `autoplaySeconds` and is not spoken. */
+  /** When false, a segment lasts its autoplay duration and is not spoken. */
   isNarrated: boolean;
   /** The failure that stopped playback. */
   errorCode: AppErrorCode | null;
@@ -27,16 +26,14 @@ interface PlayerDriver {
   /** Pauses every other player. */
   acquireEngine: () => void;
   speakSentence: (sentence: string, signal: AbortSignal) => Promise<void>;
-  waitForAutoplay: (signal: AbortSignal) => Promise<void>;
+  waitForAutoplay: (segment: Segment, signal: AbortSignal) => Promise<void>;
 }
 
-export function createPlayer(
-  { texts, initialSegmentIndex = 0, isNarrated = true }: PlayerOptions,
-  driver: PlayerDriver,
-) {
-  const segments = texts.map(splitSentences);
+export function createPlayer(options: PlayerOptions, driver: PlayerDriver) {
+  const { initialSegmentIndex = 0, isNarrated = true } = options;
+  let playlist: Playlist = options;
   const state$ = observable<PlayerState>({
-    segmentIndex: clampValue(initialSegmentIndex, 0, segments.length - 1),
+    segmentIndex: clampValue(initialSegmentIndex, 0, playlist.segments.length),
     sentenceIndex: 0,
     isPlaying: false,
     isNarrated,
@@ -55,10 +52,15 @@ export function createPlayer(
   /** A step is one sentence, or one segment without narration. */
   async function playStep(signal: AbortSignal): Promise<void> {
     const { segmentIndex, sentenceIndex, isNarrated } = state$.peek();
-    const [sentence = '', nextSentence] = segments[segmentIndex]?.slice(sentenceIndex) ?? [];
+    const segment = playlist.segments[segmentIndex];
     driver.acquireEngine();
+    // `setPlaylist` continues once the segment is written.
+    if (!segment) return;
+
+    const [sentence = '', nextSentence] = segment.sentences.slice(sentenceIndex);
     try {
-      await (isNarrated ? driver.speakSentence(sentence.trim(), signal) : driver.waitForAutoplay(signal));
+      if (isNarrated) await driver.speakSentence(sentence.trim(), signal);
+      else await driver.waitForAutoplay(segment, signal);
       signal.throwIfAborted();
       if (isNarrated && nextSentence) seekToSentence(sentenceIndex + 1);
       else seekToSegment(segmentIndex + 1);
@@ -67,10 +69,14 @@ export function createPlayer(
     }
   }
 
-  /** An index past the last segment ends playback. */
+  function canPlayFrom(segmentIndex: number): boolean {
+    return segmentIndex < playlist.segments.length || Boolean(playlist.isGrowing);
+  }
+
+  /** An index past the last segment stops playback, unless the playlist is growing. */
   function seekToSegment(index: number): void {
-    const segmentIndex = clampValue(index, 0, segments.length);
-    const isPlaying = state$.isPlaying.peek() && segmentIndex < segments.length;
+    const segmentIndex = clampValue(index, 0, playlist.segments.length);
+    const isPlaying = state$.isPlaying.peek() && canPlayFrom(segmentIndex);
     updateState({ segmentIndex, sentenceIndex: 0, isPlaying });
   }
 
@@ -81,7 +87,8 @@ export function createPlayer(
   /** Plays from the start of the current sentence, or from the first segment after the end. */
   function startPlayback(): void {
     const { segmentIndex } = state$.peek();
-    updateState({ isPlaying: true, segmentIndex: segmentIndex < segments.length ? segmentIndex : 0 });
+    const startIndex = canPlayFrom(segmentIndex) ? segmentIndex : 0;
+    updateState({ isPlaying: canPlayFrom(startIndex), segmentIndex: startIndex });
   }
 
   function pausePlayback(): void {
@@ -92,7 +99,15 @@ export function createPlayer(
     updateState({ isNarrated, sentenceIndex: 0 });
   }
 
-  return { segments, state$, startPlayback, pausePlayback, seekToSegment, seekToSentence, setNarrated };
+  /** Does not interrupt a current segment that both playlists have. */
+  function setPlaylist(nextPlaylist: Playlist): void {
+    const sharedSegmentCount = Math.min(playlist.segments.length, nextPlaylist.segments.length);
+    const { segmentIndex } = state$.peek();
+    playlist = nextPlaylist;
+    if (segmentIndex >= sharedSegmentCount) seekToSegment(segmentIndex);
+  }
+
+  return { state$, startPlayback, pausePlayback, seekToSegment, seekToSentence, setNarrated, setPlaylist };
 }
 
 export type Player = ReturnType<typeof createPlayer>;

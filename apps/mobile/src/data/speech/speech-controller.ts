@@ -1,12 +1,14 @@
 import type { Observable } from '@legendapp/state';
 
+import type { DataContext } from '@/data/context/data-context';
 import { AppError } from '@/data/errors/app-error';
+import type { PlaybackFields } from '@/data/lessons/lesson-schemas';
 import type { Settings } from '@/data/settings/settings-store';
-import type { SystemState } from '@/data/system/system-state';
 import { waitForDelay } from '@/lib/abort';
 import type { SpeechEngine } from '@/services/speech-engine';
 
 import { createPlayer, type Player, type PlayerOptions } from './player';
+import { getAutoplayDurationMs } from './playlist';
 import { runUtterance } from './utterance-runner';
 import { createVoiceCatalog } from './voice-catalog';
 import { selectVoice } from './voice-selection';
@@ -21,8 +23,8 @@ export type SpeechPlayerOptions = PlayerOptions & VoiceOptions;
 
 /** Shares the speech engine among the slideshow, the audio player and voice previews: one plays at a time. */
 export function createSpeechController(
+  { repository, system }: DataContext,
   engine: SpeechEngine,
-  system: SystemState,
   settings$: Observable<Settings>,
 ) {
   const { voices$, refreshVoices, getVoices } = createVoiceCatalog(engine, system);
@@ -45,7 +47,8 @@ export function createSpeechController(
         activePlayer = player;
       },
       speakSentence: (sentence, signal) => speakSentence(sentence, options, signal),
-      waitForAutoplay: (signal) => waitForDelay(settings$.autoplaySeconds.peek() * 1_000, signal),
+      waitForAutoplay: (segment, signal) =>
+        waitForDelay(getAutoplayDurationMs(segment, settings$.autoplaySeconds.peek()), signal),
     });
     return player;
   }
@@ -61,5 +64,10 @@ export function createSpeechController(
     if (state?.isPlaying && state.isNarrated) activePlayer?.startPlayback();
   });
 
-  return { voices$, refreshVoices, createSpeechPlayer };
+  return {
+    voices$,
+    refreshVoices,
+    createSpeechPlayer,
+    savePlayback: (lessonId: string, fields: PlaybackFields) => repository.updateRecord(lessonId, fields),
+  };
 }

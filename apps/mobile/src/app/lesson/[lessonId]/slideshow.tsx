@@ -5,19 +5,12 @@ import { Slideshow } from '@/components/slideshow/slideshow';
 import { useLessonContent } from '@/hooks/use-lesson';
 
 export default function SlideshowScreen() {
-  const { lessonId, panelIndex } = useLocalSearchParams<{ lessonId: string; panelIndex?: string }>();
+  const { lessonId } = useLocalSearchParams<{ lessonId: string }>();
   const content = useLessonContent(lessonId);
 
   return (
     <LessonBoundary lessonId={lessonId}>
-      {content && (
-        <Slideshow
-          key={lessonId}
-          lessonId={lessonId}
-          content={content}
-          initialPanelIndex={Number.parseInt(panelIndex ?? '', 10) || 0}
-        />
-      )}
+      {content && <Slideshow key={lessonId} lessonId={lessonId} content={content} />}
     </LessonBoundary>
   );
 }

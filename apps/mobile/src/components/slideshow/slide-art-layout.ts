@@ -1,0 +1,51 @@
+import type { CharacterRole } from '@/constants/themes';
+import type { Panel } from '@/data/lessons/lesson-schemas';
+import type { Point, Size } from '@/lib/geometry';
+
+type Shot = Panel['shot'];
+
+const ASPECT_RATIOS: Record<Shot, number> = {
+  two_shot: 1,
+  wide: 1.5,
+  close_up: 1.5,
+  insert: 1,
+  splash: 2 / 3,
+};
+/** Of the image's width to the page's. */
+const WIDTH_RATIOS: Record<Shot, number> = {
+  two_shot: 1.15,
+  wide: 1.4,
+  close_up: 1.4,
+  insert: 1.05,
+  splash: 1,
+};
+
+export interface SlideArtLayout extends Size {
+  /** The image's top left corner in the area, at each end of the pan. */
+  start: Point;
+  end: Point;
+}
+
+/** The image rests on the bottom of `area`, and the view pans rightward and down over its overflow. */
+export function getPanningLayout(shot: Shot, area: Size, speakerRole?: CharacterRole): SlideArtLayout {
+  const width = Math.round(area.width * WIDTH_RATIOS[shot]);
+  const height = Math.round(width / ASPECT_RATIOS[shot]);
+  const rightAlignedX = area.width - width;
+  const bottomAlignedY = area.height - height;
+  // The guide is at the left of an image.
+  const isLeftward = shot === 'close_up' && speakerRole === 'guide';
+  return {
+    width,
+    height,
+    start: { x: isLeftward ? rightAlignedX : 0, y: Math.max(0, bottomAlignedY) },
+    end: { x: isLeftward ? 0 : rightAlignedX, y: bottomAlignedY },
+  };
+}
+
+/** Shows the whole image, centered on the bottom of `area`. */
+export function getStillLayout(shot: Shot, area: Size): SlideArtLayout {
+  const width = Math.min(area.width, Math.floor(area.height * ASPECT_RATIOS[shot]));
+  const height = Math.floor(width / ASPECT_RATIOS[shot]);
+  const position = { x: (area.width - width) / 2, y: area.height - height };
+  return { width, height, start: position, end: position };
+}

@@ -1,0 +1,27 @@
+import { useIsContentGrowing } from '@/components/speech/use-is-content-growing';
+import { useSavePlaybackField } from '@/components/speech/use-save-playback-field';
+import { useRecordField } from '@/hooks/use-lesson';
+import { type PlayerHandle, usePlayer } from '@/hooks/use-player';
+
+import type { Slide } from './slides';
+
+/** Resumes at the saved slide. A slideshow that was never advanced starts at the reading position. */
+export function useSlideshowPlayer(lessonId: string, slides: Slide[], languageTag: string): PlayerHandle {
+  const panelIndex = useRecordField(lessonId, 'lastPanelIndex') ?? 0;
+  const readingSlideIndex = slides.findIndex(({ panel }) => panel.order === panelIndex);
+  const savedSlideIndex = useRecordField(lessonId, 'slideIndex') ?? readingSlideIndex;
+  const wasNarrated = useRecordField(lessonId, 'isSlideshowNarrated') ?? false;
+  const isContentComplete = useRecordField(lessonId, 'isContentComplete');
+  const player = usePlayer({
+    segments: slides.map(({ segment }) => segment),
+    isGrowing: useIsContentGrowing(lessonId),
+    languageTag,
+    initialSegmentIndex: savedSlideIndex,
+    isNarrated: wasNarrated,
+  });
+
+  const slideIndex = player.hasEnded && isContentComplete ? 0 : player.segmentIndex;
+  useSavePlaybackField(lessonId, 'slideIndex', slideIndex, savedSlideIndex);
+  useSavePlaybackField(lessonId, 'isSlideshowNarrated', player.isNarrated, wasNarrated);
+  return player;
+}
