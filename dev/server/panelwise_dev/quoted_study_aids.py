@@ -7,6 +7,8 @@ from panelwise.schemas import MAX_LABEL_LENGTH
 from panelwise_dev.cloze_cards import BLANK, TERM_PATTERN
 
 MAX_QUOTE_LENGTH = 160
+# A heading or a table cell leaves too little context around a blank.
+MIN_QUOTE_TERM_COUNT = 3
 DEFINITION_PATTERNS = (
     # "Osmosis is the movement of water".
     re.compile(r"^(?:(?:The|An?) )?(?P<term>[\w-]{4,}(?: [\w-]{3,})?) (?:is|are) (?:the|an?) "),
@@ -48,9 +50,10 @@ def build_question(sentences: list[str], other_sentences: list[str]) -> Question
 
 
 def list_quotes(sentences: list[str]) -> list[tuple[str, str]]:
-    """Pairs each short enough sentence with its longest term. Longer sentences come first."""
+    """Pairs each quotable sentence with its longest term. Longer sentences come first."""
     return [
         (max(terms, key=len), sentence)
         for sentence in sorted(sentences, key=len, reverse=True)
-        if len(sentence) <= MAX_QUOTE_LENGTH and (terms := TERM_PATTERN.findall(sentence))
+        if len(sentence) <= MAX_QUOTE_LENGTH
+        and len(terms := TERM_PATTERN.findall(sentence)) >= MIN_QUOTE_TERM_COUNT
     ]

@@ -2,7 +2,7 @@ import pytest
 
 from panelwise_dev.quoted_study_aids import build_question, find_key_terms
 
-SENTENCES = ["Warm water rises by evaporation.", "Clouds hold droplets.", "Rivers run."]
+SENTENCES = ["Warm water rises by evaporation.", "Clouds hold droplets.", "Rivers run downhill."]
 
 
 @pytest.mark.parametrize(
