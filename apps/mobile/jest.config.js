@@ -3,6 +3,7 @@ const ESM_ONLY_PACKAGES = [
   '@exodus/bytes',
   'd3-[a-z-]+',
   'eventsource-parser',
+  'fast-check',
   'internmap',
   'lucide-react-native',
   'p-limit',
@@ -41,7 +42,7 @@ function createNodeProject() {
   return {
     displayName: 'node',
     testMatch: ['<rootDir>/**/*.test.ts'],
-    transform: preset.transform,
+    transform: { ...preset.transform, '\\.mjs$': preset.transform[SOURCE_FILE_PATTERN] },
     transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY_PACKAGES})/)`],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',

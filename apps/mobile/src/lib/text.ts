@@ -9,6 +9,9 @@ const DIRECTION_MARKS = { ltr: '\u200E', rtl: '\u200F' };
 
 export type TextDirection = 'ltr' | 'rtl';
 
+/** The side on which a line starts. */
+export const START_SIDES = { ltr: 'left', rtl: 'right' } as const;
+
 /** Counts code points, as the server does. `text.length` counts an emoji twice. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;

@@ -16,11 +16,12 @@ import {
   STEP_NUMBER_GAP,
   STEP_NUMBER_SIZE,
 } from '@/lib/figures/figure-layout';
+import { START_SIDES } from '@/lib/text';
 import { getRowDirectionStyle } from '@/lib/text-style';
 
 import { DrawingView } from './drawing-view';
 import type { FigureBodyProps } from './figure-props';
-import { figureStyles, START_SIDES } from './figure-styles';
+import { figureStyles } from './figure-styles';
 import { FigureText } from './figure-text';
 import { ScrollingEquation } from './scrolling-equation';
 

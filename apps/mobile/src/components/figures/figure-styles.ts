@@ -4,9 +4,6 @@ import { FIXED_COLORS } from '@/constants/colors';
 import { FONT_FAMILIES } from '@/constants/typography';
 import { PART_STROKE_WIDTH, ROW_DIVIDER_COLOR } from '@/lib/figures/figure-layout';
 
-/** The side on which a lesson's lines start. A formula or a date in an Arabic figure is aligned there too. */
-export const START_SIDES = { ltr: 'left', rtl: 'right' } as const;
-
 export const figureStyles = StyleSheet.create({
   outlined: { borderWidth: PART_STROKE_WIDTH, borderColor: FIXED_COLORS.outline },
   partDivider: { borderTopWidth: PART_STROKE_WIDTH, borderColor: FIXED_COLORS.outline },

@@ -6,7 +6,7 @@ import { useLessonDirection } from '@/hooks/use-lesson-direction';
 import type { Drawing } from '@/lib/figures/drawing';
 import { FIGURE_PADDING } from '@/lib/figures/figure-layout';
 import { drawPlot, drawSeriesSwatch, getSeriesTextColor } from '@/lib/figures/line-chart';
-import { drawMarkerBadge } from '@/lib/figures/plot-markers';
+import { drawLetterBadge } from '@/lib/figures/plot-markers';
 import { getRowDirectionStyle } from '@/lib/text-style';
 
 import { DrawingView } from './drawing-view';
@@ -49,7 +49,7 @@ export function LineChartBody({ figure, layout, aspectRatio }: LineChartBodyProp
       {figure.markers.length > 0 && (
         <View style={[legendStyle, styles.markerLegend, figureStyles.rowDivider]}>
           {figure.markers.map(({ label }, markerIndex) => (
-            <LegendEntry key={markerIndex} symbol={drawMarkerBadge(markerIndex)}>
+            <LegendEntry key={markerIndex} symbol={drawLetterBadge(markerIndex)}>
               <FigureText>{label}</FigureText>
             </LegendEntry>
           ))}

@@ -1,17 +1,13 @@
-import Repeat from 'lucide-react-native/icons/repeat';
 import { StyleSheet, View } from 'react-native';
 
-import { FIXED_COLORS } from '@/constants/colors';
-import { RADII } from '@/constants/layout';
 import { drawArrow } from '@/lib/figures/arrows';
 import { FIGURE_PADDING, type FigureLayout } from '@/lib/figures/figure-layout';
-import { RETURN_PATH, STEP_GAP } from '@/lib/figures/process';
+import { CYCLE_BADGE, RETURN_PATH, STEP_GAP } from '@/lib/figures/process';
 
 import { DrawingView } from './drawing-view';
-import { figureStyles } from './figure-styles';
 
-const { margin, offset, strokeWidth, cornerRadius, badgeSize } = RETURN_PATH;
-const BADGE_INSET = FIGURE_PADDING + margin - offset - badgeSize / 2;
+const { margin, offset, strokeWidth, cornerRadius } = RETURN_PATH;
+const BADGE_INSET = FIGURE_PADDING + margin - offset - CYCLE_BADGE.width / 2;
 
 interface ReturnPathSegmentProps {
   position: 'first' | 'middle' | 'last';
@@ -33,9 +29,7 @@ export function ReturnPathSegment({ position, layout: { colors, direction } }: R
 export function CycleBadge({ layout: { direction } }: { layout: FigureLayout }) {
   return (
     <View style={[styles.badgeColumn, direction === 'ltr' ? { right: BADGE_INSET } : { left: BADGE_INSET }]}>
-      <View testID="cycle-badge" style={[styles.badge, figureStyles.outlined]}>
-        <Repeat size={15} strokeWidth={2.5} color={FIXED_COLORS.outline} />
-      </View>
+      <DrawingView drawing={CYCLE_BADGE} />
     </View>
   );
 }
@@ -65,12 +59,4 @@ const styles = StyleSheet.create({
   },
   arrow: { marginLeft: -4 },
   badgeColumn: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
-  badge: {
-    width: badgeSize,
-    height: badgeSize,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.round,
-    backgroundColor: FIXED_COLORS.captionFill,
-  },
 });

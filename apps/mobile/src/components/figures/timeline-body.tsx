@@ -5,11 +5,12 @@ import { getHardShadow } from '@/constants/shadows';
 import { drawArrow, TIMELINE_AXIS_WIDTH } from '@/lib/figures/arrows';
 import { FIGURE_PADDING, PART_STROKE_WIDTH } from '@/lib/figures/figure-layout';
 import { DATE_PADDING, getTimelineLayout, MIN_DATE_WIDTH } from '@/lib/figures/timeline';
+import { START_SIDES } from '@/lib/text';
 import { getRowDirectionStyle } from '@/lib/text-style';
 
 import { DrawingView } from './drawing-view';
 import type { FigureBodyProps } from './figure-props';
-import { figureStyles, START_SIDES } from './figure-styles';
+import { figureStyles } from './figure-styles';
 import { FigureText } from './figure-text';
 
 function DateBox({ date }: { date: string }) {

@@ -1,4 +1,4 @@
-import { nice, ticks } from 'd3-array';
+import { nice, range, tickStep } from 'd3-array';
 
 import { clampValue } from '@/lib/geometry';
 
@@ -27,7 +27,12 @@ export function getAxisTicks(values: number[], maxIntervalCount: number): number
   const domain = getDomain(values);
   // d3 treats the count as a hint, and can return more ticks.
   for (let tickCount = maxIntervalCount; ; tickCount -= 1) {
-    const axisTicks = ticks(...nice(...domain, tickCount), tickCount);
+    const [start, end] = nice(...domain, tickCount);
+    const step = tickStep(start, end, tickCount);
+    // At extreme magnitudes, rounding makes d3's ticks() omit `start` or `end`.
+    const axisTicks = range(Math.round(start / step), Math.round(end / step) + 1).map(
+      (index) => index * step,
+    );
     if (axisTicks.length - 1 <= maxIntervalCount || tickCount <= MIN_TICK_COUNT) return axisTicks;
   }
 }

@@ -17,6 +17,7 @@ const MAX_LABEL_WIDTH_RATIO = 0.33;
 const LABEL_GAP = 7;
 /** Leaves room for the arrowheads, and for a marker's letter on the last tick. */
 const EDGE_PADDING = 15;
+const TOP_PADDING = 17;
 const ARROW_LENGTH = 12;
 /** A smaller x is often a year, which takes no separator. */
 const MIN_GROUPED_X = 10_000;
@@ -45,7 +46,9 @@ function createAxis(points: Point[], axis: 'x' | 'y', languageTag: string) {
 function selectLabeledTicks(ticks: number[], axisLength: number, labelLength: number): number[] {
   const stride = Math.ceil((labelLength * (ticks.length - 1)) / axisLength);
   const zeroIndex = Math.max(0, ticks.indexOf(0));
-  return ticks.filter((_tick, tickIndex) => (tickIndex - zeroIndex) % stride === 0);
+  const labeledTicks = ticks.filter((_tick, tickIndex) => (tickIndex - zeroIndex) % stride === 0);
+  // One label gives no scale.
+  return labeledTicks.length > 1 ? labeledTicks : [Math.min(...ticks), Math.max(...ticks)];
 }
 
 /** Returns the scales, grid, axes and tick labels of a plot that shows all of `points`. */
@@ -61,7 +64,7 @@ export function createPlotAxes(points: Point[], { width, height }: Size, layout:
 
   const left = Math.max(yAxis.labelWidthEm * fontSize + LABEL_GAP, xLabelWidth / 2, EDGE_PADDING);
   const right = width - Math.max(xLabelWidth / 2, EDGE_PADDING);
-  const top = EDGE_PADDING;
+  const top = TOP_PADDING;
   const bottom = height - labelHeight - LABEL_GAP;
   const getX = scaleLinear(xAxis.domain, [left, right]).clamp(true);
   const getY = scaleLinear(yAxis.domain, [bottom, top]).clamp(true);

@@ -35,10 +35,10 @@ function drawBadge(center: Point, markerIndex: number): DrawingContent {
   };
 }
 
-/** A marker's letter, for the legend. */
-export function drawMarkerBadge(markerIndex: number): Drawing {
+/** The circled letter of a marker or a choice. */
+export function drawLetterBadge(index: number): Drawing {
   const center = { x: BADGE_SIZE / 2, y: BADGE_SIZE / 2 };
-  return { width: BADGE_SIZE, height: BADGE_SIZE, ...drawBadge(center, markerIndex) };
+  return { width: BADGE_SIZE, height: BADGE_SIZE, ...drawBadge(center, index) };
 }
 
 /** Prefers the position above `point`, then below it, then farther away. */
