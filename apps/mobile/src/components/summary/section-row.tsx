@@ -4,12 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { PanelThumbnail } from '@/components/art/panel-thumbnail';
 import { PressableScale } from '@/components/ui/pressable-scale';
 import { Text, TextSpan } from '@/components/ui/text';
-import { PAGE_MARGIN, RADII } from '@/constants/layout';
-import { type OutlineEntry, formatNumberRanges } from '@/data/lessons/lesson-outline';
+import { PAGE_MARGIN, RADII, SPACING } from '@/constants/layout';
+import { type OutlineEntry, formatNumberRanges, formatSourcePages } from '@/data/lessons/lesson-outline';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
-import { useLessonTheme, usePanel, usePanelImageUri } from '@/hooks/use-lesson';
-
-export const SECTION_ROW_HEIGHT = 62;
+import { useLessonTheme, usePanel, usePanelImageUri, useRecordField } from '@/hooks/use-lesson';
 
 const THUMBNAIL_SIZE = 52;
 
@@ -25,6 +23,11 @@ export function SectionRow({ entry: { section, panelIndexes }, onPress }: Sectio
   const theme = useLessonTheme(section.lessonId);
   const { themeText } = useThemeColors(theme);
   const imageUri = usePanelImageUri(usePanel(section.lessonId, firstPanelIndex));
+  const sourceName = useRecordField(section.lessonId, 'sourceName') ?? null;
+  const details = [
+    formatNumberRanges('Panel', panelNumbers),
+    formatSourcePages(section.sourcePages, sourceName),
+  ];
 
   return (
     <PressableScale onPress={onPress} style={styles.row}>
@@ -35,7 +38,7 @@ export function SectionRow({ entry: { section, panelIndexes }, onPress }: Sectio
           {section.heading}
         </Text>
         <Text variant="footnote" color="textSecondary">
-          {formatNumberRanges('Panel', panelNumbers)}
+          {details.filter(Boolean).join(' · ')}
         </Text>
       </View>
       <ChevronRight size={18} color={colors.textSecondary} />
@@ -49,7 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 14,
     paddingHorizontal: PAGE_MARGIN,
-    paddingVertical: (SECTION_ROW_HEIGHT - THUMBNAIL_SIZE) / 2,
+    paddingVertical: SPACING.sm,
   },
   thumbnail: { borderRadius: RADII.thumbnail },
   text: { flex: 1 },

@@ -2,20 +2,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/art/avatar';
 import { EditButton } from '@/components/lesson/edit-button';
-import { Text } from '@/components/ui/text';
+import { Text, TextSpan } from '@/components/ui/text';
 import { PAGE_MARGIN, RADII, SPACING } from '@/constants/layout';
+import type { Theme } from '@/constants/themes';
+import type { Section } from '@/data/lessons/lesson-schemas';
 import { useThemeColors } from '@/hooks/use-colors';
-import { useLessonTheme } from '@/hooks/use-lesson';
+import { findTermRanges, splitTextRuns } from '@/lib/term-ranges';
 
 interface SummaryCardProps {
-  lessonId: string;
+  theme: Theme;
   summary: string;
+  keyTerms: Section['keyTerms'];
   onEdit: () => void;
 }
 
-export function SummaryCard({ lessonId, summary, onEdit }: SummaryCardProps) {
-  const theme = useLessonTheme(lessonId);
+export function SummaryCard({ theme, summary, keyTerms, onEdit }: SummaryCardProps) {
   const { themeSurface } = useThemeColors(theme);
+  const terms = keyTerms.map((keyTerm) => keyTerm.term);
+  const runs = splitTextRuns(summary, findTermRanges([summary], terms));
 
   return (
     <View style={[styles.card, { backgroundColor: themeSurface }]}>
@@ -26,7 +30,17 @@ export function SummaryCard({ lessonId, summary, onEdit }: SummaryCardProps) {
         </Text>
         <EditButton label="Edit summary" onPress={onEdit} />
       </View>
-      <Text selectable>{summary}</Text>
+      <Text selectable>
+        {runs.map((run, runIndex) =>
+          run.isTerm ? (
+            <TextSpan key={runIndex} style={styles.term}>
+              {run.text}
+            </TextSpan>
+          ) : (
+            run.text
+          ),
+        )}
+      </Text>
     </View>
   );
 }
@@ -43,4 +57,5 @@ const styles = StyleSheet.create({
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   title: { flex: 1 },
+  term: { fontWeight: '700' },
 });

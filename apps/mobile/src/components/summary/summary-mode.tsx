@@ -1,17 +1,75 @@
-import { useValue } from '@legendapp/state/react';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { FigureView } from '@/components/figures/figure-view';
+import { ComicContinuation } from '@/components/generation/comic-continuation';
 import { ModeList, type ModeProps } from '@/components/lesson/mode-list';
 import { FormModal } from '@/components/ui/form-modal';
-import { Text } from '@/components/ui/text';
-import { PAGE_MARGIN, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
+import { getOutline } from '@/data/lessons/lesson-outline';
 import { MAX_TEXT_LENGTH } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
-import { useOutline } from '@/hooks/use-lesson';
+import { useLessonContent, useLessonTheme } from '@/hooks/use-lesson';
 
-import { SECTION_ROW_HEIGHT, SectionRow } from './section-row';
+import { KeyTermList } from './key-term-list';
+import { OmittedTopics } from './omitted-topics';
+import { PartHeading } from './part-heading';
+import { SectionRow } from './section-row';
+import { SourceErrors } from './source-errors';
 import { SummaryCard } from './summary-card';
+import { listSummaryParts, type SummaryPart } from './summary-parts';
+
+const ESTIMATED_PART_HEIGHT = 400;
+
+interface SummaryPartViewProps {
+  lessonId: string;
+  part: SummaryPart;
+  onEditSummary: () => void;
+  onOpenSection: (sectionId: string) => void;
+}
+
+function SummaryPartView({ lessonId, part, onEditSummary, onOpenSection }: SummaryPartViewProps) {
+  const content = useLessonContent(lessonId);
+  const theme = useLessonTheme(lessonId);
+  if (!content) return null;
+  const keyTerms = content.sections.flatMap((section) => section.keyTerms);
+
+  switch (part.kind) {
+    case 'summary':
+      if (!content.summary) return <ComicContinuation lessonId={lessonId} />;
+      return (
+        <SummaryCard theme={theme} summary={content.summary} keyTerms={keyTerms} onEdit={onEditSummary} />
+      );
+    case 'sourceErrors':
+      return <SourceErrors sourceErrors={content.sourceErrors} />;
+    case 'keyTerms':
+      return <KeyTermList keyTerms={keyTerms} theme={theme} />;
+    case 'figure':
+      return (
+        <View style={!part.isFirst && styles.nextFigure}>
+          {part.isFirst && <PartHeading title="Figures" />}
+          <FigureView figure={part.figure} theme={theme} variant="plain" style={styles.figure} />
+        </View>
+      );
+    case 'sections':
+      return (
+        <View>
+          <PartHeading title="Chapters" />
+          {getOutline(content.sections, content.panels)
+            .filter((entry) => entry.panelIndexes.length > 0)
+            .map((entry) => (
+              <SectionRow
+                key={entry.section.id}
+                entry={entry}
+                onPress={() => onOpenSection(entry.section.id)}
+              />
+            ))}
+        </View>
+      );
+    case 'omittedTopics':
+      return <OmittedTopics lessonId={lessonId} omittedTopics={content.omittedTopics} />;
+  }
+}
 
 interface SummaryModeProps extends ModeProps {
   onOpenSection: (sectionId: string) => void;
@@ -20,26 +78,26 @@ interface SummaryModeProps extends ModeProps {
 export function SummaryMode({ lessonId, scrollState$, onOpenSection }: SummaryModeProps) {
   const { lessons } = useAppData();
   const [isEditing, setIsEditing] = useState(false);
-  const summary = useValue(() => lessons.contents$[lessonId]?.summary.get() ?? '');
-  const outline = useOutline(lessonId).filter((entry) => entry.panelIndexes.length > 0);
+  const content = useLessonContent(lessonId);
+  if (!content) return null;
+  const parts = listSummaryParts(content);
 
   return (
     <>
       <ModeList
         lessonId={lessonId}
         scrollState$={scrollState$}
-        data={outline}
-        estimatedItemSize={SECTION_ROW_HEIGHT}
-        alwaysRender={{ top: outline.length }}
-        renderItem={({ item }) => <SectionRow entry={item} onPress={() => onOpenSection(item.section.id)} />}
-        header={
-          <>
-            <SummaryCard lessonId={lessonId} summary={summary} onEdit={() => setIsEditing(true)} />
-            <Text variant="title2" role="heading" style={styles.heading}>
-              Chapters
-            </Text>
-          </>
-        }
+        data={parts}
+        estimatedItemSize={ESTIMATED_PART_HEIGHT}
+        alwaysRender={{ top: parts.length }}
+        renderItem={({ item }) => (
+          <SummaryPartView
+            lessonId={lessonId}
+            part={item}
+            onEditSummary={() => setIsEditing(true)}
+            onOpenSection={onOpenSection}
+          />
+        )}
       />
       {isEditing && (
         <FormModal
@@ -48,7 +106,7 @@ export function SummaryMode({ lessonId, scrollState$, onOpenSection }: SummaryMo
             {
               name: 'summary',
               label: 'Summary',
-              initialValue: summary,
+              initialValue: content.summary,
               maxCharacterCount: MAX_TEXT_LENGTH,
               multiline: true,
               isLabelHidden: true,
@@ -63,5 +121,7 @@ export function SummaryMode({ lessonId, scrollState$, onOpenSection }: SummaryMo
 }
 
 const styles = StyleSheet.create({
-  heading: { marginHorizontal: PAGE_MARGIN, marginTop: SPACING.xl, marginBottom: 6 },
+  nextFigure: { paddingTop: SPACING.lg },
+  // A list row clips the dark scheme's outer outline.
+  figure: { marginBottom: SPACING.xs },
 });
