@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { JobWakeLock } from '@/components/generation/job-wake-lock';
+import { IncompletePdfDialog } from '@/components/lesson/incomplete-pdf-dialog';
 import { RootErrorBoundary, ScreenErrorBoundary } from '@/components/recovery/error-boundaries';
 import { AppShell } from '@/components/ui/app-shell';
 import { useMotion } from '@/hooks/use-motion';
@@ -21,6 +22,7 @@ export default function RootLayout() {
         screenOptions={({ route }) => ({ headerShown: false, ...getScreenTransition(route.name, isReduced) })}
       />
       <JobWakeLock />
+      <IncompletePdfDialog />
     </AppShell>
   );
 }

@@ -25,6 +25,8 @@ interface ThemeArt extends Record<CutoutPose, ImageRequireSource> {
   learnerAvatar: ImageRequireSource;
 }
 
+export type ThemeImageName = Exclude<keyof ThemeArt, 'icon'>;
+
 // Metro resolves only literal require() paths.
 const ART_BY_THEME_ID: Record<string, ThemeArt> = {
   'tiny-cats': {

@@ -8,6 +8,17 @@ export function rejectOnAbort<Result>(promise: Promise<Result>, signal: AbortSig
   });
 }
 
+/** Settles like `promise`, but rejects if that takes longer than `timeoutMs`. */
+export function rejectOnTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`promise did not settle within timeoutMs=${timeoutMs}`)),
+      timeoutMs,
+    );
+    promise.finally(() => clearTimeout(timer)).then(resolve, reject);
+  });
+}
+
 export function waitForDelay(delayMs: number, signal?: AbortSignal): Promise<void> {
   const { promise, resolve } = Promise.withResolvers<void>();
   const timer = setTimeout(resolve, delayMs);

@@ -10,7 +10,7 @@ import {
 const PANEL_COUNT = 12;
 
 async function exportHtml(app: TestApp, lessonId: string) {
-  await app.data.pdf.sharePdf(lessonId);
+  await app.data.pdf.sharePdf(lessonId, { areOmissionsAccepted: true });
   return app.services.sharing.sharePdf.mock.lastCall![0].html;
 }
 
@@ -53,7 +53,16 @@ describe('PDF export', () => {
     const html = await exportHtml(app, lessonId);
 
     expect(html.match(/class="panel"/g)).toHaveLength(PANEL_COUNT);
-    expect(html).not.toContain('<image');
+    expect(html.match(/data:image\/jpeg/g)).toBeNull();
+  });
+
+  it('asks before sharing a lesson whose image file is missing', async () => {
+    app.services.imageEncoder.encodeJpegBase64.mockResolvedValueOnce(null);
+
+    await app.data.pdf.sharePdf(lessonId);
+
+    expect(app.data.pdf.omissions$.peek()).toMatchObject({ lessonId, missingImageCount: 1 });
+    expect(app.services.sharing.sharePdf).not.toHaveBeenCalled();
   });
 
   it('prints an edited caption', async () => {

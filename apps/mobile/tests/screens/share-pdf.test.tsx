@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '@tests/support/render-app';
 import { flushPromises, generateLesson, launchApp, type TestApp } from '@tests/support/test-app';
+import { flushUpdates, pressControl } from '@tests/support/viewer-screen';
 
 const TITLE = 'Leaves';
 
@@ -42,6 +43,21 @@ describe('Share as PDF', () => {
     await act(flushPromises);
 
     expect(toast).not.toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Share anyway', 1],
+    ['Cancel', 0],
+  ])('says that pictures are missing, and on "%s" shares %i PDF', async (buttonName, expectedCount) => {
+    app.services.imageEncoder.encodeJpegBase64.mockResolvedValue(null);
+    await shareFromLibrary(app);
+    const title = await screen.findByText('12 pictures are missing');
+
+    await pressControl('button', buttonName);
+    await flushUpdates();
+
+    expect(title).not.toBeOnTheScreen();
+    expect(app.services.sharing.sharePdf).toHaveBeenCalledTimes(expectedCount);
   });
 
   it('reports a failure', async () => {

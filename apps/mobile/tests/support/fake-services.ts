@@ -53,6 +53,7 @@ function createFakePhotoPicker(): jest.Mocked<PhotoPicker> {
 function createFakeAssetStore(): jest.Mocked<AssetStore> {
   return {
     readFontBase64: jest.fn(async (fontFamily) => btoa(fontFamily)),
+    readThemeImageBase64: jest.fn(async (theme, imageName) => btoa(`${theme.id}/${imageName}`)),
     readLicensesJson: jest.fn(async () => readFileSync(LICENSES_PATH, 'utf8')),
   };
 }

@@ -1,24 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { MAX_CONTENT_WIDTH } from '@/constants/layout';
 import type { CutoutPose } from '@/constants/theme-art';
 import type { Theme } from '@/constants/themes';
 import { useLessonDirection } from '@/hooks/use-lesson-direction';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
-import type { BubbleMetrics } from '@/lib/comic/bubble-metrics';
+import { CUTOUT_BUBBLE_METRICS } from '@/lib/comic/bubble-metrics';
 import { getSideTail, SIDE_TAIL_LENGTH } from '@/lib/comic/bubble-tail';
 
 import { AvatarBubble } from './avatar-bubble';
 import { Cutout } from './cutout';
 import { SpeechBubble } from './speech-bubble';
 
-const METRICS: BubbleMetrics = {
-  variant: 'bubble',
-  maxTextWidth: MAX_CONTENT_WIDTH,
-  paddingHorizontal: 20,
-  paddingVertical: 18,
-};
 const CHARACTER_SIDES = {
   ltr: { guide: 'left', learner: 'right' },
   rtl: { guide: 'right', learner: 'left' },
@@ -48,7 +41,7 @@ export function CutoutBubble({ theme, pose, text, backdrop, style }: CutoutBubbl
       </Cutout>
       <SpeechBubble
         text={text}
-        fixedMetrics={METRICS}
+        fixedMetrics={CUTOUT_BUBBLE_METRICS}
         getTail={(size) => getSideTail(side, size)}
         style={styles.bubble}
       />

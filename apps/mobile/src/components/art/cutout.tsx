@@ -5,8 +5,8 @@ import { type CutoutPose, getThemeArt } from '@/constants/theme-art';
 import type { Theme } from '@/constants/themes';
 import { useLessonDirection } from '@/hooks/use-lesson-direction';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { CUTOUT_SIZE } from '@/lib/comic/bubble-metrics';
 
-const SIZE = { width: 104, height: 136 };
 const COMPACT_SIZE = { width: 80, height: 112 };
 const MIN_REGULAR_PAGE_WIDTH = 360;
 
@@ -17,7 +17,7 @@ interface CutoutProps extends Pick<ViewProps, 'style' | 'children'> {
 
 /** A decorative full-length character, mirrored in a right-to-left lesson. `children` are drawn behind it. */
 export function Cutout({ theme, pose, style, children }: CutoutProps) {
-  const size = usePageMetrics().pageWidth < MIN_REGULAR_PAGE_WIDTH ? COMPACT_SIZE : SIZE;
+  const size = usePageMetrics().pageWidth < MIN_REGULAR_PAGE_WIDTH ? COMPACT_SIZE : CUTOUT_SIZE;
   const direction = useLessonDirection();
 
   return (

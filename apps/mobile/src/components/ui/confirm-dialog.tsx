@@ -9,6 +9,7 @@ interface ConfirmDialogProps extends Pick<
   'title' | 'message' | 'icon' | 'illustration' | 'children'
 > {
   confirmLabel: string;
+  confirmVariant?: 'destructive' | 'primary';
   cancelLabel?: string;
   /** Called after `onClose`, once the dialog is dismissed. */
   onConfirm: () => void;
@@ -17,6 +18,7 @@ interface ConfirmDialogProps extends Pick<
 
 export function ConfirmDialog({
   confirmLabel,
+  confirmVariant = 'destructive',
   cancelLabel = 'Cancel',
   onConfirm,
   onClose,
@@ -32,7 +34,7 @@ export function ConfirmDialog({
           <Button label={cancelLabel} variant="tonal" size="dialog" onPress={modal.dismiss} />
           <Button
             label={confirmLabel}
-            variant="destructive"
+            variant={confirmVariant}
             size="dialog"
             onPress={() => modal.dismiss(onConfirm)}
           />

@@ -1,38 +1,73 @@
-import { SPACING } from '@/constants/layout';
-import type { Section } from '@/data/lessons/lesson-schemas';
-import { getTextDirection } from '@/lib/text';
+import { PAGE_MARGIN, SPACING } from '@/constants/layout';
+import type { Figure } from '@/data/lessons/figure-schemas';
+import type { Question, Section } from '@/data/lessons/lesson-schemas';
+import { getLanguageDirection } from '@/lib/text';
 
+import { COLUMN_WIDTH, renderPanel } from './comic-panel';
 import { renderEndMark } from './end-mark';
-import { type Markup, markup } from './markup';
-import { PANELS_PER_ROW, renderPanelRow, ROW_WIDTH } from './panel-row';
-import type { PrintableLesson } from './printable-lesson';
+import { renderFigure } from './figure';
+import type { Markup } from './markup';
+import type { PrintableLesson, PrintablePanel } from './printable-lesson';
+import { renderQuestionCard } from './question-card';
 import { renderSectionBand } from './section-band';
-import { type Graphic, PAGE_HEIGHT_RATIO, renderSvgPage, translateElements } from './svg-elements';
+import { type Graphic, PAGE_HEIGHT_RATIO, renderHalftone, renderSvgPage } from './svg-elements';
+import { alignGraphic, joinGraphics, overlayGraphic, padGraphic, stackGraphics } from './svg-layout';
 
+const CELLS_PER_ROW = 2;
+const COLUMN_GAP = SPACING.md;
+const ROW_WIDTH = CELLS_PER_ROW * COLUMN_WIDTH + COLUMN_GAP;
 const ROW_GAP = SPACING.xxl;
-/** Keeps the outer half of a stroke on the page. */
-const PAGE_PADDING = SPACING.xs;
-/** A page shrinks this far to hold another row. Bubble text is then about 7.5 points. */
-const MIN_PAGE_SCALE = 0.72;
+const HALFTONE_PITCH = 22;
+/** Keeps the outer half of a stroke, and the corner of a tilted caption, on the page. */
+const PAGE_PADDING = { x: SPACING.xs, y: SPACING.sm };
+/** A page shrinks this far to hold another row. Bubble text is then about 7 points. */
+const MIN_PAGE_SCALE = 0.68;
 const MAX_PAGE_HEIGHT = (ROW_WIDTH * PAGE_HEIGHT_RATIO) / MIN_PAGE_SCALE;
 
-function stackGraphics(upper: Graphic, lower: Graphic): Graphic {
-  const lowerTop = upper.height + ROW_GAP;
-  const elements = markup`${upper.elements}${translateElements({ x: 0, y: lowerTop }, lower.elements)}`;
-  return { width: ROW_WIDTH, height: lowerTop + lower.height, elements };
+type Cell = { panel: PrintablePanel } | { figure: Figure } | { question: Question };
+
+function renderCell(cell: Cell, rowCells: Cell[], lesson: PrintableLesson): Graphic {
+  if ('panel' in cell) {
+    const rowPanels = rowCells.flatMap((rowCell) => ('panel' in rowCell ? rowCell.panel : []));
+    return renderPanel(cell.panel, rowPanels, lesson);
+  }
+  if ('figure' in cell)
+    return alignGraphic(renderFigure(cell.figure, lesson, 'comic'), { width: COLUMN_WIDTH });
+  const width = rowCells.length === 1 ? ROW_WIDTH : COLUMN_WIDTH;
+  return alignGraphic(renderQuestionCard(cell.question, width - 2 * PAGE_MARGIN, lesson), { width });
 }
 
-/** The first row includes the section's band, so that a band never ends a page. */
-function renderSectionRows(section: Section, { panels, theme, summary }: PrintableLesson): Graphic[] {
-  const sectionPanels = panels.filter((panel) => panel.sectionId === section.id);
+/** A single panel or figure is centered on a halftone. */
+function renderRow(cells: Cell[], lesson: PrintableLesson): Graphic {
+  const graphics = cells.map((cell) => renderCell(cell, cells, lesson));
+  const row = joinGraphics(graphics, {
+    direction: getLanguageDirection(lesson.languageTag),
+    gap: COLUMN_GAP,
+  });
+  if (row.width >= ROW_WIDTH) return row;
+
+  const size = { width: ROW_WIDTH, height: row.height };
+  const backdrop = {
+    ...size,
+    elements: renderHalftone(size, 'center', HALFTONE_PITCH, lesson.theme.primaryColor),
+  };
+  return overlayGraphic(backdrop, row, { x: ROW_WIDTH / 2, y: row.height / 2 });
+}
+
+/** A page breaks only between the returned rows, so never after the band or before a lone question. */
+function renderSectionRows(section: Section, lesson: PrintableLesson): Graphic[] {
+  const cells = lesson.panels
+    .filter((panel) => panel.sectionId === section.id)
+    .flatMap((panel): Cell[] => (panel.figure ? [{ panel }, { figure: panel.figure }] : [{ panel }]));
+  if (section.question) cells.push({ question: section.question });
+
   const rows: Graphic[] = [];
-  for (let startIndex = 0; startIndex < sectionPanels.length; startIndex += PANELS_PER_ROW) {
-    const rowPanels = sectionPanels.slice(startIndex, startIndex + PANELS_PER_ROW);
-    const row = renderPanelRow(
-      getTextDirection(summary) === 'ltr' ? rowPanels : rowPanels.toReversed(),
-      theme,
-    );
-    rows.push(startIndex === 0 ? stackGraphics(renderSectionBand(section, theme, ROW_WIDTH), row) : row);
+  for (let startIndex = 0; startIndex < cells.length; startIndex += CELLS_PER_ROW) {
+    const rowCells = cells.slice(startIndex, startIndex + CELLS_PER_ROW);
+    if (startIndex === 0) rows.push(renderSectionBand(section, lesson, ROW_WIDTH));
+    const isAttached = startIndex === 0 || rowCells.every((cell) => 'question' in cell);
+    const precedingRows = isAttached ? rows.splice(-1) : [];
+    rows.push(stackGraphics([...precedingRows, renderRow(rowCells, lesson)], ROW_GAP));
   }
   return rows;
 }
@@ -42,7 +77,7 @@ function paginateRows(rows: Graphic[]): Graphic[] {
   for (const row of rows) {
     const lastPage = pages.at(-1);
     if (lastPage && lastPage.height + ROW_GAP + row.height <= MAX_PAGE_HEIGHT) {
-      pages[pages.length - 1] = stackGraphics(lastPage, row);
+      pages[pages.length - 1] = stackGraphics([lastPage, row], ROW_GAP);
     } else {
       pages.push(row);
     }
@@ -51,17 +86,14 @@ function paginateRows(rows: Graphic[]): Graphic[] {
 }
 
 /** A wider view box scales tall content down to fit. */
-function renderComicPage({ width, height, elements }: Graphic): Markup {
-  const pageWidth = Math.max(width, (height + 2 * PAGE_PADDING) / PAGE_HEIGHT_RATIO);
-  return renderSvgPage(
-    pageWidth,
-    translateElements({ x: (pageWidth - width) / 2, y: PAGE_PADDING }, elements),
-  );
+function renderComicPage(content: Graphic): Markup {
+  const page = padGraphic(content, PAGE_PADDING);
+  const { width, elements } = alignGraphic(page, { width: page.height / PAGE_HEIGHT_RATIO });
+  return renderSvgPage(width, elements);
 }
 
 export function renderComicPages(lesson: PrintableLesson): Markup[] {
-  const rows = lesson.sections.flatMap((section) => renderSectionRows(section, lesson));
-  const pages = paginateRows(rows);
-  const endMark = renderEndMark(lesson.theme, ROW_WIDTH);
-  return pages.map((page) => renderComicPage(page === pages.at(-1) ? stackGraphics(page, endMark) : page));
+  const pages = paginateRows(lesson.sections.flatMap((section) => renderSectionRows(section, lesson)));
+  const endMark = renderEndMark(lesson, ROW_WIDTH);
+  return pages.map((page) => renderComicPage(page === pages.at(-1) ? stackGraphics([page, endMark]) : page));
 }

@@ -34,12 +34,12 @@ function renderLabels(leftLabel: string, rightLabel: string, top: number): Marku
     width: TEXT_WIDTH,
   });
   return translateElements({ x: PADDING, y: top }, [
-    renderText(createBlock(leftLabel), FIXED_COLORS.textOnColor),
-    renderText(createBlock(rightLabel), FIXED_COLORS.textOnColor, 'end'),
+    renderText(createBlock(leftLabel), { color: FIXED_COLORS.textOnColor }),
+    renderText(createBlock(rightLabel), { color: FIXED_COLORS.textOnColor, align: 'right' }),
   ]);
 }
 
-function renderTitle(title: string): Markup {
+function renderTitle(title: string, languageTag: string): Markup {
   const lineHeightRatio = getTitleLineHeightRatio(title);
   const { fontSize, lines } = fitTitle(title, { ...TITLE_BOUNDS, lineHeightRatio });
   const style = {
@@ -49,19 +49,25 @@ function renderTitle(title: string): Markup {
     letterSpacing: fontSize * TITLE_LETTER_SPACING_EM,
   };
   const top = TITLE_TOP + (TITLE_BOUNDS.height - lines.length * style.lineHeight) / 2;
-  return translateElements({ x: PADDING, y: top }, renderLettering({ lines, style, width: TEXT_WIDTH }));
+  return translateElements(
+    { x: PADDING, y: top },
+    renderLettering({ lines, style, width: TEXT_WIDTH }, { languageTag }),
+  );
 }
 
 function renderCoverArt({ panels, theme }: PrintableLesson): Markup {
   const imageUri = panels.find((panel) => panel.imageUri)?.imageUri;
-  if (imageUri) return markup`<image href="${imageUri}" width="${WIDTH}" height="${WIDTH}"/>`;
+  if (imageUri) {
+    return markup`<image href="${imageUri}" width="${WIDTH}" height="${WIDTH}" preserveAspectRatio="xMidYMid slice"/>`;
+  }
   return markup`<rect width="${WIDTH}" height="${WIDTH}" fill="${theme.tintColor}"/>
     ${renderHalftone({ width: WIDTH, height: WIDTH }, 'center', HALFTONE_PITCH, theme.primaryColor)}`;
 }
 
 export function renderCoverPage(lesson: PrintableLesson): Markup {
   const { record, theme, panels } = lesson;
-  const details = `${formatCount(panels.length, 'panel')} · ${estimateReadingMinutes(panels)} min read`;
+  const extent = record.isContentComplete ? `${estimateReadingMinutes(panels)} min read` : 'Unfinished';
+  const details = `${formatCount(panels.length, 'panel')} · ${extent}`;
   const footerTop = HEIGHT - LABEL_STYLE.lineHeight;
 
   // The view box clips the outer half of the border's stroke.
@@ -71,7 +77,7 @@ export function renderCoverPage(lesson: PrintableLesson): Markup {
       <rect width="${WIDTH}" height="${HEADER_HEIGHT}" fill="${theme.primaryColor}"/>
       ${renderHalftone({ width: WIDTH, height: HEADER_HEIGHT }, 'right', HALFTONE_PITCH)}
       ${renderLabels(theme.name, `No. ${record.sequenceNumber}`, LABEL_TOP)}
-      ${renderTitle(record.title)}
+      ${renderTitle(record.title, lesson.languageTag)}
       ${translateElements({ x: 0, y: HEADER_HEIGHT }, renderCoverArt(lesson))}
       <rect y="${HEADER_HEIGHT}" width="${WIDTH}" height="${BORDER_WIDTH}" fill="${FIXED_COLORS.outline}"/>
       <rect y="${footerTop}" width="${WIDTH}" height="${LABEL_STYLE.lineHeight}" fill="${FIXED_COLORS.outline}"/>

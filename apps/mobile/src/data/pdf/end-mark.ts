@@ -1,23 +1,26 @@
 import { FIXED_COLORS } from '@/constants/colors';
-import type { Theme } from '@/constants/themes';
 import { FONT_FAMILIES } from '@/constants/typography';
+import { FRAME_STROKE_WIDTH } from '@/lib/comic/panel-frame';
 
-import { markup } from './markup';
-import { type Graphic, OUTLINE_ATTRIBUTES, renderHalftone, translateElements } from './svg-elements';
-import { renderText } from './svg-text';
+import type { PrintableLesson } from './printable-lesson';
+import { type Graphic, renderHalftone } from './svg-elements';
+import { frameGraphic, overlayGraphic, padGraphic, rotateGraphic } from './svg-layout';
+import { renderLabel } from './svg-text';
 
 const HEIGHT = 130;
-const BOX_SIZE = { width: 220, height: 66 };
-const TEXT_STYLE = { fontFamily: FONT_FAMILIES.comicExtraBold, fontSize: 36, lineHeight: BOX_SIZE.height };
+const TEXT_STYLE = { fontFamily: FONT_FAMILIES.comicExtraBold, fontSize: 36, lineHeight: 66 };
+const TEXT_PADDING = { x: 28, y: 0 };
 const HALFTONE_PITCH = 16;
 
-export function renderEndMark(theme: Theme, width: number): Graphic {
-  const box = markup`<g transform="rotate(-3 ${BOX_SIZE.width / 2} 0)">
-    <rect width="${BOX_SIZE.width}" height="${BOX_SIZE.height}" fill="${FIXED_COLORS.captionFill}" ${OUTLINE_ATTRIBUTES}/>
-    ${renderText({ lines: ['THE END'], style: TEXT_STYLE, width: BOX_SIZE.width }, FIXED_COLORS.outline, 'middle')}
-  </g>`;
-  const elements = markup`
-    ${renderHalftone({ width, height: HEIGHT }, 'center', HALFTONE_PITCH, theme.primaryColor)}
-    ${translateElements({ x: (width - BOX_SIZE.width) / 2, y: (HEIGHT - BOX_SIZE.height) / 2 }, box)}`;
-  return { width, height: HEIGHT, elements };
+export function renderEndMark({ record, theme }: PrintableLesson, width: number): Graphic {
+  const text = renderLabel(record.isContentComplete ? 'THE END' : 'TO BE CONTINUED…', TEXT_STYLE, width, {
+    align: 'center',
+  });
+  const box = frameGraphic(padGraphic(text, TEXT_PADDING), {
+    fill: FIXED_COLORS.captionFill,
+    strokeWidth: FRAME_STROKE_WIDTH,
+  });
+  const size = { width, height: HEIGHT };
+  const backdrop = { ...size, elements: renderHalftone(size, 'center', HALFTONE_PITCH, theme.primaryColor) };
+  return overlayGraphic(backdrop, rotateGraphic(box, -3), { x: width / 2, y: HEIGHT / 2 });
 }

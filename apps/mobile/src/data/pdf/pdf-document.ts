@@ -1,19 +1,26 @@
 import { PAGE_COLORS } from '@/constants/colors';
 import type { Theme } from '@/constants/themes';
 import { FONT_FAMILIES, type FontFamily } from '@/constants/typography';
+import { getThemeColors } from '@/lib/theme-colors';
 import { PDF_PAGE } from '@/services/sharing';
 
+import { type CharacterImage, defineCharacterImages } from './character-images';
 import { renderComicPages } from './comic-pages';
 import { renderCoverPage } from './cover-page';
 import { type Markup, markup, serializeMarkup } from './markup';
 import type { PrintableLesson } from './printable-lesson';
 import { renderTextPages } from './text-pages';
 
-export interface EmbeddedFont {
+interface EmbeddedFont {
   fontFamily: FontFamily;
   /** Also the weight of the system font that supplies the glyphs that this font lacks. */
   fontWeight: number;
   base64: string;
+}
+
+export interface PdfAssets {
+  fonts: EmbeddedFont[];
+  characterImages: CharacterImage[];
 }
 
 export const PDF_FONTS: Omit<EmbeddedFont, 'base64'>[] = [
@@ -38,16 +45,31 @@ function renderFontRules({ fontFamily, fontWeight, base64 }: EmbeddedFont): Mark
 }
 
 function renderPageRules(theme: Theme): Markup {
+  const { themeTextOnLight } = getThemeColors(theme, 'light');
   return markup`
     @page { size: A4; margin: ${PDF_PAGE.marginPoints}pt; }
     html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-    body { margin: 0; color: ${COLORS.outline}; font: 15px/1.55 ${SYSTEM_FONTS}; overflow-wrap: anywhere; }
+    body { margin: 0; color: ${COLORS.outline}; font: 14px/1.5 ${SYSTEM_FONTS}; overflow-wrap: anywhere; }
     .page { page-break-after: always; page-break-inside: avoid; }
-    .page > svg { display: block; width: 100%; text-rendering: geometricPrecision; }
-    section { margin-bottom: 26px; page-break-inside: avoid; }
+    .page > svg, .pair svg { display: block; width: 100%; text-rendering: geometricPrecision; }
+    section { margin-bottom: 10px; page-break-inside: avoid; }
     h2, h3 { font-family: ${FONT_FAMILIES.headingExtraBold}, ${SYSTEM_FONTS}; line-height: 1.25; }
-    h2 { margin: 0 0 14px; color: ${theme.primaryColor}; font-size: 34px; }
-    h3 { display: flex; align-items: center; gap: 12px; margin: 0 0 8px; font-size: 20px; }
+    h2 { margin: 32px 0 14px; color: ${theme.primaryColor}; font-size: 34px; }
+    .revision-sheet h2 { margin-top: 0; }
+    h3 { display: flex; align-items: center; gap: 12px; margin: 22px 0 8px; font-size: 20px; }
+    h4, .term, .summary b { font-family: ${FONT_FAMILIES.comicExtraBold}, ${SYSTEM_FONTS}; font-weight: 800; }
+    h4 { margin: 0; color: ${themeTextOnLight}; font-size: 16px; }
+    .term { fill: ${themeTextOnLight}; text-decoration: underline; }
+    .pair { display: flex; gap: 24px; }
+    .pair > div, .choice > div { flex: 1; min-width: 0; }
+    .pair svg { max-height: 230mm; }
+    .answers section:first-child { page-break-before: always; }
+    .answers h3 { font-size: 16px; }
+    .choice { display: flex; gap: 12px; padding: 4px 10px; font-size: 13px; }
+    .choice > b { width: 72px; color: ${COLORS.textSecondary}; }
+    .choice p:first-child { font-weight: 600; }
+    .correct { background: ${COLORS.successSurface}; }
+    .correct > b { color: ${COLORS.success}; }
     p { margin: 0; white-space: pre-wrap; tab-size: 4; }
     .summary, .number { border: solid ${COLORS.outline}; border-width: 2px 4px 4px 2px; }
     .summary {
@@ -61,8 +83,8 @@ function renderPageRules(theme: Theme): Markup {
     .note { margin-top: 6px; color: ${COLORS.textSecondary}; font-size: 12px; }`;
 }
 
-/** Returns self-contained HTML without scripts: the cover, the comic, the summary and the transcript. */
-export function renderPdfDocument(lesson: PrintableLesson, fonts: EmbeddedFont[]): string {
+/** Returns self-contained HTML without scripts: the cover, the comic and the text pages. */
+export function renderPdfDocument(lesson: PrintableLesson, { fonts, characterImages }: PdfAssets): string {
   return serializeMarkup(markup`<!DOCTYPE html>
     <html lang="${lesson.languageTag}">
       <head>
@@ -71,6 +93,9 @@ export function renderPdfDocument(lesson: PrintableLesson, fonts: EmbeddedFont[]
         <title>${lesson.record.title}</title>
         <style>${fonts.map(renderFontRules)}${renderPageRules(lesson.theme)}</style>
       </head>
-      <body>${renderCoverPage(lesson)}${renderComicPages(lesson)}${renderTextPages(lesson)}</body>
+      <body>
+        ${defineCharacterImages(characterImages)}
+        ${renderCoverPage(lesson)}${renderComicPages(lesson)}${renderTextPages(lesson)}
+      </body>
     </html>`);
 }

@@ -1,11 +1,11 @@
 import { FIXED_COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
-import type { Theme } from '@/constants/themes';
 import { TEXT_STYLES } from '@/constants/typography';
 import type { Section } from '@/data/lessons/lesson-schemas';
-import { getTextDirection } from '@/lib/text';
+import { getLanguageDirection, START_SIDES } from '@/lib/text';
 
 import { type Markup, markup } from './markup';
+import type { PrintableLesson } from './printable-lesson';
 import { type Graphic, OUTLINE_ATTRIBUTES, renderHalftone, translateElements } from './svg-elements';
 import { layOutText, renderLettering, renderText } from './svg-text';
 
@@ -23,16 +23,22 @@ function renderNumberBox(value: number): Markup {
   return markup`
     <rect x="4" y="4" ${bounds} fill="${FIXED_COLORS.outline}"/>
     <rect ${bounds} fill="${FIXED_COLORS.bubbleFill}" ${OUTLINE_ATTRIBUTES}/>
-    ${renderText({ lines: [String(value)], style, width: NUMBER_BOX_SIZE }, FIXED_COLORS.outline, 'middle')}`;
+    ${renderText({ lines: [String(value)], style, width: NUMBER_BOX_SIZE }, { align: 'center' })}`;
 }
 
-export function renderSectionBand({ heading, order }: Section, theme: Theme, rowWidth: number): Graphic {
+export function renderSectionBand(
+  { heading, order }: Section,
+  { theme, languageTag }: PrintableLesson,
+  rowWidth: number,
+): Graphic {
+  const direction = getLanguageDirection(languageTag);
   const width = rowWidth - 2 * BAND_INSET;
   const textWidth = width - 2 * TEXT_INSET;
-  const text = { ...layOutText(heading, 'heading', HEADING_STYLE, textWidth), width: textWidth };
+  const text = { ...layOutText(heading, HEADING_STYLE, textWidth), width: textWidth };
+  const lettering = renderLettering(text, { languageTag, align: START_SIDES[direction] });
   const height = text.height + 2 * SPACING.md;
   const numberBoxOffset = {
-    x: getTextDirection(heading) === 'ltr' ? SPACING.lg : width - SPACING.lg - NUMBER_BOX_SIZE,
+    x: direction === 'ltr' ? SPACING.lg : width - SPACING.lg - NUMBER_BOX_SIZE,
     y: (height - NUMBER_BOX_SIZE) / 2,
   };
 
@@ -40,7 +46,7 @@ export function renderSectionBand({ heading, order }: Section, theme: Theme, row
     <rect width="${width}" height="${height}" fill="${theme.primaryColor}" ${OUTLINE_ATTRIBUTES}/>
     ${renderHalftone({ width, height }, 'right', HALFTONE_PITCH)}
     ${translateElements(numberBoxOffset, renderNumberBox(order + 1))}
-    ${translateElements({ x: TEXT_INSET, y: SPACING.md }, renderLettering(text))}
+    ${translateElements({ x: TEXT_INSET, y: SPACING.md }, lettering)}
   </g>`;
   return { width: rowWidth, height: height + SLANT, elements };
 }

@@ -8,6 +8,8 @@ import { type Markup, markup } from './markup';
 
 /** A full-width page of the paper's own proportions fits inside any uniform margin. */
 export const PAGE_HEIGHT_RATIO = PDF_PAGE.heightPoints / PDF_PAGE.widthPoints;
+/** A printed page does not follow the phone's text size. */
+export const FONT_SCALE = 1;
 export const OUTLINE_ATTRIBUTES = markup`stroke="${FIXED_COLORS.outline}" stroke-width="${FRAME_STROKE_WIDTH}"`;
 
 const HALFTONE_OPACITY = 0.22;
@@ -25,6 +27,10 @@ export function renderSvgPage(width: number, elements: Markup | Markup[]): Marku
 
 export function translateElements(offset: Point, elements: Markup | Markup[]): Markup {
   return markup`<g transform="translate(${formatPoint(offset)})">${elements}</g>`;
+}
+
+export function addClassName(graphic: Graphic, className: string): Graphic {
+  return { ...graphic, elements: markup`<g class="${className}">${graphic.elements}</g>` };
 }
 
 export function renderHalftone(

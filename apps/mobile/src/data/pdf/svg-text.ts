@@ -1,16 +1,17 @@
 import { FIXED_COLORS } from '@/constants/colors';
-import { type FontFamily, LETTERING_SHADOW_RATIO } from '@/constants/typography';
-import { createTextWrapper, type Typeface } from '@/lib/comic/text-wrap';
-import type { Size } from '@/lib/geometry';
-import { getTextDirection } from '@/lib/text';
+import { FONT_FAMILIES, type FontFamily, LETTERING_SHADOW_RATIO } from '@/constants/typography';
+import { createTextWrapper } from '@/lib/comic/text-wrap';
+import { clampValue, type Size } from '@/lib/geometry';
+import { findTermRanges, splitTextRuns } from '@/lib/term-ranges';
+import { getTextDirection, START_SIDES } from '@/lib/text';
 
 import { type Markup, markup } from './markup';
-import { translateElements } from './svg-elements';
+import { type Graphic, translateElements } from './svg-elements';
 
 /** From the middle of a line to its baseline. */
-const BASELINE_OFFSET_EM = 0.35;
+export const BASELINE_OFFSET_EM = 0.35;
 
-interface SvgTextStyle {
+export interface SvgTextStyle {
   fontFamily: FontFamily;
   fontSize: number;
   lineHeight: number;
@@ -22,13 +23,19 @@ interface TextBlock extends Size {
   style: SvgTextStyle;
 }
 
+export interface TextOptions {
+  /** Decides the direction of text that mixes scripts. */
+  languageTag?: string;
+  color?: string;
+  /** Defaults to the side on which the text starts. */
+  align?: 'left' | 'center' | 'right';
+  /** Terms to emphasize, and the text of the lines before it was wrapped. */
+  keyTerms?: { terms: string[]; text: string };
+}
+
 /** SVG text does not wrap, and the document has no script to measure it, so its widths are estimated. */
-export function layOutText(
-  text: string,
-  typeface: Typeface,
-  style: SvgTextStyle,
-  maxWidth: number,
-): TextBlock {
+export function layOutText(text: string, style: SvgTextStyle, maxWidth: number): TextBlock {
+  const typeface = style.fontFamily === FONT_FAMILIES.headingExtraBold ? 'heading' : 'comic';
   const lines = text
     .split('\n')
     .flatMap((paragraph) => createTextWrapper(paragraph, typeface)(maxWidth / style.fontSize));
@@ -43,28 +50,70 @@ export function layOutText(
   };
 }
 
+/** A term can continue on the next line. */
+function markKeyTerms(lines: string[], { terms, text }: NonNullable<TextOptions['keyTerms']>): Markup[] {
+  const unwrappedText = text.replace(/\s+/g, ' ');
+  const ranges = findTermRanges([unwrappedText], terms);
+  let lineEnd = 0;
+  return lines.map((line) => {
+    const lineStart = unwrappedText.indexOf(line, lineEnd);
+    lineEnd = lineStart + line.length;
+    const getLineOffset = (offset: number) => clampValue(offset - lineStart, 0, line.length);
+    const lineRanges = ranges.map(({ start, end }) => ({
+      start: getLineOffset(start),
+      end: getLineOffset(end),
+    }));
+    const runs = splitTextRuns(line, lineRanges);
+    return markup`${runs.map((run) => (run.isTerm ? markup`<tspan class="term">${run.text}</tspan>` : run.text))}`;
+  });
+}
+
 export function renderText(
   { lines, style, width }: Omit<TextBlock, 'height'>,
-  color: string,
-  anchor: 'start' | 'middle' | 'end' = 'start',
+  options: TextOptions = {},
 ): Markup {
   const { fontFamily, fontSize, lineHeight, letterSpacing = 0 } = style;
-  const direction = getTextDirection(lines.join(''));
-  const [start, end] = direction === 'ltr' ? [0, width] : [width, 0];
-  const x = { start, middle: width / 2, end }[anchor];
-  const textElements = lines.map((line, lineIndex) => {
+  const direction = getTextDirection(lines.join(''), options.languageTag);
+  const { color = FIXED_COLORS.outline, align = START_SIDES[direction], keyTerms } = options;
+  const x = { left: 0, center: width / 2, right: width }[align];
+  const edgeAnchor = align === START_SIDES[direction] ? 'start' : 'end';
+  const textElements = (keyTerms ? markKeyTerms(lines, keyTerms) : lines).map((line, lineIndex) => {
     const y = (lineIndex + 0.5) * lineHeight + BASELINE_OFFSET_EM * fontSize;
     return markup`<text x="${x}" y="${y}">${line}</text> `;
   });
 
   // Letter spacing disconnects Arabic letters.
-  return markup`<g class="${fontFamily}" font-size="${fontSize}" fill="${color}" text-anchor="${anchor}"
-    direction="${direction}" letter-spacing="${direction === 'ltr' ? letterSpacing : 0}">${textElements}</g>`;
+  return markup`<g class="${fontFamily}" font-size="${fontSize}" fill="${color}"
+    text-anchor="${align === 'center' ? 'middle' : edgeAnchor}" direction="${direction}"
+    letter-spacing="${direction === 'ltr' ? letterSpacing : 0}">${textElements}</g>`;
 }
 
 /** White text with a hard shadow. The shadow is a second copy, because print engines rasterize text-shadow. */
-export function renderLettering(block: Omit<TextBlock, 'height'>, anchor?: 'middle'): Markup {
+export function renderLettering(block: Omit<TextBlock, 'height'>, options: TextOptions = {}): Markup {
   const offset = LETTERING_SHADOW_RATIO * block.style.fontSize;
-  const shadow = translateElements({ x: offset, y: offset }, renderText(block, FIXED_COLORS.outline, anchor));
-  return markup`<g aria-hidden="true">${shadow}</g>${renderText(block, FIXED_COLORS.textOnColor, anchor)}`;
+  const shadow = translateElements({ x: offset, y: offset }, renderText(block, options));
+  const letters = renderText(block, { ...options, color: FIXED_COLORS.textOnColor });
+  return markup`<g aria-hidden="true">${shadow}</g>${letters}`;
+}
+
+/** Wrapped text that takes all of `width`. */
+export function renderParagraph(
+  text: string,
+  style: SvgTextStyle,
+  width: number,
+  options?: TextOptions,
+): Graphic {
+  const block = { ...layOutText(text, style, width), width };
+  return { width, height: block.height, elements: renderText(block, options) };
+}
+
+/** Wrapped text that is only as wide as its longest line. */
+export function renderLabel(
+  text: string,
+  style: SvgTextStyle,
+  maxWidth: number,
+  options?: TextOptions,
+): Graphic {
+  const block = layOutText(text, style, maxWidth);
+  return { width: block.width, height: block.height, elements: renderText(block, options) };
 }

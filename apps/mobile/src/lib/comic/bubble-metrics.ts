@@ -1,8 +1,10 @@
+import { MAX_CONTENT_WIDTH } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
 import { countCharacters } from '@/lib/text';
 
 export const BUBBLE_AVATAR_SIZE = 48;
 export const BUBBLE_AVATAR_OVERLAP = 8;
+export const CUTOUT_SIZE = { width: 104, height: 136 };
 
 const MAX_EXCLAMATION_LENGTH = 32;
 const EXCLAMATION_PATTERN = /[!！]$/;
@@ -25,6 +27,14 @@ export interface BubbleMetrics {
   paddingHorizontal: number;
   paddingVertical: number;
 }
+
+/** Of a bubble that fills the width beside a cutout. */
+export const CUTOUT_BUBBLE_METRICS: BubbleMetrics = {
+  variant: 'bubble',
+  maxTextWidth: MAX_CONTENT_WIDTH,
+  paddingHorizontal: 20,
+  paddingVertical: 18,
+};
 
 export function getBubbleMetrics(text: string, pageWidth: number, fontScale: number): BubbleMetrics {
   const length = countCharacters(text);

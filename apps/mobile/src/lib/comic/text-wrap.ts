@@ -37,11 +37,12 @@ const TYPEFACE_WIDTHS: Record<Typeface, CharacterWidths> = {
 };
 
 /**
- * A line may break after a space, after 24 characters of one word, and between CJK characters
- * except before closing punctuation or a small kana.
+ * A line may break after a space, and between CJK characters except before closing punctuation or a small
+ * kana. It may also break after 24 characters of a script without spaces, such as Thai, and after 64
+ * of any other, which is longer than any word.
  */
 const SEGMENT_PATTERN =
-  /(?:[^ \u2E80-\u9FFF]{1,24}\p{Mark}*|[「『]?\S[、。，：！？」』）ーっゃゅょッャュョ]{0,2}) ?/gu;
+  /(?:(?:[\u0E00-\u109F\u1780-\u17FF]{1,24}|[^ \u2E80-\u9FFF]{1,64})\p{Mark}*|[「『]?\S[、。，：！？」』）ーっゃゅょッャュョ]{0,2}) ?/gu;
 
 export interface TextLine {
   text: string;

@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 
 import { FONT_SOURCES } from '@/constants/fonts';
 import { LICENSES_SOURCE } from '@/constants/licenses';
+import { getThemeArt } from '@/constants/theme-art';
 
 import type { AssetStore } from '../asset-store';
 
@@ -15,5 +16,7 @@ async function getAssetFile(moduleId: number): Promise<File> {
 
 export const deviceAssetStore: AssetStore = {
   readFontBase64: async (fontFamily) => (await getAssetFile(FONT_SOURCES[fontFamily])).base64(),
+  readThemeImageBase64: async (theme, imageName) =>
+    (await getAssetFile(getThemeArt(theme)[imageName])).base64(),
   readLicensesJson: async () => new TextDecoder().decode(await (await getAssetFile(LICENSES_SOURCE)).bytes()),
 };

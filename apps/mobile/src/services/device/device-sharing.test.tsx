@@ -61,6 +61,17 @@ describe('deviceSharing', () => {
     expect(getSharedFile().text).toBe('%PDF');
   });
 
+  it('rejects when printing never settles', async () => {
+    jest.useFakeTimers();
+    jest.mocked(printToFileAsync).mockReturnValue(new Promise(() => {}));
+
+    const sharing = deviceSharing.sharePdf({ fileName: 'Cells', html: '' });
+    jest.runAllTimers();
+    jest.useRealTimers();
+
+    await expect(sharing).rejects.toThrow('timeoutMs=50000');
+  });
+
   it('shares text as a plain text file', async () => {
     await deviceSharing.shareTextFile({ fileName: 'Célula', text: '¿Qué es?\tUna célula' });
 

@@ -3,11 +3,15 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 
+import { rejectOnTimeout } from '@/lib/abort';
+
 import { createSafeFileName } from '../file-name';
 import { PDF_PAGE, type Sharing } from '../sharing';
 import { createParentDirectory, deleteIfExists } from './file-system';
 
 const EXPORT_CACHE_DIRECTORY = 'exports';
+/** printToFileAsync() never settles if iOS terminates the process of its web view. */
+const PRINT_TIMEOUT_MS = 50_000;
 
 function deleteExports(): void {
   deleteIfExists(new Directory(Paths.cache, EXPORT_CACHE_DIRECTORY));
@@ -24,7 +28,7 @@ function prepareExportFile(safeFileName: string): File {
 /** Expo Go on Android does not let the app read the file that expo-print writes. */
 async function renderPdfBase64(html: string): Promise<string> {
   const { widthPoints, heightPoints, marginPoints } = PDF_PAGE;
-  const { uri, base64 } = await printToFileAsync({
+  const printJob = printToFileAsync({
     html,
     base64: true,
     width: widthPoints,
@@ -33,6 +37,7 @@ async function renderPdfBase64(html: string): Promise<string> {
     // Android would otherwise apply the system font scale to the page.
     textZoom: 100,
   });
+  const { uri, base64 } = await rejectOnTimeout(printJob, PRINT_TIMEOUT_MS);
   deleteIfExists(new File(uri));
   if (!base64) throw new Error(`printToFileAsync returned no base64 for uri=${uri}`);
   return base64;
