@@ -5,8 +5,16 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 
 from panelwise.database import Database
-from panelwise.errors import RateLimitedError
+from panelwise.errors import (
+    DeadlineExceededError,
+    ProviderError,
+    RateLimitedError,
+    UnavailableError,
+)
 from panelwise.rate_limits.counter import WindowCounter
+
+# A refusal, an unusable reply or a cancellation is paid for, and a client can cause it at will.
+REFUNDED_ERROR_TYPES = (DeadlineExceededError, ProviderError, RateLimitedError, UnavailableError)
 
 
 @dataclass(frozen=True)
@@ -30,12 +38,12 @@ class RequestQuota:
 
     @asynccontextmanager
     async def count_provider_call(self) -> AsyncIterator[None]:
-        """Counts toward the global limit. A call that the provider rate-limits is refunded."""
+        """Counts toward the global limit. A call that the provider fails to serve is refunded."""
         async with self.database.acquire_connection() as connection:
             await self.global_day_counter.increment_count(connection)
         try:
             yield
-        except RateLimitedError:
+        except REFUNDED_ERROR_TYPES:
             async with self.database.acquire_connection() as connection:
                 await self.client_day_counter.decrement_count(connection)
                 await self.global_day_counter.decrement_count(connection)
