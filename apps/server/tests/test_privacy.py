@@ -1,15 +1,26 @@
-"""Material and client addresses appear in no log, error body or table."""
+"""Material, install IDs and client addresses appear in no log, error or table."""
 
 import pytest
 
+from panelwise.api import create_api
 from tests.sources.presentations import PresentationBuilder, create_text_box
-from tests.support.api import parse_log, post_content, post_flashcards, post_image, post_lesson
+from tests.support.api import (
+    EVENT_STREAM_HEADERS,
+    parse_events,
+    parse_log,
+    post_content,
+    post_lesson,
+)
 from tests.support.databases import dump_tables, stop_database
 from tests.support.factories import (
     PPTX_MIME_TYPE,
     SOURCE_DIRECTORY,
+    create_deck_output,
     create_file_source,
+    create_flashcards_request,
+    create_image_request,
     create_lesson_output,
+    create_lesson_request,
     load_file_source,
 )
 from tests.support.mock_openai import (
@@ -30,9 +41,24 @@ from tests.support.servers import (
 
 MARKER = "XYZZYMARKER"
 MARKED_PROMPT = {"type": "prompt", "text": MARKER}
+# The PDF parser quotes a malformed dictionary key in a warning.
+MARKED_PDF = create_file_source(
+    (SOURCE_DIRECTORY / "water-cycle.pdf")
+    .read_bytes()
+    .replace(b"/Type", f"/{MARKER} 1 /{MARKER} 2 /Type".encode())
+)
+# One valid body for each POST route, with MARKER in the learner's text and in `installId`.
+MARKED_BODIES_BY_PATH = {
+    "/v1/lesson": create_lesson_request(source=MARKED_PROMPT, focus=MARKER, installId=MARKER),
+    "/v1/image": create_image_request(caption=MARKER, installId=MARKER),
+    "/v1/flashcards": create_flashcards_request(summary=MARKER, installId=MARKER),
+    "/v1/pdf/outline": {"dataBase64": MARKED_PDF["dataBase64"]},
+}
+GET_PATHS = ["/health"]
 MARKED_REPLIES = [
     None,
     create_error_reply(400, "invalid_prompt", message=MARKER),
+    create_error_reply(401, message=MARKER),
     create_error_reply(429, "rate_limit_exceeded", message=MARKER),
     create_error_reply(500, message=MARKER),
     create_failed_reply("server_error", MARKER),
@@ -41,6 +67,9 @@ MARKED_REPLIES = [
     create_incomplete_reply("max_output_tokens", MARKER),
     create_text_reply(MARKER),
     create_output_reply(create_lesson_output(title=MARKER * 10)),
+    create_output_reply(create_lesson_output(title=MARKER, panel={"caption": f"{MARKER}\0"})),
+    create_output_reply({"outcome": "learner_at_risk", "lesson": MARKER}),
+    create_output_reply(create_deck_output(answer=MARKER)),
 ]
 
 
@@ -51,7 +80,6 @@ def create_marked_presentation():
 
 
 def create_marked_sources():
-    pdf_data = (SOURCE_DIRECTORY / "water-cycle.pdf").read_bytes()
     return [
         {"type": "text", "text": MARKER},
         {"type": "text", "text": MARKER * 40_000},
@@ -60,8 +88,8 @@ def create_marked_sources():
         {"type": "file", "mimeType": "application/pdf", "dataBase64": f"{MARKER}!"},
         create_file_source(MARKER.encode()),
         create_file_source(f"%PDF-1.7\n{MARKER}\nstartxref\n{MARKER}\n%%EOF".encode()),
-        # The PDF parser quotes a malformed dictionary key in a warning.
-        create_file_source(pdf_data.replace(b"/Type", f"/{MARKER} 1 /{MARKER} 2 /Type".encode())),
+        MARKED_PDF,
+        {"type": "images", "images": [create_file_source(MARKER.encode())]},
         create_file_source(create_marked_presentation(), PPTX_MIME_TYPE),
         *map(load_file_source, ["blank.pptx", "pages-61.pdf", "password.pdf"]),
     ]
@@ -75,50 +103,71 @@ def find_leaks(*texts):
     return [text for text in texts if MARKER in text or CLIENT_ADDRESS in text]
 
 
-@pytest.fixture
-async def server(start_production_server):
-    server = await start_production_server(FORWARDED_ALLOW_IPS=LOOPBACK_ADDRESS, OPENAI_LOG="debug")
-    server.client.headers["x-forwarded-for"] = CLIENT_ADDRESS
-    return server
+def get_error_text(response):
+    """Leaves out what the model wrote, which rightly repeats the learner's words."""
+    if not response.is_success:
+        return response.text
+    return str([event for event in parse_events(response) if event["type"] == "error"])
 
 
-async def test_no_source_leaks(server, database_url):
-    sources = create_marked_sources()
+def test_covers_every_route():
+    paths = create_api().openapi()["paths"]
 
-    bodies = [(await post_marked_lesson(server.client, source)).text for source in sources]
+    routes = {(method, path) for path, operations in paths.items() for method in operations}
 
-    assert find_leaks(*bodies, server.read_log(), dump_tables(database_url)) == []
+    assert routes == {
+        *(("post", path) for path in MARKED_BODIES_BY_PATH),
+        *(("get", path) for path in GET_PATHS),
+    }
 
 
-async def test_no_provider_reply_leaks(server, mock_openai, database_url):
-    bodies = []
+@pytest.mark.parametrize("headers", [{}, EVENT_STREAM_HEADERS], ids=["json", "stream"])
+@pytest.mark.parametrize("path", MARKED_BODIES_BY_PATH)
+async def test_no_request_or_provider_reply_leaks(
+    client, mock_openai, log_stream, database_url, path, headers
+):
+    responses = []
 
     for reply in MARKED_REPLIES:
         mock_openai.reply = reply
-        bodies.append((await post_marked_lesson(server.client)).text)
-        bodies.append((await post_image(server.client, caption=MARKER)).text)
-        bodies.append((await post_flashcards(server.client, summary=MARKER)).text)
+        responses.append(await client.post(path, json=MARKED_BODIES_BY_PATH[path], headers=headers))
 
-    assert find_leaks(*bodies, server.read_log(), dump_tables(database_url)) == []
+    errors = map(get_error_text, responses)
+    assert responses[0].status_code == 200
+    assert find_leaks(*errors, log_stream.getvalue(), dump_tables(database_url)) == []
 
 
-async def test_no_malformed_request_leaks(server):
+@pytest.mark.parametrize("path", MARKED_BODIES_BY_PATH)
+async def test_no_malformed_request_leaks(client, log_stream, path):
     responses = [
-        await post_content(server.client, "/v1/lesson", f'{{"focus": {MARKER}'),
-        await server.client.post("/v1/lesson", content=MARKER),
-        await server.client.get(f"/{MARKER}?query={MARKER}"),
+        await post_content(client, path, f'{{"focus": {MARKER}'),
+        await client.post(path, content=MARKER),
+        await client.post(path, json={key: [MARKER] for key in MARKED_BODIES_BY_PATH[path]}),
     ]
 
-    assert find_leaks(*(response.text for response in responses), server.read_log()) == []
+    assert find_leaks(*(response.text for response in responses), log_stream.getvalue()) == []
 
 
-async def test_a_progress_socket_logs_no_address(server):
+@pytest.mark.parametrize("path", [*GET_PATHS, f"/{MARKER}"])
+async def test_no_url_leaks(client, log_stream, path):
+    response = await client.get(path, params={"query": MARKER})
+
+    assert find_leaks(response.text, log_stream.getvalue()) == []
+
+
+async def test_uvicorn_the_sdk_and_the_parsers_leak_nothing(start_production_server, database_url):
+    server = await start_production_server(OPENAI_LOG="debug")
+    server.client.headers["x-forwarded-for"] = CLIENT_ADDRESS
     startup_log = server.read_log()
 
     async with open_progress_socket(server.client, MARKER):
-        await post_marked_lesson(server.client)
+        responses = [
+            await post_marked_lesson(server.client, source) for source in create_marked_sources()
+        ]
 
-    assert LOOPBACK_ADDRESS not in server.read_log().removeprefix(startup_log)
+    log = server.read_log().removeprefix(startup_log)
+    assert find_leaks(*map(get_error_text, responses), log, dump_tables(database_url)) == []
+    assert LOOPBACK_ADDRESS not in log
 
 
 async def test_an_unexpected_error_is_logged_without_its_message(
@@ -127,7 +176,7 @@ async def test_an_unexpected_error_is_logged_without_its_message(
     async def raise_marked_error(*_arguments):
         raise RuntimeError(MARKER)
 
-    monkeypatch.setattr(provider, "generate_lesson", raise_marked_error)
+    monkeypatch.setattr(provider, "open_text_stream", raise_marked_error)
 
     response = await post_marked_lesson(network_client)
 
