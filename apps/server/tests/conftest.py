@@ -10,6 +10,7 @@ from types import SimpleNamespace
 import httpx2
 import pytest
 from openai import AsyncOpenAI
+from pydantic import SecretStr
 
 from panelwise.app import create_app
 from panelwise.database import upgrade_database
@@ -98,6 +99,7 @@ def provider(mock_openai, openai_settings):
     return OpenAIProvider(
         AsyncOpenAI(api_key="test", base_url="http://127.0.0.1/v1", http_client=http_client),
         openai_settings,
+        SecretStr(RATE_LIMIT_SECRET),
     )
 
 

@@ -16,7 +16,9 @@ SOURCE_DIRECTORIES = [Path(panelwise.__file__).parent, Path(__file__).parent]
 
 
 def create_openai_dev_app() -> FastAPI:
-    return create_app_with_cors(DevSettings(), create_openai_provider(OpenAISettings()))
+    settings = DevSettings()
+    provider = create_openai_provider(OpenAISettings(), settings.rate_limit_secret)
+    return create_app_with_cors(settings, provider)
 
 
 def create_fake_dev_app() -> FastAPI:

@@ -4,4 +4,5 @@ from panelwise.app import create_app
 from panelwise.provider.openai_provider import create_openai_provider
 from panelwise.settings import OpenAISettings, Settings
 
-app = create_app(Settings(), create_openai_provider(OpenAISettings()))
+settings = Settings()
+app = create_app(settings, create_openai_provider(OpenAISettings(), settings.rate_limit_secret))

@@ -8,6 +8,17 @@ from http import HTTPStatus
 import structlog
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from panelwise.errors import ErrorCode
+
+# The level follows the code, because a stream that fails has status 200.
+SERVER_ERROR_CODES = {
+    ErrorCode.BAD_OUTPUT,
+    ErrorCode.PROVIDER_ERROR,
+    ErrorCode.TIMEOUT,
+    ErrorCode.UNAVAILABLE,
+    "internal_error",
+}
+
 logger = structlog.get_logger(__name__)
 
 # The value is mutated in place, so that child tasks add to their request's record.
@@ -45,7 +56,7 @@ class RequestLogMiddleware:
         finally:
             request_log_fields.reset(token)
             logger.log(
-                logging.ERROR if status_code >= HTTPStatus.INTERNAL_SERVER_ERROR else logging.INFO,
+                logging.ERROR if fields["code"] in SERVER_ERROR_CODES else logging.INFO,
                 "request",
                 # The template, not the requested path, which the client controls.
                 route=getattr(scope.get("route"), "path", None),

@@ -19,6 +19,10 @@ def create_stream_reply(*events):
     return httpx2.Response(200, text=body, headers={"content-type": "text/event-stream"})
 
 
+def create_delta_event(delta):
+    return {"type": "response.output_text.delta", "delta": delta}
+
+
 def create_final_event(status, content=(), **fields):
     output = [{"type": "reasoning"}, {"type": "message", "content": content}]
     response = {"status": status, "output": output, "usage": USAGE, **fields}
@@ -27,8 +31,8 @@ def create_final_event(status, content=(), **fields):
 
 def create_text_reply(text, status="completed", **fields):
     return create_stream_reply(
-        {"type": "response.output_text.delta", "delta": text[:1]},
-        {"type": "response.output_text.delta", "delta": text[1:]},
+        create_delta_event(text[:1]),
+        create_delta_event(text[1:]),
         create_final_event(status, [{"type": "output_text", "text": text}], **fields),
     )
 
@@ -72,7 +76,6 @@ class MockOpenAI:
 
     def __init__(self):
         self.reply = None
-        self.delay_seconds = 0
         self.requests = []
         self.cancelled_count = 0
         self.may_reply = asyncio.Event()
@@ -89,7 +92,6 @@ class MockOpenAI:
     async def handle_request(self, request):
         self.requests.append(request)
         try:
-            await asyncio.sleep(self.delay_seconds)
             await self.may_reply.wait()
         except asyncio.CancelledError:
             self.cancelled_count += 1

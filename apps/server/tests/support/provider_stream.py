@@ -3,7 +3,7 @@ import json
 
 import httpx2
 
-from tests.support.mock_openai import create_final_event
+from tests.support.mock_openai import create_delta_event, create_final_event
 
 
 class ProviderStream(httpx2.AsyncByteStream):
@@ -22,7 +22,7 @@ class ProviderStream(httpx2.AsyncByteStream):
 
     def send_text(self, *deltas):
         for delta in deltas:
-            self.send_event({"type": "response.output_text.delta", "delta": delta})
+            self.send_event(create_delta_event(delta))
 
     def send_completion(self):
         self.send_event(create_final_event("completed"))

@@ -1,7 +1,6 @@
 """Converts prompts and output models to parameters of OpenAI's Responses API."""
 
 import json
-from base64 import b64encode
 from functools import lru_cache
 from typing import Any
 
@@ -10,28 +9,29 @@ from openai.types.responses import ResponseInputContentParam, ResponseTextConfig
 from pydantic import BaseModel
 
 from panelwise.prompting import PdfAttachment, PromptPart
+from panelwise.provider.json_body import JsonBodyEncoder
 from panelwise.sources.material import SourceImage
 
 MAX_LENGTH_FACTOR = 2
 
 
-def encode_data_url(mime_type: str, data: bytes) -> str:
-    return f"data:{mime_type};base64,{b64encode(data).decode()}"
-
-
-def convert_prompt_part(part: PromptPart) -> ResponseInputContentParam:
+def convert_prompt_part(part: PromptPart, encoder: JsonBodyEncoder) -> ResponseInputContentParam:
     match part:
         case str():
             return {"type": "input_text", "text": part}
         case SourceImage():
-            image_url = encode_data_url(part.mime_type, part.data)
-            return {"type": "input_image", "image_url": image_url, "detail": "auto"}
+            return {
+                "type": "input_image",
+                "image_url": encoder.add_file(part.mime_type, part.data),
+                "detail": "original" if part.needs_full_resolution else "auto",
+            }
         case PdfAttachment():
             return {
                 "type": "input_file",
                 "filename": "source.pdf",
-                "file_data": encode_data_url("application/pdf", part.data),
-                "detail": "high" if part.needs_high_detail else "low",
+                "file_data": encoder.add_file("application/pdf", part.data),
+                # Also for a PDF with a text layer, whose diagrams and small print need it.
+                "detail": "high",
             }
 
 
