@@ -1,7 +1,6 @@
 import asyncio
 import gc
 
-import httpx2
 import pytest
 
 from panelwise.sources.material import SourcePage
@@ -50,7 +49,7 @@ async def start_lesson(client, mock_openai):
 
 @for_each_source
 async def test_a_source_that_waits_too_long_for_memory_is_unavailable(
-    client, start_lesson, monkeypatch, source
+    client, mock_openai, start_lesson, monkeypatch, source
 ):
     mock_openai.may_reply.clear()
     await start_lesson(source)
@@ -61,7 +60,7 @@ async def test_a_source_that_waits_too_long_for_memory_is_unavailable(
     assert get_error(response) == (503, "unavailable")
 
 
-async def test_a_small_request_does_not_wait_for_uploads(client, start_lesson):
+async def test_a_small_request_does_not_wait_for_uploads(client, mock_openai, start_lesson):
     mock_openai.may_reply.clear()
     await start_lesson(LARGE_TEXT)
 
