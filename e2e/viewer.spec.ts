@@ -89,13 +89,19 @@ test('the mode tabs take a tap after they were hidden by scrolling', async ({ pa
   await expect(page.getByTestId('summary-mode')).toBeVisible();
 });
 
-test('a section of the summary jumps to its first panel', async ({ page, device }) => {
-  await openSeededLesson(page, device);
+test('a section of the summary jumps to its first panel, which is not saved as the position', async ({
+  page,
+  device,
+}) => {
+  const { record } = await openSeededLesson(page, device);
   await page.getByRole('tab', { name: 'Summary' }).tap();
 
   await page.getByRole('button', { name: 'Building the sugar' }).tap();
 
   await expect(getPanel(page, 7)).toBeInViewport({ ratio: 0.9 });
+  await page.getByRole('button', { name: 'Back' }).tap();
+  await expect(getLessonRow(page, record.title)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Continue reading' })).toBeHidden();
 });
 
 test.describe('continue reading', { tag: '@study' }, () => {
@@ -111,6 +117,18 @@ test.describe('continue reading', { tag: '@study' }, () => {
 
     await expect(getPanel(page, 8)).toBeInViewport({ ratio: 0.9 });
     await expect(getPanel(page, 7)).not.toBeInViewport({ ratio: 0.1 });
+  });
+
+  test('the last panel reopens at its top and stays the position', async ({ page, device }) => {
+    await seedLesson(device, { record: { lastPanelIndex: 11, lastReadAt: new Date().toISOString() } });
+    await page.goto('/');
+    const banner = page.getByRole('button', { name: /Continue reading.*Panel 12 of 12/i });
+
+    await banner.tap();
+
+    await expect(getPanel(page, 12)).toBeInViewport({ ratio: 0.99 });
+    await page.getByRole('button', { name: 'Back' }).tap();
+    await expect(banner).toBeVisible();
   });
 
   test('the Library does not offer a lesson that was read to the end', async ({ page, device }) => {

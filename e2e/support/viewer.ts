@@ -23,6 +23,17 @@ export async function openSeededLesson(page: Page, device: Device, seed?: Lesson
   return lesson;
 }
 
+export async function openQuestion(
+  page: Page,
+  { id, content }: SeededLesson,
+  sectionNumber: number,
+): Promise<Locator> {
+  await page.goto(`/lesson/${id}?anchor=question&sectionId=${content.sections[sectionNumber - 1]!.id}`);
+  const question = page.getByTestId(`section-question-${sectionNumber}`);
+  await expect(question).toBeInViewport();
+  return question;
+}
+
 /** Scrolls down until the virtualized list renders the panel, then aligns it with the top. */
 export async function scrollToPanel(page: Page, panelNumber: number): Promise<void> {
   const panel = getPanel(page, panelNumber);
@@ -31,14 +42,16 @@ export async function scrollToPanel(page: Page, panelNumber: number): Promise<vo
     const panelBox = (await panel.isVisible()) ? await panel.boundingBox() : null;
     const distance = panelBox ? panelBox.y - listBox!.y : SCROLL_STEP;
     if (Math.abs(distance) > MIN_DRAG_DISTANCE) await scrollByTouch(page, distance);
-    await expect(getViewer(page).getByText(new RegExp(`^${panelNumber} / `))).toBeAttached({ timeout: 200 });
+    await expect(page.getByTestId('reading-position')).toHaveText(new RegExp(`^\\D*${panelNumber}\\b`), {
+      timeout: 200,
+    });
   }).toPass({ intervals: [0] });
 }
 
 export async function scrollToEnd(page: Page): Promise<void> {
   await expect(async () => {
     await scrollByTouch(page, 4 * SCROLL_STEP);
-    await expect(page.getByTestId('lesson-end')).toBeInViewport({ ratio: 0.6, timeout: 200 });
+    await expect(page.getByRole('button', { name: 'Read again' })).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0] });
   await scrollByTouch(page, SCROLL_STEP);
 }

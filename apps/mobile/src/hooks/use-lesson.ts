@@ -9,6 +9,7 @@ import {
   type LessonContent,
   type LessonRecord,
   type Panel,
+  type Section,
 } from '@/data/lessons/lesson-schemas';
 
 import { useAppData } from './use-app-data';
@@ -65,6 +66,27 @@ export function useOutline(lessonId: string): OutlineEntry[] {
 
 export function usePanelCount(lessonId: string): number {
   return useRecordField(lessonId, 'panelCount') ?? 0;
+}
+
+/** Returns `null` while the lesson is unfinished, because the count can still grow. */
+export function useFinalCount(lessonId: string, field: 'panelCount' | 'questionCount'): number | null {
+  const { lessons } = useAppData();
+  return useValue(() => {
+    const record = lessons.records$[lessonId]?.get();
+    return record?.isContentComplete ? record[field] : null;
+  });
+}
+
+/** Renders again only when `field` changes. */
+export function useSectionField<Field extends keyof Section>(
+  lessonId: string,
+  sectionId: string,
+  field: Field,
+): Section[Field] | null {
+  return useContentValue(
+    lessonId,
+    ({ sections }) => sections.find(({ id }) => id === sectionId)?.[field] ?? null,
+  );
 }
 
 export function usePanel(lessonId: string, panelIndex: number): Panel | undefined {

@@ -28,3 +28,7 @@ it('does not take the offset of a restored position for a scroll down', () => {
 it('does not take the bounce at the end for a scroll up', () => {
   expect(scrollThrough([5100, 5000]).isScrollingDown).toBe(true);
 });
+
+it('does not take a position restored near the bottom for the end', () => {
+  expect(scrollThrough([4800], createScrollState(true)).isAtEnd).toBe(false);
+});

@@ -13,6 +13,7 @@ export interface ScrollState {
   anchorOffset: number | null;
   isPastHeader: boolean;
   isScrollingDown: boolean;
+  /** Only a scroll down reaches the end: a position that is restored near it does not. */
   isAtEnd: boolean;
 }
 
@@ -29,11 +30,12 @@ export function applyScrollEvent(
   const offset = clampValue(event.contentOffset.y, 0, maxOffset);
   const anchorOffset = state.anchorOffset ?? offset;
   const hasMoved = Math.abs(offset - anchorOffset) >= DIRECTION_THRESHOLD;
+  const isScrollingDown = hasMoved ? offset > anchorOffset : state.isScrollingDown;
   return {
     anchorOffset: hasMoved ? offset : anchorOffset,
     isPastHeader: offset > HEADER_COLLAPSE_OFFSET,
-    isScrollingDown: hasMoved ? offset > anchorOffset : state.isScrollingDown,
-    isAtEnd: maxOffset - offset <= END_DISTANCE,
+    isScrollingDown,
+    isAtEnd: maxOffset - offset <= END_DISTANCE && (isScrollingDown || state.isAtEnd),
   };
 }
 

@@ -2,9 +2,18 @@ import { act, screen } from '@testing-library/react-native';
 
 import { ComicList } from '@/components/comic/comic-list';
 import { ComicPanel } from '@/components/comic/comic-panel';
-import { deferResponses, IMAGE_BYTES } from '@tests/support/fake-api-client';
+import { deferResponses, IMAGE_BYTES, sendParts } from '@tests/support/fake-api-client';
+import { launchWithTeachingLesson } from '@tests/support/teaching-lesson';
 import { generateLesson, getRecord, launchApp } from '@tests/support/test-app';
-import { flushUpdates, openLesson, renderViewer, scrollToPanel } from '@tests/support/viewer-screen';
+import {
+  flushUpdates,
+  getQuestion,
+  openLesson,
+  openUnfinishedLesson,
+  pressControl,
+  renderViewer,
+  scrollToPanel,
+} from '@tests/support/viewer-screen';
 
 // Each mock runs the real component, so its calls are that component's renders.
 jest.mock('@/components/comic/comic-list', () => ({
@@ -49,5 +58,27 @@ it('renders neither the list nor a mounted panel again when scrolling saves the 
 
   expect(getRecord(app, lessonId)?.lastPanelIndex).toBe(1);
   expect(listRenderedPanelIndexes().filter((index) => mountedIndexes.includes(index))).toEqual([]);
+  expect(ComicList).not.toHaveBeenCalled();
+});
+
+it('renders only a streamed panel', async () => {
+  const { app } = await openUnfinishedLesson(7);
+  jest.mocked(ComicPanel).mockClear();
+
+  await act(() => sendParts(app.api, 8));
+  await flushUpdates();
+
+  expect(listRenderedPanelIndexes()).toEqual([3]);
+});
+
+it('renders neither the list nor a panel again for an answer', async () => {
+  const { app, lessonId } = await launchWithTeachingLesson();
+  await renderViewer(app, lessonId);
+  jest.clearAllMocks();
+
+  await pressControl('button', 'Air', getQuestion(1));
+
+  expect(screen.getByText('You got it on the first try!')).toBeOnTheScreen();
+  expect(listRenderedPanelIndexes()).toEqual([]);
   expect(ComicList).not.toHaveBeenCalled();
 });

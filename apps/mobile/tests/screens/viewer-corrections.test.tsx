@@ -115,6 +115,28 @@ describe('redrawing', () => {
     expect(screen.getByText(/Panel 1 wasn’t redrawn\. Today’s limit/)).toBeOnTheScreen();
   });
 
+  it('keeps a failure until the sheet that covers it is closed', async () => {
+    const { app } = await openLesson();
+    failImages(app.api, [0]);
+    await redrawWithNote('');
+    await pressControl('button', 'Options for panel 1');
+
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    await pressControl('button', 'Dismiss');
+
+    expect(screen.getByText(/Panel 1 wasn’t redrawn/)).toBeOnTheScreen();
+  });
+
+  it('cancels a redraw that hangs, without an error', async () => {
+    const { app } = await openLesson();
+    deferResponses(app.api.generateImage);
+    await redrawWithNote('');
+
+    await pressControl('button', 'Cancel redrawing panel 1');
+
+    expect(screen.queryByText(/Redrawing…|wasn’t redrawn/)).toBeNull();
+  });
+
   it('offers the note again after a failure', async () => {
     const { app } = await openLesson();
     failImages(app.api, [0]);

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import { deferResponses, sendParts } from './fake-api-client';
 import { renderApp } from './render-app';
 import { flushPromises, generateLesson, launchApp, type TestApp } from './test-app';
 
@@ -26,8 +27,24 @@ export async function openLesson(query = '') {
   return { app, lessonId, router: await renderViewer(app, lessonId, query) };
 }
 
+/** Opens the sample lesson while it is written, after its first `partCount` parts. No image arrives. */
+export async function openUnfinishedLesson(partCount: number) {
+  const app = await launchApp();
+  deferResponses(app.api.generateLesson);
+  deferResponses(app.api.generateImage);
+  const lessonId = await generateLesson(app);
+  sendParts(app.api, partCount);
+  await flushPromises();
+  await renderViewer(app, lessonId);
+  return { app, lessonId };
+}
+
 export function getPanel(panelNumber: number) {
   return within(screen.getByTestId(`comic-panel-${panelNumber}`));
+}
+
+export function getQuestion(sectionNumber: number) {
+  return within(screen.getByTestId(`section-question-${sectionNumber}`));
 }
 
 export function getPanelImage(panelNumber: number) {

@@ -1,62 +1,97 @@
-import type { ComponentProps } from 'react';
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { useRef } from 'react';
 
 import { ModeList, type ModeListOptions } from '@/components/lesson/mode-list';
-import type { Section } from '@/data/lessons/lesson-schemas';
-import { useOutline, usePanel } from '@/hooks/use-lesson';
+import type { ComicRow } from '@/data/lessons/comic-rows';
+import { usePanel } from '@/hooks/use-lesson';
 
+import { ComicFigure } from './comic-figure';
 import { ComicPanel } from './comic-panel';
 import type { PanelModal } from './panel-modals';
 import { SectionHeading } from './section-heading';
+import { SectionQuestion } from './section-question';
 
-const ESTIMATED_PANEL_HEIGHT = 540;
-/** The current panel is the first that covers this much of the viewport. */
+const ESTIMATED_ROW_HEIGHT = 560;
+/** The current row is the first that covers this much of the viewport. */
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 30 };
 
-interface ComicRowProps extends Omit<ComponentProps<typeof ComicPanel>, 'panel'> {
+interface ComicListRowProps extends ComicRow {
   lessonId: string;
-  panelIndex: number;
-  /** The section that starts with this panel. */
-  section: Section | null;
+  onPress: () => void;
+  onOpenModal: (modal: PanelModal) => void;
+  onScrollToRow: (rowIndex: number) => void;
 }
 
-/** Subscribes to one panel, so that a change to it renders no other row. */
-function ComicRow({ lessonId, panelIndex, section, ...panelProps }: ComicRowProps) {
+/** Subscribes to its own part of the lesson, so that a change to it renders no other row. */
+function ComicListRow(props: ComicListRowProps) {
+  const { type, lessonId, sectionId, panelIndex, isSectionStart, headingRowIndex } = props;
+  const { onPress, onOpenModal, onScrollToRow } = props;
   const panel = usePanel(lessonId, panelIndex);
+
+  if (!panel) return null;
+  if (type === 'figure') return <ComicFigure panel={panel} onOpenModal={onOpenModal} />;
+  if (type === 'question') {
+    return (
+      <SectionQuestion
+        lessonId={lessonId}
+        sectionId={sectionId}
+        onReread={() => onScrollToRow(headingRowIndex)}
+      />
+    );
+  }
   return (
     <>
-      {section && <SectionHeading section={section} />}
-      {panel && <ComicPanel panel={panel} {...panelProps} />}
+      {isSectionStart && <SectionHeading lessonId={lessonId} sectionId={sectionId} />}
+      <ComicPanel panel={panel} isSectionStart={isSectionStart} onPress={onPress} onOpenModal={onOpenModal} />
     </>
   );
 }
 
 interface ComicListProps extends ModeListOptions {
+  rows: ComicRow[];
   onPanelChange: (panelIndex: number) => void;
-  onPanelPress: () => void;
   onOpenModal: (modal: PanelModal) => void;
 }
 
-export function ComicList({ onPanelChange, onPanelPress, onOpenModal, ...listOptions }: ComicListProps) {
-  const { lessonId } = listOptions;
-  const rows = useOutline(lessonId).flatMap(({ section, panelIndexes }) =>
-    panelIndexes.map((panelIndex) => ({
-      panelIndex,
-      section: panelIndex === panelIndexes[0] ? section : null,
-    })),
-  );
+export function ComicList({
+  rows,
+  lessonId,
+  scrollState$,
+  onPanelChange,
+  onOpenModal,
+  ...listOptions
+}: ComicListProps) {
+  const listRef = useRef<LegendListRef>(null);
+
+  function showModeSwitcher(): void {
+    scrollState$.isScrollingDown.set(false);
+  }
+
+  function scrollToRow(index: number): void {
+    void listRef.current?.scrollToIndex({ index, viewPosition: 0 });
+  }
 
   return (
     <ModeList
       {...listOptions}
+      ref={listRef}
+      lessonId={lessonId}
+      scrollState$={scrollState$}
       data={rows}
-      estimatedItemSize={ESTIMATED_PANEL_HEIGHT}
-      drawDistance={ESTIMATED_PANEL_HEIGHT}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      drawDistance={ESTIMATED_ROW_HEIGHT}
       renderItem={({ item }) => (
-        <ComicRow {...item} lessonId={lessonId} onPress={onPanelPress} onOpenModal={onOpenModal} />
+        <ComicListRow
+          {...item}
+          lessonId={lessonId}
+          onPress={showModeSwitcher}
+          onOpenModal={onOpenModal}
+          onScrollToRow={scrollToRow}
+        />
       )}
       viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={({ viewableItems: [firstItem] }) => {
-        if (firstItem) onPanelChange(firstItem.index);
+      onViewableItemsChanged={({ viewableItems: [firstRow] }) => {
+        if (firstRow) onPanelChange(firstRow.item.panelIndex);
       }}
     />
   );

@@ -1,70 +1,76 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
+import { ComicContinuation } from '@/components/generation/comic-continuation';
+import { StoppedLessonBanner } from '@/components/generation/stopped-lesson-banner';
 import type { ModeProps } from '@/components/lesson/mode-list';
+import { findComicRowIndex, getComicRows } from '@/data/lessons/comic-rows';
+import type { LessonTarget } from '@/data/lessons/lesson-target';
 import { useAppData } from '@/hooks/use-app-data';
-import { useOutline, usePanelCount } from '@/hooks/use-lesson';
+import { useContentValue, useRecordField } from '@/hooks/use-lesson';
 
 import { ComicList } from './comic-list';
 import { LessonEnd } from './lesson-end';
 import { type PanelModal, PanelModals } from './panel-modals';
-import { ReadingProgressIndicator } from './reading-progress-indicator';
 import { useSaveReadingPosition } from './use-save-reading-position';
 
 interface ComicModeProps extends ModeProps {
-  isProgressVisible: boolean;
-  onShowSummary: () => void;
+  onPanelChange: (panelIndex: number) => void;
+  onOpenComic: (target: LessonTarget) => void;
+  onOpenSummary: (target?: LessonTarget) => void;
 }
 
-/** Opens at `sectionId` if it is given, else at the saved reading position. */
+/** Opens at the target if there is one, else at the saved reading position. */
 export function ComicMode({
   lessonId,
-  sectionId,
   scrollState$,
-  isProgressVisible,
-  onShowSummary,
+  onPanelChange,
+  onOpenComic,
+  onOpenSummary,
+  ...target
 }: ComicModeProps) {
   const { lessons } = useAppData();
-  const panelCount = usePanelCount(lessonId);
-  const linkedEntry = useOutline(lessonId).find((entry) => entry.section.id === sectionId);
-  const [list, setList] = useState(() => ({
-    key: 0,
-    initialIndex: linkedEntry?.panelIndexes[0] ?? lessons.getReadingPosition(lessonId),
-  }));
-  const [panelIndex, setPanelIndex] = useState(list.initialIndex);
+  const rows = useContentValue(lessonId, getComicRows);
+  const isComplete = useRecordField(lessonId, 'isContentComplete') ?? false;
+  const linkedIndex = findComicRowIndex(rows, target);
+  const [initialIndex] = useState(() =>
+    linkedIndex === -1
+      ? findComicRowIndex(rows, { panelIndex: lessons.getReadingPosition(lessonId) })
+      : linkedIndex,
+  );
+  const [panelIndex, setPanelIndex] = useState(rows[initialIndex]?.panelIndex ?? 0);
   const [isAtEnd, setIsAtEnd] = useState(false);
   const [modal, setModal] = useState<PanelModal | null>(null);
-  useSaveReadingPosition(lessonId, isAtEnd ? null : panelIndex);
+  useSaveReadingPosition(lessonId, isAtEnd ? null : panelIndex, rows[linkedIndex]?.panelIndex);
 
-  function showModeSwitcher(): void {
-    scrollState$.isScrollingDown.set(false);
-  }
-
-  function restartComic(): void {
-    setList(({ key }) => ({ key: key + 1, initialIndex: 0 }));
-    setPanelIndex(0);
-    setIsAtEnd(false);
-  }
+  useLayoutEffect(() => onPanelChange(panelIndex), [onPanelChange, panelIndex]);
 
   return (
     <>
       <ComicList
-        key={list.key}
         lessonId={lessonId}
-        initialIndex={list.initialIndex}
+        rows={rows}
+        initialIndex={initialIndex}
         scrollState$={scrollState$}
         onPanelChange={setPanelIndex}
-        onEndChange={setIsAtEnd}
-        onPanelPress={showModeSwitcher}
+        onEndChange={isComplete ? setIsAtEnd : undefined}
         onOpenModal={setModal}
-        footer={<LessonEnd lessonId={lessonId} onShowSummary={onShowSummary} onReadAgain={restartComic} />}
+        header={<StoppedLessonBanner lessonId={lessonId} />}
+        footer={
+          isComplete ? (
+            <LessonEnd lessonId={lessonId} onOpenComic={onOpenComic} onOpenSummary={onOpenSummary} />
+          ) : (
+            <ComicContinuation lessonId={lessonId} />
+          )
+        }
       />
-      <ReadingProgressIndicator
-        panelIndex={panelIndex}
-        panelCount={panelCount}
-        isVisible={isProgressVisible}
-        onPress={showModeSwitcher}
-      />
-      {modal && <PanelModals lessonId={lessonId} modal={modal} onChange={setModal} />}
+      {modal && (
+        <PanelModals
+          lessonId={lessonId}
+          modal={modal}
+          onChange={setModal}
+          onOpenKeyTerms={() => onOpenSummary({ anchor: 'keyTerms' })}
+        />
+      )}
     </>
   );
 }

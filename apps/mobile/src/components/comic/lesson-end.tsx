@@ -10,14 +10,20 @@ import { CaptionBox } from '@/components/art/caption-box';
 import { Halftone } from '@/components/art/halftone';
 import { useSharePdf } from '@/components/lesson/use-share-pdf';
 import { Button } from '@/components/ui/button';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { PressableScale } from '@/components/ui/pressable-scale';
 import { Spinner } from '@/components/ui/progress-ring';
 import { Text } from '@/components/ui/text';
 import { PAGE_MARGIN, RADII, SPACING } from '@/constants/layout';
+import type { LessonTarget } from '@/data/lessons/lesson-target';
+import { getSectionResults } from '@/data/lessons/questions';
+import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useColors } from '@/hooks/use-colors';
-import { useLessonTheme, usePanelCount } from '@/hooks/use-lesson';
+import { useContentValue, useLessonTheme, usePanelCount } from '@/hooks/use-lesson';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
+
+import { LessonScore } from './lesson-score';
 
 interface EndActionProps {
   label: string;
@@ -50,16 +56,21 @@ function EndAction({ label, icon, isLoading = false, onPress }: EndActionProps) 
 
 interface LessonEndProps {
   lessonId: string;
-  onShowSummary: () => void;
-  onReadAgain: () => void;
+  onOpenComic: (target: LessonTarget) => void;
+  onOpenSummary: () => void;
 }
 
-export function LessonEnd({ lessonId, onShowSummary, onReadAgain }: LessonEndProps) {
+export function LessonEnd({ lessonId, onOpenComic, onOpenSummary }: LessonEndProps) {
   const theme = useLessonTheme(lessonId);
   const panelCount = usePanelCount(lessonId);
-  const { isLargeText } = usePageMetrics();
   const { pushRoute } = useAppNavigation();
   const { sharePdf, isSharing } = useSharePdf(lessonId);
+  const { lessons } = useAppData();
+  const results = useContentValue(lessonId, getSectionResults);
+
+  function restartLesson(): void {
+    lessons.restartLesson(lessonId).then(() => onOpenComic({ panelIndex: 0 }), showErrorToast);
+  }
 
   return (
     <View testID="lesson-end" style={styles.block}>
@@ -71,25 +82,31 @@ export function LessonEnd({ lessonId, onShowSummary, onReadAgain }: LessonEndPro
           align="center"
           hasShadow
           style={styles.endCaption}
-          textStyle={isLargeText ? undefined : styles.endText}
+          allowFontScaling={false}
+          textStyle={styles.endText}
         />
       </View>
-      <Text variant="title2" role="heading" align="center">
-        Now make it stick
-      </Text>
-      <Text variant="callout" color="textSecondary" align="center" style={styles.message}>
-        {`You read all ${panelCount} panels. See what you remember.`}
-      </Text>
+      {results.length > 0 && <LessonScore lessonId={lessonId} results={results} onOpenComic={onOpenComic} />}
+      {results.every(({ result }) => result === 'correct') && (
+        <View style={styles.message}>
+          <Text variant="title2" role="heading" align="center">
+            Now make it stick
+          </Text>
+          <Text variant="callout" color="textSecondary" align="center">
+            {`You read all ${panelCount} panels. See what you remember.`}
+          </Text>
+        </View>
+      )}
       <Button
         label="Practice with flashcards"
         icon={Layers}
         onPress={() => pushRoute(`/lesson/${lessonId}/flashcards`)}
       />
       <View style={styles.actions}>
-        <EndAction label="Summary" icon={List} onPress={onShowSummary} />
+        <EndAction label="Summary" icon={List} onPress={onOpenSummary} />
         <EndAction label="Listen" icon={Headphones} onPress={() => pushRoute(`/lesson/${lessonId}/audio`)} />
         <EndAction label="Share PDF" icon={Share} isLoading={isSharing} onPress={sharePdf} />
-        <EndAction label="Read again" icon={ArrowUp} onPress={onReadAgain} />
+        <EndAction label="Read again" icon={ArrowUp} onPress={restartLesson} />
       </View>
     </View>
   );
@@ -97,15 +114,15 @@ export function LessonEnd({ lessonId, onShowSummary, onReadAgain }: LessonEndPro
 
 const styles = StyleSheet.create({
   block: { paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACING.xxl },
-  illustration: { minHeight: 168, alignItems: 'center', justifyContent: 'center' },
+  illustration: { minHeight: 144, alignItems: 'center', justifyContent: 'center' },
   endCaption: {
     paddingHorizontal: SPACING.xxl,
     paddingVertical: 10,
     borderWidth: 3,
     transform: [{ rotate: '-3deg' }],
   },
-  endText: { fontSize: 36, lineHeight: 44 },
-  message: { marginTop: 6, marginBottom: SPACING.xl },
+  endText: { fontSize: 36, lineHeight: 44, textTransform: 'uppercase' },
+  message: { gap: 6, marginTop: SPACING.sm, marginBottom: SPACING.xl },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,7 +8,7 @@ import { describePanel } from '@/data/lessons/lesson-outline';
 import type { Panel } from '@/data/lessons/lesson-schemas';
 import { useIsPanelRequested } from '@/hooks/use-generation-progress';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { usePanelCount } from '@/hooks/use-lesson';
+import { useFinalCount } from '@/hooks/use-lesson';
 
 import { REDRAW_OFFLINE_MESSAGE } from './use-redraw-panel';
 
@@ -29,7 +29,7 @@ interface PanelActionSheetProps {
 }
 
 export function PanelActionSheet({ panel, onEnlarge, onEdit, onRedraw, onClose }: PanelActionSheetProps) {
-  const panelCount = usePanelCount(panel.lessonId);
+  const panelCount = useFinalCount(panel.lessonId, 'panelCount');
   const reportActions = useReportActions(panel.lessonId, describePanel(panel, panelCount));
   const redrawDisabledReason = useRedrawDisabledReason(panel);
   const actions: SheetAction[] = [

@@ -7,22 +7,24 @@ import { MIN_TOUCH_TARGET, PAGE_MARGIN, SPACING } from '@/constants/layout';
 interface PanelActionsProps {
   /** Completes the buttons' accessible names, for example "panel 3". */
   subject: string;
-  onOpenOptions: () => void;
+  onOpenOptions?: () => void;
 }
 
 /** The row of buttons under a panel or a figure. */
 export function PanelActions({ subject, onOpenOptions }: PanelActionsProps) {
   return (
     <View style={styles.row}>
-      <IconButton
-        icon={Ellipsis}
-        label={`Options for ${subject}`}
-        variant="tonal"
-        size={32}
-        iconSize={18}
-        iconColor="textSecondary"
-        onPress={onOpenOptions}
-      />
+      {onOpenOptions && (
+        <IconButton
+          icon={Ellipsis}
+          label={`Options for ${subject}`}
+          variant="tonal"
+          size={32}
+          iconSize={18}
+          iconColor="textSecondary"
+          onPress={onOpenOptions}
+        />
+      )}
     </View>
   );
 }

@@ -1,6 +1,9 @@
+import type { KeyTerm } from '@/data/lessons/key-term-uses';
 import { usePanel } from '@/hooks/use-lesson';
 import { IDENTITY_TRANSFORM, ZOOM_STEP, type ZoomTransform } from '@/lib/comic/zoom';
 
+import { FigureActionSheet } from './figure-action-sheet';
+import { KeyTermSheet } from './key-term-sheet';
 import { PanelActionSheet } from './panel-action-sheet';
 import { PanelRedrawForm, PanelTextForm } from './panel-forms';
 import { PanelZoomModal } from './panel-zoom-modal';
@@ -8,17 +11,19 @@ import { PanelZoomModal } from './panel-zoom-modal';
 const ENLARGED_TRANSFORM = { ...IDENTITY_TRANSFORM, scale: ZOOM_STEP };
 
 export type PanelModal =
-  | { type: 'actions' | 'edit' | 'redraw'; panelIndex: number }
+  | { type: 'actions' | 'figureActions' | 'edit' | 'redraw'; panelIndex: number }
+  | { type: 'keyTerms'; panelIndex: number; keyTerms: KeyTerm[] }
   | { type: 'zoom'; panelIndex: number; transform: ZoomTransform };
 
 interface PanelModalsProps {
   lessonId: string;
   modal: PanelModal;
   onChange: (modal: PanelModal | null) => void;
+  onOpenKeyTerms: () => void;
 }
 
 /** Rendered outside the list, which can unmount a panel while its form is open. */
-export function PanelModals({ lessonId, modal, onChange }: PanelModalsProps) {
+export function PanelModals({ lessonId, modal, onChange, onOpenKeyTerms }: PanelModalsProps) {
   const { panelIndex } = modal;
   const panel = usePanel(lessonId, panelIndex);
   if (!panel) return null;
@@ -32,6 +37,17 @@ export function PanelModals({ lessonId, modal, onChange }: PanelModalsProps) {
           onEnlarge={() => onChange({ type: 'zoom', panelIndex, transform: ENLARGED_TRANSFORM })}
           onEdit={() => onChange({ type: 'edit', panelIndex })}
           onRedraw={() => onChange({ type: 'redraw', panelIndex })}
+        />
+      );
+    case 'figureActions':
+      return <FigureActionSheet {...modalProps} />;
+    case 'keyTerms':
+      return (
+        <KeyTermSheet
+          lessonId={lessonId}
+          keyTerms={modal.keyTerms}
+          onOpenKeyTerms={onOpenKeyTerms}
+          onClose={modalProps.onClose}
         />
       );
     case 'edit':

@@ -16,10 +16,10 @@ import { ModalFrame } from '@/components/ui/modal-frame';
 import { TopBar } from '@/components/ui/top-bar';
 import { Transition } from '@/components/ui/transition';
 import { SPACING } from '@/constants/layout';
-import { describePanel } from '@/data/lessons/lesson-outline';
+import { describePanel, formatPosition } from '@/data/lessons/lesson-outline';
 import type { Panel } from '@/data/lessons/lesson-schemas';
 import { useColors } from '@/hooks/use-colors';
-import { usePanelCount } from '@/hooks/use-lesson';
+import { useFinalCount } from '@/hooks/use-lesson';
 import { useModal } from '@/hooks/use-modal';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { MIN_ZOOM_SCALE, ZOOM_STEP, type ZoomTransform } from '@/lib/comic/zoom';
@@ -39,7 +39,7 @@ export function PanelZoomModal({ panel, initialTransform, onClose }: PanelZoomMo
   const modal = useModal(onClose);
   const { background } = useColors();
   const { pageWidth } = usePageMetrics();
-  const panelCount = usePanelCount(panel.lessonId);
+  const panelCount = useFinalCount(panel.lessonId, 'panelCount');
   const zoom = useZoom(initialTransform);
   const { transform, scaleContent, animateScale, translateContent, resetZoom } = zoom;
   const title = `Panel ${panel.order + 1}`;
@@ -90,7 +90,7 @@ export function PanelZoomModal({ panel, initialTransform, onClose }: PanelZoomMo
           <TopBar
             backVariant="close"
             onBack={modal.dismiss}
-            title={`${title} of ${panelCount}`}
+            title={`Panel ${formatPosition(panel.order, panelCount)}`}
             subtitle="Drag to look around"
             trailing={zoomButtons}
           />

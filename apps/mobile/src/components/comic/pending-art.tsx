@@ -2,21 +2,20 @@ import type { LucideIcon } from 'lucide-react-native';
 import Brush from 'lucide-react-native/icons/brush';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { ResumeButton } from '@/components/generation/resume-button';
 import { ProgressRing, Spinner } from '@/components/ui/progress-ring';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
-import { useAppData } from '@/hooks/use-app-data';
+import { type GenerationState, isJobActive } from '@/data/generation/generation-state';
 import { useThemeColors } from '@/hooks/use-colors';
+import { useGenerationState, useImageRetryCode } from '@/hooks/use-generation-progress';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useLessonTheme, useRecordField } from '@/hooks/use-lesson';
+import { useLessonTheme } from '@/hooks/use-lesson';
 
 import { REDRAW_OFFLINE_MESSAGE } from './use-redraw-panel';
 
@@ -62,27 +61,20 @@ function StatusMessage({
   );
 }
 
-function StoppedMessage({ lessonId, hasFailed }: { lessonId: string; hasFailed: boolean }) {
-  const { generator } = useAppData();
+function StoppedMessage({ state }: { state: GenerationState }) {
   const isOnline = useIsOnline();
-  const error = describeErrorCode(useRecordField(lessonId, 'errorCode') ?? null);
+  const hasFailed = state.phase !== 'interrupted';
+  const error = describeErrorCode(state.record.errorCode);
   const detail = hasFailed ? error.advice : 'The finished panels are saved.';
 
   return (
     <StatusMessage
-      lessonId={lessonId}
+      lessonId={state.record.id}
       icon={hasFailed ? CircleAlert : Pause}
       title={hasFailed ? error.message : 'Drawing was interrupted'}
       detail={isOnline ? detail : REDRAW_OFFLINE_MESSAGE}
     >
-      <Button
-        label={hasFailed ? 'Retry' : 'Resume'}
-        icon={hasFailed ? RefreshCw : Play}
-        isIconFilled={!hasFailed}
-        size="medium"
-        disabled={!isOnline}
-        onPress={() => void generator.resumeLesson(lessonId)}
-      />
+      <ResumeButton state={state} size="medium" />
     </StatusMessage>
   );
 }
@@ -90,11 +82,10 @@ function StoppedMessage({ lessonId, hasFailed }: { lessonId: string; hasFailed: 
 /** Says why a panel has no image yet. `isRequested` is true while a job or a redraw has the panel queued. */
 export function PendingArt({ lessonId, isRequested }: { lessonId: string; isRequested: boolean }) {
   const isOnline = useIsOnline();
-  const status = useRecordField(lessonId, 'status');
+  const state = useGenerationState(lessonId);
+  const retryCode = useImageRetryCode(lessonId);
 
-  if (!isRequested && status !== 'generating') {
-    return <StoppedMessage lessonId={lessonId} hasFailed={status === 'failed'} />;
-  }
+  if (state && !isRequested && !isJobActive(state)) return <StoppedMessage state={state} />;
   if (!isOnline) {
     return (
       <StatusMessage
@@ -105,7 +96,10 @@ export function PendingArt({ lessonId, isRequested }: { lessonId: string; isRequ
       />
     );
   }
-  return <StatusMessage lessonId={lessonId} icon={Brush} title="Drawing this panel…" isBusy />;
+  const detail = retryCode ? `${describeErrorCode(retryCode).message}. Trying again.` : undefined;
+  return (
+    <StatusMessage lessonId={lessonId} icon={Brush} title="Drawing this panel…" detail={detail} isBusy />
+  );
 }
 
 const styles = StyleSheet.create({

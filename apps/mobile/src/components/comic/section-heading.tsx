@@ -6,8 +6,7 @@ import { Text } from '@/components/ui/text';
 import { FIXED_COLORS } from '@/constants/colors';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
-import type { Section } from '@/data/lessons/lesson-schemas';
-import { useLessonTheme } from '@/hooks/use-lesson';
+import { useLessonTheme, useSectionField } from '@/hooks/use-lesson';
 import { useLessonDirection } from '@/hooks/use-lesson-direction';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { getMaxHeadingScale } from '@/lib/comic/heading-scale';
@@ -19,21 +18,23 @@ const BAND_OVERHANG = 24;
 /** The page margins, the number box and its gap. */
 const TITLE_INSET = 80;
 
-export function SectionHeading({ section }: { section: Section }) {
-  const { primaryColor } = useLessonTheme(section.lessonId);
+export function SectionHeading({ lessonId, sectionId }: { lessonId: string; sectionId: string }) {
+  const heading = useSectionField(lessonId, sectionId, 'heading') ?? '';
+  const order = useSectionField(lessonId, sectionId, 'order') ?? 0;
+  const { primaryColor } = useLessonTheme(lessonId);
   const direction = useLessonDirection();
   const titleWidth = usePageMetrics().pageWidth - TITLE_INSET;
-  const maxScale = getMaxHeadingScale(section.heading, TEXT_STYLES.lettering.fontSize, titleWidth);
+  const maxScale = getMaxHeadingScale(heading, TEXT_STYLES.lettering.fontSize, titleWidth);
 
   return (
     <View style={styles.clip}>
       <View style={[styles.band, getRowDirectionStyle(direction), { backgroundColor: primaryColor }]}>
         <Halftone pitch={7} />
         <View style={styles.number}>
-          <NumberBox value={section.order + 1} />
+          <NumberBox value={order + 1} />
         </View>
         <Text variant="lettering" role="heading" maxFontSizeMultiplier={maxScale} style={styles.title}>
-          {section.heading}
+          {heading}
         </Text>
       </View>
     </View>

@@ -12,7 +12,8 @@ export function useRedrawPanel(panel: Panel): (instruction?: string) => void {
   const { generator } = useAppData();
   const panelName = `Panel ${panel.order + 1}`;
 
-  function handleSuccess(): void {
+  function handleResult(isDrawn: boolean): void {
+    if (!isDrawn) return;
     playHaptic('light');
     announceMessage(`${panelName} has a new picture.`);
   }
@@ -22,5 +23,5 @@ export function useRedrawPanel(panel: Panel): (instruction?: string) => void {
     showToast(`${panelName} wasn’t redrawn. ${describeError(error).message}.`, 'error');
   }
 
-  return (instruction) => void generator.redrawPanel(panel, instruction).then(handleSuccess, handleFailure);
+  return (instruction) => void generator.redrawPanel(panel, instruction).then(handleResult, handleFailure);
 }

@@ -1,6 +1,6 @@
+import { Redirect } from 'expo-router';
 import BookDashed from 'lucide-react-native/icons/book-dashed';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { PropsWithChildren } from 'react';
 
@@ -16,20 +16,8 @@ import { LanguageTagContext } from '@/hooks/use-lesson-direction';
 
 import { LessonSkeleton } from './lesson-skeleton';
 
-function UnavailableLesson({ lessonId, loadState }: { lessonId: string; loadState: LessonLoadState }) {
-  const { replaceRoute, goToLibrary } = useAppNavigation();
-
-  if (loadState.status === 'without_content') {
-    return (
-      <MessageBlock
-        icon={PenLine}
-        title="This story isn’t written yet"
-        message="You can start reading as soon as it is."
-      >
-        <Button label="See progress" onPress={() => replaceRoute(`/lesson/${lessonId}/generating`)} />
-      </MessageBlock>
-    );
-  }
+function UnavailableLesson({ loadState }: { loadState: LessonLoadState }) {
+  const { goToLibrary } = useAppNavigation();
 
   const hasFailed = loadState.status === 'failed';
   const { message, advice, isRetryable } = describeErrorCode(
@@ -60,6 +48,7 @@ export function LessonBoundary({ lessonId, children }: PropsWithChildren<{ lesso
   if (loadState.status === 'loaded') {
     return <LanguageTagContext value={languageTag}>{children}</LanguageTagContext>;
   }
+  if (loadState.status === 'without_content') return <Redirect href={`/lesson/${lessonId}/generating`} />;
   return (
     <Screen testID="lesson-boundary-screen">
       <TopBar onBack={goBack} />
@@ -67,7 +56,7 @@ export function LessonBoundary({ lessonId, children }: PropsWithChildren<{ lesso
         <LessonSkeleton />
       ) : (
         <CenteredScrollView>
-          <UnavailableLesson lessonId={lessonId} loadState={loadState} />
+          <UnavailableLesson loadState={loadState} />
         </CenteredScrollView>
       )}
     </Screen>

@@ -15,6 +15,7 @@ import {
   usePanel,
   usePanelCount,
   usePanelImageUri,
+  useRecordField,
 } from '@/hooks/use-lesson';
 import { useLessonDirection } from '@/hooks/use-lesson-direction';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
@@ -40,6 +41,7 @@ export function LessonHeader({ lessonId }: { lessonId: string }) {
   const title = useLessonTitle(lessonId);
   const theme = useLessonTheme(lessonId);
   const panelCount = usePanelCount(lessonId);
+  const isComplete = useRecordField(lessonId, 'isContentComplete');
   const coverUri = usePanelImageUri(usePanel(lessonId, 0));
   const minuteCount = useValue(() => estimateReadingMinutes(lessons.contents$[lessonId]?.panels.get() ?? []));
   const titleWidth = pageWidth - 2 * PAGE_MARGIN - (isLargeText ? 0 : COVER_WIDTH + SPACING.lg);
@@ -57,7 +59,7 @@ export function LessonHeader({ lessonId }: { lessonId: string }) {
         <View style={[styles.details, rowDirection]}>
           <Chip label={theme.name} icon={getThemeArt(theme).icon} theme={theme} isSolid />
           <Text variant="footnote" color="textSecondary">
-            {`${formatCount(panelCount, 'panel')} · ${minuteCount} min read`}
+            {`${formatCount(panelCount, 'panel')} ${isComplete ? `· ${minuteCount} min read` : 'so far'}`}
           </Text>
         </View>
       </View>

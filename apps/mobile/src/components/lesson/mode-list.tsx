@@ -1,26 +1,26 @@
 import {
   LegendList,
   type LegendListProps,
+  type LegendListRef,
   type LegendListRenderItemProps,
 } from '@legendapp/list/react-native';
 import type { Observable } from '@legendapp/state';
-import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, type Ref, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { LessonTarget } from '@/data/lessons/lesson-target';
 import { useBottomInsets } from '@/hooks/use-bottom-insets';
 import { applyScrollEvent, createScrollState, type ScrollState } from '@/lib/scroll-state';
 
 import { LessonHeader } from './lesson-header';
 
-/** The props that the viewer passes to each mode. */
-export interface ModeProps {
+/** The props that the viewer passes to each mode. The target is the part to open at. */
+export interface ModeProps extends LessonTarget {
   lessonId: string;
-  /** The section to open at. */
-  sectionId: string | undefined;
   scrollState$: Observable<ScrollState>;
 }
 
-export interface ModeListOptions extends Omit<ModeProps, 'sectionId'> {
+export interface ModeListOptions extends Omit<ModeProps, keyof LessonTarget> {
   /** The row to open at. Below 1, the list opens at the lesson's header. */
   initialIndex?: number;
   /** Shown between the lesson's header and the rows. */
@@ -33,11 +33,12 @@ type ForwardedProp =
   'alwaysRender' | 'estimatedItemSize' | 'drawDistance' | 'viewabilityConfig' | 'onViewableItemsChanged';
 
 interface ModeListProps<Item> extends ModeListOptions, Pick<LegendListProps<Item>, ForwardedProp> {
+  ref?: Ref<LegendListRef>;
   data: Item[];
   renderItem: (props: LegendListRenderItemProps<Item>) => ReactNode;
 }
 
-/** The scrolling page of a mode. Rows are keyed by index: a lesson never adds or reorders them. */
+/** The scrolling page of a mode. Rows are keyed by index: a lesson only ever appends them. */
 export function ModeList<Item>({
   lessonId,
   scrollState$,
@@ -59,7 +60,8 @@ export function ModeList<Item>({
       {...listProps}
       keyExtractor={(_item, index) => String(index)}
       recycleItems={false}
-      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+      // Given a plain number, LegendList aligns the last row with the bottom of the footer.
+      initialScrollIndex={initialIndex > 0 ? { index: initialIndex, viewPosition: 0 } : undefined}
       ListHeaderComponent={
         <View>
           <LessonHeader lessonId={lessonId} />

@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { observable } from '@legendapp/state';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +10,8 @@ import { PaletteContext, useColors } from '@/hooks/use-colors';
 import type { ModalController } from '@/hooks/use-modal';
 
 import { Transition } from './transition';
+
+export const openModalCount$ = observable(0);
 
 /** The props that Sheet and Dialog share. */
 export interface ModalContainerProps extends PropsWithChildren {
@@ -39,6 +42,11 @@ export function ModalFrame({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const requestClose = () => onRequestClose();
+
+  useEffect(() => {
+    openModalCount$.set((count) => count + 1);
+    return () => openModalCount$.set((count) => count - 1);
+  }, []);
 
   return (
     <Modal

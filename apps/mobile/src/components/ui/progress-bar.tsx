@@ -19,6 +19,8 @@ export interface ProgressSegment {
   /** From 0 to 1. */
   progress: number;
   color: string;
+  /** The segment's share of the bar. Defaults to 1. */
+  weight?: number;
   /** Fills at a constant speed from `startProgress` to `progress`, as a timer. */
   timing?: { startProgress: number; durationMs: number };
 }
@@ -29,7 +31,13 @@ interface BarProps extends Pick<ViewProps, 'style'> {
   trackColor?: string;
 }
 
-function Segment({ progress, color, timing, trackColor }: ProgressSegment & { trackColor: string }) {
+function Segment({
+  progress,
+  color,
+  weight = 1,
+  timing,
+  trackColor,
+}: ProgressSegment & { trackColor: string }) {
   const { startProgress = progress, durationMs } = timing ?? {};
   const displayedProgress = useSharedValue(startProgress);
   // A transform animates without a layout pass on each frame.
@@ -51,7 +59,7 @@ function Segment({ progress, color, timing, trackColor }: ProgressSegment & { tr
   }, [displayedProgress, durationMs, progress, startProgress]);
 
   return (
-    <View style={[styles.track, { backgroundColor: trackColor }]}>
+    <View style={[styles.track, { flex: weight, backgroundColor: trackColor }]}>
       <Animated.View style={[styles.fill, { backgroundColor: color }, fillStyle]} />
     </View>
   );
@@ -69,7 +77,11 @@ export function SegmentedProgressBar({
   style,
 }: BarProps & { segments: ProgressSegment[] }) {
   const colors = useColors();
-  const meanProgress = segments.reduce((sum, segment) => sum + segment.progress / segments.length, 0);
+  const totalWeight = segments.reduce((sum, { weight = 1 }) => sum + weight, 0);
+  const meanProgress = segments.reduce(
+    (sum, { progress, weight = 1 }) => sum + (progress * weight) / totalWeight,
+    0,
+  );
 
   return (
     <View
@@ -94,6 +106,6 @@ export function ProgressBar({ progress, color, ...barProps }: BarProps & Progres
 
 const styles = StyleSheet.create({
   bar: { height: 4, flexDirection: 'row' },
-  track: { flex: 1, borderRadius: RADII.round, overflow: 'hidden' },
+  track: { borderRadius: RADII.round, overflow: 'hidden' },
   fill: { height: '100%', borderRadius: RADII.round },
 });

@@ -1,3 +1,4 @@
+import { useValue } from '@legendapp/state/react';
 import { EventEmitter } from 'eventemitter3';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
@@ -10,6 +11,7 @@ import { useBottomInsets } from '@/hooks/use-bottom-insets';
 import { useColors } from '@/hooks/use-colors';
 import { announceMessage } from '@/lib/announce';
 
+import { openModalCount$ } from './modal-frame';
 import { Spinner } from './progress-ring';
 import { Text } from './text';
 import { Transition } from './transition';
@@ -43,6 +45,8 @@ export function ToastHost() {
   const colors = useColors();
   const { barInset } = useBottomInsets();
   const [toast, setToast] = useState<Toast | null>(null);
+  // An error that a sheet or dialog covers has not been read yet.
+  const isErrorCovered = useValue(openModalCount$) > 0 && toast?.tone === 'error';
 
   useEffect(() => {
     toastEvents.on('change', setToast);
@@ -52,12 +56,12 @@ export function ToastHost() {
   }, []);
 
   useEffect(() => {
-    if (!toast) return;
+    if (!toast || isErrorCovered) return;
     const timeoutId = toast.isVisible
       ? setTimeout(() => setToast({ ...toast, isVisible: false }), TOAST_TONES[toast.tone].durationMs)
       : setTimeout(() => setToast(null), DURATIONS_MS.fade);
     return () => clearTimeout(timeoutId);
-  }, [toast]);
+  }, [isErrorCovered, toast]);
 
   if (!toast) return null;
   const Icon = TOAST_TONES[toast.tone].icon;

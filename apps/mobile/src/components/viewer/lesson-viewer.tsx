@@ -1,12 +1,14 @@
 import { useObservable, useValue } from '@legendapp/state/react';
-import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ComicMode } from '@/components/comic/comic-mode';
 import { SummaryMode } from '@/components/summary/summary-mode';
 import { TranscriptMode } from '@/components/transcript/transcript-mode';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { Screen } from '@/components/ui/screen';
 import { Transition } from '@/components/ui/transition';
+import type { LessonTarget } from '@/data/lessons/lesson-target';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useLessonTheme } from '@/hooks/use-lesson';
@@ -14,30 +16,31 @@ import { createScrollState, isReadingForward } from '@/lib/scroll-state';
 
 import { LessonTopBar } from './lesson-top-bar';
 import { type LessonMode, ModeSwitcher } from './mode-switcher';
+import { useLessonLink } from './use-lesson-link';
 
 const GRADIENT_HEIGHT = 250;
 
-/** The route's parameters hold the mode, so that other screens can link back to any part of the lesson. */
-function openMode(mode: LessonMode, sectionId?: string): void {
-  router.setParams({ mode, sectionId });
-}
-
 interface LessonViewerProps {
   lessonId: string;
-  mode: LessonMode;
-  sectionId: string | undefined;
   onOpenActions: () => void;
 }
 
-export function LessonViewer({ lessonId, mode, sectionId, onOpenActions }: LessonViewerProps) {
+export function LessonViewer({ lessonId, onOpenActions }: LessonViewerProps) {
   const { lessons, system } = useAppData();
   const { pushRoute } = useAppNavigation();
   const theme = useLessonTheme(lessonId);
+  const { link, openMode } = useLessonLink();
+  const { mode } = link;
+  const [panelIndex, setPanelIndex] = useState(0);
   const scrollState$ = useObservable(createScrollState(false));
   const isPastHeader = useValue(scrollState$.isPastHeader);
   const isSwitcherHidden = useValue(
     () => isReadingForward(scrollState$.get()) && mode === 'comic' && !system.isScreenReaderEnabled$.get(),
   );
+
+  useEffect(() => {
+    lessons.markLessonOpened(lessonId).catch(showErrorToast);
+  }, [lessons, lessonId]);
 
   function selectMode(nextMode: LessonMode | 'slideshow'): void {
     if (nextMode === 'slideshow') {
@@ -47,7 +50,9 @@ export function LessonViewer({ lessonId, mode, sectionId, onOpenActions }: Lesso
     }
   }
 
-  const modeProps = { lessonId, sectionId, scrollState$ };
+  const openComic = (target: LessonTarget) => openMode('comic', target);
+  const openSummary = (target?: LessonTarget) => openMode('summary', target);
+  const modeProps = { ...link.target, lessonId, scrollState$ };
   return (
     <Screen
       testID="lesson-screen"
@@ -55,16 +60,24 @@ export function LessonViewer({ lessonId, mode, sectionId, onOpenActions }: Lesso
       gradientHeight={GRADIENT_HEIGHT}
       isGradientVisible={!isPastHeader}
     >
-      <LessonTopBar lessonId={lessonId} isCollapsed={isPastHeader} onOpenActions={onOpenActions} />
-      <Transition key={`${mode}:${sectionId}`} testID={`${mode}-mode`} style={styles.mode}>
+      <LessonTopBar
+        lessonId={lessonId}
+        isCollapsed={isPastHeader}
+        panelIndex={mode === 'comic' ? panelIndex : null}
+        onOpenActions={onOpenActions}
+      />
+      <Transition key={link.count} testID={`${mode}-mode`} style={styles.mode}>
         {mode === 'comic' && (
           <ComicMode
             {...modeProps}
-            isProgressVisible={isSwitcherHidden}
-            onShowSummary={() => openMode('summary')}
+            onPanelChange={setPanelIndex}
+            onOpenComic={openComic}
+            onOpenSummary={openSummary}
           />
         )}
-        {mode === 'summary' && <SummaryMode {...modeProps} onOpenSection={(id) => openMode('comic', id)} />}
+        {mode === 'summary' && (
+          <SummaryMode {...modeProps} onOpenSection={(sectionId) => openComic({ sectionId })} />
+        )}
         {mode === 'transcript' && <TranscriptMode {...modeProps} />}
       </Transition>
       <ModeSwitcher theme={theme} value={mode} isVisible={!isSwitcherHidden} onSelect={selectMode} />

@@ -12,3 +12,15 @@ export function findLatestUnfinishedLessonId(records: LessonRecord[]): string | 
   }
   return latestId;
 }
+
+/**
+ * Returns the lowest panel index that may replace the reading position after a link to `linkedPanelIndex`,
+ * or `null` if none may. A link never moves the position back or past unread panels, or reopens a finished lesson.
+ */
+export function getMinSavedPanelIndex(
+  { lastPanelIndex, finishedAt }: Pick<LessonRecord, 'lastPanelIndex' | 'finishedAt'>,
+  linkedPanelIndex: number,
+): number | null {
+  if (lastPanelIndex === null) return finishedAt === null ? 0 : null;
+  return linkedPanelIndex <= lastPanelIndex + 1 ? lastPanelIndex : null;
+}

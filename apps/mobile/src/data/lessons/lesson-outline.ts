@@ -19,15 +19,22 @@ export function getOutline(sections: Section[], panels: Panel[]): OutlineEntry[]
 }
 
 export function estimateReadingMinutes(panels: Panel[]): number {
-  const characterCount = panels.map(joinPanelText).join('').length;
+  const characterCount = panels
+    .map((panel) => joinPanelText(panel) + (panel.figure?.narration ?? ''))
+    .join('').length;
   const seconds = panels.length * SECONDS_PER_IMAGE + characterCount / CHARACTERS_PER_SECOND;
   return Math.ceil(seconds / 60);
 }
 
+/** Returns "3 of 10" for index 2, or "3" while `count` is unknown. */
+export function formatPosition(index: number, count: number | null): string {
+  return count === null ? String(index + 1) : `${index + 1} of ${count}`;
+}
+
 /** Returns the panel's position and lettering, one item per line. */
-export function describePanel({ order, caption, bubbles }: Panel, panelCount: number): string {
+export function describePanel({ order, caption, bubbles }: Panel, panelCount: number | null): string {
   const dialogue = bubbles.map(({ speaker, text }) => `${speaker}: ${text}`);
-  return [`Panel ${order + 1} of ${panelCount}.`, caption, ...dialogue].join('\n');
+  return [`Panel ${formatPosition(order, panelCount)}.`, caption, ...dialogue].join('\n');
 }
 
 /** For example, "Page 3" or "Pages 1–2, 5". */

@@ -13,12 +13,13 @@ import { runWrite } from '@/data/storage/storage';
 import type { Services } from '@/services/services';
 
 import { createProblemReporter } from './problem-report';
+import { createReadingProgress } from './reading-progress';
 import { measureStorageUsage } from './storage-usage';
 
 /** The lesson state and operations that screens use. */
 export function createLessonLibrary(context: DataContext, services: Services, draft: DraftStore) {
   const { repository } = context;
-  const { updateLesson, updateRecord, updateContent } = repository;
+  const { updateRecord, updateContent } = repository;
 
   /** The last export and the image cache can hold copies of a deleted lesson. */
   const clearCaches = () =>
@@ -38,18 +39,6 @@ export function createLessonLibrary(context: DataContext, services: Services, dr
     await clearCaches();
   }
 
-  /** `lastPanelIndex` is `null` when the learner reached the end. */
-  function saveReadingPosition(lessonId: string, lastPanelIndex: number | null): Promise<void> {
-    const lastReadAt = new Date().toISOString();
-    return updateLesson(lessonId, ({ finishedAt }) => ({
-      record: {
-        lastPanelIndex,
-        lastReadAt,
-        finishedAt: finishedAt ?? (lastPanelIndex === null ? lastReadAt : null),
-      },
-    }));
-  }
-
   return {
     lessonIds$: repository.lessonIds$,
     records$: repository.records$,
@@ -60,8 +49,7 @@ export function createLessonLibrary(context: DataContext, services: Services, dr
     loadContent: repository.loadContent,
     deleteLesson,
     deleteAllLessons,
-    saveReadingPosition,
-    getReadingPosition: (lessonId: string) => repository.records$.peek()[lessonId]?.lastPanelIndex ?? 0,
+    ...createReadingProgress(repository),
     getImageUri: (lessonId: string, imageName: string) =>
       services.fileStore.getUri(getLessonFilePath(lessonId, imageName)),
     measureStorageUsage: (signal: AbortSignal) => measureStorageUsage(context, signal),

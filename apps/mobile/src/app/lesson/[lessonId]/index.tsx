@@ -8,11 +8,7 @@ import { LessonViewer } from '@/components/viewer/lesson-viewer';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 export default function LessonScreen() {
-  const { lessonId, mode, sectionId } = useLocalSearchParams<{
-    lessonId: string;
-    mode?: string;
-    sectionId?: string;
-  }>();
+  const { lessonId } = useLocalSearchParams<{ lessonId: string }>();
   const { goToLibrary } = useAppNavigation();
   const reportActions = useReportActions(lessonId);
   const [areActionsOpen, setAreActionsOpen] = useState(false);
@@ -20,13 +16,7 @@ export default function LessonScreen() {
   return (
     <>
       <LessonBoundary lessonId={lessonId}>
-        <LessonViewer
-          key={lessonId}
-          lessonId={lessonId}
-          mode={mode === 'summary' || mode === 'transcript' ? mode : 'comic'}
-          sectionId={sectionId}
-          onOpenActions={() => setAreActionsOpen(true)}
-        />
+        <LessonViewer key={lessonId} lessonId={lessonId} onOpenActions={() => setAreActionsOpen(true)} />
       </LessonBoundary>
       {/* Outside the boundary, which unmounts its children when the lesson is deleted. */}
       {areActionsOpen && (

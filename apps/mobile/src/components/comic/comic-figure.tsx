@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { FigureView } from '@/components/figures/figure-view';
+import { SPACING } from '@/constants/layout';
+import type { Panel } from '@/data/lessons/lesson-schemas';
+import { useLessonTheme } from '@/hooks/use-lesson';
+
+import { useFigureActions } from './figure-action-sheet';
+import { PanelActions } from './panel-actions';
+import type { PanelModal } from './panel-modals';
+
+interface ComicFigureProps {
+  panel: Panel;
+  onOpenModal: (modal: PanelModal) => void;
+}
+
+/** The figure that follows `panel`. */
+export function ComicFigure({ panel, onOpenModal }: ComicFigureProps) {
+  const theme = useLessonTheme(panel.lessonId);
+  const hasOptions = useFigureActions(panel).length > 0;
+  const openOptions = () => onOpenModal({ type: 'figureActions', panelIndex: panel.order });
+
+  if (!panel.figure) return null;
+  return (
+    <View style={styles.row}>
+      <FigureView figure={panel.figure} theme={theme} variant="comic" />
+      <PanelActions
+        subject={`the figure “${panel.figure.title}”`}
+        onOpenOptions={hasOptions ? openOptions : undefined}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.xs, paddingTop: SPACING.lg },
+});

@@ -1,0 +1,127 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { launchWithTeachingLesson } from '@tests/support/teaching-lesson';
+import { getPanel, getQuestion, openLesson, pressControl, renderViewer } from '@tests/support/viewer-screen';
+
+const INCLUDE_HIDDEN = { includeHiddenElements: true };
+
+async function openTeachingLesson(...answers: number[][]) {
+  const { app, lessonId, sectionIds, answerQuestions } = await launchWithTeachingLesson();
+  await answerQuestions(...answers);
+  return { app, sectionIds, router: await renderViewer(app, lessonId) };
+}
+
+function getScore() {
+  return within(screen.getByTestId('lesson-score'));
+}
+
+describe('key terms', () => {
+  it('gives a screen reader the definition through an action of the panel', async () => {
+    await openTeachingLesson();
+    const panel = getPanel(1).getByRole('img');
+    const actionName = panel.props.accessibilityActions[0].name;
+
+    await fireEvent(panel, 'accessibilityAction', { nativeEvent: { actionName } });
+
+    expect(screen.getByText('Plants with chlorophyll.')).toBeOnTheScreen();
+  });
+
+  it('opens the key terms of Summary from the sheet', async () => {
+    const { router } = await openTeachingLesson();
+    await fireEvent.press(screen.getByText('Green plants', INCLUDE_HIDDEN));
+
+    await pressControl('button', 'All key terms');
+
+    expect(router.getSearchParams()).toMatchObject({ mode: 'summary', anchor: 'keyTerms' });
+  });
+});
+
+describe('figures', () => {
+  it('offers to report a figure', async () => {
+    await openTeachingLesson();
+
+    await pressControl('button', /Options for the figure/);
+
+    expect(screen.getByRole('button', { name: 'Report a problem' })).toBeOnTheScreen();
+  });
+
+  it('has no options button without a support address', async () => {
+    const { app, lessonId } = await launchWithTeachingLesson({ supportEmail: null });
+
+    await renderViewer(app, lessonId);
+
+    expect(screen.getByTestId('figure-timeline')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Options for the figure/ })).toBeNull();
+  });
+});
+
+describe('questions', () => {
+  it('explains a wrong choice and leaves the others enabled', async () => {
+    await openTeachingLesson();
+
+    await pressControl('button', 'Soil', getQuestion(1));
+
+    expect(screen.getByText('The soil weighs the same.')).toBeOnTheScreen();
+    expect(getQuestion(1).getByRole('button', { name: 'Air' })).toBeEnabled();
+  });
+
+  it.each([
+    [[], 'You got it on the first try!'],
+    [[0], 'You got it!'],
+  ])('after the tries %j, confirms the correct choice with "%s"', async (answers, expectedVerdict) => {
+    await openTeachingLesson(answers);
+
+    await pressControl('button', 'Air', getQuestion(1));
+
+    expect(screen.getByText(expectedVerdict)).toBeOnTheScreen();
+    expect(getQuestion(1).getByRole('button', { name: 'Light' })).toBeDisabled();
+  });
+
+  it('reports an answer that cannot be saved, and keeps the choice enabled', async () => {
+    const { app } = await openTeachingLesson();
+    app.disk.faults.write = () => true;
+
+    await pressControl('button', 'Air', getQuestion(1));
+
+    expect(screen.getByText(/save/i)).toBeOnTheScreen();
+    expect(getQuestion(1).getByRole('button', { name: 'Air' })).toBeEnabled();
+  });
+});
+
+describe('score', () => {
+  it.each([
+    [[], '4 questions to try', 'cutout-learnerThinking'],
+    [[[1], [0, 1], [1]], '2 of 4', 'cutout-learnerCheering'],
+    [[[1], [1], [1], [1]], '4 of 4', 'burst'],
+  ])('after the answers %j, reads "%s" beside %s', async (answers, expectedText, expectedTestId) => {
+    await openTeachingLesson(...answers);
+
+    expect(getScore().getByText(expectedText)).toBeOnTheScreen();
+    expect(getScore().getByTestId(expectedTestId, INCLUDE_HIDDEN)).toBeOnTheScreen();
+  });
+
+  it('is absent from a lesson without questions', async () => {
+    await openLesson();
+
+    expect(screen.queryByTestId('lesson-score')).toBeNull();
+  });
+
+  it.each([
+    [/Missed/, 'comic-panel-7'],
+    [/Skipped/, 'section-question-4'],
+  ])('leads from the %s row to %s', async (name, expectedTestId) => {
+    await openTeachingLesson([1], [1], [0]);
+
+    await pressControl('button', name);
+
+    expect(screen.getByTestId(expectedTestId)).toBeOnTheScreen();
+  });
+
+  it('starts over after "Read again"', async () => {
+    await openTeachingLesson([1], [0]);
+
+    await pressControl('button', 'Read again');
+
+    expect(getScore().getByText('4 questions to try')).toBeOnTheScreen();
+  });
+});

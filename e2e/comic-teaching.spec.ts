@@ -1,0 +1,47 @@
+import { expect, test } from './support/fixtures';
+import { seedDrawnLesson } from './support/seed-drawn-lesson';
+import { getPanel, openQuestion, scrollToEnd } from './support/viewer';
+
+test('a tap on a caption defines its key term, offline', { tag: '@teaching' }, async ({ page, device }) => {
+  const { id, content } = await seedDrawnLesson(device, 'photosynthesis');
+  await page.goto(`/lesson/${id}?panelIndex=2`);
+  await device.setOnline(false);
+
+  await getPanel(page, 3).getByText('Inside a leaf').tap();
+
+  await expect(page.getByRole('dialog')).toContainText(content.sections[0]!.keyTerms[1]!.definition);
+  await page.getByRole('button', { name: 'Got it' }).tap();
+  await expect(getPanel(page, 3)).toBeInViewport({ ratio: 0.99 });
+});
+
+test(
+  'a question is answered offline, and its first try is scored after a restart',
+  { tag: '@teaching' },
+  async ({ page, device }) => {
+    const lesson = await seedDrawnLesson(device, 'photosynthesis');
+    const [wrongChoice, correctChoice] = lesson.content.sections[3]!.question!.choices;
+    const question = await openQuestion(page, lesson, 4);
+    await device.setOnline(false);
+
+    await question.getByRole('button', { name: wrongChoice!.text }).tap();
+    await expect(question).toContainText(wrongChoice!.feedback);
+    await question.getByRole('button', { name: correctChoice!.text }).tap();
+    await expect(question).toContainText('You got it!');
+    await page.reload();
+
+    await expect(question).toContainText(correctChoice!.feedback);
+    await scrollToEnd(page);
+    await expect(page.getByTestId('lesson-score')).toContainText(/0 of 4.*Missed/);
+  },
+);
+
+test('"Reread chapter" scrolls to the heading of the question’s section', async ({ page, device }) => {
+  const lesson = await seedDrawnLesson(device, 'photosynthesis');
+  const question = await openQuestion(page, lesson, 2);
+  await question.getByRole('button').first().tap();
+
+  await question.getByRole('button', { name: 'Reread chapter 2' }).tap();
+
+  await expect(page.getByTestId('reading-position')).toContainText('4 of 10');
+  await expect(page.getByRole('heading', { name: lesson.content.sections[1]!.heading })).toBeInViewport();
+});
