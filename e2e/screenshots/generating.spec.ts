@@ -1,6 +1,7 @@
 import { chooseFile, startFileLesson, startPromptLesson, submitDraft } from '../support/create-lesson';
 import { expect, test } from '../support/fixtures';
 import { seedLesson } from '../support/seed-lessons';
+import { scrollByTouch } from '../support/touch';
 
 const STRESS_TITLES = {
   'long-title': 'The Extraordinary Adventures of Photosynthesis and the Electron Transport Chains',
@@ -30,13 +31,54 @@ test('generating the content', async ({ page, api, captureScreen }) => {
   await captureScreen('generating-content');
 });
 
+test('a lesson that is still being written', async ({ page, api, captureScreen }) => {
+  await api.setFaults({ faults: [{ route: 'lesson', kind: 'slow_reply', afterPanelCount: 2 }, { route: 'image', kind: 'slow_reply', panelIndex: 1 }] });
+  const lessonId = await startPromptLesson(page);
+  await expect(page.getByRole('listitem', { name: '1/2' })).toBeVisible();
+  await captureScreen('generating-first-panel');
+
+  await page.getByRole('button', { name: 'Start reading' }).tap();
+  await expect(page.getByTestId('comic-panel-1')).toBeVisible();
+  await scrollByTouch(page, 1_600);
+  await captureScreen('comic-more-coming');
+
+  await page.goto(`/lesson/${lessonId}/flashcards`);
+  await expect(page.getByText('Cards come once the story is written')).toBeVisible();
+  await captureScreen('flashcards-unfinished');
+});
+
+test('generating with failed and delayed images', async ({ page, api, captureScreen }) => {
+  await api.setFaults({ faults: [{ route: 'image', kind: 'rate_limited', panelIndex: 9, retryAfterSeconds: 60 }, { route: 'image', kind: 'provider_error', requestCount: 99 }] });
+  await startPromptLesson(page);
+  await expect(page.getByRole('listitem', { name: '9 failed' })).toBeVisible();
+  await captureScreen('generating-rate-limited');
+});
+
+test('a learner who may be in danger', async ({ page, api, device, captureScreen }) => {
+  await seedLesson(device, { getImageStatus: (panelIndex) => (panelIndex < 10 ? 'done' : 'failed') });
+  await page.goto('/');
+  await api.setFaults({ faults: [{ route: 'lesson', kind: 'learner_at_risk' }] });
+  await startPromptLesson(page, 'A private question', 'Space');
+  await expect(page.getByRole('link', { name: 'Find a helpline' })).toBeVisible();
+  await captureScreen('generating-support');
+
+  await page.getByRole('button', { name: 'Close' }).tap();
+  await expect(page.getByText('2 pictures missing')).toBeVisible();
+  await captureScreen('library-support-row');
+});
+
 test('generating the panels', async ({ page, api, device, captureScreen }) => {
   await api.setFaults({
-    faults: [{ route: 'image', kind: 'slow_reply', minPanelIndex: 7, requestCount: 99 }],
+    faults: [{ route: 'image', kind: 'slow_reply', minPanelIndex: 6, requestCount: 99 }],
   });
   await startPromptLesson(page);
-  await expect(page.getByRole('listitem', { name: '7/12' })).toBeVisible();
+  await expect(page.getByRole('listitem', { name: '6/10' })).toBeVisible();
   await captureScreen('generating-panels');
+
+  const viewportSize = page.viewportSize()!;
+  await page.setViewportSize({ width: viewportSize.width, height: 699 });
+  await captureScreen('generating-panels-compact');
+  await page.setViewportSize(viewportSize);
 
   await device.setOnline(false);
   await expect(page.getByRole('heading', { name: 'Paused while offline' })).toBeVisible();
