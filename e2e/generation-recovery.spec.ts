@@ -28,7 +28,10 @@ test(
   { tag: '@acceptance' },
   async ({ page, api }) => {
     await api.setFaults({
-      faults: [{ route: 'lesson', kind: 'slow_reply', afterPanelCount: 5 }, { route: 'image', kind: 'slow_reply', panelIndex: 4 }],
+      faults: [
+        { route: 'lesson', kind: 'slow_reply', afterPanelCount: 5 },
+        { route: 'image', kind: 'slow_reply', panelIndex: 4 },
+      ],
     });
     await startPromptLesson(page);
     await expect(page.getByRole('listitem', { name: '4/5' })).toBeVisible();
@@ -74,7 +77,11 @@ test.describe('generation', { tag: '@recovery' }, () => {
     expect(api.getRequestBodies('image')).toHaveLength(10);
   });
 
-  test('a stream that went silent offline restarts when the connection returns', async ({ page, api, device }) => {
+  test('a stream that went silent offline restarts when the connection returns', async ({
+    page,
+    api,
+    device,
+  }) => {
     await api.setFaults({ faults: [{ route: 'lesson', kind: 'slow_reply', afterPanelCount: 4 }] });
     await startPromptLesson(page);
     await expect(page.getByRole('listitem', { name: '4 panels so far' })).toBeVisible();

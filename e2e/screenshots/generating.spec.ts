@@ -32,7 +32,12 @@ test('generating the content', async ({ page, api, captureScreen }) => {
 });
 
 test('a lesson that is still being written', async ({ page, api, captureScreen }) => {
-  await api.setFaults({ faults: [{ route: 'lesson', kind: 'slow_reply', afterPanelCount: 2 }, { route: 'image', kind: 'slow_reply', panelIndex: 1 }] });
+  await api.setFaults({
+    faults: [
+      { route: 'lesson', kind: 'slow_reply', afterPanelCount: 2 },
+      { route: 'image', kind: 'slow_reply', panelIndex: 1 },
+    ],
+  });
   const lessonId = await startPromptLesson(page);
   await expect(page.getByRole('listitem', { name: '1/2' })).toBeVisible();
   await captureScreen('generating-first-panel');
@@ -48,7 +53,12 @@ test('a lesson that is still being written', async ({ page, api, captureScreen }
 });
 
 test('generating with failed and delayed images', async ({ page, api, captureScreen }) => {
-  await api.setFaults({ faults: [{ route: 'image', kind: 'rate_limited', panelIndex: 9, retryAfterSeconds: 60 }, { route: 'image', kind: 'provider_error', requestCount: 99 }] });
+  await api.setFaults({
+    faults: [
+      { route: 'image', kind: 'rate_limited', panelIndex: 9, retryAfterSeconds: 60 },
+      { route: 'image', kind: 'provider_error', requestCount: 99 },
+    ],
+  });
   await startPromptLesson(page);
   await expect(page.getByRole('listitem', { name: '9 failed' })).toBeVisible();
   await captureScreen('generating-rate-limited');

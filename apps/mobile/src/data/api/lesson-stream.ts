@@ -4,7 +4,7 @@ import { AppError } from '@/data/errors/app-error';
 import { parseJson } from '@/lib/json';
 
 import type { LessonEvent, LessonRequest, LessonResponse } from './generated';
-import { zLessonEvent, zLessonResponse } from './generated/zod.gen';
+import { zLessonEvent } from './generated/zod.gen';
 import { type PostOptions, postRequest } from './post-request';
 import { parseBody, parseErrorResponse } from './response-parsers';
 
@@ -49,7 +49,6 @@ export async function streamLesson(
 
   if (response.status !== 200) throw parseErrorResponse(response, parseJson(response.data));
   const contentType = String(response.headers['content-type']);
-  if (contentType === 'application/json') return parseBody(parseJson(response.data), zLessonResponse);
   if (!contentType.startsWith(EVENT_STREAM_TYPE)) {
     throw new AppError('bad_output', `contentType=${contentType} is not ${EVENT_STREAM_TYPE}`);
   }
