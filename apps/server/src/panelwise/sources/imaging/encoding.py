@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageOps, ImageStat
+from PIL import Image, ImageDraw, ImageOps, ImageStat
 from pypdfium2 import PdfDocument
 
 from panelwise.sources.imaging.metafiles import extract_metafile_bitmap, extract_metafile_pdf
@@ -41,6 +41,8 @@ def encode_image(data: bytes, view: ImageView = FULL_VIEW) -> SourceImage:
     else:
         raster_data = extract_metafile_bitmap(data) or data
         image = _decode_raster(raster_data, view.crop, EMBEDDED_IMAGE_SIDES)
+    if view.is_elliptical:
+        image = _clip_to_ellipse(image)
     return SourceImage("image/jpeg", _encode_jpeg(image, view.orientation, EMBEDDED_IMAGE_SIDES))
 
 
@@ -72,6 +74,14 @@ def _decode_raster(data: bytes, crop: Crop, sides: SideRange) -> Image.Image:
     size = max(1, round(width * scale)), max(1, round(height * scale))
     # Unlike crop(), this makes no full-size copy.
     return image.resize(size, Image.Resampling.NEAREST, crop.get_box(image.size))
+
+
+def _clip_to_ellipse(image: Image.Image) -> Image.Image:
+    corners = Image.new("1", image.size, 1)
+    ImageDraw.Draw(corners).ellipse((0, 0, *image.size), fill=0)
+    image = _convert_to_rgb(image).convert("RGBA")
+    image.paste(TRANSPARENT_WHITE, mask=corners)
+    return image
 
 
 def _encode_jpeg(image: Image.Image, orientation: Orientation, sides: SideRange) -> bytes:

@@ -61,6 +61,7 @@ class Orientation:
 class ImageView:
     crop: Crop = Crop()
     orientation: Orientation = Orientation()
+    is_elliptical: bool = False
 
 
 FULL_VIEW = ImageView()

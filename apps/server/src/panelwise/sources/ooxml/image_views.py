@@ -19,7 +19,10 @@ def read_fill_view(fill: Element) -> ImageView:
     """`fill` is the `blipFill` of a picture, shape, table cell or background."""
     left, right = _read_insets(fill, "l", "r")
     top, bottom = _read_insets(fill, "t", "b")
-    return ImageView(Crop(left, top, right, bottom), _read_orientation(fill))
+    # A padded image is smaller than its shape, whose outline then cuts less of it.
+    is_padded = min(left, top, right, bottom) < 0
+    is_elliptical = find_attribute(fill, "..//a:prstGeom", "prst") == "ellipse" and not is_padded
+    return ImageView(Crop(left, top, right, bottom), _read_orientation(fill), is_elliptical)
 
 
 def _read_insets(fill: Element, *edge_names: str) -> list[float]:

@@ -31,7 +31,7 @@ class _PageObject:
 @dataclass(frozen=True)
 class _PageContent:
     tokens: list[str]
-    objects: list[_PageObject]
+    objects: set[_PageObject]
     has_markup_annotations: bool
 
 
@@ -72,7 +72,8 @@ def _is_contained(content: _PageContent, next_content: _PageContent) -> bool:
     )
 
 
-def _contains_graphics(next_objects: list[_PageObject], objects: list[_PageObject]) -> bool:
+def _contains_graphics(next_objects: set[_PageObject], objects: set[_PageObject]) -> bool:
+    moved_objects = objects - next_objects
     matches_by_signature = defaultdict(list)
     for item in next_objects:
         matches_by_signature[item.signature].append(item)
@@ -86,7 +87,7 @@ def _contains_graphics(next_objects: list[_PageObject], objects: list[_PageObjec
 
     # An added line re-centers the slide, so a graphic may move, but only as far as some text did.
     text_shifts = {
-        min(list_vertical_shifts(item), key=abs, default=0) for item in objects if item.is_text
+        min(list_vertical_shifts(item), key=abs, default=0) for item in moved_objects if item.is_text
     }
     return all(
         any(
@@ -94,7 +95,7 @@ def _contains_graphics(next_objects: list[_PageObject], objects: list[_PageObjec
             for shift in list_vertical_shifts(item)
             for text_shift in (0, *text_shifts)
         )
-        for item in objects
+        for item in moved_objects
         if not item.is_text
     )
 
@@ -104,7 +105,7 @@ def _read_page_content(page: PdfPage) -> _PageContent:
     objects = (_read_object(item, page_box) for item in page.get_objects())
     return _PageContent(
         tokens=TOKEN_PATTERN.findall(page.get_textpage().get_text_bounded()),
-        objects=list(filter(None, objects)),
+        objects=set(filter(None, objects)),
         has_markup_annotations=_has_markup_annotations(page),
     )
 
