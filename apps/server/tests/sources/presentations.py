@@ -1,5 +1,6 @@
 """Builds PPTX files with python-pptx, and with XML where python-pptx has no API."""
 
+import math
 from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZipFile
 
@@ -17,6 +18,13 @@ TITLE_AND_CONTENT_LAYOUT = 1
 COMPARISON_LAYOUT = 4
 BLANK_LAYOUT = 6
 IMAGE_LAYOUT = 8
+QUADRANT_COLORS = {
+    "R": (255, 0, 0),
+    "G": (0, 255, 0),
+    "B": (0, 0, 255),
+    "Y": (255, 255, 0),
+    "W": (255, 255, 255),
+}
 A14_NAMESPACE = "http://schemas.microsoft.com/office/drawing/2010/main"
 XMLNS = " ".join(
     f'xmlns:{prefix}="{uri}"' for prefix, uri in {**NAMESPACES, "a14": A14_NAMESPACE}.items()
@@ -129,3 +137,20 @@ def write_members(members):
         for name, content in members.items():
             archive.writestr(name, content)
     return buffer.getvalue()
+
+
+def create_quadrant_image(image_format="PNG", **options):
+    """Red and green above blue and yellow."""
+    image = Image.new("RGB", (2, 2))
+    image.putdata([QUADRANT_COLORS[initial] for initial in "RGBY"])
+    return save_image(image.resize((200, 200), Image.Resampling.NEAREST), image_format, **options)
+
+
+def get_corner_colors(source_image):
+    """Returns the initials of the corners' colors in reading order, such as "RGBY"."""
+    image = Image.open(BytesIO(source_image.data))
+    pixels = [image.getpixel((x, y)) for y in (5, -5) for x in (5, -5)]
+    return "".join(
+        min(QUADRANT_COLORS, key=lambda initial: math.dist(QUADRANT_COLORS[initial], pixel))
+        for pixel in pixels
+    )

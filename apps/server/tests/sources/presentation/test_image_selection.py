@@ -174,3 +174,15 @@ def test_a_presentation_of_only_vector_images_is_unreadable_not_empty(presentati
 
     with pytest.raises(UnreadableFileError):
         read_presentation(replace_first_image(presentation, UNDECODABLE_IMAGES["vector EMF"]))
+
+
+@pytest.mark.parametrize(
+    "alt_text",
+    ["figure 2.PNG", "https://example.com/a", "A cat. Description automatically generated"],
+)
+def test_omits_alt_text_that_the_author_did_not_write(presentation, alt_text):
+    properties = f'<p:nvPicPr><p:cNvPr descr="{alt_text}"/></p:nvPicPr>'
+    image = f"<p:pic>{properties}<p:blipFill><a:blip/></p:blipFill></p:pic>"
+    presentation.add_slide(image, create_text_box("Mass"))
+
+    assert presentation.read_lines() == ["Mass", "[Omitted image]"]

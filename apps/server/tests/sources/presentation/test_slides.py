@@ -1,9 +1,12 @@
 import pytest
 
+from panelwise.sources.material import SourcePage
 from tests.sources.presentations import (
+    add_picture,
     append_shapes,
     create_alternatives,
     create_graphic_frame,
+    create_image,
     create_paragraph,
     create_shape,
     create_text_box,
@@ -107,3 +110,19 @@ def test_reads_a_shape_with_invalid_coordinates(presentation, value):
     presentation.add_slide(create_shape(create_paragraph("Mass"), transform))
 
     assert presentation.read_lines() == ["Mass"]
+
+
+def test_sends_a_shared_image_with_the_slide_that_is_not_hidden(presentation):
+    presentation.add_image_slide(create_image()).element.set("show", "0")
+    presentation.add_image_slide(create_image(), text="Mass")
+
+    assert [len(page.images) for page in presentation.read_pages()] == [0, 1]
+
+
+def test_omits_the_text_and_image_of_a_hidden_group(presentation):
+    group = presentation.add_slide(create_text_box("Mass")).shapes.add_group_shape()
+    group.shapes.add_textbox(0, 0, 100, 100).text = "Answer"
+    add_picture(group, create_image(), size_inches=2)
+    group.element.nvGrpSpPr.cNvPr.set("hidden", "1")
+
+    assert presentation.read_pages() == (SourcePage("Mass"),)

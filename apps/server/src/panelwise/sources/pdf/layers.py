@@ -21,7 +21,9 @@ def copy_layer_states(document: PdfDocument, excerpt: PdfReader, writer: PdfWrit
     writer.root_object[NameObject("/OCProperties")] = DictionaryObject(
         {
             NameObject("/OCGs"): _list_references(copies),
-            NameObject("/D"): DictionaryObject({NameObject("/OFF"): _list_references(hidden_copies)}),
+            NameObject("/D"): DictionaryObject(
+                {NameObject("/OFF"): _list_references(hidden_copies)}
+            ),
         }
     )
 

@@ -16,16 +16,25 @@ from pypdfium2 import PdfDocument, PdfImage, PdfObject, PdfPage, raw
 # Half of a parser's time. Pages that are not compared by then are kept.
 MAX_COMPARISON_SECONDS = 7
 POSITION_TOLERANCE_POINTS = 0.5
+MAX_BULLET_SIZE_POINTS = 8
 TOKEN_PATTERN = re.compile(r"\w+|\S")
 
 
 @dataclass(frozen=True)
 class _PageObject:
-    is_text: bool
+    type: int
     # The type and size, with a path's colors or an image's checksum.
     signature: Hashable
     left: float
+    bottom: float
+    right: float
     top: float
+
+    def covers_object(self, other: "_PageObject") -> bool:
+        return (
+            self.left <= other.left <= other.right <= self.right
+            and self.bottom <= other.bottom <= other.top <= self.top
+        )
 
 
 @dataclass(frozen=True)
@@ -69,7 +78,14 @@ def _is_contained(content: _PageContent, next_content: _PageContent) -> bool:
         not content.has_markup_annotations
         and all(token in next_tokens for token in content.tokens)
         and _contains_graphics(next_content.objects, content.objects)
+        and not _has_covering_image(next_content.objects, content.objects)
     )
+
+
+def _has_covering_image(next_objects: set[_PageObject], objects: set[_PageObject]) -> bool:
+    added_images = [item for item in next_objects - objects if item.type == raw.FPDF_PAGEOBJ_IMAGE]
+    repeated_objects = next_objects & objects
+    return any(image.covers_object(item) for image in added_images for item in repeated_objects)
 
 
 def _contains_graphics(next_objects: set[_PageObject], objects: set[_PageObject]) -> bool:
@@ -87,7 +103,9 @@ def _contains_graphics(next_objects: set[_PageObject], objects: set[_PageObject]
 
     # An added line re-centers the slide, so a graphic may move, but only as far as some text did.
     text_shifts = {
-        min(list_vertical_shifts(item), key=abs, default=0) for item in moved_objects if item.is_text
+        min(list_vertical_shifts(item), key=abs, default=0)
+        for item in moved_objects
+        if item.type == raw.FPDF_PAGEOBJ_TEXT
     }
     return all(
         any(
@@ -96,7 +114,7 @@ def _contains_graphics(next_objects: set[_PageObject], objects: set[_PageObject]
             for text_shift in (0, *text_shifts)
         )
         for item in moved_objects
-        if not item.is_text
+        if item.type != raw.FPDF_PAGEOBJ_TEXT
     )
 
 
@@ -121,15 +139,16 @@ def _read_object(item: PdfObject, page_box: tuple[float, ...]) -> _PageObject | 
     page_left, page_bottom, page_right, page_top = page_box
     if left > page_right or right < page_left or bottom > page_top or top < page_bottom:
         return None
-    signature = item.type, round(right - left), round(top - bottom), _read_appearance(item)
-    return _PageObject(item.type == raw.FPDF_PAGEOBJ_TEXT, signature, left, top)
+    size = round(right - left), round(top - bottom)
+    signature = item.type, size, _read_appearance(item, size)
+    return _PageObject(item.type, signature, *bounds)
 
 
-def _read_appearance(item: PdfObject) -> Hashable:
-    """Ignores the color of text, with which a slide highlights or dims its lines."""
+def _read_appearance(item: PdfObject, size: tuple[int, int]) -> Hashable:
+    """Ignores the color of text, rules and bullets, with which a slide highlights or dims lines."""
     if isinstance(item, PdfImage):
         return zlib.crc32(item.get_data())
-    if item.type != raw.FPDF_PAGEOBJ_PATH:
+    if item.type != raw.FPDF_PAGEOBJ_PATH or min(size) <= MAX_BULLET_SIZE_POINTS:
         return None
     channels = [c_uint() for _ in range(8)]
     raw.FPDFPageObj_GetFillColor(item, *channels[:4])
