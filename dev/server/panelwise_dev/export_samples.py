@@ -18,7 +18,7 @@ ROLE_CAST = [Character(name=role, role=role, appearance=role) for role in get_ar
 
 
 async def export_sample(sample: Sample) -> dict[str, object]:
-    parser = LessonParser(ROLE_CAST, page_numbers=frozenset())
+    parser = LessonParser(ROLE_CAST, page_numbers=())
     async for _event in parser.parse_delta(format_lesson_reply(sample.own_theme_script)):
         pass
     return {

@@ -1,7 +1,12 @@
 import pytest
 
 from tests.support.api import get_error, parse_events, post_lesson, stream_lesson
-from tests.support.factories import create_lesson_output, create_panel, create_section
+from tests.support.factories import (
+    create_lesson_output,
+    create_panel,
+    create_section,
+    load_file_source,
+)
 from tests.support.mock_openai import create_output_reply
 from tests.support.prompts import find_delimited_texts
 
@@ -108,3 +113,12 @@ async def test_refuses_parts_that_cannot_be_continued(client, sections, section_
     response = await post_lesson(client, partialLesson=partial_lesson)
 
     assert get_error(response) == (422, "invalid_request")
+
+
+async def test_gives_the_model_saved_source_pages_in_its_own_numbering(client, mock_openai):
+    source = {**load_file_source("pages-61.pdf"), "pageRanges": [{"firstPage": 41, "lastPage": 43}]}
+    sections = ({**COMPLETE_SECTION, "sourcePages": [41, 43]}, OPEN_SECTION)
+
+    await stream_lesson(client, source=source, partialLesson=create_partial_lesson(sections))
+
+    assert "Source pages: 1, 3" in mock_openai.last_message_parts[-1]["text"]

@@ -2,9 +2,9 @@ import re
 
 import pytest
 
-from panelwise.lessons.prompt import build_lesson_prompt
+from panelwise.lessons.prompt import build_lesson_prompt, list_attachments
 from panelwise.lessons.schemas import LessonRequest
-from panelwise.sources.material import SourceMaterial, SourcePage
+from panelwise.sources.material import SourceImage, SourceMaterial, SourcePage
 from tests.support.factories import create_lesson_request
 from tests.support.prompts import find_delimited_texts
 
@@ -91,3 +91,33 @@ def test_the_instructions_state_the_language_and_the_level(overrides, expected):
 
 def test_a_new_lesson_has_no_continuation_instructions():
     assert "openSection" not in build_prompt("Osmosis").instructions
+
+
+@pytest.mark.parametrize(
+    ("kind", "label"),
+    [
+        ("pptx", "[Hidden slide]"),
+        ("pptx", "[Struck out:"),
+        ("docx", "[Image 1]"),
+        ("docx", "[Alt text:"),
+        ("text", "[Omitted image]"),
+    ],
+)
+def test_the_instructions_explain_the_labels_of_the_source(kind, label):
+    assert label in build_prompt("Osmosis", kind=kind).instructions
+
+
+@pytest.mark.parametrize(
+    ("kind", "image_counts", "expected"),
+    [
+        ("images", [1, 1], ["Photo 1:", "Photo 2:"]),
+        ("docx", [2], ["[Image 1]:", "[Image 2]:"]),
+    ],
+)
+def test_a_heading_numbers_each_image(kind, image_counts, expected):
+    image = SourceImage("image/jpeg", b"")
+    pages = tuple(SourcePage("", (image,) * count) for count in image_counts)
+
+    parts = list(list_attachments(SourceMaterial(kind, pages)))
+
+    assert parts[::2] == expected

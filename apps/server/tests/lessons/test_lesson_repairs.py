@@ -128,3 +128,15 @@ def test_shuffling_moves_the_right_choice_to_every_index():
     }
 
     assert right_choices == {(0, "Light"), (1, "Light"), (2, "Light")}
+
+
+async def test_source_pages_keep_the_numbering_of_the_whole_file(generate_lesson):
+    pages = {"sourcePages": [1, 3, 4]}
+    output = create_lesson_output(section=pages, omittedTopics=[{"topic": "Roots", **pages}])
+    page_ranges = [{"firstPage": 7, "lastPage": 8}, {"firstPage": 61, "lastPage": 61}]
+    source = {**load_file_source("pages-61.pdf"), "pageRanges": page_ranges}
+
+    lesson = await generate_lesson(output, source=source)
+
+    assert lesson["sections"][0]["sourcePages"] == [7, 61]
+    assert lesson["omittedTopics"][0]["sourcePages"] == [7, 61]

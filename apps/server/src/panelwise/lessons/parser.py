@@ -38,9 +38,9 @@ from panelwise.schemas import (
 
 
 class LessonParser:
-    """`page_numbers` are the pages of the source that a section may cite."""
+    """`page_numbers` has the source's own number for each page that the model received."""
 
-    def __init__(self, characters: list[Character], page_numbers: frozenset[int]) -> None:
+    def __init__(self, characters: list[Character], page_numbers: tuple[int, ...]) -> None:
         self._characters = characters
         self._page_numbers = page_numbers
         self._scanner = JsonScanner()

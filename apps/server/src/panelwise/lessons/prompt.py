@@ -7,7 +7,7 @@ from panelwise.lessons.output_schema import create_lesson_output_type
 from panelwise.lessons.plans import SavedCounts
 from panelwise.lessons.schemas import LessonRequest
 from panelwise.prompting import PdfAttachment, Prompt, PromptPart, create_boundary, render_template
-from panelwise.sources.material import ContentLabel, SourceMaterial
+from panelwise.sources.material import ContentLabel, SourceKind, SourceMaterial, format_image_label
 
 
 @dataclass(frozen=True)
@@ -46,7 +46,17 @@ def build_lesson_prompt(request: LessonRequest, material: SourceMaterial) -> Pro
 def list_attachments(material: SourceMaterial) -> Iterator[PromptPart]:
     if material.pdf_data is not None:
         yield PdfAttachment(material.pdf_data, material.has_pages_without_text_layer)
-    for slide_number, page in enumerate(material.pages, start=1):
-        for image in page.images:
-            yield f"Picture on slide {slide_number}:"
+    for page_number, page in enumerate(material.pages, start=1):
+        for image_number, image in enumerate(page.images, start=1):
+            yield format_image_heading(material.kind, page_number, image_number)
             yield image
+
+
+def format_image_heading(kind: SourceKind, page_number: int, image_number: int) -> str:
+    match kind:
+        case "images":
+            return f"Photo {page_number}:"
+        case "docx":
+            return f"{format_image_label(image_number)}:"
+        case _:
+            return f"Picture on slide {page_number}:"

@@ -44,6 +44,8 @@ def shuffle_choices(question: Question) -> Question:
     return Question(text=question.text, choices=choices, correct_choice_index=correct_choice_index)
 
 
-def repair_source_pages(source_pages: list[int], page_numbers: frozenset[int]) -> list[int]:
-    record_repair("dropped_source_page", len(set(source_pages) - page_numbers))
-    return sorted(page_numbers.intersection(source_pages))
+def repair_source_pages(model_pages: list[int], page_numbers: tuple[int, ...]) -> list[int]:
+    """Converts the model's count from 1 to `page_numbers`, dropping pages that it did not get."""
+    valid_pages = {page for page in model_pages if 1 <= page <= len(page_numbers)}
+    record_repair("dropped_source_page", len(set(model_pages) - valid_pages))
+    return [page_numbers[page - 1] for page in sorted(valid_pages)]

@@ -7,6 +7,7 @@ from panelwise.error_responses import GENERATION_ERROR_TYPES, describe_error_res
 from panelwise.errors import (
     EmptySourceError,
     LearnerAtRiskError,
+    LegacyFormatError,
     PasswordProtectedError,
     TooManyPagesError,
     UnreadableFileError,
@@ -38,6 +39,7 @@ router = APIRouter(route_class=UploadRoute)
             *GENERATION_ERROR_TYPES,
             LearnerAtRiskError,
             EmptySourceError,
+            LegacyFormatError,
             PasswordProtectedError,
             TooManyPagesError,
             UnreadableFileError,

@@ -24,8 +24,7 @@ async def open_lesson_stream(
     await report_step("reading")
     material = await read_source(request.source)
 
-    page_count = len(material.pages) if material.kind in {"pdf", "pptx"} else 0
-    parser = LessonParser(request.characters, frozenset(range(1, page_count + 1)))
+    parser = LessonParser(request.characters, material.source_page_numbers)
     if request.partial_lesson:
         parser.restore_parts(request.partial_lesson)
 

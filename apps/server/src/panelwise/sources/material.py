@@ -78,12 +78,11 @@ class SourceMaterial:
     # Each page's number in the learner's source. It is empty if the source has no numbered pages.
     source_page_numbers: tuple[int, ...] = ()
 
-    def get_source_pages(self, model_page_numbers: Collection[int]) -> list[int]:
-        """Converts the model's page numbers to the learner's, dropping those that do not exist."""
+    def list_model_page_numbers(self, source_pages: Collection[int]) -> list[int]:
         return [
-            source_number
+            model_number
             for model_number, source_number in enumerate(self.source_page_numbers, start=1)
-            if model_number in model_page_numbers
+            if source_number in source_pages
         ]
 
     @property

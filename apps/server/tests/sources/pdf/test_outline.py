@@ -9,6 +9,7 @@ from panelwise.sources.pdf.outline import read_outline
 from tests.sources.pdfs import save_pdf
 from tests.support.api import get_error
 from tests.support.factories import SOURCE_DIRECTORY
+from tests.support.servers import create_client
 
 
 @pytest.fixture
@@ -31,7 +32,9 @@ def list_ranges(book):
 async def test_returns_two_levels_of_bookmarks_without_a_provider_request(
     client, mock_openai, book
 ):
-    section = book.add_outline_item(title="Membranes", page_number=9, parent=book.add_outline_item(title="Cells", page_number=4))
+    section = book.add_outline_item(
+        title="Membranes", page_number=9, parent=book.add_outline_item(title="Cells", page_number=4)
+    )
     book.add_outline_item(title="Lipids", page_number=11, parent=section)
     book.add_outline_item(title="Tissues", page_number=30)
 
@@ -74,7 +77,11 @@ def test_skips_a_bookmark_that_holds_the_whole_book(book):
 
 def test_starts_a_bookmark_without_a_page_at_its_first_child(book):
     book.add_outline_item(title="Website", page_number=None)
-    book.add_outline_item(title="Cells", page_number=50, parent=book.add_outline_item(title="Part 1", page_number=None))
+    book.add_outline_item(
+        title="Cells",
+        page_number=50,
+        parent=book.add_outline_item(title="Part 1", page_number=None),
+    )
 
     assert list_ranges(book) == [("Part 1", 51, 100)]
 
@@ -103,3 +110,10 @@ async def test_refuses_a_file_over_20_mebibytes(client):
     response = await post_outline(client, bytes(MAX_FILE_BYTES + 10))
 
     assert get_error(response) == (413, "source_too_large")
+
+
+async def test_counts_toward_the_request_limit_of_the_client(start_app, book):
+    client = create_client(await start_app(client_text_requests_per_minute=1))
+    await post_outline(client, save_pdf(book))
+
+    assert get_error(await post_outline(client, save_pdf(book))) == (429, "rate_limited")

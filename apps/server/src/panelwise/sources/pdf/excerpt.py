@@ -52,13 +52,12 @@ def _import_pages(document: PdfDocument, page_numbers: Sequence[int]) -> BytesIO
 def _prune_page(page: PageObject, pruned_ids: set[int]) -> None:
     for key in set(page) - DISPLAYED_PAGE_KEYS:
         del page[key]
-    contents = page.get_contents()
-    _prune_resources(page, b"" if contents is None else contents.get_data(), pruned_ids)
+    _prune_resources(page, pruned_ids)
     for annotation in map(resolve_dictionary, resolve_array(page.get("/Annots"))):
         for key in ANNOTATION_REFERENCE_KEYS:
             annotation.pop(key, None)
         for appearance in _iterate_appearances(resolve_dictionary(annotation.get("/AP"))):
-            _prune_resources(appearance, appearance.get_data(), pruned_ids)
+            _prune_resources(appearance, pruned_ids)
 
 
 def _iterate_appearances(appearances: DictionaryObject) -> Iterator[StreamObject]:
@@ -69,22 +68,23 @@ def _iterate_appearances(appearances: DictionaryObject) -> Iterator[StreamObject
             yield from _iterate_appearances(appearance)
 
 
-def _prune_resources(owner: DictionaryObject, content: bytes, pruned_ids: set[int]) -> None:
-    """Gives `owner` only the resources that `content` names. Pages often share one dictionary."""
+def _prune_resources(owner: DictionaryObject, pruned_ids: set[int]) -> None:
+    """Gives `owner` only the resources that its operators name. Pages often share them all."""
     if id(owner) in pruned_ids or "/Resources" not in owner:
         return
     pruned_ids.add(id(owner))
-    resources = _index_resources(resolve_dictionary(owner.get("/Resources")))
+    # Popped before decoding, which caches a copy of the stream's keys that the writer also follows.
+    resources = _index_resources(resolve_dictionary(owner.pop("/Resources")))
     used_resources = DictionaryObject()
-    pending_names = _find_names(content) | IMPLICIT_RESOURCE_NAMES
+    pending_names = _find_names(owner) | IMPLICIT_RESOURCE_NAMES
     while pending_names:
         for category, name, reference in resources.pop(pending_names.pop(), []):
             used_resources.setdefault(category, DictionaryObject())[name] = reference
-            nested_owner, nested_content = _find_nested_content(resolve_dictionary(reference))
+            nested_owner = _resolve_nested_owner(reference)
             if "/Resources" in nested_owner:
-                _prune_resources(nested_owner, nested_content, pruned_ids)
+                _prune_resources(nested_owner, pruned_ids)
             else:
-                pending_names |= _find_names(nested_content)
+                pending_names |= _find_names(nested_owner)
     owner[NameObject("/Resources")] = used_resources
 
 
@@ -98,16 +98,23 @@ def _index_resources(resources: DictionaryObject) -> dict[bytes, list[Resource]]
     return index
 
 
-def _find_nested_content(resource: DictionaryObject) -> tuple[DictionaryObject, bytes]:
-    """Returns the owner and the operators of a form, tiling pattern, soft mask or Type 3 font."""
+def _resolve_nested_owner(reference: PdfObject) -> DictionaryObject:
+    """Returns the resource itself, or the form that draws its soft mask."""
+    resource = resolve_dictionary(reference)
     mask = resolve_dictionary(resource.get("/SMask"))
-    if "/G" in mask:
-        resource = resolve_dictionary(mask.get("/G"))
-    if isinstance(resource, StreamObject) and "/BBox" in resource:
-        return resource, resource.get_data()
-    glyphs = map(resolve_dictionary, resolve_dictionary(resource.get("/CharProcs")).values())
-    return resource, b" ".join(item.get_data() for item in glyphs if isinstance(item, StreamObject))
+    return resolve_dictionary(mask.get("/G")) or resource
 
 
-def _find_names(content: bytes) -> set[bytes]:
-    return set(map(NameObject.unnumber, set(NAME_PATTERN.findall(content))))
+def _find_names(owner: DictionaryObject) -> set[bytes]:
+    return set(map(NameObject.unnumber, set(NAME_PATTERN.findall(_read_operators(owner)))))
+
+
+def _read_operators(owner: DictionaryObject) -> bytes:
+    """Reads a page, a form, a tiling pattern or a Type 3 font. Other objects have no operators."""
+    if isinstance(owner, PageObject):
+        contents = owner.get_contents()
+        return b"" if contents is None else contents.get_data()
+    if isinstance(owner, StreamObject) and "/BBox" in owner:
+        return owner.get_data()
+    glyphs = map(resolve_dictionary, resolve_dictionary(owner.get("/CharProcs")).values())
+    return b" ".join(item.get_data() for item in glyphs if isinstance(item, StreamObject))
