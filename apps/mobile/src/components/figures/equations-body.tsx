@@ -25,6 +25,9 @@ import { figureStyles } from './figure-styles';
 import { FigureText } from './figure-text';
 import { ScrollingEquation } from './scrolling-equation';
 
+/** With less room than this beside its symbol, a meaning goes under it. */
+const MIN_MEANING_WIDTH = 100;
+
 interface EquationProps {
   line: FigureOfKind<'equations'>['lines'][number];
   isCentered: boolean;
@@ -53,13 +56,13 @@ function SymbolList({ figure: { symbols }, layout }: FigureBodyProps<'equations'
   return (
     <View style={[styles.symbols, figureStyles.partDivider, { backgroundColor: colors.themeTint }]}>
       {symbols.map(({ symbol, meaning }, symbolIndex) => (
-        <View key={symbolIndex} style={[styles.row, getRowDirectionStyle(direction)]}>
+        <View key={symbolIndex} style={[styles.row, styles.symbolRow, getRowDirectionStyle(direction)]}>
           <View style={[styles.symbolBox, figureStyles.outlined, { minWidth: boxWidth }]}>
             <FigureText variant="figureLabel" align="center" style={{ color: colors.themeTextOnLight }}>
               {symbol}
             </FigureText>
           </View>
-          <FigureText style={styles.rowText}>{meaning}</FigureText>
+          <FigureText style={[styles.rowText, { minWidth: MIN_MEANING_WIDTH * layout.fontScale }]}>{meaning}</FigureText>
         </View>
       ))}
     </View>
@@ -102,12 +105,13 @@ const styles = StyleSheet.create({
   lines: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: FIGURE_PADDING },
   line: { gap: SPACING.xs, paddingTop: FIGURE_PADDING, paddingBottom: SPACING.sm },
   row: { alignItems: 'flex-start', gap: STEP_NUMBER_GAP },
-  rowText: { flex: 1, marginTop: 3 },
+  rowText: { flex: 1, minWidth: 0, marginTop: 3 },
   equation: { marginVertical: 3 },
   centered: { alignSelf: 'center' },
   symbols: { gap: 6, padding: FIGURE_PADDING },
+  symbolRow: { flexWrap: 'wrap', rowGap: 0 },
   symbolBox: {
-    maxWidth: '50%',
+    maxWidth: '100%',
     paddingHorizontal: SPACING.xs,
     paddingVertical: 1,
     backgroundColor: FIXED_COLORS.bubbleFill,

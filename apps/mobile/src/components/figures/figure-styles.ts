@@ -9,5 +9,5 @@ export const figureStyles = StyleSheet.create({
   partDivider: { borderTopWidth: PART_STROKE_WIDTH, borderColor: FIXED_COLORS.outline },
   rowDivider: { borderTopWidth: 1, borderColor: ROW_DIVIDER_COLOR },
   semiBold: { fontFamily: FONT_FAMILIES.comicSemiBold },
-  flexible: { flex: 1 },
+  flexible: { flex: 1, minWidth: 0 },
 });

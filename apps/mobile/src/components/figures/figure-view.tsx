@@ -10,6 +10,7 @@ import type { Figure } from '@/data/lessons/figure-schemas';
 import { useColors } from '@/hooks/use-colors';
 import { LanguageTagContext } from '@/hooks/use-lesson-direction';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { getMaxHeadingScale } from '@/lib/comic/heading-scale';
 import { FRAME_OUTER_STROKE_WIDTH, FRAME_STROKE_WIDTH } from '@/lib/comic/panel-frame';
 import {
   createFigureLayout,
@@ -87,7 +88,7 @@ export function FigureView({ figure, theme, variant, width, style }: FigureViewP
     >
       <View style={[styles.title, isSlide && styles.slideTitle, { backgroundColor: theme.primaryColor }]}>
         {!isSlide && <Halftone pitch={7} />}
-        <FigureText variant="lettering" color="textOnColor" style={FIGURE_TITLE_STYLE}>
+        <FigureText variant="lettering" color="textOnColor" maxFontSizeMultiplier={getMaxHeadingScale(figure.title, FIGURE_TITLE_STYLE.fontSize, layout.contentWidth)} style={FIGURE_TITLE_STYLE}>
           {figure.title}
         </FigureText>
       </View>

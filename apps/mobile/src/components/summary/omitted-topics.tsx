@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: 13,
   },
-  text: { flexShrink: 1 },
+  text: { maxWidth: '100%' },
 });

@@ -1,0 +1,38 @@
+import type { LessonContent } from '@/data/lessons/lesson-schemas';
+
+import { expect, test } from './support/fixtures';
+import { seedDrawnLesson } from './support/seed-drawn-lesson';
+
+const SOURCE_ERROR = 'Page 5 says that the oxygen comes from carbon dioxide. It comes from water.';
+
+function addSourceNotes(content: LessonContent): LessonContent {
+  return { ...content, sourceErrors: [SOURCE_ERROR], omittedTopics: [{ topic: 'Limiting factors', sourcePages: [12, 13] }] };
+}
+
+test('Summary is a revision sheet', { tag: '@teaching' }, async ({ page, device }) => {
+  const { id, content } = await seedDrawnLesson(device, 'photosynthesis', { transformContent: addSourceNotes });
+  await device.setOnline(false);
+  await page.goto(`/lesson/${id}`);
+
+  await page.getByRole('tab', { name: 'Summary' }).tap();
+
+  const sheet = page.getByTestId('summary-mode');
+  await expect(sheet.getByText(content.summary).getByText('Calvin cycle')).toHaveCSS('font-weight', '700');
+  await expect(sheet).toContainText(`Check your notes${SOURCE_ERROR}`);
+  for (const { term, definition } of content.sections.flatMap((section) => section.keyTerms)) {
+    await expect(sheet).toContainText(term + definition);
+  }
+  await expect(sheet.getByRole('figure')).toContainText(content.panels.flatMap(({ figure }) => figure?.title ?? []));
+  await expect(sheet).toContainText(/Not covered.*Limiting factors/);
+});
+
+for (const [anchor, heading] of Object.entries({ keyTerms: 'Key terms', omittedTopics: 'Not covered' })) {
+  test(`anchor=${anchor} opens Summary at "${heading}"`, async ({ page, device }) => {
+    const { id } = await seedDrawnLesson(device, 'photosynthesis', { transformContent: addSourceNotes });
+
+    await page.goto(`/lesson/${id}?mode=summary&anchor=${anchor}`);
+
+    await expect(page.getByRole('heading', { name: heading })).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('heading', { name: 'In short' })).not.toBeInViewport();
+  });
+}
