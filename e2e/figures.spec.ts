@@ -15,18 +15,22 @@ function findOverflowingText(figures: Element[]) {
   });
 }
 
-test('the comic draws a timeline in real text after its panel', { tag: '@teaching' }, async ({ page, device }) => {
-  const { id, content } = await seedDrawnLesson(device, 'fall-of-rome');
-  const { order, figure } = content.panels.find((panel) => panel.figure?.kind === 'timeline')!;
-  await device.setOnline(false);
+test(
+  'the comic draws a timeline in real text after its panel',
+  { tag: '@teaching' },
+  async ({ page, device }) => {
+    const { id, content } = await seedDrawnLesson(device, 'fall-of-rome');
+    const { order, figure } = content.panels.find((panel) => panel.figure?.kind === 'timeline')!;
+    await device.setOnline(false);
 
-  await page.goto(`/lesson/${id}?panelIndex=${order}&anchor=figure`);
+    await page.goto(`/lesson/${id}?panelIndex=${order}&anchor=figure`);
 
-  const timeline = page.getByRole('figure', { name: figure!.title });
-  await expect(timeline).toBeInViewport({ ratio: 0.9 });
-  await expect(timeline).toContainText(/117 CE.*410.*Goths sack the city of Rome.*476/);
-  await expect(timeline).toContainText(figure!.guideComment);
-});
+    const timeline = page.getByRole('figure', { name: figure!.title });
+    await expect(timeline).toBeInViewport({ ratio: 0.9 });
+    await expect(timeline).toContainText(/117 CE.*410.*Goths sack the city of Rome.*476/);
+    await expect(timeline).toContainText(figure!.guideComment);
+  },
+);
 
 test('an equation that is too wide scrolls to its end', async ({ page, device }) => {
   const { id } = await seedDrawnLesson(device, 'black-holes');

@@ -1,16 +1,11 @@
-import type { LessonContent } from '@/data/lessons/lesson-schemas';
-
 import { expect, test } from './support/fixtures';
 import { seedDrawnLesson } from './support/seed-drawn-lesson';
-
-const SOURCE_ERROR = 'Page 5 says that the oxygen comes from carbon dioxide. It comes from water.';
-
-function addSourceNotes(content: LessonContent): LessonContent {
-  return { ...content, sourceErrors: [SOURCE_ERROR], omittedTopics: [{ topic: 'Limiting factors', sourcePages: [12, 13] }] };
-}
+import { addSourceNotes, SOURCE_ERROR } from './support/source-notes';
 
 test('Summary is a revision sheet', { tag: '@teaching' }, async ({ page, device }) => {
-  const { id, content } = await seedDrawnLesson(device, 'photosynthesis', { transformContent: addSourceNotes });
+  const { id, content } = await seedDrawnLesson(device, 'photosynthesis', {
+    transformContent: addSourceNotes,
+  });
   await device.setOnline(false);
   await page.goto(`/lesson/${id}`);
 
@@ -22,7 +17,9 @@ test('Summary is a revision sheet', { tag: '@teaching' }, async ({ page, device 
   for (const { term, definition } of content.sections.flatMap((section) => section.keyTerms)) {
     await expect(sheet).toContainText(term + definition);
   }
-  await expect(sheet.getByRole('figure')).toContainText(content.panels.flatMap(({ figure }) => figure?.title ?? []));
+  await expect(sheet.getByRole('figure')).toContainText(
+    content.panels.flatMap(({ figure }) => figure?.title ?? []),
+  );
   await expect(sheet).toContainText(/Not covered.*Limiting factors/);
 });
 

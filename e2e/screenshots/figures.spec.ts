@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
 import { DRAWN_LESSON_NAMES, seedDrawnLesson } from '../support/seed-drawn-lesson';
+import { addSourceNotes } from '../support/source-notes';
 import { seedStressFigures, STRESS_FIGURE_TEXTS } from '../support/stress-figures';
 
 /** Opens Summary, which has every figure, in a viewport that is tall enough to show all of it. */
@@ -20,6 +21,16 @@ for (const name of DRAWN_LESSON_NAMES) {
     await captureScreen(`revision-sheet-${name}`);
   });
 }
+
+test('revision sheet of notes', async ({ page, device, captureScreen }) => {
+  const { id } = await seedDrawnLesson(device, 'photosynthesis', { transformContent: addSourceNotes });
+  await page.goto(`/lesson/${id}?mode=summary&anchor=sourceErrors`);
+  await expect(page.getByText('Check your notes')).toBeInViewport();
+  await captureScreen('revision-sheet-key-terms');
+  await page.goto(`/lesson/${id}?mode=summary&anchor=omittedTopics`);
+  await expect(page.getByText('Not covered')).toBeInViewport();
+  await captureScreen('revision-sheet-not-covered');
+});
 
 for (const [language, text] of Object.entries(STRESS_FIGURE_TEXTS)) {
   for (const fontScale of [1, 2]) {

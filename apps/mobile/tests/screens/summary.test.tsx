@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { addFigureToFirstPanel, launchWithChangedLesson, TIMELINE_FIGURE, truncateContent } from '@tests/support/stored-lesson';
+import {
+  addFigureToFirstPanel,
+  launchWithChangedLesson,
+  TIMELINE_FIGURE,
+  truncateContent,
+} from '@tests/support/stored-lesson';
 import { renderViewer } from '@tests/support/viewer-screen';
 
 async function openSummary(...changes: Parameters<typeof launchWithChangedLesson>) {
@@ -26,7 +31,10 @@ describe('Summary', () => {
   it('cites the slides of a topic that is not covered', async () => {
     const omittedTopics = [{ topic: 'Limiting factors', sourcePages: [12, 13] }];
 
-    await openSummary((content) => ({ ...content, omittedTopics }), { sourceName: 'Plants.pptx', sourceFormat: 'pptx' });
+    await openSummary((content) => ({ ...content, omittedTopics }), {
+      sourceName: 'Plants.pptx',
+      sourceFormat: 'pptx',
+    });
 
     expect(screen.getByText('Slides 12–13')).toBeOnTheScreen();
   });

@@ -62,7 +62,9 @@ function SymbolList({ figure: { symbols }, layout }: FigureBodyProps<'equations'
               {symbol}
             </FigureText>
           </View>
-          <FigureText style={[styles.rowText, { minWidth: MIN_MEANING_WIDTH * layout.fontScale }]}>{meaning}</FigureText>
+          <FigureText style={[styles.rowText, { minWidth: MIN_MEANING_WIDTH * layout.fontScale }]}>
+            {meaning}
+          </FigureText>
         </View>
       ))}
     </View>

@@ -88,7 +88,16 @@ export function FigureView({ figure, theme, variant, width, style }: FigureViewP
     >
       <View style={[styles.title, isSlide && styles.slideTitle, { backgroundColor: theme.primaryColor }]}>
         {!isSlide && <Halftone pitch={7} />}
-        <FigureText variant="lettering" color="textOnColor" maxFontSizeMultiplier={getMaxHeadingScale(figure.title, FIGURE_TITLE_STYLE.fontSize, layout.contentWidth)} style={FIGURE_TITLE_STYLE}>
+        <FigureText
+          variant="lettering"
+          color="textOnColor"
+          maxFontSizeMultiplier={getMaxHeadingScale(
+            figure.title,
+            FIGURE_TITLE_STYLE.fontSize,
+            layout.contentWidth,
+          )}
+          style={FIGURE_TITLE_STYLE}
+        >
           {figure.title}
         </FigureText>
       </View>

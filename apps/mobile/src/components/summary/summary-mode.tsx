@@ -75,7 +75,7 @@ interface SummaryModeProps extends ModeProps {
   onOpenSection: (sectionId: string) => void;
 }
 
-export function SummaryMode({ lessonId, scrollState$, onOpenSection }: SummaryModeProps) {
+export function SummaryMode({ lessonId, anchor, scrollState$, onOpenSection }: SummaryModeProps) {
   const { lessons } = useAppData();
   const [isEditing, setIsEditing] = useState(false);
   const content = useLessonContent(lessonId);
@@ -88,6 +88,7 @@ export function SummaryMode({ lessonId, scrollState$, onOpenSection }: SummaryMo
         lessonId={lessonId}
         scrollState$={scrollState$}
         data={parts}
+        initialIndex={parts.findIndex((part) => part.kind === anchor)}
         estimatedItemSize={ESTIMATED_PART_HEIGHT}
         alwaysRender={{ top: parts.length }}
         renderItem={({ item }) => (

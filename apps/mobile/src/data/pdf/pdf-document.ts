@@ -62,7 +62,7 @@ function renderPageRules(theme: Theme): Markup {
     .term { fill: ${themeTextOnLight}; text-decoration: underline; }
     .pair { display: flex; gap: 24px; }
     .pair > div, .choice > div { flex: 1; min-width: 0; }
-    .pair svg { max-height: 230mm; }
+    .pair svg { width: 76%; max-height: 230mm; }
     .answers section:first-child { page-break-before: always; }
     .answers h3 { font-size: 16px; }
     .choice { display: flex; gap: 12px; padding: 4px 10px; font-size: 13px; }

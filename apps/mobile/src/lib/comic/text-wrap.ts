@@ -7,6 +7,7 @@ const SYSTEM_FONT_WIDTHS: CharacterWidths = [
   [/\p{Nonspacing_Mark}/u, 0],
   [/[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Thai}\p{Script=Devanagari}]/u, 0.7],
   [/[²³¹\u2070-\u208E]/, 0.5],
+  [/[+−×÷±=<>]/, 0.7],
   [/\p{Lowercase_Letter}/u, 0.76],
   [/\p{Extended_Pictographic}/u, 1.4],
 ];
