@@ -21,7 +21,6 @@ TEMPLATE_ENVIRONMENT = Environment(
 @dataclass(frozen=True)
 class PdfAttachment:
     data: bytes = field(repr=False)
-    needs_high_detail: bool
 
 
 PromptPart = str | SourceImage | PdfAttachment

@@ -45,7 +45,7 @@ def build_lesson_prompt(request: LessonRequest, material: SourceMaterial) -> Pro
 
 def list_attachments(material: SourceMaterial) -> Iterator[PromptPart]:
     if material.pdf_data is not None:
-        yield PdfAttachment(material.pdf_data, material.has_pages_without_text_layer)
+        yield PdfAttachment(material.pdf_data)
     for page_number, page in enumerate(material.pages, start=1):
         for image_number, image in enumerate(page.images, start=1):
             yield format_image_heading(material.kind, page_number, image_number)

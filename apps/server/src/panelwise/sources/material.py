@@ -88,10 +88,3 @@ class SourceMaterial:
     @property
     def character_count(self) -> int:
         return sum(page.character_count for page in self.pages)
-
-    @property
-    def has_pages_without_text_layer(self) -> bool:
-        # A scan often carries a typed page number or a scanner app's watermark.
-        return self.kind == "pdf" and any(
-            page.character_count < MIN_READABLE_CHARACTERS for page in self.pages
-        )
