@@ -16,7 +16,7 @@ test('create with a file', async ({ page, device, captureScreen }) => {
   await chooseFile(page, device, LONG_FILE_NAME, Buffer.from('Notes', 'utf16le'));
   await captureScreen('create-not-utf8');
 
-  await chooseFile(page, device, 'Biology chapter 8.pdf', Buffer.alloc(2.5 * MEBIBYTE));
+  await chooseFile(page, device, 'Biology chapter 8.pdf', Buffer.alloc(2.5 * MEBIBYTE, '%PDF-'));
   await page
     .getByRole('textbox', { name: 'Focus' })
     .fill('The light reactions. I keep mixing up ATP and NADPH.');
@@ -28,10 +28,11 @@ test('create with a prompt', async ({ page, device, captureScreen }) => {
   await enterPrompt(page, 'Explain photosynthesis');
   await captureScreen('create-ask');
 
-  await enterPrompt(page, 'Plants turn light, water and carbon dioxide into sugar. '.repeat(40));
+  await enterPrompt(page, 'Plants turn light and water into sugar. '.repeat(50));
+  await page.keyboard.type('How?');
   await captureScreen('create-over-limit');
 
-  await page.getByRole('button', { name: 'What is inflation?' }).tap();
+  await page.getByRole('button', { name: 'Why did Rome fall?' }).tap();
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen('create-replace-text');
   await page.getByRole('button', { name: 'Keep mine' }).tap();

@@ -2,8 +2,9 @@ from unittest.mock import Mock
 
 import pytest
 import uvicorn
+from fastapi.testclient import TestClient
 
-from panelwise_dev.api import main
+from panelwise_dev.api import create_fake_dev_app, create_openai_dev_app, main
 from panelwise_dev.settings import DevSettings
 
 
@@ -47,3 +48,12 @@ def test_prints_the_provider_name(run_main, capsys, openai_api_key, expected_nam
     run_main(openai_api_key)
 
     assert capsys.readouterr().out.startswith(f"Using {expected_name}.")
+
+
+@pytest.mark.parametrize(
+    ("create_dev_app", "is_fake"), [(create_fake_dev_app, True), (create_openai_dev_app, False)]
+)
+def test_provider_route_says_whether_the_provider_is_fake(monkeypatch, create_dev_app, is_fake):
+    monkeypatch.setenv("OPENAI_API_KEY", "test")
+
+    assert TestClient(create_dev_app()).get("/dev/provider").json() == {"isFake": is_fake}

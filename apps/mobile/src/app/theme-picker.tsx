@@ -1,5 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import { StyleSheet } from 'react-native';
 
+import { ProviderNotice } from '@/components/create/provider-notice';
 import { SubmissionNotice } from '@/components/create/submission-notice';
 import { useDraftSubmission } from '@/components/create/use-draft-submission';
 import { ThemeGrid } from '@/components/themes/theme-grid';
@@ -11,6 +13,7 @@ import { TopBar } from '@/components/ui/top-bar';
 import { getTheme } from '@/constants/themes';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { isDraftValid } from '@/data/draft/draft';
+import { getDraftSource } from '@/data/draft/lesson-requests';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -24,26 +27,33 @@ export default function ThemePickerScreen() {
   const isOnline = useIsOnline();
   const isValid = isDraftValid(draft);
   const theme = getTheme(draft.themeId ?? defaultThemeId);
+  const source = getDraftSource(draft);
+  const sourceLabel = source.type === 'file' ? source.name : source.text;
 
   return (
     <Screen testID="theme-picker-screen">
       <TopBar
         title="Choose a theme"
         titleVariant="title2"
-        subtitle={draft.sourceType === 'file' ? draft.file?.name : draft.prompt.trim()}
+        subtitle={isValid ? sourceLabel : undefined}
         onBack={goToCreate}
       />
       <ThemeGrid selectedThemeId={theme.id} onSelect={(themeId) => updateDraft({ themeId })} />
       <Footer>
         <SubmissionNotice isValid={isValid} isOnline={isOnline} error={error} />
-        <Text
-          variant="footnote"
-          color="textSecondary"
-          align="center"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          Your material is sent to OpenAI to make the lesson.
-        </Text>
+        <ProviderNotice
+          style={styles.notice}
+          fallback={
+            <Text
+              variant="footnote"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
+              Your material is sent to OpenAI to make the lesson.
+            </Text>
+          }
+        />
         <Button
           label="Generate"
           suffix={`with ${theme.name}`}
@@ -56,3 +66,7 @@ export default function ThemePickerScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { alignSelf: 'center', maxWidth: '100%' },
+});

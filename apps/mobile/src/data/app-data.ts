@@ -14,6 +14,7 @@ import { loadLicenses } from './settings/licenses';
 import { createSettingsStore } from './settings/settings-store';
 import { createSpeechController } from './speech/speech-controller';
 import { createStorage } from './storage/storage';
+import { createProviderState } from './system/provider-state';
 import { createSystemState } from './system/system-state';
 
 /** Builds the one interface through which screens reach data. */
@@ -25,7 +26,7 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
   const context: DataContext = { api, repository, storage, system, tasks, createUuid: services.createUuid };
 
   const generator = createLessonGenerator(context);
-  const draft = createDraftStore(context, generator, services.documentPicker);
+  const draft = createDraftStore(context, generator, services);
   const flashcards = createFlashcardStore(context, services.sharing);
   const settings = createSettingsStore(storage);
   const speech = createSpeechController(context, services.speechEngine, settings.settings$);
@@ -38,7 +39,7 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
     await Promise.allSettled([
       repository.loadLibrary(),
       settings.loadSettings(),
-      draft.removeFile(),
+      draft.loadDraft(),
       services.sharing.clearCache(),
     ]);
   }
@@ -46,11 +47,13 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
   return {
     loadStoredData,
     loadLicenses: () => loadLicenses(services.assetStore),
+    openAppSettings: services.openAppSettings,
     lessons: createLessonLibrary(context, services, draft),
     generator,
     draft,
     flashcards,
     pdf: createPdfExporter(services, repository),
+    provider: createProviderState(services),
     search: createSearchIndex(context),
     settings,
     speech,

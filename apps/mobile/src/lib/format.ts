@@ -17,10 +17,10 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
-/** Uses binary units, as the file size limit does. */
+/** Uses binary units, as the file size limit does, and rounds up, so that a size above it reads as above it. */
 export function formatByteSize(byteCount: number): string {
   if (byteCount >= GIGABYTE) return `${formatNumber(byteCount / GIGABYTE)} GB`;
-  if (byteCount >= MEGABYTE) return `${formatNumber(byteCount / MEGABYTE)} MB`;
+  if (byteCount >= MEGABYTE) return `${formatNumber(Math.ceil((10 * byteCount) / MEGABYTE) / 10)} MB`;
   return `${formatNumber(Math.ceil(byteCount / KILOBYTE))} KB`;
 }
 

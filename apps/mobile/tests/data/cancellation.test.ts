@@ -11,6 +11,11 @@ import {
   type TestApp,
 } from '@tests/support/test-app';
 
+/** Cancel stores the request as the draft. */
+function listLessonData(app: TestApp) {
+  return [...app.disk.values.keys(), ...app.disk.files.keys()].filter((key) => key !== 'draft');
+}
+
 describe.each([
   ['Cancel', (app: TestApp, lessonId: string) => app.data.draft.discardLesson(lessonId)],
   ['Delete', (app: TestApp, lessonId: string) => app.data.lessons.deleteLesson(lessonId)],
@@ -34,7 +39,7 @@ describe.each([
     stories[0]?.resolve(createSampleResponse());
     await flushPromises();
 
-    expect([...app.disk.values.keys()]).toEqual([]);
+    expect(listLessonData(app)).toEqual([]);
   });
 
   it('stores nothing from a late image', async () => {
@@ -45,7 +50,7 @@ describe.each([
     images[0]?.resolve(IMAGE_BYTES);
     await flushPromises();
 
-    expect([...app.disk.values.keys(), ...app.disk.files.keys()]).toEqual([]);
+    expect(listLessonData(app)).toEqual([]);
   });
 });
 

@@ -108,7 +108,7 @@ describe('a full disk', () => {
 });
 
 it('completes on Retry whichever single write of the job failed', async () => {
-  const FIRST_JOB_WRITE_INDEX = 4;
+  const FIRST_JOB_WRITE_INDEX = 6;
   const JOB_WRITE_COUNT = 64;
   for (let offset = 0; offset < JOB_WRITE_COUNT; offset += 1) {
     const app = await launchApp();

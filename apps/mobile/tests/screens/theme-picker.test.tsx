@@ -29,6 +29,16 @@ it('says that the material is sent to OpenAI', async () => {
   expect(screen.getByText(/sent to OpenAI/)).toBeOnTheScreen();
 });
 
+it('shows the notice of its entry point in place of the OpenAI line', async () => {
+  const app = await launchApp();
+  app.services.loadProviderNotice.mockResolvedValue({ title: 'No key', message: 'Samples only' });
+
+  await renderApp(app, '/theme-picker');
+
+  expect(await screen.findByText('No key')).toBeOnTheScreen();
+  expect(screen.queryByText(/sent to OpenAI/)).not.toBeOnTheScreen();
+});
+
 it('requests the draft with the selected theme', async () => {
   const { app } = await openThemePicker();
   deferResponses(app.api.generateLesson);

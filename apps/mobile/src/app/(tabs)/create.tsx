@@ -1,3 +1,4 @@
+import { useValue } from '@legendapp/state/react';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { Keyboard } from 'react-native';
 
@@ -7,6 +8,7 @@ import { Footer } from '@/components/ui/footer';
 import { Screen } from '@/components/ui/screen';
 import { getTheme } from '@/constants/themes';
 import { isDraftValid } from '@/data/draft/draft';
+import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDraft } from '@/hooks/use-draft';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -15,6 +17,7 @@ import { useSettings } from '@/hooks/use-settings';
 export default function CreateScreen() {
   const { pushRoute } = useAppNavigation();
   const draft = useDraft();
+  const requestNumber = useValue(useAppData().draft.requestNumber$);
   const isOnline = useIsOnline();
   const theme = getTheme(useSettings().defaultThemeId);
 
@@ -25,7 +28,8 @@ export default function CreateScreen() {
 
   return (
     <Screen testID="create-screen" avoidsKeyboard>
-      <CreateForm theme={theme} disabled={!isOnline} />
+      {/* Each request starts at the top, with Focus collapsed. */}
+      <CreateForm key={requestNumber} theme={theme} disabled={!isOnline} />
       <Footer isAboveTabBar>
         <Button
           label="Choose a theme"

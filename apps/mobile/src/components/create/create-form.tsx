@@ -1,3 +1,4 @@
+import { useValue } from '@legendapp/state/react';
 import FileUp from 'lucide-react-native/icons/file-up';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import { useEffect, useState } from 'react';
@@ -7,23 +8,20 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TextField } from '@/components/ui/text-field';
 import { DISABLED_OPACITY, PAGE_MARGIN, SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
-import {
-  type Draft,
-  isPromptTooShort,
-  MAX_FOCUS_LENGTH,
-  MAX_PROMPT_LENGTH,
-  MIN_PROMPT_LENGTH,
-} from '@/data/draft/draft';
+import { type Draft, MAX_FOCUS_LENGTH } from '@/data/draft/draft';
 import { useAppData } from '@/hooks/use-app-data';
 import { useDraft } from '@/hooks/use-draft';
 
 import { CreateHeader } from './create-header';
 import { FileSource } from './file-source';
 import { FocusTopics } from './focus-topics';
+import { LessonOptionsRow } from './lesson-options-row';
+import { PastedNotesCard } from './pasted-notes-card';
+import { PromptField } from './prompt-field';
 import { PromptSuggestions } from './prompt-suggestions';
 import { useFieldScroll } from './use-field-scroll';
 
-const TEXT_AREA_HEIGHT = 132;
+const EXPANDED_FOCUS_HEIGHT = 132;
 
 const SOURCE_OPTIONS = [
   { value: 'file', label: 'Upload file', icon: FileUp },
@@ -42,14 +40,13 @@ interface CreateFormProps {
 }
 
 export function CreateForm({ theme, disabled }: CreateFormProps) {
-  const { updateDraft } = useAppData().draft;
-  const { sourceType, prompt, file, focus } = useDraft();
-  const invalidField = sourceType === 'file' && (file?.rejection || file?.previousErrorCode) ? 'file' : null;
+  const { updateDraft, photoProblem$ } = useAppData().draft;
+  const { sourceType, file, pastedNotes, focus } = useDraft();
+  const photoProblem = useValue(photoProblem$);
+  const invalidField = sourceType === 'file' && (file?.rejection || photoProblem) ? 'file' : null;
   const { scrollViewProps, storeFieldLayout, editedField, setEditedField } = useFieldScroll(invalidField);
   const [wasFocusEdited, setWasFocusEdited] = useState(false);
-  const hasAcceptedFile = sourceType === 'file' && file?.rejection === null;
-  const isFocusExpanded = wasFocusEdited || hasAcceptedFile || focus !== '';
-  const hasShortPrompt = editedField !== 'prompt' && isPromptTooShort(prompt);
+  const isFocusExpanded = wasFocusEdited || focus !== '';
 
   // The header says why the form is disabled.
   useEffect(() => {
@@ -91,20 +88,17 @@ export function CreateForm({ theme, disabled }: CreateFormProps) {
           <FileSource theme={theme} disabled={disabled} />
         </FormRow>
       )}
-      {sourceType === 'prompt' && (
+      {sourceType === 'prompt' && pastedNotes && (
+        <FormRow disabled={disabled}>
+          <PastedNotesCard notes={pastedNotes} theme={theme} disabled={disabled} />
+        </FormRow>
+      )}
+      {sourceType === 'prompt' && !pastedNotes && (
         <>
           <FormRow disabled={disabled} onLayout={(event) => storeFieldLayout('prompt', event)}>
-            <TextField
-              label="Question or notes"
-              isLabelHidden
-              placeholder="Ask a question or paste your notes"
-              multiline
-              minHeight={TEXT_AREA_HEIGHT}
-              maxCharacterCount={MAX_PROMPT_LENGTH}
-              error={hasShortPrompt ? `Type at least ${MIN_PROMPT_LENGTH} characters.` : undefined}
-              readOnly={disabled}
-              value={prompt}
-              onChangeText={(text) => updateDraft({ prompt: text })}
+            <PromptField
+              disabled={disabled}
+              isEditing={editedField === 'prompt'}
               onFocus={() => setEditedField('prompt')}
               onBlur={() => setEditedField(null)}
             />
@@ -114,13 +108,16 @@ export function CreateForm({ theme, disabled }: CreateFormProps) {
           </FormRow>
         </>
       )}
+      <FormRow disabled={disabled}>
+        <LessonOptionsRow disabled={disabled} />
+      </FormRow>
       <FormRow testID="focus-row" disabled={disabled} onLayout={(event) => storeFieldLayout('focus', event)}>
         <TextField
           label="Focus"
           isOptional
           placeholder="Anything to spend more time on?"
           multiline
-          minHeight={isFocusExpanded ? TEXT_AREA_HEIGHT : undefined}
+          minHeight={isFocusExpanded ? EXPANDED_FOCUS_HEIGHT : undefined}
           maxCharacterCount={MAX_FOCUS_LENGTH}
           readOnly={disabled}
           value={focus}

@@ -1,16 +1,22 @@
+import { useValue } from '@legendapp/state/react';
 import { StyleSheet, View } from 'react-native';
 
 import { CaptionBox } from '@/components/art/caption-box';
 import { GuideMessage } from '@/components/art/guide-message';
+import { Banner } from '@/components/ui/banner';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { ScreenTitle } from '@/components/ui/screen-title';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
+import { useAppData } from '@/hooks/use-app-data';
 import { useDraft } from '@/hooks/use-draft';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useLessonRecord } from '@/hooks/use-lesson';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 
+import { EditingCard } from './editing-card';
 import { getGuideLine } from './guide-lines';
+import { ProviderNotice } from './provider-notice';
 
 function GuideLine({ theme }: { theme: Theme }) {
   const text = getGuideLine(useDraft());
@@ -21,18 +27,37 @@ function GuideLine({ theme }: { theme: Theme }) {
 
 export function CreateHeader({ theme }: { theme: Theme }) {
   const isOnline = useIsOnline();
+  const hasSaveFailed = useValue(useAppData().draft.hasSaveFailed$);
+  const replacedRecord = useLessonRecord(useDraft().replacedLessonId ?? '');
   return (
     <>
-      <ScreenTitle title="Create" />
-      <View style={styles.guide}>{isOnline ? <GuideLine theme={theme} /> : <OfflineBanner />}</View>
+      <View style={styles.titleRow}>
+        <ScreenTitle title="Create" />
+        <ProviderNotice style={styles.notice} />
+      </View>
+      <View style={styles.guide}>
+        {!isOnline && <OfflineBanner />}
+        {replacedRecord && <EditingCard record={replacedRecord} />}
+        {isOnline && !replacedRecord && <GuideLine theme={theme} />}
+        {hasSaveFailed && (
+          <Banner
+            tone="warning"
+            title="Your phone couldn’t save this draft"
+            message="It stays here until you close the app. Free up some storage space to keep it."
+          />
+        )}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  notice: { flexShrink: 1, marginHorizontal: PAGE_MARGIN },
   guide: {
     minHeight: 92,
     justifyContent: 'center',
+    gap: SPACING.sm,
     marginTop: SPACING.sm,
     marginBottom: SPACING.xs,
     marginHorizontal: PAGE_MARGIN,

@@ -1,73 +1,43 @@
-import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
-
-import { IconButton } from '@/components/ui/icon-button';
-import { Text } from '@/components/ui/text';
-import { RADII, SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
 import type { DraftFile } from '@/data/draft/draft';
-import { useColors } from '@/hooks/use-colors';
+import { useAppData } from '@/hooks/use-app-data';
 import { getFileExtension } from '@/lib/file-extension';
-import { formatByteSize } from '@/lib/format';
+import { formatByteSize, formatCount } from '@/lib/format';
 
-import { DocumentIcon } from './document-icon';
+import { DocumentCard } from './document-card';
+import { PagesRow } from './pages-row';
+import { RemoveButton } from './remove-button';
 
-const MAX_FORMAT_LABEL_LENGTH = 4;
-
-function getFormatLabel(fileName: string): string {
-  const extension = getFileExtension(fileName);
-  return extension && extension.length <= MAX_FORMAT_LABEL_LENGTH ? extension.toUpperCase() : 'File';
+function getFormatLabel({ name, format }: DraftFile): string {
+  const extension = getFileExtension(name);
+  if (format === 'text') return ['md', 'markdown'].includes(extension) ? 'MD' : 'TXT';
+  if (format) return format.toUpperCase();
+  return /^[a-z]{1,4}$/.test(extension) ? extension.toUpperCase() : 'File';
 }
 
 interface FileCardProps {
   file: DraftFile;
   theme: Theme;
   disabled: boolean;
-  onRemove: () => void;
 }
 
-export function FileCard({ file, theme, disabled, onRemove }: FileCardProps) {
-  const colors = useColors();
-  const formatLabel = getFormatLabel(file.name);
-  const borderColor = file.rejection ? colors.danger : colors.surface;
+export function FileCard({ file, theme, disabled }: FileCardProps) {
+  const { removeFile } = useAppData().draft;
+  const formatLabel = getFormatLabel(file);
+  const pageCountLabels = file.outline ? [formatCount(file.outline.pageCount, 'page')] : [];
 
   return (
-    <View style={[styles.card, { borderColor, backgroundColor: colors.surface }]}>
-      <DocumentIcon
-        formatLabel={formatLabel}
-        color={file.rejection ? colors.destructiveFill : theme.primaryColor}
-        width={48}
-      />
-      <View style={styles.details}>
-        <Text variant="headline" numberOfLines={2} align="left">
-          {file.name}
-        </Text>
-        <Text variant="footnote" color={file.rejection ? 'danger' : 'textSecondary'}>
-          {`${formatLabel} · ${formatByteSize(file.sizeBytes)}`}
-        </Text>
-      </View>
-      <IconButton
-        icon={X}
-        label="Remove file"
-        variant="plain"
-        size={36}
-        iconSize={18}
-        disabled={disabled}
-        onPress={onRemove}
-        style={{ backgroundColor: colors.surfaceStrong }}
-      />
-    </View>
+    <DocumentCard
+      theme={theme}
+      formatLabel={formatLabel}
+      name={file.name}
+      details={[formatLabel, formatByteSize(file.sizeBytes), ...pageCountLabels].join(' · ')}
+      rejection={file.rejection}
+      removeButton={
+        <RemoveButton label="Remove file" disabled={disabled} onPress={() => void removeFile()} />
+      }
+    >
+      {file.format === 'pdf' && !file.rejection && <PagesRow file={file} disabled={disabled} />}
+    </DocumentCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 14,
-    padding: SPACING.lg - 1,
-    borderWidth: 1,
-    borderRadius: RADII.card,
-  },
-  details: { flex: 1, gap: 2 },
-});

@@ -4,18 +4,19 @@ import { Keyboard } from 'react-native';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { showErrorToast } from '@/components/ui/error-toast';
-import { type Draft, hasDraftInput } from '@/data/draft/draft';
+import type { Draft } from '@/data/draft/draft';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 interface FillDraftButtonProps extends Omit<ButtonProps, 'onPress' | 'isLoading'> {
   fillDraft: () => Promise<void>;
-  /** If it returns true, Create opens with its current input. */
-  isAlreadyFilled?: (draft: Draft) => boolean;
+  wouldOverwrite: (draft: Draft) => boolean;
+  /** Called once Create is open. */
+  onOpen?: () => void;
 }
 
 /** Opens Create with a request. It asks before that overwrites what the learner entered there. */
-export function FillDraftButton({ fillDraft, isAlreadyFilled, ...buttonProps }: FillDraftButtonProps) {
+export function FillDraftButton({ fillDraft, wouldOverwrite, onOpen, ...buttonProps }: FillDraftButtonProps) {
   const { draft$ } = useAppData().draft;
   const { goToCreate } = useAppNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -24,16 +25,15 @@ export function FillDraftButton({ fillDraft, isAlreadyFilled, ...buttonProps }: 
   function replaceDraft(): void {
     setIsFilling(true);
     void fillDraft()
-      .then(goToCreate, showErrorToast)
+      .then(goToCreate)
+      .then(onOpen, showErrorToast)
       .finally(() => setIsFilling(false));
   }
 
   function handlePress(): void {
     Keyboard.dismiss();
-    const draft = draft$.peek();
-    if (!hasDraftInput(draft)) replaceDraft();
-    else if (isAlreadyFilled?.(draft)) goToCreate();
-    else setIsConfirming(true);
+    if (wouldOverwrite(draft$.peek())) setIsConfirming(true);
+    else replaceDraft();
   }
 
   return (

@@ -1,14 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
+import { SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
 import { appendFocusTopic } from '@/data/draft/draft';
 import { useAppData } from '@/hooks/use-app-data';
 import { useDraft } from '@/hooks/use-draft';
 import { playHaptic } from '@/lib/haptics';
-
-import { ChipRow } from './chip-row';
 
 const TOPICS = ['Key definitions', 'Common mistakes', 'Worked examples', 'Keep it simple'];
 
@@ -33,7 +33,7 @@ export function FocusTopics({ theme, disabled }: { theme: Theme; disabled: boole
   }
 
   return (
-    <ChipRow>
+    <View style={styles.topics}>
       {TOPICS.map((topic) => {
         const isAdded = hasTopic(focus, topic);
         return (
@@ -50,6 +50,10 @@ export function FocusTopics({ theme, disabled }: { theme: Theme; disabled: boole
           />
         );
       })}
-    </ChipRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  topics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

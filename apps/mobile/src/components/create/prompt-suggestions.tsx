@@ -1,34 +1,28 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Text } from '@/components/ui/text';
-import { SPACING } from '@/constants/layout';
+import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
 import { useAppData } from '@/hooks/use-app-data';
 import { useDraft } from '@/hooks/use-draft';
 import { playHaptic } from '@/lib/haptics';
 
-import { ChipRow } from './chip-row';
-
-const SUGGESTIONS = [
-  'Why is the sky blue?',
-  'What is inflation?',
-  'How do vaccines work?',
-  'Why did Rome fall?',
-];
+import { EXAMPLE_QUESTIONS, type ExampleQuestion } from './example-questions';
 
 export function PromptSuggestions({ theme, disabled }: { theme: Theme; disabled: boolean }) {
   const { updateDraft } = useAppData().draft;
   const { prompt } = useDraft();
-  const [unconfirmedSuggestion, setUnconfirmedSuggestion] = useState<string | null>(null);
+  const [unconfirmedQuestion, setUnconfirmedQuestion] = useState<ExampleQuestion | null>(null);
 
-  function selectSuggestion(suggestion: string): void {
+  function selectQuestion(question: ExampleQuestion): void {
     playHaptic('selection');
-    const hasTypedText = prompt.trim() !== '' && !SUGGESTIONS.includes(prompt);
-    if (hasTypedText) setUnconfirmedSuggestion(suggestion);
-    else updateDraft({ prompt: suggestion });
+    const hasTypedText =
+      prompt.trim() !== '' && !EXAMPLE_QUESTIONS.some((example) => example.prompt === prompt);
+    if (hasTypedText) setUnconfirmedQuestion(question);
+    else updateDraft(question);
   }
 
   return (
@@ -36,26 +30,33 @@ export function PromptSuggestions({ theme, disabled }: { theme: Theme; disabled:
       <Text variant="label" style={styles.title}>
         Or try one of these
       </Text>
-      <ChipRow>
-        {SUGGESTIONS.map((suggestion) => (
+      <ScrollView
+        horizontal
+        scrollEnabled={!disabled}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={styles.chips}
+      >
+        {EXAMPLE_QUESTIONS.map((question) => (
           <Chip
-            key={suggestion}
-            label={suggestion}
+            key={question.prompt}
+            label={question.prompt}
             theme={theme}
             size="large"
             disabled={disabled}
-            onPress={() => selectSuggestion(suggestion)}
+            onPress={() => selectQuestion(question)}
           />
         ))}
-      </ChipRow>
-      {unconfirmedSuggestion !== null && (
+      </ScrollView>
+      {unconfirmedQuestion && (
         <ConfirmDialog
           title="Replace your text?"
-          message={`“${unconfirmedSuggestion}” will take the place of what you typed.`}
+          message={`“${unconfirmedQuestion.prompt}” will take the place of what you typed.`}
           cancelLabel="Keep mine"
           confirmLabel="Replace"
-          onConfirm={() => updateDraft({ prompt: unconfirmedSuggestion })}
-          onClose={() => setUnconfirmedSuggestion(null)}
+          onConfirm={() => updateDraft(unconfirmedQuestion)}
+          onClose={() => setUnconfirmedQuestion(null)}
         />
       )}
     </>
@@ -64,4 +65,7 @@ export function PromptSuggestions({ theme, disabled }: { theme: Theme; disabled:
 
 const styles = StyleSheet.create({
   title: { paddingHorizontal: SPACING.xs },
+  // The vertical padding holds the chips' hit slop.
+  scrollView: { marginVertical: -SPACING.xs, marginHorizontal: -PAGE_MARGIN },
+  chips: { gap: SPACING.sm, paddingVertical: SPACING.xs, paddingHorizontal: PAGE_MARGIN },
 });

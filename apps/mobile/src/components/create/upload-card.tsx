@@ -1,8 +1,8 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { PanelThumbnail } from '@/components/art/panel-thumbnail';
+import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { FIXED_COLORS } from '@/constants/colors';
 import { RADII, SPACING } from '@/constants/layout';
@@ -12,31 +12,44 @@ import type { Theme } from '@/constants/themes';
 import { useColors } from '@/hooks/use-colors';
 
 import { DocumentIcon } from './document-icon';
+import { useIsNarrow } from './use-is-narrow';
+import type { SourcePickers } from './use-source-pickers';
 
-/** In a shorter window, the illustration would push the button out of view. */
+/** In a shorter window, the illustration would push the buttons out of view. */
 const MIN_WINDOW_HEIGHT_WITH_ILLUSTRATION = 640;
 
-/** The state before a file is chosen. `children` is the button that opens the picker. */
-export function UploadCard({ theme, children }: PropsWithChildren<{ theme: Theme }>) {
+/** The state before a file or a photo is chosen. */
+export function UploadCard({ theme, pickers }: { theme: Theme; pickers: SourcePickers }) {
   const colors = useColors();
   const hasIllustration = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_WITH_ILLUSTRATION;
+  const isNarrow = useIsNarrow();
+  const photoButtonProps = {
+    variant: 'plain',
+    size: 'medium',
+    style: [styles.button, { backgroundColor: colors.surfaceStrong }],
+  } as const;
+
   return (
     <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.borderStrong }]}>
       {hasIllustration && (
         <View style={styles.illustration}>
-          <DocumentIcon formatLabel="PDF" color={colors.outline} width={64} />
+          <DocumentIcon formatLabel="PDF" color={colors.outline} width={54} />
           <ArrowRight size={22} strokeWidth={2.5} color={colors.textPrimary} />
           <PanelThumbnail
             theme={theme}
             imageSource={getThemeArt(theme).celebration}
-            size={88}
+            size={72}
             style={styles.panel}
           />
         </View>
       )}
-      {children}
+      <View style={[styles.buttons, !isNarrow && styles.buttonRow]}>
+        <Button {...pickers.file} aria-label="Choose a file" size="medium" style={styles.button} />
+        <Button {...pickers.camera} {...photoButtonProps} />
+        <Button {...pickers.photos} {...photoButtonProps} />
+      </View>
       <Text variant="footnote" color="textSecondary" align="center">
-        {'PDF, PPTX, TXT or MD\nUp to 20 MB, and 60 pages for a PDF'}
+        PDF, DOCX, PPTX, TXT or MD, up to 20 MB
       </Text>
     </View>
   );
@@ -45,14 +58,16 @@ export function UploadCard({ theme, children }: PropsWithChildren<{ theme: Theme
 const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.xxl,
-    paddingHorizontal: SPACING.lg,
+    gap: 10,
+    padding: SPACING.md,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderRadius: RADII.card,
   },
-  illustration: { flexDirection: 'row', alignItems: 'center', gap: 14, marginBottom: SPACING.sm },
+  illustration: { flexDirection: 'row', alignItems: 'center', gap: 14, marginVertical: 5 },
+  buttons: { alignSelf: 'stretch', gap: 6 },
+  buttonRow: { flexDirection: 'row' },
+  button: { flexGrow: 1, minWidth: '28%', paddingHorizontal: SPACING.xs },
   panel: {
     borderWidth: 2,
     borderColor: FIXED_COLORS.outline,

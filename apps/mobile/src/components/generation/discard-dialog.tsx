@@ -1,7 +1,7 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
-import { hasDraftInput } from '@/data/draft/draft';
+import { wouldOverwriteDraft } from '@/data/draft/draft';
 import { hasContent, type LessonRecord } from '@/data/lessons/lesson-schemas';
 import { useDraft } from '@/hooks/use-draft';
 
@@ -19,7 +19,7 @@ export function DiscardDialog({ record, ...dialogProps }: DiscardDialogProps) {
   const sentences = [
     hasContent(record) && 'The story and any pictures drawn so far will be deleted.',
     isSourceDeleted ? 'You’ll need to choose your file again.' : 'Your request goes back to Create.',
-    hasDraftInput(draft) && 'It will replace the one you’ve started in Create.',
+    wouldOverwriteDraft(draft, record) && 'It will replace the one you’ve started in Create.',
   ];
 
   return (

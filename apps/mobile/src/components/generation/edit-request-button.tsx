@@ -1,20 +1,30 @@
+import { useRouter } from 'expo-router';
+
 import { FillDraftButton } from '@/components/create/fill-draft-button';
 import type { ButtonProps } from '@/components/ui/button';
+import { wouldOverwriteDraft } from '@/data/draft/draft';
+import { hasRefusedPages } from '@/data/draft/lesson-requests';
 import { useAppData } from '@/hooks/use-app-data';
+import { useLessonRecord } from '@/hooks/use-lesson';
 
 interface EditRequestButtonProps extends Partial<Omit<ButtonProps, 'onPress' | 'isLoading'>> {
   lessonId: string;
 }
 
-/** Opens Create with the request of a lesson that has no content. Generate then replaces that lesson. */
+/** Opens Create with the request of a stopped lesson. Generate then replaces that lesson. */
 export function EditRequestButton({ lessonId, ...buttonProps }: EditRequestButtonProps) {
   const { restoreRequest } = useAppData().draft;
+  const router = useRouter();
+  const record = useLessonRecord(lessonId);
+  if (!record) return null;
+
   return (
     <FillDraftButton
-      label="Edit request"
+      label={hasRefusedPages(record) ? 'Choose pages' : 'Edit request'}
       {...buttonProps}
       fillDraft={() => restoreRequest(lessonId)}
-      isAlreadyFilled={(draft) => draft.replacedLessonId === lessonId}
+      wouldOverwrite={(draft) => wouldOverwriteDraft(draft, record)}
+      onOpen={hasRefusedPages(record) ? () => router.push('/choose-pages') : undefined}
     />
   );
 }

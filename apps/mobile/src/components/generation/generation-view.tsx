@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/screen';
 import { TopBar } from '@/components/ui/top-bar';
 import { PAGE_MARGIN, SPACING, TOP_BAR_HEIGHT } from '@/constants/layout';
 import { getTheme } from '@/constants/themes';
-import { hasDraftInput } from '@/data/draft/draft';
+import { wouldOverwriteDraft } from '@/data/draft/draft';
 import { type GenerationState, isJobActive } from '@/data/generation/generation-state';
 import { hasContent } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
@@ -59,7 +59,7 @@ export function GenerationView({ state, isDiscarding, onDiscard }: GenerationVie
 
   function cancelJob(): void {
     if (!state.isDiscardable) void generator.stopLesson(record.id);
-    else if (hasContent(record) || hasDraftInput(draft.draft$.peek())) setIsConfirming(true);
+    else if (hasContent(record) || wouldOverwriteDraft(draft.draft$.peek(), record)) setIsConfirming(true);
     else onDiscard();
   }
 

@@ -5,7 +5,7 @@ import { Avatar } from '@/components/art/avatar';
 import { FillDraftButton } from '@/components/create/fill-draft-button';
 import { MessageBlock } from '@/components/ui/message-block';
 import { getTheme } from '@/constants/themes';
-import { createEmptyDraft } from '@/data/draft/draft';
+import { wouldOverwriteSegment } from '@/data/draft/draft';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppData } from '@/hooks/use-app-data';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
@@ -16,15 +16,10 @@ const MAX_DISPLAYED_QUERY_LENGTH = 40;
 const MIN_WINDOW_HEIGHT_WITH_AVATAR = 740;
 
 export function NoMatches({ queryText }: { queryText: string }) {
-  const { draft } = useAppData();
+  const { fillPrompt } = useAppData().draft;
   const { fontScale } = usePageMetrics();
   const hasAvatar = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_WITH_AVATAR * fontScale;
   useAnnouncement('No lessons match');
-
-  async function fillDraft(): Promise<void> {
-    await draft.removeFile();
-    draft.updateDraft({ ...createEmptyDraft('prompt'), prompt: queryText });
-  }
 
   return (
     <MessageBlock
@@ -32,7 +27,12 @@ export function NoMatches({ queryText }: { queryText: string }) {
       message="Try another word, or make it a comic."
       illustration={hasAvatar && <Avatar theme={getTheme('detective')} size={132} style={styles.avatar} />}
     >
-      <FillDraftButton label="Create this lesson" icon={Plus} fillDraft={fillDraft} />
+      <FillDraftButton
+        label="Create this lesson"
+        icon={Plus}
+        fillDraft={() => fillPrompt(queryText)}
+        wouldOverwrite={(draft) => wouldOverwriteSegment(draft, 'prompt')}
+      />
     </MessageBlock>
   );
 }

@@ -7,6 +7,7 @@ import { applyAlpha } from '@/lib/theme-colors';
 export type ButtonVariant =
   | 'primary'
   | 'tonal'
+  | 'tonalDestructive'
   | 'inset'
   | 'floating'
   | 'plain'
@@ -44,6 +45,8 @@ export function getButtonAppearance(
       return createFilled('textPrimary', 'textInverse');
     case 'tonal':
       return createFilled('surface', 'textPrimary');
+    case 'tonalDestructive':
+      return createFilled('surface', 'danger');
     case 'inset':
       return createFilled('surfaceInset', 'textPrimary');
     case 'onColor':

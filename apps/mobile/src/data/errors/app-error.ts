@@ -39,6 +39,3 @@ export class AppError extends Error {
 export function getErrorCode(error: unknown): AppErrorCode {
   return error instanceof AppError ? error.code : 'unexpected';
 }
-
-/** The reason that the app refuses a picked file without sending it. */
-export type FileRejection = 'unsupported_type' | 'too_large' | 'empty' | 'not_utf8' | 'too_much_text';

@@ -1,4 +1,4 @@
-import { type FileRejection, type AppErrorCode, getErrorCode } from './app-error';
+import { type AppErrorCode, getErrorCode } from './app-error';
 
 export interface ErrorDescription {
   /** A few words, for a Library row. */
@@ -64,7 +64,7 @@ const ERROR_DESCRIPTIONS: Record<AppErrorCode, ErrorDescription> = {
   unreadable_file: {
     label: 'Can’t open file',
     message: 'We couldn’t open this file',
-    advice: 'It may be damaged. Download it again, or save it again as PDF or PPTX.',
+    advice: 'It may be damaged. Download it again, or save it again as PDF, DOCX or PPTX.',
     isRetryable: false,
   },
   legacy_format: {
@@ -205,26 +205,6 @@ const ERROR_DESCRIPTIONS: Record<AppErrorCode, ErrorDescription> = {
     advice: 'Please try again.',
     isRetryable: true,
   },
-};
-
-export const FILE_REJECTION_DESCRIPTIONS: Record<
-  FileRejection,
-  Pick<ErrorDescription, 'message' | 'advice'>
-> = {
-  too_large: { message: 'This file is over the 20 MB limit', advice: 'Try just the chapter you need.' },
-  unsupported_type: {
-    message: 'We can’t read this kind of file',
-    advice: 'Save or export it as PDF, PPTX, TXT or MD.',
-  },
-  empty: {
-    message: 'This file is empty',
-    advice: 'Check that your notes are saved in it, or choose another.',
-  },
-  not_utf8: {
-    message: 'We can’t read the text in this file',
-    advice: 'Save the file as UTF-8 (look for Encoding under Save As), then choose it again.',
-  },
-  too_much_text: ERROR_DESCRIPTIONS.source_too_large,
 };
 
 /** `code` is a string because a stored `errorCode` can come from another app version. */

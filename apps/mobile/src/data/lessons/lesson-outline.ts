@@ -37,8 +37,8 @@ export function describePanel({ order, caption, bubbles }: Panel, panelCount: nu
   return [`Panel ${formatPosition(order, panelCount)}.`, caption, ...dialogue].join('\n');
 }
 
-/** For example, "Page 3" or "Pages 1–2, 5". */
-export function formatNumberRanges(noun: string, numbers: number[]): string {
+/** For example, "1–2, 5". */
+export function joinNumberRanges(numbers: number[]): string {
   const sortedNumbers = [...new Set(numbers)].sort((first, second) => first - second);
   const ranges: { start: number; end: number }[] = [];
   for (const number of sortedNumbers) {
@@ -46,8 +46,12 @@ export function formatNumberRanges(noun: string, numbers: number[]): string {
     if (lastRange?.end === number - 1) lastRange.end = number;
     else ranges.push({ start: number, end: number });
   }
-  const labels = ranges.map(({ start, end }) => (start === end ? start : `${start}–${end}`));
-  return `${sortedNumbers.length === 1 ? noun : `${noun}s`} ${labels.join(', ')}`;
+  return ranges.map(({ start, end }) => (start === end ? start : `${start}–${end}`)).join(', ');
+}
+
+/** For example, "Page 3" or "Pages 1–2, 5". */
+export function formatNumberRanges(noun: string, numbers: number[]): string {
+  return `${new Set(numbers).size === 1 ? noun : `${noun}s`} ${joinNumberRanges(numbers)}`;
 }
 
 /** Returns `null` when the section cites no page of a file. */

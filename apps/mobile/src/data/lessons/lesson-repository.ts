@@ -167,11 +167,8 @@ export function createLessonRepository(storage: Storage, tasks: TaskRegistry) {
     for (const lessonId of lessonIds) void tasks.abortTasks(lessonId);
   }
 
-  /** `moveFiles` can move files out of the lesson's directory just before it is deleted. It must be idempotent. */
-  function deleteLesson(lessonId: string, moveFiles?: () => Promise<void>): Promise<void> {
-    return writeQueue(() =>
-      lessonStorage.deleteLessons([lessonId], () => removeFromMemory([lessonId]), moveFiles),
-    );
+  function deleteLesson(lessonId: string): Promise<void> {
+    return writeQueue(() => lessonStorage.deleteLessons([lessonId], () => removeFromMemory([lessonId])));
   }
 
   /** Also deletes unreadable lessons, and data whose record is missing. */

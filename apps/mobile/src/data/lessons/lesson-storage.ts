@@ -105,17 +105,10 @@ export function createLessonStorage(storage: Storage) {
     }
   }
 
-  async function deleteLessons(
-    lessonIds: string[],
-    onCommit?: () => void,
-    moveFiles?: () => Promise<void>,
-  ): Promise<void> {
+  async function deleteLessons(lessonIds: string[], onCommit?: () => void): Promise<void> {
     const tombstoneKey = `${TOMBSTONE_KEY_PREFIX}${lessonIds[0] ?? ''}`;
     const writeTombstone = () => storage.writeValue(tombstoneKey, TOMBSTONE_FORMAT, lessonIds);
-    const deleteFiles = async () => {
-      await moveFiles?.();
-      await Promise.all(lessonIds.map(getLessonDirectory).map(storage.deletePath));
-    };
+    const deleteFiles = () => Promise.all(lessonIds.map(getLessonDirectory).map(storage.deletePath));
     const deleteKeys = () => storage.deleteKeys(lessonIds.flatMap(listLessonKeys));
 
     try {

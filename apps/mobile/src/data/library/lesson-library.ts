@@ -35,7 +35,7 @@ export function createLessonLibrary(context: DataContext, services: Services, dr
   async function deleteAllLessons(): Promise<void> {
     await repository.deleteAllLessons();
     await deleteInstallId(context.storage);
-    await draft.removeFile();
+    await draft.deleteDraft();
     await clearCaches();
   }
 

@@ -1,0 +1,49 @@
+import { useValue } from '@legendapp/state/react';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { showErrorToast } from '@/components/ui/error-toast';
+import { MAX_PHOTO_COUNT } from '@/data/draft/draft';
+import type { PhotoProblem } from '@/data/draft/draft-photos';
+import { useAppData } from '@/hooks/use-app-data';
+
+const PROBLEM_TEXTS: Record<PhotoProblem, { title: string; message: string }> = {
+  camera_denied: {
+    title: 'Panelwise isn’t allowed to use the camera',
+    message: 'Allow it in your phone’s settings, or add pictures from Photos.',
+  },
+  camera_failed: {
+    title: 'The camera didn’t open',
+    message: 'Take the pictures with your camera app, then add them from Photos.',
+  },
+  unreadable: {
+    title: 'We couldn’t open one of your pictures',
+    message: 'It was left out. Take it again, or add a screenshot of it.',
+  },
+  too_many: {
+    title: `A lesson takes up to ${MAX_PHOTO_COUNT} photos`,
+    message: 'The rest were left out. Use them for another lesson.',
+  },
+  too_large: {
+    title: 'These photos reach the 20 MB limit',
+    message: 'Some were left out. Use them for another lesson.',
+  },
+};
+
+export function PhotoProblemBanner() {
+  const { draft, openAppSettings } = useAppData();
+  const problem = useValue(draft.photoProblem$);
+  if (!problem) return null;
+
+  return (
+    <Banner tone="warning" {...PROBLEM_TEXTS[problem]}>
+      {problem === 'camera_denied' && (
+        <Button
+          label="Open phone settings"
+          size="small"
+          onPress={() => void openAppSettings().catch(showErrorToast)}
+        />
+      )}
+    </Banner>
+  );
+}

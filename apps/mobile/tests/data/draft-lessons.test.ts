@@ -1,0 +1,177 @@
+import { isDraftValid, wouldOverwriteDraft } from '@/data/draft/draft';
+import type { AppErrorCode } from '@/data/errors/app-error';
+import { createApiError, deferResponses } from '@tests/support/fake-api-client';
+import { createFakeDisk } from '@tests/support/fake-disk';
+import { LONG_NOTES } from '@tests/support/source-files';
+import {
+  flushPromises,
+  generateLesson,
+  getRecord,
+  launchApp,
+  listNonImagePaths,
+  PDF_FILE,
+  pickFile,
+  relaunchApp,
+  type TestApp,
+} from '@tests/support/test-app';
+import { getDraft, pickPhotos, readPhotos, submitDraft } from '@tests/support/test-draft';
+
+async function editFailedRequest(errorCode: AppErrorCode = 'safety') {
+  const app = await launchApp();
+  app.api.generateLesson.mockRejectedValueOnce(createApiError(errorCode));
+  const failedLessonId = await generateLesson(app, { file: PDF_FILE, focus: 'Rain' });
+  await app.data.draft.restoreRequest(failedLessonId);
+  return { app, failedLessonId };
+}
+
+describe('Edit request', () => {
+  it('restores the form', async () => {
+    const { app } = await editFailedRequest();
+
+    expect(getDraft(app)).toMatchObject({ file: { name: PDF_FILE.name }, focus: 'Rain' });
+  });
+
+  it('replaces the failed lesson on Generate', async () => {
+    const { app } = await editFailedRequest();
+
+    const { lessonId } = await submitDraft(app);
+
+    expect(app.data.lessons.lessonIds$.peek()).toEqual([lessonId]);
+  });
+
+  it('sends the restored file, also after a restart', async () => {
+    const { app } = await editFailedRequest();
+
+    const { request } = await submitDraft(await relaunchApp(app));
+
+    expect(request.source).toMatchObject({ dataBase64: btoa(PDF_FILE.content) });
+  });
+
+  it('keeps the name that the learner gave', async () => {
+    const { app, failedLessonId } = await editFailedRequest();
+    await app.data.lessons.renameLesson(failedLessonId, 'Week 3');
+
+    const { lessonId } = await submitDraft(app);
+
+    expect(getRecord(app, lessonId)).toMatchObject({ status: 'ready', title: 'Week 3' });
+  });
+
+  it('leaves the failed lesson whole after Cancel and an unrelated Generate', async () => {
+    const { app, failedLessonId } = await editFailedRequest();
+
+    await app.data.draft.cancelEditing();
+    await generateLesson(app);
+
+    expect(getRecord(app, failedLessonId)?.status).toBe('failed');
+    expect(listNonImagePaths(app)).toEqual([`lessons/${failedLessonId}/source`]);
+  });
+
+  it('keeps the edits when it is tapped again', async () => {
+    const { app, failedLessonId } = await editFailedRequest();
+    app.data.draft.updateDraft({ focus: 'Snow' });
+
+    await app.data.draft.restoreRequest(failedLessonId);
+
+    expect(getDraft(app).focus).toBe('Snow');
+  });
+
+  it.each(['password_protected', 'empty_source', 'unreadable_file', 'too_many_pages'] as const)(
+    'does not let a file be sent again after %s',
+    async (errorCode) => {
+      const { app } = await editFailedRequest(errorCode);
+
+      expect(isDraftValid(getDraft(app))).toBe(false);
+    },
+  );
+
+  it('accepts chosen pages after too_many_pages', async () => {
+    const { app } = await editFailedRequest('too_many_pages');
+
+    await app.data.draft.choosePages(getDraft(app).file!.path, [{ firstPage: 1, lastPage: 9 }]);
+
+    expect(isDraftValid(getDraft(app))).toBe(true);
+  });
+
+  it.each([
+    ['Delete', (app: TestApp, lessonId: string) => app.data.lessons.deleteLesson(lessonId)],
+    ['Retry', (app: TestApp, lessonId: string) => app.data.generator.resumeLesson(lessonId)],
+  ])('ends, and keeps no source, after %s of the failed lesson', async (_name, runAction) => {
+    const { app, failedLessonId } = await editFailedRequest();
+
+    await runAction(app, failedLessonId);
+    await flushPromises();
+
+    expect(listNonImagePaths(app)).toEqual([]);
+    expect(getDraft(app)).toMatchObject({ file: null, replacedLessonId: null });
+  });
+
+  it('keeps a newly picked file when the failed lesson is deleted', async () => {
+    const { app, failedLessonId } = await editFailedRequest();
+    await pickFile(app, 'Unlocked.pdf', PDF_FILE.content);
+
+    await app.data.lessons.deleteLesson(failedLessonId);
+
+    expect(getDraft(app).file?.name).toBe('Unlocked.pdf');
+  });
+});
+
+describe('Cancel while the panels are drawn', () => {
+  async function launchWithSlowImages() {
+    const app = await launchApp();
+    deferResponses(app.api.generateImage);
+    return app;
+  }
+
+  it('returns the photos in order', async () => {
+    const app = await launchWithSlowImages();
+    const uris = Array.from({ length: 11 }, (_uri, index) => `photo-${index}`);
+    await pickPhotos(app, uris);
+
+    await app.data.draft.discardLesson((await submitDraft(app)).lessonId);
+
+    expect(readPhotos(app)).toEqual(uris);
+  });
+
+  it('returns pasted notes to Ask', async () => {
+    const app = await launchWithSlowImages();
+    app.data.draft.updateDraft({ sourceType: 'prompt' });
+    await app.data.draft.pasteNotes(LONG_NOTES);
+
+    await app.data.draft.discardLesson((await submitDraft(app)).lessonId);
+
+    expect(getDraft(app)).toMatchObject({ sourceType: 'prompt', pastedNotes: { characterCount: 5_999 } });
+  });
+
+  it('keeps a newer question when it returns a file', async () => {
+    const app = await launchWithSlowImages();
+    const lessonId = await generateLesson(app, { file: PDF_FILE });
+    app.data.draft.updateDraft({ prompt: 'Why do tides turn?' });
+
+    await app.data.draft.discardLesson(lessonId);
+
+    expect(getDraft(app)).toMatchObject({ file: { name: PDF_FILE.name }, prompt: 'Why do tides turn?' });
+  });
+
+  it('would overwrite newer photos with a file', async () => {
+    const app = await launchWithSlowImages();
+    const lessonId = await generateLesson(app, { file: PDF_FILE });
+
+    await pickPhotos(app, ['a']);
+
+    expect(wouldOverwriteDraft(getDraft(app), getRecord(app, lessonId)!)).toBe(true);
+  });
+
+  it('keeps the file, in the draft or in its lesson, after a kill at any write', async () => {
+    const killedApp = await launchWithSlowImages();
+    const lessonId = await generateLesson(killedApp, { file: PDF_FILE });
+
+    const snapshots = await killedApp.disk.recordSnapshots(() =>
+      killedApp.data.draft.discardLesson(lessonId),
+    );
+
+    for (const snapshot of snapshots) {
+      const app = await launchApp({ disk: createFakeDisk(snapshot) });
+      expect(listNonImagePaths(app)).toEqual([getDraft(app).file?.path ?? `lessons/${lessonId}/source`]);
+    }
+  });
+});

@@ -1,0 +1,80 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { pressButton } from '@tests/support/press-button';
+import { renderApp } from '@tests/support/render-app';
+import { launchApp } from '@tests/support/test-app';
+import { pickPhotos, readPhotos } from '@tests/support/test-draft';
+
+async function openCreateWithPhotos(uris: string[]) {
+  const app = await launchApp();
+  await pickPhotos(app, uris);
+  await renderApp(app, '/create');
+  return app;
+}
+
+it('offers the phone settings when the camera is refused', async () => {
+  const app = await openCreateWithPhotos([]);
+  app.services.photoPicker.requestCameraPermission.mockResolvedValue(false);
+
+  await pressButton('Camera');
+  await pressButton('Open phone settings');
+
+  expect(app.services.openAppSettings).toHaveBeenCalledTimes(1);
+});
+
+it('opens no second picker while one is open', async () => {
+  const app = await openCreateWithPhotos([]);
+  app.services.photoPicker.pickPhotos.mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Photos');
+  await pressButton('Camera');
+
+  expect(app.services.photoPicker.requestCameraPermission).not.toHaveBeenCalled();
+});
+
+it('adds a photo from the camera after the others', async () => {
+  const app = await openCreateWithPhotos(['a']);
+  app.services.photoPicker.takePhoto.mockResolvedValueOnce('b');
+
+  await pressButton('Add photos');
+  await pressButton('Camera');
+
+  await waitFor(() => expect(readPhotos(app)).toEqual(['a', 'b']));
+});
+
+it('disables Add at 20 photos', async () => {
+  await openCreateWithPhotos(Array(20).fill('a'));
+
+  expect(await screen.findByRole('button', { name: 'Add photos' })).toBeDisabled();
+});
+
+it('stays on a photo while it is moved', async () => {
+  const app = await openCreateWithPhotos(['a', 'b', 'c']);
+
+  await pressButton('Photo 1 of 3');
+  await pressButton('Move later');
+  await screen.findByRole('heading', { name: 'Photo 2 of 3' });
+  await pressButton('Move later');
+
+  await waitFor(() => expect(readPhotos(app)).toEqual(['b', 'c', 'a']));
+});
+
+it('removes only the open photo', async () => {
+  const app = await openCreateWithPhotos(['a', 'b', 'c']);
+
+  await pressButton('Photo 2 of 3');
+  await pressButton('Remove');
+
+  await waitFor(() => expect(readPhotos(app)).toEqual(['a', 'c']));
+});
+
+it('removes all photos only after a confirmation', async () => {
+  const app = await openCreateWithPhotos(['a', 'b']);
+
+  await pressButton('Remove all photos');
+  const confirmButton = await screen.findByRole('button', { name: 'Remove' });
+  expect(readPhotos(app)).toEqual(['a', 'b']);
+  await fireEvent.press(confirmButton);
+
+  expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+});
