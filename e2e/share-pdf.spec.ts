@@ -125,7 +125,7 @@ test('keeps markup, quotes, tabs, line breaks and a leading = as text in the PDF
     ],
   };
 
-  await seedLesson(device, { response, record: { sourceName: text } });
+  await seedLesson(device, { response, record: { sourceName: text, sourceFormat: 'pdf' } });
   const documentPage = await openSharedDocument(page, device);
 
   await expect(documentPage.locator('script')).toHaveCount(0);

@@ -82,7 +82,7 @@ test('summary and transcript', async ({ page, device, captureScreen }) => {
   }));
   await openSeededLesson(page, device, {
     response: { sections },
-    record: { sourceType: 'file', sourceName: 'Biology.pdf' },
+    record: { sourceType: 'file', sourceName: 'Biology.pdf', sourceFormat: 'pdf' },
   });
   await page.getByRole('tab', { name: 'Summary' }).tap();
   await captureScreen('summary');

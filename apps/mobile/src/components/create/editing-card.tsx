@@ -7,6 +7,7 @@ import { getTheme } from '@/constants/themes';
 import type { LessonRecord } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useColors } from '@/hooks/use-colors';
 
 import { useIsNarrow } from './use-is-narrow';
 
@@ -14,6 +15,7 @@ import { useIsNarrow } from './use-is-narrow';
 export function EditingCard({ record }: { record: LessonRecord }) {
   const { cancelEditing } = useAppData().draft;
   const { goToLibrary } = useAppNavigation();
+  const colors = useColors();
   const isNarrow = useIsNarrow();
   const theme = getTheme(record.themeId);
 
@@ -27,7 +29,8 @@ export function EditingCard({ record }: { record: LessonRecord }) {
       trailing={
         <Button
           label="Cancel"
-          variant="inset"
+          variant="plain"
+          style={{ backgroundColor: colors.background }}
           size="small"
           onPress={() => void cancelEditing().then(goToLibrary)}
         />

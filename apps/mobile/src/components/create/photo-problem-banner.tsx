@@ -35,14 +35,15 @@ export function PhotoProblemBanner() {
   const problem = useValue(draft.photoProblem$);
   if (!problem) return null;
 
+  function openSettings(): void {
+    // The banner would be untrue once the learner has allowed the camera there.
+    openAppSettings().then(() => draft.photoProblem$.set(null), showErrorToast);
+  }
+
   return (
     <Banner tone="warning" {...PROBLEM_TEXTS[problem]}>
       {problem === 'camera_denied' && (
-        <Button
-          label="Open phone settings"
-          size="small"
-          onPress={() => void openAppSettings().catch(showErrorToast)}
-        />
+        <Button label="Open phone settings" size="small" onPress={openSettings} />
       )}
     </Banner>
   );

@@ -12,19 +12,21 @@ interface EditRequestButtonProps extends Partial<Omit<ButtonProps, 'onPress' | '
 }
 
 /** Opens Create with the request of a stopped lesson. Generate then replaces that lesson. */
-export function EditRequestButton({ lessonId, ...buttonProps }: EditRequestButtonProps) {
+export function EditRequestButton({ lessonId, label, ...buttonProps }: EditRequestButtonProps) {
   const { restoreRequest } = useAppData().draft;
   const router = useRouter();
   const record = useLessonRecord(lessonId);
   if (!record) return null;
+  // Choose pages uploads the file, so a button with another label stops at Create.
+  const opensPages = label === undefined && hasRefusedPages(record);
 
   return (
     <FillDraftButton
-      label={hasRefusedPages(record) ? 'Choose pages' : 'Edit request'}
+      label={opensPages ? 'Choose pages' : (label ?? 'Edit request')}
       {...buttonProps}
       fillDraft={() => restoreRequest(lessonId)}
       wouldOverwrite={(draft) => wouldOverwriteDraft(draft, record)}
-      onOpen={hasRefusedPages(record) ? () => router.push('/choose-pages') : undefined}
+      onOpen={opensPages ? () => router.push('/choose-pages') : undefined}
     />
   );
 }

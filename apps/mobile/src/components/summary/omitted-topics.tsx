@@ -16,7 +16,7 @@ interface OmittedTopicsProps extends Pick<LessonContent, 'omittedTopics'> {
 }
 
 export function OmittedTopics({ lessonId, omittedTopics }: OmittedTopicsProps) {
-  const sourceName = useRecordField(lessonId, 'sourceName') ?? null;
+  const sourceFormat = useRecordField(lessonId, 'sourceFormat') ?? null;
   const rowStyle = getRowDirectionStyle(useLessonDirection());
 
   return (
@@ -30,7 +30,7 @@ export function OmittedTopics({ lessonId, omittedTopics }: OmittedTopicsProps) {
                 {topic}
               </Text>
               <Text variant="footnote" color="textSecondary" style={styles.text}>
-                {formatSourcePages(sourcePages, sourceName)}
+                {formatSourcePages(sourcePages, sourceFormat)}
               </Text>
             </View>
           ))}

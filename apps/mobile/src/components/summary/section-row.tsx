@@ -23,10 +23,10 @@ export function SectionRow({ entry: { section, panelIndexes }, onPress }: Sectio
   const theme = useLessonTheme(section.lessonId);
   const { themeText } = useThemeColors(theme);
   const imageUri = usePanelImageUri(usePanel(section.lessonId, firstPanelIndex));
-  const sourceName = useRecordField(section.lessonId, 'sourceName') ?? null;
+  const sourceFormat = useRecordField(section.lessonId, 'sourceFormat') ?? null;
   const details = [
     formatNumberRanges('Panel', panelNumbers),
-    formatSourcePages(section.sourcePages, sourceName),
+    formatSourcePages(section.sourcePages, sourceFormat),
   ];
 
   return (

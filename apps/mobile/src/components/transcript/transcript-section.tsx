@@ -32,8 +32,8 @@ export function TranscriptSection({ section, hasDivider, onEdit }: TranscriptSec
   const isWritten = bodyText !== '';
   const { pushRoute } = useAppNavigation();
   const theme = useLessonTheme(lessonId);
-  const sourceName = useRecordField(lessonId, 'sourceName') ?? null;
-  const sourceLabel = formatSourcePages(sourcePages, sourceName);
+  const sourceFormat = useRecordField(lessonId, 'sourceFormat') ?? null;
+  const sourceLabel = formatSourcePages(sourcePages, sourceFormat);
   const rowDirection = getRowDirectionStyle(useLessonDirection());
   const headingWidth = usePageMetrics().pageWidth - HEADING_INSET;
   const maxScale = getMaxHeadingScale(heading, TEXT_STYLES.title2.fontSize, headingWidth);

@@ -2,6 +2,7 @@ import { createLessonContent } from '@/data/generation/content-parts';
 import { createSampleResponse } from '@tests/support/sample-response';
 
 import { estimateReadingMinutes, formatSourcePages, getOutline } from './lesson-outline';
+import type { SourceFormat } from './request-schemas';
 
 const { sections, panels } = createLessonContent('lesson', createSampleResponse());
 
@@ -18,13 +19,14 @@ it.each([
   expect(estimateReadingMinutes(panels.slice(0, panelCount))).toBe(expectedMinutes);
 });
 
-it.each([
-  [[3], 'notes.pdf', 'Page 3'],
-  [[1, 2], 'notes.pdf', 'Pages 1–2'],
-  [[10, 2, 9, 2, 1, 5], 'notes.pdf', 'Pages 1–2, 5, 9–10'],
-  [[4, 5, 6], 'Deck.PPTX', 'Slides 4–6'],
-  [[], 'notes.pdf', null],
+it.each<[number[], SourceFormat | null, string | null]>([
+  [[3], 'pdf', 'Page 3'],
+  [[1, 2], 'pdf', 'Pages 1–2'],
+  [[10, 2, 9, 2, 1, 5], 'pdf', 'Pages 1–2, 5, 9–10'],
+  [[4, 5, 6], 'pptx', 'Slides 4–6'],
+  [[2], 'photos', 'Photo 2'],
+  [[], 'pdf', null],
   [[1], null, null],
-])('formats sourcePages=%j of %s as %s', (sourcePages, sourceName, expectedLabel) => {
-  expect(formatSourcePages(sourcePages, sourceName)).toBe(expectedLabel);
+])('formats sourcePages=%j of %s as %s', (sourcePages, sourceFormat, expectedLabel) => {
+  expect(formatSourcePages(sourcePages, sourceFormat)).toBe(expectedLabel);
 });

@@ -1,7 +1,6 @@
-import { getFileExtension } from '@/lib/file-extension';
-
 import { joinPanelText } from './content-edits';
 import type { Panel, Section } from './lesson-schemas';
+import type { SourceFormat } from './request-schemas';
 
 const SECONDS_PER_IMAGE = 8;
 const CHARACTERS_PER_SECOND = 15;
@@ -54,8 +53,10 @@ export function formatNumberRanges(noun: string, numbers: number[]): string {
   return `${new Set(numbers).size === 1 ? noun : `${noun}s`} ${joinNumberRanges(numbers)}`;
 }
 
+const PAGE_NOUNS: Partial<Record<SourceFormat, string>> = { pptx: 'Slide', photos: 'Photo' };
+
 /** Returns `null` when the section cites no page of a file. */
-export function formatSourcePages(sourcePages: number[], sourceName: string | null): string | null {
-  if (sourceName === null || sourcePages.length === 0) return null;
-  return formatNumberRanges(getFileExtension(sourceName) === 'pptx' ? 'Slide' : 'Page', sourcePages);
+export function formatSourcePages(sourcePages: number[], sourceFormat: SourceFormat | null): string | null {
+  if (sourceFormat === null || sourcePages.length === 0) return null;
+  return formatNumberRanges(PAGE_NOUNS[sourceFormat] ?? 'Page', sourcePages);
 }

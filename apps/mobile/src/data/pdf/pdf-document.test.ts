@@ -54,7 +54,13 @@ function createLesson(text: string): PrintableLesson {
     question: { text, choices: [{ text, feedback: text }], correctChoiceIndex: 0, selectedChoiceIndexes: [] },
   };
   return {
-    record: { title: text, sequenceNumber: 1, sourceName: text, isContentComplete: true } as LessonRecord,
+    record: {
+      title: text,
+      sequenceNumber: 1,
+      sourceName: text,
+      sourceFormat: 'pdf',
+      isContentComplete: true,
+    } as LessonRecord,
     theme: THEMES[0],
     generatedTitle: text,
     languageTag: 'en',

@@ -50,7 +50,7 @@ export function renderRevisionSheet(lesson: PrintableLesson): Markup {
   const figures = lesson.panels.flatMap(({ figure }) => (figure ? renderInlineFigure(figure, lesson) : []));
   const omittedTopics = lesson.omittedTopics.map(
     ({ topic, sourcePages }) =>
-      markup`<p ${renderDirection(topic, languageTag)}>${topic} <bdi class="note">${formatSourcePages(sourcePages, record.sourceName)}</bdi></p>`,
+      markup`<p ${renderDirection(topic, languageTag)}>${topic} <bdi class="note">${formatSourcePages(sourcePages, record.sourceFormat)}</bdi></p>`,
   );
 
   return markup`<div class="revision-sheet">

@@ -12,7 +12,7 @@ function renderNumberedHeading({ order }: Section, text: string, languageTag: st
 }
 
 function renderSectionText(section: Section, { record, languageTag }: PrintableLesson): Markup {
-  const sourceLabel = formatSourcePages(section.sourcePages, record.sourceName);
+  const sourceLabel = formatSourcePages(section.sourcePages, record.sourceFormat);
   return markup`${renderNumberedHeading(section, section.heading, languageTag)}
     ${renderTextParagraph(section.bodyText, languageTag)}
     ${sourceLabel && markup`<p class="note">${sourceLabel} of <bdi>${record.sourceName}</bdi></p>`}`;

@@ -50,16 +50,15 @@ async function inspectArchive(bytes: Uint8Array): Promise<FileInspection> {
   return hasDirectory('word') ? { format: 'docx', rejection: null } : rejectFile('unsupported_type');
 }
 
-/** The name says what the learner takes an unreadable file for, and so which advice helps. */
-function getRejectionByName(fileName: string): FileRejection {
-  const extension = getFileExtension(fileName);
-  if (BINARY_EXTENSIONS.includes(extension)) return 'unreadable_file';
-  return TEXT_EXTENSIONS.includes(extension) ? 'not_utf8' : 'unsupported_type';
-}
-
 function inspectText(bytes: Uint8Array, fileName: string): FileInspection {
   const text = decodeSourceText(bytes);
-  if (text.includes('\0') || MARKUP_PATTERN.test(text)) return rejectFile(getRejectionByName(fileName));
+  const isBinary = text.includes('\0');
+  // The name says what the learner takes an unreadable file for, and so which advice helps.
+  const extension = getFileExtension(fileName);
+  if (isBinary && TEXT_EXTENSIONS.includes(extension)) return rejectFile('not_utf8');
+  if (isBinary || MARKUP_PATTERN.test(text)) {
+    return rejectFile(BINARY_EXTENSIONS.includes(extension) ? 'unreadable_file' : 'unsupported_type');
+  }
   const rejection = text.includes('\uFFFD') ? 'not_utf8' : validateTextLength(text);
   return rejection ? rejectFile(rejection) : { format: 'text', rejection };
 }
