@@ -3,6 +3,7 @@ import type { DraftFile } from '@/data/draft/draft';
 import { useAppData } from '@/hooks/use-app-data';
 import { getFileExtension } from '@/lib/file-extension';
 import { formatByteSize, formatCount } from '@/lib/format';
+import { preventLineBreaks } from '@/lib/text';
 
 import { DocumentCard } from './document-card';
 import { PagesRow } from './pages-row';
@@ -24,7 +25,9 @@ interface FileCardProps {
 export function FileCard({ file, theme, disabled }: FileCardProps) {
   const { removeFile } = useAppData().draft;
   const formatLabel = getFormatLabel(file);
-  const pageCountLabels = file.outline ? [formatCount(file.outline.pageCount, 'page')] : [];
+  const pageCountLabels = file.outline
+    ? [preventLineBreaks(formatCount(file.outline.pageCount, 'page'))]
+    : [];
 
   return (
     <DocumentCard

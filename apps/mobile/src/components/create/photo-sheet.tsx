@@ -11,15 +11,18 @@ import { Sheet } from '@/components/ui/sheet';
 import { RADII, SPACING } from '@/constants/layout';
 import { useAppData } from '@/hooks/use-app-data';
 import { useModal } from '@/hooks/use-modal';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { announceMessage } from '@/lib/announce';
+import { clampValue } from '@/lib/geometry';
 import { playHaptic } from '@/lib/haptics';
 
 import { PhotoStrip } from './photo-strip';
 import { useIsNarrow } from './use-is-narrow';
 
 const MAX_PREVIEW_HEIGHT = 376;
-/** The status bar and the rest of the sheet. */
-const RESERVED_HEIGHT = 360;
+const MIN_PREVIEW_HEIGHT = 160;
+/** The status bar and the rest of the sheet, whose buttons stack when the text is large. */
+const RESERVED_HEIGHTS = { default: 360, largeText: 530 };
 
 interface PhotoSheetProps {
   paths: string[];
@@ -31,7 +34,12 @@ interface PhotoSheetProps {
 function PhotoPreview({ path }: { path: string }) {
   const { getPhotoUri } = useAppData().draft;
   const [aspectRatio, setAspectRatio] = useState(3 / 4);
-  const height = Math.min(MAX_PREVIEW_HEIGHT, useWindowDimensions().height - RESERVED_HEIGHT);
+  const reservedHeight = RESERVED_HEIGHTS[usePageMetrics().isLargeText ? 'largeText' : 'default'];
+  const height = clampValue(
+    useWindowDimensions().height - reservedHeight,
+    MIN_PREVIEW_HEIGHT,
+    MAX_PREVIEW_HEIGHT,
+  );
   return (
     <View style={[styles.preview, { height }]}>
       <Image

@@ -17,7 +17,7 @@ function describeDeletion(usage: StorageUsageState): { title: string; message: s
       : '';
   return {
     title: `Delete ${subject}?`,
-    message: `Every comic, picture and flashcard will be removed from this phone${freedSpace}. This can’t be undone.`,
+    message: `Every comic, picture and flashcard will be removed from this phone${freedSpace}. So will anything you’ve started in Create. This can’t be undone.`,
   };
 }
 

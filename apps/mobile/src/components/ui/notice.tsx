@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '@/constants/layout';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 
 import { Button, type ButtonProps } from './button';
@@ -30,11 +31,13 @@ export function Notice({ icon: Icon, title, message, tone = 'neutral', action, s
       <Icon size={18} color={colors[accent]} />
       <View accessible style={styles.text}>
         {title ? (
-          <Text variant="chipLabel" color={accent}>
+          <Text variant="chipLabel" color={accent} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {title}
           </Text>
         ) : null}
-        <Text variant="footnote">{message}</Text>
+        <Text variant="footnote" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {message}
+        </Text>
       </View>
       {action && (
         <Button {...action} variant="plain" size="small" style={{ backgroundColor: colors.surfaceStrong }} />
