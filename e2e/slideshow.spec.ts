@@ -1,5 +1,6 @@
 import { splitSentences } from '@/lib/sentences';
 
+import { startPromptLesson } from './support/create-lesson';
 import { expect, test } from './support/fixtures';
 import { seedDrawnLesson } from './support/seed-drawn-lesson';
 import { seedLesson } from './support/seed-lessons';
@@ -79,4 +80,20 @@ test('a figure that is taller than its slide scrolls itself to the end', async (
   await expect(page.getByText(figure!.title)).toBeInViewport({ ratio: 1 });
   await expect(comment).not.toBeInViewport();
   await expect(comment).toBeInViewport({ ratio: 1, timeout: 15_000 });
+});
+
+test('narration waits for the next slide of a lesson that is being written', async ({ page, api }) => {
+  test.slow();
+  await api.setFaults({
+    faults: [{ route: 'lesson', kind: 'slow_reply', afterPanelCount: 1, delaySeconds: 12 }],
+  });
+  await startPromptLesson(page);
+  await page.getByRole('button', { name: 'Start reading' }).tap();
+  await page.getByRole('tab', { name: 'Slideshow' }).tap();
+  await page.getByRole('switch', { name: 'Narration' }).tap();
+
+  await page.getByRole('button', { name: 'Play', exact: true }).tap();
+
+  await expect(page.getByTestId('slide-position')).toHaveText('More to come');
+  await expect(page.getByTestId('slide-position')).toHaveText(/^([3-9]|1\d) of/, { timeout: 30_000 });
 });

@@ -1,6 +1,11 @@
-import { createStore, delMany, keys, promisifyRequest, set } from 'idb-keyval';
+import { createStore, delMany, getMany, keys, promisifyRequest, set } from 'idb-keyval';
 
 import type { KeyValueStore } from '@/services/key-value-store';
+
+/** A range query is faster than a request per key, but also reads every key between the requested ones. */
+const MIN_RANGE_QUERY_KEY_COUNT = 100;
+
+type Entry = [key: string, value: string];
 
 /** Sorts keys of one kind, such as `lesson:<id>:record`, next to each other in IndexedDB. */
 function reverseSegments(key: string): string {
@@ -15,16 +20,14 @@ export function createBrowserKeyValueStore(): KeyValueStore {
     listKeys: async () => (await keys<string>(withStore)).map(reverseSegments),
 
     async readValues(requestedKeys) {
-      if (requestedKeys.length === 0) {
-        return [];
+      if (requestedKeys.length < MIN_RANGE_QUERY_KEY_COUNT) {
+        const entries = await getMany<Entry | undefined>(requestedKeys.map(reverseSegments), withStore);
+        return entries.map((entry) => entry?.[1] ?? null);
       }
 
-      // One range query is several times faster than one request per key.
       const databaseKeys = requestedKeys.map(reverseSegments).sort();
       const range = IDBKeyRange.bound(databaseKeys[0], databaseKeys.at(-1));
-      const entries = await withStore('readonly', (store) =>
-        promisifyRequest<[string, string][]>(store.getAll(range)),
-      );
+      const entries = await withStore('readonly', (store) => promisifyRequest<Entry[]>(store.getAll(range)));
       const valuesByKey = new Map(entries);
       return requestedKeys.map((key) => valuesByKey.get(key) ?? null);
     },

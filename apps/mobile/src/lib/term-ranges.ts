@@ -1,3 +1,5 @@
+import { escapeRegExp } from './text';
+
 export interface TermRange {
   /** The index in `terms`. */
   termIndex: number;
@@ -12,7 +14,6 @@ export interface TextRun {
   isTerm: boolean;
 }
 
-const SYNTAX_CHARACTER_PATTERN = /[\\^$.*+?()[\]{}|]/g;
 const WORD_CHARACTER_PATTERN = /[\p{Letter}\p{Number}]/u;
 
 function overlapsRange(first: TermRange, second: TermRange): boolean {
@@ -32,7 +33,7 @@ export function findTermRanges(texts: string[], terms: string[]): TermRange[] {
   const ranges: TermRange[] = [];
   for (const [termIndex, term] of longestFirst) {
     if (term === '') continue;
-    const pattern = new RegExp(term.replace(SYNTAX_CHARACTER_PATTERN, '\\$&'), 'gi');
+    const pattern = new RegExp(escapeRegExp(term), 'gi');
     const matches = texts
       .flatMap((text, textIndex) =>
         Array.from(text.matchAll(pattern), ({ index }) => ({

@@ -54,3 +54,7 @@ export function truncateText(text: string, maxCharacterCount: number): string {
   if (characters.length <= maxCharacterCount) return text;
   return `${characters.slice(0, maxCharacterCount - 1).join('')}…`;
 }
+
+export function escapeRegExp(text: string): string {
+  return text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+}

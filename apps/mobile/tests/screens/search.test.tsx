@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '@tests/support/press-button';
 import { renderApp } from '@tests/support/render-app';
+import { addFigureToFirstPanel, launchWithChangedLesson } from '@tests/support/stored-lesson';
 import { generateLesson, launchApp, relaunchApp, type TestApp } from '@tests/support/test-app';
 
 const TITLE = 'The Treasure of Photosynthesis';
@@ -51,6 +52,25 @@ describe('search results', () => {
     await fireEvent.press(await screen.findByText('célula'));
 
     expect(router.getSearchParams()).toEqual({ lessonId, mode: 'transcript', sectionId, query: 'celula' });
+  });
+
+  it('marks the match in the transcript', async () => {
+    await searchLessons('celula');
+
+    await fireEvent.press(await screen.findByText('célula'));
+
+    expect(await screen.findByTestId('marked-text')).toHaveTextContent('célula');
+  });
+
+  it('opens a match in a figure without changing the reading position', async () => {
+    ({ app, lessonId } = await launchWithChangedLesson(addFigureToFirstPanel, { lastPanelIndex: 7 }));
+    const router = await searchLessons('algae');
+
+    await fireEvent.press(await screen.findByText('Figure · Calvin’s algae'));
+
+    expect(await screen.findByTestId('comic-mode')).toBeOnTheScreen();
+    expect(router.getSearchParams()).toMatchObject({ panelIndex: '0', anchor: 'figure' });
+    expect(app.data.lessons.getReadingPosition(lessonId)).toBe(7);
   });
 
   it('opens a title match in the default mode', async () => {

@@ -31,13 +31,13 @@ describe('header and modes', () => {
   });
 
   it('opens the slideshow at the current panel', async () => {
-    const { router, lessonId } = await openLesson();
+    await openLesson();
     await scrollToPanel(3);
 
     await fireEvent.press(getPanel(3).getByRole('img'));
     await pressControl('tab', 'Slideshow');
 
-    expect(router.getPathnameWithParams()).toBe(`/lesson/${lessonId}/slideshow?panelIndex=2`);
+    expect(screen.getByTestId('slide-position')).toHaveTextContent('3 of 12');
   });
 
   it('hides the mode switcher and shows the progress on a scroll down', async () => {

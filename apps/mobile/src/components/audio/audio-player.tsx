@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsContentGrowing } from '@/components/speech/use-is-content-growing';
 import { useMissingVoice } from '@/components/speech/use-missing-voice';
 import { useSavePlaybackField } from '@/components/speech/use-save-playback-field';
+import { FOOTER_FADE_HEIGHT } from '@/components/ui/footer';
 import { IconButton } from '@/components/ui/icon-button';
 import { KeepAwake } from '@/components/ui/keep-awake';
 import { Screen } from '@/components/ui/screen';
@@ -66,7 +67,8 @@ export function AudioPlayer({ lessonId, content, initialSectionId }: AudioPlayer
   // A sentence that starts in the middle of a line needs one more.
   const textHeight =
     HEADING_HEIGHT * fontScale + lineHeight * Math.max(MIN_TEXT_LINE_COUNT, sentenceLineCount + 1);
-  const coverAreaHeight = size && !isLargeText ? Math.max(0, size.height - textHeight) : 0;
+  const coverAreaHeight =
+    size && !isLargeText ? Math.max(0, size.height - textHeight - FOOTER_FADE_HEIGHT) : 0;
   const gradientHeight = Math.min(MAX_GRADIENT_HEIGHT, GRADIENT_OFFSET + coverAreaHeight);
 
   const sectionIndex = player.hasEnded && isContentComplete ? 0 : player.segmentIndex;
@@ -117,5 +119,5 @@ export function AudioPlayer({ lessonId, content, initialSectionId }: AudioPlayer
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, marginVertical: SPACING.sm },
+  body: { flex: 1, marginTop: SPACING.sm },
 });

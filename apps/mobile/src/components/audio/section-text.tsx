@@ -1,6 +1,7 @@
 import { Fragment, useEffect, useRef, useState } from 'react';
 import { ScrollView, type ScrollViewInstance, StyleSheet } from 'react-native';
 
+import { FOOTER_FADE_HEIGHT } from '@/components/ui/footer';
 import { Text, TextSpan } from '@/components/ui/text';
 import { Transition } from '@/components/ui/transition';
 import { SPACING } from '@/constants/layout';
@@ -33,9 +34,10 @@ export function SectionText({ heading, player, highlightColor }: SectionTextProp
   const [firstLineIndex, setFirstLineIndex] = useState(0);
   const [endLineIndex, setEndLineIndex] = useState(0);
   const durationMs = estimateSpeechDurationMs(sentences[sentenceIndex] ?? '', useSettings().speechRate);
-  const visibleLineCount = Math.max(1, Math.floor((size?.height ?? 0) / lineHeight));
+  const height = size?.height ?? 0;
+  const visibleLineCount = Math.max(1, Math.floor((height - FOOTER_FADE_HEIGHT) / lineHeight));
   // Makes the last scroll offset a whole number of lines, so that the top line is never cut.
-  const paddingBottom = lineHeight + ((size?.height ?? 0) % lineHeight);
+  const paddingBottom = lineHeight + (height % lineHeight);
   useAnnouncement(isPlaying ? null : heading);
 
   useEffect(() => {

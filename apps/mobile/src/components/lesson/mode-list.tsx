@@ -5,14 +5,16 @@ import {
   type LegendListRenderItemProps,
 } from '@legendapp/list/react-native';
 import type { Observable } from '@legendapp/state';
-import { type ReactNode, type Ref, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TextMarkContext } from '@/components/ui/text-mark';
 import type { LessonTarget } from '@/data/lessons/lesson-target';
 import { useBottomInsets } from '@/hooks/use-bottom-insets';
 import { applyScrollEvent, createScrollState, type ScrollState } from '@/lib/scroll-state';
 
 import { LessonHeader } from './lesson-header';
+import { useSearchMark } from './use-search-mark';
 
 /** The props that the viewer passes to each mode. The target is the part to open at. */
 export interface ModeProps extends LessonTarget {
@@ -40,6 +42,7 @@ interface ModeListProps<Item> extends ModeListOptions, Pick<LegendListProps<Item
 
 /** The scrolling page of a mode. Rows are keyed by index: a lesson only ever appends them. */
 export function ModeList<Item>({
+  ref,
   lessonId,
   scrollState$,
   initialIndex = 0,
@@ -49,37 +52,44 @@ export function ModeList<Item>({
   ...listProps
 }: ModeListProps<Item>) {
   const { barInset } = useBottomInsets();
+  const { textMark, scrollToMark } = useSearchMark(lessonId);
+  const listRef = useRef<LegendListRef>(null);
   const isReady = useRef(false);
+  useImperativeHandle<LegendListRef | null, LegendListRef | null>(ref, () => listRef.current);
 
   useLayoutEffect(() => {
     scrollState$.set(createScrollState(initialIndex > 0));
   }, [initialIndex, scrollState$]);
 
   return (
-    <LegendList
-      {...listProps}
-      keyExtractor={(_item, index) => String(index)}
-      recycleItems={false}
-      // Given a plain number, LegendList aligns the last row with the bottom of the footer.
-      initialScrollIndex={initialIndex > 0 ? { index: initialIndex, viewPosition: 0 } : undefined}
-      ListHeaderComponent={
-        <View>
-          <LessonHeader lessonId={lessonId} />
-          {header}
-        </View>
-      }
-      ListFooterComponent={<View style={{ paddingBottom: barInset }}>{footer}</View>}
-      onReady={() => {
-        isReady.current = true;
-      }}
-      onScroll={(event) => {
-        // The scroll to initialIndex is not the learner's.
-        if (!isReady.current) return;
-        scrollState$.set((state) => applyScrollEvent(state, event.nativeEvent));
-        onEndChange?.(scrollState$.isAtEnd.peek());
-      }}
-      style={styles.list}
-    />
+    <TextMarkContext value={textMark}>
+      <LegendList
+        {...listProps}
+        ref={listRef}
+        keyExtractor={(_item, index) => String(index)}
+        recycleItems={false}
+        // Given a plain number, LegendList aligns the last row with the bottom of the footer.
+        initialScrollIndex={initialIndex > 0 ? { index: initialIndex, viewPosition: 0 } : undefined}
+        ListHeaderComponent={
+          <View>
+            <LessonHeader lessonId={lessonId} />
+            {header}
+          </View>
+        }
+        ListFooterComponent={<View style={{ paddingBottom: barInset }}>{footer}</View>}
+        onReady={() => {
+          isReady.current = true;
+          if (listRef.current) void scrollToMark(listRef.current);
+        }}
+        onScroll={(event) => {
+          // The scroll to initialIndex is not the learner's.
+          if (!isReady.current) return;
+          scrollState$.set((state) => applyScrollEvent(state, event.nativeEvent));
+          onEndChange?.(scrollState$.isAtEnd.peek());
+        }}
+        style={styles.list}
+      />
+    </TextMarkContext>
   );
 }
 

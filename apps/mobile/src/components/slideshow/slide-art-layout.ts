@@ -1,16 +1,7 @@
 import type { CharacterRole } from '@/constants/themes';
-import type { Panel } from '@/data/lessons/lesson-schemas';
+import { type Shot, SHOT_LAYOUTS } from '@/lib/comic/shots';
 import type { Point, Size } from '@/lib/geometry';
 
-type Shot = Panel['shot'];
-
-const ASPECT_RATIOS: Record<Shot, number> = {
-  two_shot: 1,
-  wide: 1.5,
-  close_up: 1.5,
-  insert: 1,
-  splash: 2 / 3,
-};
 /** Of the image's width to the page's. */
 const WIDTH_RATIOS: Record<Shot, number> = {
   two_shot: 1.15,
@@ -29,7 +20,7 @@ export interface SlideArtLayout extends Size {
 /** The image rests on the bottom of `area`, and the view pans rightward and down over its overflow. */
 export function getPanningLayout(shot: Shot, area: Size, speakerRole?: CharacterRole): SlideArtLayout {
   const width = Math.round(area.width * WIDTH_RATIOS[shot]);
-  const height = Math.round(width / ASPECT_RATIOS[shot]);
+  const height = Math.round(width / SHOT_LAYOUTS[shot].aspectRatio);
   const rightAlignedX = area.width - width;
   const bottomAlignedY = area.height - height;
   // The guide is at the left of an image.
@@ -44,8 +35,8 @@ export function getPanningLayout(shot: Shot, area: Size, speakerRole?: Character
 
 /** Shows the whole image, centered on the bottom of `area`. */
 export function getStillLayout(shot: Shot, area: Size): SlideArtLayout {
-  const width = Math.min(area.width, Math.floor(area.height * ASPECT_RATIOS[shot]));
-  const height = Math.floor(width / ASPECT_RATIOS[shot]);
+  const width = Math.min(area.width, Math.floor(area.height * SHOT_LAYOUTS[shot].aspectRatio));
+  const height = Math.floor(width / SHOT_LAYOUTS[shot].aspectRatio);
   const position = { x: (area.width - width) / 2, y: area.height - height };
   return { width, height, start: position, end: position };
 }

@@ -10,10 +10,10 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { CharacterRole } from '@/constants/themes';
-import type { Panel } from '@/data/lessons/lesson-schemas';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useMotion } from '@/hooks/use-motion';
 import { MIRRORED_IMAGE_RATIO } from '@/lib/comic/panel-frame';
+import type { Shot } from '@/lib/comic/shots';
 
 import { getPanningLayout, getStillLayout, type SlideArtLayout } from './slide-art-layout';
 
@@ -67,7 +67,7 @@ function PanningImage({ source, layout, isPanning, onError }: PanningImageProps)
 }
 
 interface SlideArtProps extends Omit<PanningImageProps, 'layout'> {
-  shot: Panel['shot'];
+  shot: Shot;
   speakerRole?: CharacterRole;
 }
 

@@ -7,7 +7,7 @@ import { useKeyboardVisible } from '@/hooks/use-keyboard-visible';
 
 import { BottomFade } from './bottom-fade';
 
-const FADE_HEIGHT = SPACING.xl;
+export const FOOTER_FADE_HEIGHT = SPACING.xl;
 
 interface FooterProps extends PropsWithChildren {
   isAboveTabBar?: boolean;
@@ -31,5 +31,5 @@ export function Footer({ isAboveTabBar = false, hasFade = true, children }: Foot
 
 const styles = StyleSheet.create({
   footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: PAGE_MARGIN },
-  fade: { top: -FADE_HEIGHT, height: FADE_HEIGHT },
+  fade: { top: -FOOTER_FADE_HEIGHT, height: FOOTER_FADE_HEIGHT },
 });

@@ -13,6 +13,8 @@ import {
   getSystemHeadingStyle,
 } from '@/lib/text-style';
 
+import { markChildren, TextMarkContext } from './text-mark';
+
 const HEADING_VARIANTS: TextVariant[] = [
   'display',
   'title1',
@@ -44,6 +46,9 @@ export function Text({ variant = 'body', color, align, style, children, ...textP
   const plainText = getPlainText(children);
   const languageTag = use(LanguageTagContext);
   const directionMark = getDirectionMark(plainText, getTextDirection(plainText, languageTag));
+  const mark = use(TextMarkContext);
+  const isMarked = mark?.text === plainText;
+  const content = isMarked ? markChildren(children, mark.ranges) : children;
   const isLettering = variant === 'lettering';
   const fontSize = StyleSheet.flatten(style)?.fontSize ?? TEXT_STYLES[variant].fontSize;
   const needsSystemFont = HEADING_VARIANTS.includes(variant) && hasNonLatinLetters(plainText);
@@ -59,6 +64,7 @@ export function Text({ variant = 'body', color, align, style, children, ...textP
 
   return (
     <NativeText
+      ref={isMarked ? mark.registerNode : undefined}
       maxFontSizeMultiplier={variant === 'display' ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
       {...textProps}
       style={[getAccentPaddingStyle(plainText, textStyle), textStyle]}
@@ -66,10 +72,10 @@ export function Text({ variant = 'body', color, align, style, children, ...textP
       {directionMark ? (
         <>
           {directionMark}
-          {children}
+          {content}
         </>
       ) : (
-        children
+        content
       )}
     </NativeText>
   );

@@ -44,7 +44,7 @@ export function LessonViewer({ lessonId, onOpenActions }: LessonViewerProps) {
 
   function selectMode(nextMode: LessonMode | 'slideshow'): void {
     if (nextMode === 'slideshow') {
-      pushRoute(`/lesson/${lessonId}/slideshow?panelIndex=${lessons.getReadingPosition(lessonId)}`);
+      pushRoute(`/lesson/${lessonId}/slideshow`);
     } else if (nextMode !== mode) {
       openMode(nextMode);
     }

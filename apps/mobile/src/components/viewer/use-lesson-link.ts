@@ -12,7 +12,7 @@ const EMPTY_TARGET: Record<keyof LessonTarget, undefined> = {
 };
 
 interface LessonNavigation {
-  setParams: (params: LessonTarget & { mode?: LessonMode }) => void;
+  setParams: (params: LessonTarget & { mode?: LessonMode; query?: string }) => void;
   addListener: (event: 'blur', listener: () => void) => () => void;
 }
 
@@ -47,7 +47,7 @@ export function useLessonLink() {
 
   function openMode(nextMode: LessonMode, nextTarget: LessonTarget = {}): void {
     if (serializeLink(nextMode, nextTarget) === serializedLink) setLink({ ...link, count: link.count + 1 });
-    else navigation.setParams({ mode: nextMode, ...EMPTY_TARGET, ...nextTarget });
+    else navigation.setParams({ mode: nextMode, query: undefined, ...EMPTY_TARGET, ...nextTarget });
   }
 
   return { link, openMode };

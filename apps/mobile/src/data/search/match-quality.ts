@@ -7,22 +7,22 @@ const WORD_CHARACTER_PATTERN =
 const MATCH_QUALITIES = { none: 0, insideWord: 1, wordStart: 2, wholeWord: 3 };
 
 export interface MatchRange {
-  startIndex: number;
-  endIndex: number;
+  start: number;
+  end: number;
 }
 
-function getRangeQuality(foldedText: string, { startIndex, endIndex }: MatchRange): number {
-  if (WORD_CHARACTER_PATTERN.test(foldedText.charAt(startIndex - 1))) return MATCH_QUALITIES.insideWord;
-  if (WORD_CHARACTER_PATTERN.test(foldedText.charAt(endIndex))) return MATCH_QUALITIES.wordStart;
+function getRangeQuality(foldedText: string, { start, end }: MatchRange): number {
+  if (WORD_CHARACTER_PATTERN.test(foldedText.charAt(start - 1))) return MATCH_QUALITIES.insideWord;
+  if (WORD_CHARACTER_PATTERN.test(foldedText.charAt(end))) return MATCH_QUALITIES.wordStart;
   return MATCH_QUALITIES.wholeWord;
 }
 
 function* findTermRanges(foldedText: string, term: string): Generator<MatchRange> {
-  let startIndex = foldedText.indexOf(term);
-  while (startIndex !== -1) {
-    const endIndex = startIndex + term.length;
-    yield { startIndex, endIndex };
-    startIndex = foldedText.indexOf(term, endIndex);
+  let start = foldedText.indexOf(term);
+  while (start !== -1) {
+    const end = start + term.length;
+    yield { start, end };
+    start = foldedText.indexOf(term, end);
   }
 }
 
@@ -45,8 +45,8 @@ export function findMatchRanges(foldedText: string, { terms, phrasePattern }: Se
   const phraseMatches = phrasePattern ? [...foldedText.matchAll(phrasePattern)] : [];
   if (phraseMatches.length > 0) {
     return phraseMatches.map((match) => ({
-      startIndex: match.index,
-      endIndex: match.index + match[0].length,
+      start: match.index,
+      end: match.index + match[0].length,
     }));
   }
   return terms.flatMap((term) => {

@@ -1,10 +1,11 @@
+import { escapeRegExp } from '@/lib/text';
+
 import { foldText } from './fold-text';
 
 /** A hyphen separates only words, so that "-273" and "x-1" stay whole. */
 const TERM_SEPARATOR_PATTERN = /\s+|(?<=\p{Letter})-(?=\p{Letter})/u;
 /** The punctuation around a word in a typed question or a pasted quotation. */
 const OUTER_PUNCTUATION_PATTERN = /^(?:["'«¿¡(]|\.{3})+|["'».,;:?!)؟。、]+$/g;
-const PATTERN_SYNTAX_PATTERN = /[\\^$.*+?()[\]{}|]/g;
 const PHRASE_SEPARATOR_SOURCE = '[ \\p{Punctuation}]+';
 
 /** Folded text. A lesson matches if it contains every term. */
@@ -15,8 +16,7 @@ export interface SearchQuery {
 }
 
 function createPhrasePattern(terms: string[]): RegExp {
-  const escapedTerms = terms.map((term) => term.replace(PATTERN_SYNTAX_PATTERN, '\\$&'));
-  return new RegExp(escapedTerms.join(PHRASE_SEPARATOR_SOURCE), 'gu');
+  return new RegExp(terms.map(escapeRegExp).join(PHRASE_SEPARATOR_SOURCE), 'gu');
 }
 
 export function parseQuery(queryText: string): SearchQuery {

@@ -1,5 +1,5 @@
 import { foldText } from './fold-text';
-import { findMatchRanges } from './match-quality';
+import { findMatchRanges, type MatchRange } from './match-quality';
 import type { SearchQuery } from './search-query';
 
 /** A character with all that composes with it: marks, Hangul jamo and half-width voicing marks. */
@@ -13,8 +13,8 @@ export interface TextSegment {
 /** Returns, for each index of `foldedText`, whether it is inside a match. */
 function createMatchMask(foldedText: string, query: SearchQuery): boolean[] {
   const mask = Array<boolean>(foldedText.length).fill(false);
-  for (const { startIndex, endIndex } of findMatchRanges(foldedText, query)) {
-    mask.fill(true, startIndex, endIndex);
+  for (const { start, end } of findMatchRanges(foldedText, query)) {
+    mask.fill(true, start, end);
   }
   return mask;
 }
@@ -38,4 +38,16 @@ export function splitByMatches(text: string, query: SearchQuery): TextSegment[] 
     startIndex = endIndex;
   }
   return segments;
+}
+
+/** Returns the indexes in `text` of each matching run. */
+export function findTextRanges(text: string, query: SearchQuery): MatchRange[] {
+  const ranges: MatchRange[] = [];
+  let start = 0;
+  for (const segment of splitByMatches(text, query)) {
+    const end = start + segment.text.length;
+    if (segment.isMatch) ranges.push({ start, end });
+    start = end;
+  }
+  return ranges;
 }
