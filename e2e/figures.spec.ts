@@ -36,12 +36,13 @@ test('an equation that is too wide scrolls to its end', async ({ page, device })
   const { id } = await seedDrawnLesson(device, 'black-holes');
   await device.setOptions({ fontScale: 2 });
   await page.goto(`/lesson/${id}?mode=summary`);
-  const moreButton = page.getByRole('button', { name: 'Show more of the equation' });
+  const equation = page.getByTestId('equation').nth(1);
+  const moreButton = equation.getByRole('button', { name: 'Show more of the equation' });
 
   await moreButton.tap();
 
   await expect(moreButton).toBeHidden();
-  const equationBox = (await page.getByTestId('scrolling-equation').locator('svg').boundingBox())!;
+  const equationBox = (await equation.locator('svg').boundingBox())!;
   expect(equationBox.x + equationBox.width).toBeLessThan(page.viewportSize()!.width);
 });
 

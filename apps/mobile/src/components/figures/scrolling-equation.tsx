@@ -29,7 +29,6 @@ export function ScrollingEquation({ drawing, layout }: { drawing: Drawing; layou
       <View>
         <ScrollView
           ref={scrollViewRef}
-          testID="scrolling-equation"
           horizontal
           nestedScrollEnabled
           tabIndex={0}

@@ -1,7 +1,10 @@
+import * as fc from 'fast-check';
+
 import { THEMES } from '@/constants/themes';
 import { figureSchema } from '@/data/lessons/figure-schemas';
 import type { LessonRecord } from '@/data/lessons/lesson-schemas';
 
+import { FIGURE_WIDTH, renderFigure } from './figure';
 import { renderPdfDocument } from './pdf-document';
 import type { PrintableLesson, PrintablePanel } from './printable-lesson';
 
@@ -107,6 +110,22 @@ describe('renderPdfDocument', () => {
       expect(renderHtml(createLesson(text))).not.toMatch(/NaN|Infinity|undefined/);
     },
   );
+});
+
+it('keeps every kind of figure at its width, whatever its text', async () => {
+  const texts = fc.oneof(
+    fc.lorem({ maxCount: 20 }),
+    fc.string({ maxLength: 100, size: 'max' }),
+    fc.string({ unit: 'grapheme', maxLength: 100, size: 'max' }),
+  );
+  const property = fc.property(texts, fc.constantFrom('en', 'ar'), (text, languageTag) => {
+    const lesson = { ...createLesson(text), languageTag };
+    for (const { figure } of lesson.panels) {
+      expect(renderFigure(figure!, lesson, 'comic').width).toBeCloseTo(FIGURE_WIDTH);
+    }
+  });
+
+  await fc.assert(property, { seed: 20270109, numRuns: 60 });
 });
 
 describe('an unfinished lesson', () => {

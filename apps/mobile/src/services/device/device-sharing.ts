@@ -10,7 +10,7 @@ import { PDF_PAGE, type Sharing } from '../sharing';
 import { createParentDirectory, deleteIfExists } from './file-system';
 
 const EXPORT_CACHE_DIRECTORY = 'exports';
-/** printToFileAsync() never settles if iOS terminates the process of its web view. */
+/** On iOS, printToFileAsync() can stay pending forever, which would keep Share disabled. */
 const PRINT_TIMEOUT_MS = 50_000;
 
 function deleteExports(): void {
