@@ -23,7 +23,7 @@ for (const [fileName, expectedText] of Object.entries({
   'water-cycle.pdf': /evaporat/i,
   'forces.pptx': /Friction opposes sliding/,
   // With fewer than 6 sentences to quote, FakeProvider returns its lesson on how to study.
-  'celula.md': /Forgetting is normal/,
+  'celula.md': /forgetting curve/,
 })) {
   test(`${fileName} becomes a comic that survives a restart, without its source`, async ({
     page,
