@@ -95,6 +95,16 @@ describe('problems', () => {
     expect(await screen.findByText('1 picture couldn’t be drawn')).toBeOnTheScreen();
     expect(screen.getByLabelText('Drawing panels: In progress, 1 failed · 0/4')).toBeOnTheScreen();
   });
+
+  it('counts the missing images of a ready lesson in its Library row', async () => {
+    const app = await launchApp();
+    app.api.generateImage.mockRejectedValue(createApiError('provider_error'));
+    await generateLesson(app);
+
+    await renderApp(app, '/');
+
+    expect(await screen.findByText('12 pictures missing')).toBeOnTheScreen();
+  });
 });
 
 describe('haptics', () => {
@@ -225,6 +235,14 @@ describe('the wake lock', () => {
 
     await waitFor(() => expect(releaseWakeLock).toHaveBeenCalledTimes(1));
   });
+});
+
+it('offers no flashcards until the content is complete', async () => {
+  const { lessonId } = await renderWhileWriting();
+
+  await act(() => appRouter.push(`/lesson/${lessonId}/flashcards`));
+
+  expect(await screen.findByText('Cards come once the story is written')).toBeOnTheScreen();
 });
 
 it('says that a deleted lesson is gone', async () => {

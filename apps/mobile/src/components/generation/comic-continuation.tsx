@@ -22,7 +22,7 @@ function describeContinuation({ phase, retryCode, record }: GenerationState) {
   }
   if (retryCode) return { title: 'Trying again', detail: `${describeErrorCode(retryCode).message}.` };
   const nextPart = record.panelCount < MAX_PANEL_COUNT ? `panel ${record.panelCount + 1}` : 'the ending';
-  return { title: `Writing ${nextPart}`, detail: 'It will appear right here.' };
+  return { title: `Writing ${nextPart}`, detail: 'The rest will appear right here.' };
 }
 
 function NextPanelPlaceholder({ state }: { state: GenerationState }) {

@@ -20,7 +20,7 @@ import { fitTitle, TITLE_LETTER_SPACING_EM } from '@/lib/comic/cover-title';
 import { PanelGrid } from './panel-grid';
 
 const PAGE_SIZES = {
-  regular: { maxWidth: 322, imageAspectRatio: 6 / 5 },
+  regular: { maxWidth: 322, imageAspectRatio: 4 / 3 },
   compact: { maxWidth: 286, imageAspectRatio: 3 / 2 },
 };
 const MIN_SIDE_MARGIN = 34;
