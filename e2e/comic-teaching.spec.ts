@@ -1,6 +1,13 @@
+import type { Section } from '@/data/lessons/lesson-schemas';
+
 import { expect, test } from './support/fixtures';
 import { seedDrawnLesson } from './support/seed-drawn-lesson';
 import { getPanel, openQuestion, scrollToEnd } from './support/viewer';
+
+function getChoices({ question }: Section) {
+  const { choices, correctChoiceIndex } = question!;
+  return { correctChoice: choices[correctChoiceIndex]!, wrongChoice: choices.at(correctChoiceIndex - 1)! };
+}
 
 test('a tap on a caption defines its key term, offline', { tag: '@teaching' }, async ({ page, device }) => {
   const { id, content } = await seedDrawnLesson(device, 'photosynthesis');
@@ -19,17 +26,17 @@ test(
   { tag: '@teaching' },
   async ({ page, device }) => {
     const lesson = await seedDrawnLesson(device, 'photosynthesis');
-    const [wrongChoice, correctChoice] = lesson.content.sections[3]!.question!.choices;
+    const { wrongChoice, correctChoice } = getChoices(lesson.content.sections[3]!);
     const question = await openQuestion(page, lesson, 4);
     await device.setOnline(false);
 
-    await question.getByRole('button', { name: wrongChoice!.text }).tap();
-    await expect(question).toContainText(wrongChoice!.feedback);
-    await question.getByRole('button', { name: correctChoice!.text }).tap();
+    await question.getByRole('button', { name: wrongChoice.text }).tap();
+    await expect(question).toContainText(wrongChoice.feedback);
+    await question.getByRole('button', { name: correctChoice.text }).tap();
     await expect(question).toContainText('You got it!');
     await page.reload();
 
-    await expect(question).toContainText(correctChoice!.feedback);
+    await expect(question).toContainText(correctChoice.feedback);
     await scrollToEnd(page);
     await expect(page.getByTestId('lesson-score')).toContainText(/0 of 4.*Missed/);
   },
@@ -38,7 +45,8 @@ test(
 test('"Reread chapter" scrolls to the heading of the question’s section', async ({ page, device }) => {
   const lesson = await seedDrawnLesson(device, 'photosynthesis');
   const question = await openQuestion(page, lesson, 2);
-  await question.getByRole('button').first().tap();
+  const { wrongChoice } = getChoices(lesson.content.sections[1]!);
+  await question.getByRole('button', { name: wrongChoice.text }).tap();
 
   await question.getByRole('button', { name: 'Reread chapter 2' }).tap();
 

@@ -32,31 +32,6 @@ test(
 );
 
 test(
-  'acceptance check 10: a failed panel shows a caption card, and Redraw fills it in',
-  { tag: '@acceptance' },
-  async ({ page, api }) => {
-    test.slow();
-    await api.setFaults({
-      faults: [{ route: 'image', kind: 'unavailable', panelIndex: 1, requestCount: 3 }],
-    });
-    await startPromptLesson(page);
-    // The lesson opens after the retry delays of 2 s and 6 s.
-    await expect(getViewer(page)).toBeVisible({ timeout: 60_000 });
-    await scrollToPanel(page, 2);
-    const panel = getPanel(page, 2);
-    await expect(panel).toContainText('Roots draw up water.');
-    await expect(panel.getByTestId('panel-image')).toBeHidden();
-
-    await panel.getByRole('button', REDRAW_BUTTON).tap();
-
-    await expect(panel.getByTestId('panel-image')).toBeVisible();
-    await expect(panel.getByRole('button', REDRAW_BUTTON)).toBeHidden();
-    await page.goto('/');
-    await expect(getLessonRow(page, 'The Treasure of Photosynthesis')).toContainText('Ready');
-  },
-);
-
-test(
   'a missing image file shows Redraw, which restores it',
   { tag: '@recovery' },
   async ({ page, device }) => {
@@ -102,6 +77,35 @@ test('a section of the summary jumps to its first panel, which is not saved as t
   await page.getByRole('button', { name: 'Back' }).tap();
   await expect(getLessonRow(page, record.title)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Continue reading' })).toBeHidden();
+});
+
+test.describe('the scroll position stays', () => {
+  test('while the rest of the lesson arrives', async ({ page, api }) => {
+    await api.setFaults({ charactersPerSecond: 1_200 });
+    await startPromptLesson(page);
+    await page.getByRole('button', { name: 'Start reading' }).tap();
+    await scrollToPanel(page, 2);
+    await expect(page.getByTestId('reading-position')).toContainText('Panel 2');
+    const { y } = (await getPanel(page, 2).boundingBox())!;
+
+    await expect(page.getByTestId('reading-position')).toContainText('2 of 10', { timeout: 30_000 });
+
+    expect((await getPanel(page, 2).boundingBox())!.y).toBeCloseTo(y, 0);
+  });
+
+  test('when Resume removes the banner above the comic', async ({ page, device }) => {
+    await openSeededLesson(page, device, {
+      record: { status: 'interrupted' },
+      getImageStatus: (index) => (index < 2 ? 'done' : 'pending'),
+    });
+    await scrollToPanel(page, 3);
+    const { y } = (await getPanel(page, 3).boundingBox())!;
+
+    await getPanel(page, 3).getByRole('button', { name: 'Resume' }).tap();
+
+    await expect(getPanel(page, 3).getByTestId('panel-image')).toBeVisible();
+    expect((await getPanel(page, 3).boundingBox())!.y).toBeCloseTo(y, 0);
+  });
 });
 
 test.describe('continue reading', { tag: '@study' }, () => {

@@ -32,3 +32,16 @@ it('does not take the bounce at the end for a scroll up', () => {
 it('does not take a position restored near the bottom for the end', () => {
   expect(scrollThrough([4800], createScrollState(true)).isAtEnd).toBe(false);
 });
+
+it.each([
+  [[4700, 4800], false],
+  [[4700, 4980], true],
+])('opened at the last row and scrolled through %j, isAtEnd is %s', (offsets, expected) => {
+  expect(scrollThrough(offsets, createScrollState(true, true)).isAtEnd).toBe(expected);
+});
+
+it('does not take the offset that compensates for a resized row for a scroll down', () => {
+  const stateBeforeResize = { ...createScrollState(true), anchorOffset: 2000, contentHeight: 5700 };
+
+  expect(scrollThrough([2100], stateBeforeResize).isScrollingDown).toBe(false);
+});

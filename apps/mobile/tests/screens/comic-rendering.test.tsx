@@ -76,7 +76,7 @@ it('renders neither the list nor a panel again for an answer', async () => {
   await renderViewer(app, lessonId);
   jest.clearAllMocks();
 
-  await pressControl('button', 'Air', getQuestion(1));
+  await pressControl('button', /Air/, getQuestion(1));
 
   expect(screen.getByText('You got it on the first try!')).toBeOnTheScreen();
   expect(listRenderedPanelIndexes()).toEqual([]);

@@ -1,8 +1,10 @@
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { FIXED_COLORS } from '@/constants/colors';
 import type { Theme } from '@/constants/themes';
+import { LanguageTagContext } from '@/hooks/use-lesson-direction';
 import { fitTitle, getTitleLineHeightRatio, TITLE_LETTER_SPACING_EM } from '@/lib/comic/cover-title';
 import { getTextDirection } from '@/lib/text';
 
@@ -59,7 +61,7 @@ export function CoverHeader({ theme, title, width, issueNumber }: CoverHeaderPro
     maxFontSize: RATIOS.maxTitleFontSize * width,
     lineHeightRatio,
   });
-  const alignItems = getTextDirection(title) === 'rtl' ? 'flex-end' : 'flex-start';
+  const alignItems = getTextDirection(title, use(LanguageTagContext)) === 'rtl' ? 'flex-end' : 'flex-start';
 
   return (
     <View style={[size, { backgroundColor: theme.primaryColor }]}>

@@ -27,12 +27,25 @@ interface CutoutBubbleProps extends Pick<ViewProps, 'style'> {
 
 /** A cutout with a bubble that fills the rest of the row. Large text needs the width, so it gets an avatar. */
 export function CutoutBubble({ theme, pose, text, backdrop, style }: CutoutBubbleProps) {
-  const { isLargeText } = usePageMetrics();
+  const { isLargeText, fontScale } = usePageMetrics();
   const characterRole = pose === 'guideExplaining' ? 'guide' : 'learner';
   const side = CHARACTER_SIDES[useLessonDirection()][characterRole];
 
   if (isLargeText) {
-    return <AvatarBubble theme={theme} characterRole={characterRole} side={side} text={text} style={style} />;
+    const metrics = {
+      ...CUTOUT_BUBBLE_METRICS,
+      paddingVertical: CUTOUT_BUBBLE_METRICS.paddingVertical * fontScale,
+    };
+    return (
+      <AvatarBubble
+        fixedMetrics={metrics}
+        theme={theme}
+        characterRole={characterRole}
+        side={side}
+        text={text}
+        style={style}
+      />
+    );
   }
   return (
     <View style={[styles.row, { flexDirection: side === 'left' ? 'row' : 'row-reverse' }, style]}>

@@ -84,7 +84,7 @@ export function ComicPanel({ panel, isSectionStart, onPress, onOpenModal }: Comi
         >
           {imageStatus === 'pending' && <PendingArt lessonId={lessonId} isRequested={isRequested} />}
           {imageStatus === 'failed' && <FailedArt panel={panel} />}
-          {imageStatus === 'done' && isRequested && <RedrawIndicator />}
+          {imageStatus === 'done' && isRequested && <RedrawIndicator lessonId={lessonId} />}
           {isRequested && panel.imageStatus !== 'pending' && <CancelRedrawButton panel={panel} />}
         </LetteredPanel>
         <PanelActions subject={`panel ${panelIndex + 1}`} onOpenOptions={openActions} />

@@ -113,8 +113,8 @@ export function LessonEnd({ lessonId, onOpenComic, onOpenSummary }: LessonEndPro
 }
 
 const styles = StyleSheet.create({
-  block: { paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACING.xxl },
-  illustration: { minHeight: 144, alignItems: 'center', justifyContent: 'center' },
+  block: { paddingHorizontal: PAGE_MARGIN },
+  illustration: { minHeight: 132, alignItems: 'center', justifyContent: 'center' },
   endCaption: {
     paddingHorizontal: SPACING.xxl,
     paddingVertical: 10,

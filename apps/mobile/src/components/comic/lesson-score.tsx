@@ -17,6 +17,7 @@ import { ReviewRow } from './review-row';
 
 function ScoreHeader({ results, theme }: { results: SectionResult[]; theme: Theme }) {
   const correctCount = results.filter(({ result }) => result === 'correct').length;
+  const isPerfect = correctCount === results.length;
   const hasAnswers = results.some(({ result }) => result !== 'skipped');
 
   return (
@@ -36,8 +37,12 @@ function ScoreHeader({ results, theme }: { results: SectionResult[]; theme: Them
           ))}
         </View>
       </View>
-      <Cutout theme={theme} pose={correctCount < results.length / 2 ? 'learnerThinking' : 'learnerCheering'}>
-        {correctCount === results.length && <Burst />}
+      <Cutout
+        theme={theme}
+        pose={correctCount < results.length / 2 ? 'learnerThinking' : 'learnerCheering'}
+        style={!isPerfect && styles.raisedCutout}
+      >
+        {isPerfect && <Burst />}
       </Cutout>
     </View>
   );
@@ -77,6 +82,7 @@ const styles = StyleSheet.create({
   card: { marginBottom: SPACING.lg, paddingHorizontal: SPACING.lg, borderRadius: RADII.card },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.xs },
   score: { flex: 1, paddingVertical: SPACING.lg },
+  raisedCutout: { top: -SPACING.sm },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 10 },
   reviewList: { gap: 2, paddingTop: SPACING.md, paddingBottom: SPACING.sm, borderTopWidth: 1 },
 });

@@ -9,13 +9,15 @@ import { useThemeColors } from '@/hooks/use-colors';
 import { useContentValue, useLessonTheme, usePanelImageUri } from '@/hooks/use-lesson';
 import { useLessonDirection } from '@/hooks/use-lesson-direction';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
-import { type BubbleLayout, getTopOverlap } from '@/lib/comic/bubble-layout';
+import { type BubbleLayout, TAIL_CLEARANCE } from '@/lib/comic/bubble-layout';
 import { getPanelLayout } from '@/lib/comic/panel-layout';
 import { countShotRepeats, SHOT_LAYOUTS } from '@/lib/comic/shots';
 
 import { FrameBox } from './frame-box';
 import { PanelImage } from './panel-image';
 import { type KeyTermHandlers, PanelBubble, PanelCaption } from './panel-lettering';
+
+const ART_PADDING = TAIL_CLEARANCE + SPACING.xs;
 
 interface LetteredPanelProps extends PropsWithChildren {
   panel: Panel;
@@ -48,6 +50,8 @@ export function LetteredPanel({
   });
   const { enclosesLettering } = SHOT_LAYOUTS[panel.shot];
   const hasFailed = panel.imageStatus === 'failed';
+  const topOverlap = -(topBubbles.at(-1)?.marginBottom ?? (hasFailed ? 0 : captionLayout.marginBottom));
+  const bottomOverlap = -(bottomBubbles[0]?.marginTop ?? 0);
 
   const letteringProps = { theme, keyTermUses, keyTermHandlers };
   const renderBubble = (bubble: BubbleLayout) => (
@@ -84,7 +88,7 @@ export function LetteredPanel({
             style={[
               styles.art,
               { marginLeft: frame.left, width: frame.width, minHeight: frame.imageHeight },
-              { paddingTop: getTopOverlap(frame) + SPACING.sm },
+              { paddingTop: ART_PADDING + topOverlap, paddingBottom: ART_PADDING + bottomOverlap },
             ]}
           >
             {children}
@@ -98,5 +102,5 @@ export function LetteredPanel({
 
 const styles = StyleSheet.create({
   layer: { pointerEvents: 'box-none' },
-  art: { paddingBottom: 44, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  art: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
 });

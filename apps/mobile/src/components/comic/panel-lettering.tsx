@@ -50,7 +50,7 @@ function renderKeyTermSpans(text: string, keyTermUses: KeyTermUse[], theme: Them
   );
 }
 
-/** Lettering without a key term passes its touches to the panel behind it. */
+/** Without a key term it passes touches to the panel, but stays mounted: terms are streamed after their panel. */
 function KeyTermTarget({
   keyTermUses,
   keyTermHandlers,

@@ -86,7 +86,7 @@ export function QuestionChoice({
   return (
     <View style={[styles.card, { backgroundColor: colors[tokens.fill], borderColor: colors[tokens.border] }]}>
       <PressableScale
-        aria-label={isSelected ? `${choice.text}, ${result === 'correct' ? 'right' : 'wrong'}` : choice.text}
+        aria-label={isSelected ? `${choice.text}, ${result === 'correct' ? 'right' : 'wrong'}` : undefined}
         disabled={!isEnabled}
         onPress={onSelect}
         style={[styles.choice, rowDirection]}

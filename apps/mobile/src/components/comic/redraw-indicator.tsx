@@ -10,11 +10,13 @@ import { RADII, SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import type { Panel } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
+import { useImageRetryCode } from '@/hooks/use-generation-progress';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { applyAlpha } from '@/lib/theme-colors';
 
 /** Shown over a panel's image until its replacement is saved. */
-export function RedrawIndicator() {
+export function RedrawIndicator({ lessonId }: { lessonId: string }) {
+  const onlineLabel = useImageRetryCode(lessonId) ? 'Trying again…' : 'Redrawing…';
   const isOnline = useIsOnline();
   const Icon = isOnline ? Spinner : WifiOff;
 
@@ -22,7 +24,7 @@ export function RedrawIndicator() {
     <Transition style={styles.pill}>
       <Icon size={16} color={FIXED_COLORS.textOnColor} />
       <Text variant="chipLabel" color="textOnColor" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-        {isOnline ? 'Redrawing…' : 'Waiting for a connection'}
+        {isOnline ? onlineLabel : 'Waiting for a connection'}
       </Text>
     </Transition>
   );

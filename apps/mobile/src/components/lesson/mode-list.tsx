@@ -5,7 +5,7 @@ import {
   type LegendListRenderItemProps,
 } from '@legendapp/list/react-native';
 import type { Observable } from '@legendapp/state';
-import { type ReactNode, type Ref, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TextMarkContext } from '@/components/ui/text-mark';
@@ -55,11 +55,12 @@ export function ModeList<Item>({
   const { textMark, scrollToMark } = useSearchMark(lessonId);
   const listRef = useRef<LegendListRef>(null);
   const isReady = useRef(false);
+  const [opensAtLastRow] = useState(initialIndex === listProps.data.length - 1);
   useImperativeHandle<LegendListRef | null, LegendListRef | null>(ref, () => listRef.current);
 
   useLayoutEffect(() => {
-    scrollState$.set(createScrollState(initialIndex > 0));
-  }, [initialIndex, scrollState$]);
+    scrollState$.set(createScrollState(initialIndex > 0, opensAtLastRow));
+  }, [initialIndex, opensAtLastRow, scrollState$]);
 
   return (
     <TextMarkContext value={textMark}>

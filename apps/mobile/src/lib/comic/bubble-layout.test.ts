@@ -13,6 +13,7 @@ function createLayouts(speakers: string[], { hasArt = true, shot = 'two_shot' as
   const layouts = getBubbleLayouts(bubbles, getPanelFrame(shot, 390), {
     characters: getTheme('pirates').characters,
     hasArt,
+    fontScale: 1,
   });
   return { ...layouts, allBubbles: [...layouts.topBubbles, ...layouts.bottomBubbles] };
 }
@@ -52,6 +53,12 @@ it.each([
   const { allBubbles } = createLayouts(speakers, { hasArt });
 
   expect(allBubbles.map((bubble) => bubble.speakerLabel)).toEqual(expectedLabels);
+});
+
+it('takes the height of a speaker’s name from the missing art', () => {
+  const { allBubbles } = createLayouts([GUIDE, LEARNER], { hasArt: false });
+
+  expect(allBubbles).toMatchObject([{ marginBottom: 22 - 71 - 14 }, { marginTop: -10 - 14 }]);
 });
 
 it('centers a narrow bubble in its slot', () => {

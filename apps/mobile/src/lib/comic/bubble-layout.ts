@@ -1,4 +1,5 @@
 import type { CharacterRole, Theme } from '@/constants/themes';
+import { TEXT_STYLES } from '@/constants/typography';
 
 import { BUBBLE_AVATAR_OVERLAP, BUBBLE_AVATAR_SIZE } from './bubble-metrics';
 import { type BubbleTail, getOuterTail, getSpeakerTail, type Side, TAIL_LENGTH } from './bubble-tail';
@@ -13,7 +14,7 @@ const MIN_SLOT_WIDTH_RATIO = 0.54;
 const SPEAKER_X_RATIOS = { left: 0.29, right: 0.71 };
 const TOP_OVERLAP_RATIO = 0.2;
 /** A tail and its stroke. */
-const TAIL_CLEARANCE = TAIL_LENGTH + 2;
+export const TAIL_CLEARANCE = TAIL_LENGTH + 2;
 const BUBBLE_GAP = 4;
 const CONTINUED_BUBBLE_OVERLAP = 8;
 
@@ -41,6 +42,7 @@ export interface BubbleLayout {
 export interface BubbleOptions {
   characters: Theme['characters'];
   hasArt: boolean;
+  fontScale: number;
 }
 
 export function findSpeakerRole(
@@ -51,7 +53,7 @@ export function findSpeakerRole(
 }
 
 /** Returns how far a top bubble, with its tail, reaches into the art. */
-export function getTopOverlap({ width, imageHeight }: PanelFrame): number {
+function getTopOverlap({ width, imageHeight }: PanelFrame): number {
   return Math.floor(TOP_OVERLAP_RATIO * Math.min(width, imageHeight));
 }
 
@@ -70,10 +72,12 @@ function canTailReachSpeaker(shot: Shot, position: BubbleLayout['position']): bo
 export function getBubbleLayouts(
   bubbles: Bubble[],
   frame: PanelFrame,
-  { characters, hasArt }: BubbleOptions,
+  { characters, hasArt, fontScale }: BubbleOptions,
 ): { topBubbles: BubbleLayout[]; bottomBubbles: BubbleLayout[] } {
   const { hasTopBubbles, bottomOverlap } = SHOT_LAYOUTS[frame.shot];
   const topCount = hasTopBubbles ? Math.ceil(bubbles.length / 2) : 0;
+  // Until the art arrives, the speaker's name takes its space from the art, so that the panel keeps its height.
+  const labelOverlap = hasArt ? 0 : TEXT_STYLES.overline.lineHeight * fontScale;
 
   const layouts: BubbleLayout[] = [];
   for (const [bubbleIndex, bubble] of bubbles.entries()) {
@@ -86,8 +90,11 @@ export function getBubbleLayouts(
     const oppositeSide = layouts.at(-1)?.side === 'left' ? 'right' : 'left';
     const margins = {
       aboveTop: { marginTop: 0, marginBottom: BUBBLE_GAP },
-      top: { marginTop: 0, marginBottom: (hasTail ? TAIL_CLEARANCE : 0) - getTopOverlap(frame) },
-      bottom: { marginTop: -bottomOverlap, marginBottom: 0 },
+      top: {
+        marginTop: 0,
+        marginBottom: (hasTail ? TAIL_CLEARANCE - labelOverlap : 0) - getTopOverlap(frame),
+      },
+      bottom: { marginTop: -bottomOverlap - (hasTail ? labelOverlap : 0), marginBottom: 0 },
       belowBottom: { marginTop: isContinuation ? -CONTINUED_BUBBLE_OVERLAP : BUBBLE_GAP, marginBottom: 0 },
     };
     layouts.push({

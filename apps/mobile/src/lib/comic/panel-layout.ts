@@ -12,7 +12,6 @@ import type { Shot } from './shots';
 
 interface PanelLayoutOptions extends BubbleOptions {
   pageWidth: number;
-  fontScale: number;
   direction: TextDirection;
   /** How many panels directly before this one have the same shot. */
   repeatCount?: number;
@@ -25,7 +24,7 @@ export function getPanelLayout(
 ) {
   const speakerSide = ROLE_SIDES[findSpeakerRole(bubbles[0], bubbleOptions.characters) ?? 'guide'];
   const frame = getPanelFrame(shot, pageWidth, { speakerSide, repeatCount });
-  const { topBubbles, bottomBubbles } = getBubbleLayouts(bubbles, frame, bubbleOptions);
+  const { topBubbles, bottomBubbles } = getBubbleLayouts(bubbles, frame, { ...bubbleOptions, fontScale });
   const hasTopBubbles = topBubbles.length > 0;
   const captionLayout = getCaptionLayout(caption, frame, { hasTopBubbles, fontScale, direction });
   return { frame, captionLayout, topBubbles, bottomBubbles };
