@@ -3,14 +3,7 @@ import { expect, test } from './support/fixtures';
 import { getLessonRow } from './support/library';
 import { seedLesson } from './support/seed-lessons';
 import { scrollByTouch } from './support/touch';
-import {
-  getPanel,
-  getViewer,
-  openSeededLesson,
-  scrollToEnd,
-  scrollToPanel,
-  selectPanelAction,
-} from './support/viewer';
+import { getPanel, openSeededLesson, scrollToEnd, scrollToPanel, selectPanelAction } from './support/viewer';
 
 const CORRECTED_TEXT = 'Leaves turn light into sugar.';
 const REDRAW_BUTTON = { name: 'Redraw', exact: true };

@@ -71,7 +71,8 @@ test.describe('full length', () => {
   };
   for (const [name, transformContent] of Object.entries(variants)) {
     test(name, async ({ page, device, captureScreen }) => {
-      const { id } = await seedDrawnLesson(device, 'photosynthesis', { transformContent });
+      const status = name === 'pending' ? 'interrupted' : 'ready';
+      const { id } = await seedDrawnLesson(device, 'photosynthesis', { status, transformContent });
       await page.goto(`/lesson/${id}`);
       await expect(getPanel(page, 10)).toBeVisible();
       await captureScreen(`comic-full-${name}`);

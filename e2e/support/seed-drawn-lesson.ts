@@ -23,7 +23,11 @@ type DrawnLessonName = (typeof DRAWN_LESSON_NAMES)[number];
 export async function seedDrawnLesson(
   device: Device,
   name: DrawnLessonName,
-  { sequenceNumber = 1, transformContent = (content: LessonContent) => content } = {},
+  {
+    sequenceNumber = 1,
+    status = 'ready' as SeededLesson['record']['status'],
+    transformContent = (content: LessonContent) => content,
+  } = {},
 ): Promise<SeededLesson> {
   const { id, record: readyRecord } = createSeededLesson({}, sequenceNumber);
   const { themeId, lesson, imageNames } = readDrawnLesson(name);
@@ -36,7 +40,7 @@ export async function seedDrawnLesson(
       imageStatus: 'done',
     })),
   });
-  const record = deriveRecord({ record: { ...readyRecord, themeId }, content });
+  const record = deriveRecord({ record: { ...readyRecord, status, themeId }, content });
   for (const { imageName } of content.panels) {
     if (imageName)
       await device.writeFiles([getLessonFilePath(id, imageName)], readDrawnImage(name, imageName));
