@@ -17,5 +17,6 @@ async function fetchAssetBase64(moduleId: number): Promise<string> {
 export const browserAssetStore: AssetStore = {
   readFontBase64: (fontFamily) => fetchAssetBase64(FONT_SOURCES[fontFamily]),
   readThemeImageBase64: (theme, imageName) => fetchAssetBase64(getThemeArt(theme)[imageName]),
+  readSampleArchive: async (sample) => (await fetchAsset(sample.archiveSource)).bytes(),
   readLicensesJson: async () => (await fetchAsset(LICENSES_SOURCE)).text(),
 };

@@ -1,4 +1,4 @@
-import { createStore, get, keys, promisifyRequest, setMany } from 'idb-keyval';
+import { createStore, get, keys, promisifyRequest, set, setMany } from 'idb-keyval';
 
 import type { FileStore } from '@/services/file-store';
 
@@ -44,12 +44,16 @@ export async function createBrowserFileStore(): Promise<BrowserFileStore> {
   await startServiceWorker();
   const withStore = createStore('panelwise-files', 'files');
 
-  async function readBytes(path: string): Promise<Uint8Array> {
+  async function readBlob(path: string): Promise<Blob> {
     const file = await get<FileEntry>(path, withStore);
     if (!file) {
       throw new Error(`No file exists at path=${path}`);
     }
-    return new Uint8Array(await file.blob.arrayBuffer());
+    return file.blob;
+  }
+
+  async function readBytes(path: string): Promise<Uint8Array> {
+    return (await readBlob(path)).bytes();
   }
 
   function writeCopies(paths: string[], bytes: Uint8Array): Promise<void> {
@@ -76,11 +80,20 @@ export async function createBrowserFileStore(): Promise<BrowserFileStore> {
     listAllPaths: () => keys<string>(withStore),
     getUri: (path) => location.origin + URL_PREFIX + encodeURI(path),
     readBytes,
+    readRange: async (path, offset, length) => (await readBlob(path)).slice(offset, offset + length).bytes(),
     readBase64: async (path) => (await readBytes(path)).toBase64(),
     writeCopies,
     writeBytes: (path, bytes) => writeCopies([path], bytes),
     copyFile,
     deletePath,
+
+    async createWriter(path) {
+      const blobs: Blob[] = [];
+      return {
+        appendBytes: async (bytes) => void blobs.push(new Blob([new Uint8Array(bytes)])),
+        closeFile: () => set(path, { path, blob: new Blob(blobs) } satisfies FileEntry, withStore),
+      };
+    },
 
     async moveFile(sourcePath, destinationPath) {
       await copyFile(sourcePath, destinationPath);

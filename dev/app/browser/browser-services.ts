@@ -1,12 +1,12 @@
 import type { Services } from '@/services/services';
 
 import { browserAssetStore } from './browser-asset-store';
-import { createBrowserDocumentPicker } from './browser-document-picker';
+import { createBrowserDocumentPicker, openDroppedFiles } from './browser-document-picker';
 import { type BrowserFileStore, createBrowserFileStore } from './browser-file-store';
 import { browserImageEncoder } from './browser-image-encoder';
 import { createBrowserKeyValueStore } from './browser-key-value-store';
 import { browserPhotoPicker } from './browser-photo-picker';
-import { browserSharing } from './browser-sharing';
+import { createBrowserSharing } from './browser-sharing';
 import { browserSpeechEngine } from './browser-speech-engine';
 import { browserSystemMonitor } from './browser-system-monitor';
 
@@ -18,6 +18,7 @@ export async function createBrowserServices(
   settings: Pick<Services, 'apiUrl' | 'supportEmail'>,
 ): Promise<BrowserServices> {
   const fileStore = await createBrowserFileStore();
+  openDroppedFiles(fileStore);
 
   return {
     ...settings,
@@ -29,10 +30,11 @@ export async function createBrowserServices(
     photoPicker: browserPhotoPicker,
     speechEngine: browserSpeechEngine,
     systemMonitor: browserSystemMonitor,
-    sharing: browserSharing,
+    sharing: createBrowserSharing(fileStore),
     // The service worker serves images from IndexedDB, without a cache.
     clearImageCache: () => Promise.resolve(),
     openAppSettings: async () => alert('On a phone, this opens the settings of Panelwise.'),
     createUuid: () => crypto.randomUUID(),
+    computeSha256: (bytes) => crypto.subtle.digest('SHA-256', bytes),
   };
 }

@@ -28,8 +28,10 @@ export function injectStorageFaults({ keyValueStore, fileStore }: Stores, option
       ...fileStore,
       listFiles: injectFault('shouldFailReads', fileStore.listFiles),
       readBytes: injectFault('shouldFailReads', fileStore.readBytes),
+      readRange: injectFault('shouldFailReads', fileStore.readRange),
       readBase64: injectFault('shouldFailReads', fileStore.readBase64),
       writeBytes: injectFault('shouldFailWrites', fileStore.writeBytes),
+      createWriter: injectFault('shouldFailWrites', fileStore.createWriter),
       copyFile: injectFault('shouldFailWrites', fileStore.copyFile),
     },
   };

@@ -1,3 +1,4 @@
+import type { Sample } from '@/constants/samples';
 import type { ThemeImageName } from '@/constants/theme-art';
 import type { Theme } from '@/constants/themes';
 import type { FontFamily } from '@/constants/typography';
@@ -6,5 +7,6 @@ import type { FontFamily } from '@/constants/typography';
 export interface AssetStore {
   readFontBase64(fontFamily: FontFamily): Promise<string>;
   readThemeImageBase64(theme: Theme, imageName: ThemeImageName): Promise<string>;
+  readSampleArchive(sample: Sample): Promise<Uint8Array>;
   readLicensesJson(): Promise<string>;
 }

@@ -8,6 +8,8 @@ export interface PickedDocument {
 export interface DocumentPicker {
   /** Resolves with `null` when the learner dismisses the picker. Rejects while it is already open. */
   pickDocument(): Promise<PickedDocument | null>;
+  /** Returns, once, the file that another app last opened with this one; `null` if there is none. */
+  takeIncomingDocument(): Promise<PickedDocument | null>;
   /** Deletes every copy that the picker left in the cache directory. */
   clearCache(): Promise<void>;
 }

@@ -9,6 +9,8 @@ import type { Sharing } from './sharing';
 import type { SpeechEngine } from './speech-engine';
 import type { SystemMonitor } from './system-monitor';
 
+export type ComputeSha256 = (bytes: Uint8Array<ArrayBuffer>) => Promise<ArrayBuffer>;
+
 /** The configuration and platform services that an entry point passes to `startApp`. */
 export interface Services {
   apiUrl: string;
@@ -29,4 +31,5 @@ export interface Services {
   /** For an entry point whose server can run without OpenAI. */
   loadProviderNotice?: () => Promise<ProviderNotice | null>;
   createUuid: () => string;
+  computeSha256: ComputeSha256;
 }

@@ -5,6 +5,8 @@ export const PDF_PAGE = { widthPoints: 595, heightPoints: 842, marginPoints: 36 
 export interface Sharing {
   sharePdf(document: { fileName: string; html: string }): Promise<void>;
   shareTextFile(file: { fileName: string; text: string }): Promise<void>;
+  /** Moves the .panelwise file at the `FileStore` path `path` to the cache, and shares it. */
+  shareArchive(archive: { fileName: string; path: string }): Promise<void>;
   /** Deletes the app's copy of the last shared file. */
   clearCache(): Promise<void>;
   /** Rejects when the phone has no mail app. */

@@ -61,8 +61,16 @@ export function createFakeDisk(initialSnapshot?: DiskSnapshot, documentDirectory
   const fileStore: FileStore = {
     getUri: (path) => `${documentDirectory}/${path}`,
     readBytes: async (path) => readFile(path),
+    readRange: async (path, offset, length) => readFile(path).slice(offset, offset + length),
     readBase64: async (path) => Buffer.from(readFile(path)).toString('base64'),
     writeBytes: async (path, bytes) => writeFile(path, bytes),
+    createWriter: async (path) => ({
+      appendBytes: async (bytes) =>
+        applyMutation('write', path, () =>
+          files.set(path, new Uint8Array(Buffer.concat([files.get(path) ?? new Uint8Array(), bytes]))),
+        ),
+      closeFile: async () => {},
+    }),
     copyFile: async (sourcePath, destinationPath) => writeFile(destinationPath, readFile(sourcePath)),
     moveFile: async (sourcePath, destinationPath) =>
       applyMutation('move', destinationPath, () => {

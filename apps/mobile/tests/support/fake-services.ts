@@ -8,6 +8,7 @@ import type { PhotoPicker } from '@/services/photo-picker';
 import type { Services } from '@/services/services';
 import type { Sharing } from '@/services/sharing';
 
+import { computeSha256 } from './archive-bytes';
 import type { FakeDisk } from './fake-disk';
 import { createFakeSpeechEngine } from './fake-speech-engine';
 import { createFakeSystemMonitor } from './fake-system-monitor';
@@ -18,18 +19,21 @@ const LICENSES_PATH = require.resolve('@assets/licenses.yaml');
 function createFakeDocumentPicker({ fileStore }: FakeDisk) {
   let nextDocument: { name: string; bytes: Uint8Array } | null = null;
 
+  async function takeDocument() {
+    if (!nextDocument) return null;
+    const { name, bytes } = nextDocument;
+    nextDocument = null;
+    await fileStore.writeBytes(PICKER_CACHE_PATH, bytes);
+    return {
+      name,
+      sizeBytes: bytes.length,
+      moveToPath: (path: string) => fileStore.moveFile(PICKER_CACHE_PATH, path),
+    };
+  }
+
   const picker: DocumentPicker = {
-    async pickDocument() {
-      if (!nextDocument) return null;
-      const { name, bytes } = nextDocument;
-      nextDocument = null;
-      await fileStore.writeBytes(PICKER_CACHE_PATH, bytes);
-      return {
-        name,
-        sizeBytes: bytes.length,
-        moveToPath: (path) => fileStore.moveFile(PICKER_CACHE_PATH, path),
-      };
-    },
+    pickDocument: takeDocument,
+    takeIncomingDocument: takeDocument,
     clearCache: () => fileStore.deletePath(PICKER_CACHE_PATH),
   };
 
@@ -54,6 +58,9 @@ function createFakeAssetStore(): jest.Mocked<AssetStore> {
   return {
     readFontBase64: jest.fn(async (fontFamily) => btoa(fontFamily)),
     readThemeImageBase64: jest.fn(async (theme, imageName) => btoa(`${theme.id}/${imageName}`)),
+    readSampleArchive: jest.fn(
+      async ({ name }) => new Uint8Array(readFileSync(require.resolve(`@assets/samples/${name}.zip`))),
+    ),
     readLicensesJson: jest.fn(async () => readFileSync(LICENSES_PATH, 'utf8')),
   };
 }
@@ -69,6 +76,7 @@ function createFakeImageEncoder(): jest.Mocked<ImageEncoder> {
 function createFakeSharing(): jest.Mocked<Sharing> {
   return {
     sharePdf: jest.fn().mockResolvedValue(undefined),
+    shareArchive: jest.fn().mockResolvedValue(undefined),
     shareTextFile: jest.fn().mockResolvedValue(undefined),
     clearCache: jest.fn().mockResolvedValue(undefined),
     composeEmail: jest.fn().mockResolvedValue(undefined),
@@ -92,5 +100,6 @@ export function createFakeServices(disk: FakeDisk, supportEmail: string | null) 
     openAppSettings: jest.fn().mockResolvedValue(undefined),
     loadProviderNotice: jest.fn().mockResolvedValue(null),
     createUuid: () => randomUUID(),
+    computeSha256,
   } satisfies Services;
 }

@@ -62,6 +62,8 @@ export function createStorage({ keyValueStore, fileStore }: Pick<Services, 'keyV
       runWrite(`delete keyCount=${keys.length}`, () => keyValueStore.deleteKeys(keys)),
     listFiles: (path: string) => runRead(`list path=${path}`, () => fileStore.listFiles(path)),
     readBytes: (path: string) => runRead(`read path=${path}`, () => fileStore.readBytes(path)),
+    readRange: (path: string, offset: number, length: number) =>
+      runRead(`read path=${path}`, () => fileStore.readRange(path, offset, length)),
     readBase64: (path: string) => runRead(`read path=${path}`, () => fileStore.readBase64(path)),
     writeBytes: (path: string, bytes: Uint8Array) =>
       runWrite(`write path=${path}`, () => fileStore.writeBytes(path, bytes)),

@@ -18,5 +18,6 @@ export const deviceAssetStore: AssetStore = {
   readFontBase64: async (fontFamily) => (await getAssetFile(FONT_SOURCES[fontFamily])).base64(),
   readThemeImageBase64: async (theme, imageName) =>
     (await getAssetFile(getThemeArt(theme)[imageName])).base64(),
+  readSampleArchive: async (sample) => (await getAssetFile(sample.archiveSource)).bytes(),
   readLicensesJson: async () => new TextDecoder().decode(await (await getAssetFile(LICENSES_SOURCE)).bytes()),
 };

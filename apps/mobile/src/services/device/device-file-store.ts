@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileStore } from '../file-store';
 import { createParentDirectory, deleteIfExists, moveToDocumentPath } from './file-system';
@@ -8,12 +8,26 @@ export const deviceFileStore: FileStore = {
 
   readBytes: async (path) => new File(Paths.document, path).bytes(),
 
+  async readRange(path, offset, length) {
+    const handle = new File(Paths.document, path).open(FileMode.ReadOnly);
+    handle.offset = offset;
+    return handle.readBytes(length).finally(() => handle.close());
+  },
+
   readBase64: async (path) => new File(Paths.document, path).base64(),
 
   async writeBytes(path, bytes) {
     const file = new File(Paths.document, path);
     createParentDirectory(file);
     await file.write(bytes);
+  },
+
+  async createWriter(path) {
+    const file = new File(Paths.document, path);
+    createParentDirectory(file);
+    file.create();
+    const handle = file.open(FileMode.WriteOnly);
+    return { appendBytes: (bytes) => handle.writeBytes(bytes), closeFile: async () => handle.close() };
   },
 
   async copyFile(sourcePath, destinationPath) {

@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
 import { Linking } from 'react-native';
 
@@ -28,5 +28,6 @@ export function createDeviceServices(settings: Pick<Services, 'apiUrl' | 'suppor
     clearImageCache: () => Image.clearDiskCache(),
     openAppSettings: () => Linking.openSettings(),
     createUuid: randomUUID,
+    computeSha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
   };
 }

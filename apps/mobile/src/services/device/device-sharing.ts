@@ -5,7 +5,7 @@ import { Linking } from 'react-native';
 
 import { rejectOnTimeout } from '@/lib/abort';
 
-import { createSafeFileName } from '../file-name';
+import { ARCHIVE_EXTENSION, createSafeFileName } from '../file-name';
 import { PDF_PAGE, type Sharing } from '../sharing';
 import { createParentDirectory, deleteIfExists } from './file-system';
 
@@ -55,6 +55,13 @@ export const deviceSharing: Sharing = {
     const file = prepareExportFile(createSafeFileName(fileName, '.txt'));
     await file.write(text);
     await shareAsync(file.uri, { mimeType: 'text/plain', UTI: 'public.plain-text' });
+  },
+
+  async shareArchive({ fileName, path }) {
+    const file = prepareExportFile(createSafeFileName(fileName, ARCHIVE_EXTENSION));
+    await new File(Paths.document, path).move(file);
+    // app.json declares both types. With application/zip, the receiving app can append ".zip".
+    await shareAsync(file.uri, { mimeType: 'application/octet-stream', UTI: 'app.panelwise.archive' });
   },
 
   clearCache: async () => deleteExports(),
