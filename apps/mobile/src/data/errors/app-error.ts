@@ -39,3 +39,10 @@ export class AppError extends Error {
 export function getErrorCode(error: unknown): AppErrorCode {
   return error instanceof AppError ? error.code : 'unexpected';
 }
+
+/** Returns a rejection handler that rethrows every error except those with one of `codes`. */
+export function ignoreErrorCodes(...codes: AppErrorCode[]): (error: unknown) => undefined {
+  return (error) => {
+    if (!codes.includes(getErrorCode(error))) throw error;
+  };
+}

@@ -8,6 +8,7 @@ import type { Storage } from '@/data/storage/storage';
 import type { DeckState, DeckStates } from './deck-schemas';
 import { findLessonIds, LESSONS_DIRECTORY } from './lesson-paths';
 import type { LessonContent, LessonRecord } from './lesson-schemas';
+import type { LessonSnapshot } from './lesson-snapshot';
 import { createLessonStorage } from './lesson-storage';
 import { deriveRecord, type LessonValues } from './lesson-summary';
 import type { TaskRegistry } from './task-registry';
@@ -39,6 +40,11 @@ export function createLessonRepository(storage: Storage, tasks: TaskRegistry) {
 
   function hasLesson(lessonId: string): boolean {
     return records$.peek()[lessonId] !== undefined;
+  }
+
+  /** Unlike `hasLesson`, this includes unreadable lessons. */
+  function isLessonStored(id: string): boolean {
+    return hasLesson(id) || unreadableLessons$.peek().some(({ lessonId }) => lessonId === id);
   }
 
   function getRecord(lessonId: string): LessonRecord {
@@ -99,22 +105,30 @@ export function createLessonRepository(storage: Storage, tasks: TaskRegistry) {
     return deckStates$.peek()[lessonId];
   }
 
+  /** Reads a whole lesson between two writes, and keeps none of it in memory. */
+  function readSnapshot(lessonId: string): Promise<LessonSnapshot> {
+    return writeQueue(() => lessonStorage.readSnapshot(getRecord(lessonId)));
+  }
+
+  async function requireLibrary(): Promise<void> {
+    await loadLibrary();
+    if (loadStatus$.peek() !== 'loaded') throw new AppError('storage_read_failed', 'loadStatus=failed');
+  }
+
   /** Stores a lesson whole or not at all, as the newest. `writeFiles` fills the lesson's directory. */
   async function addLesson(values: LessonValues, writeFiles: () => Promise<void>): Promise<void> {
-    await loadLibrary();
-    if (loadStatus$.peek() !== 'loaded') {
-      throw new AppError('storage_read_failed', 'cannot add a lesson while loadStatus=failed');
-    }
+    await requireLibrary();
     await writeQueue(async () => {
       const { id } = values.record;
-      if (hasLesson(id) || unreadableLessons$.peek().some(({ lessonId }) => lessonId === id)) {
-        throw new AppError('unexpected', `lessonId=${id} is already stored`);
-      }
+      if (isLessonStored(id)) throw new AppError('unexpected', `lessonId=${id} is already stored`);
       const [newestId] = lessonIds$.peek();
-      const sequenceNumber = newestId ? getRecord(newestId).sequenceNumber + 1 : 1;
+      const nextNumber = newestId ? getRecord(newestId).sequenceNumber + 1 : 1;
+      // A restored lesson keeps the number on its cover if that is still free.
+      const sequenceNumber = Math.max(nextNumber, values.record.sequenceNumber);
       const newValues = { ...values, record: { ...deriveRecord(values), sequenceNumber } };
       await lessonStorage.writeNewLesson(newValues, writeFiles);
-      publishLesson(newValues);
+      // Content and deck are read on demand, so that memory does not grow during a restore.
+      publishLesson({ record: newValues.record });
     });
   }
 
@@ -188,10 +202,14 @@ export function createLessonRepository(storage: Storage, tasks: TaskRegistry) {
     unreadableLessons$,
     loadStatus$,
     hasLesson,
+    isLessonStored,
+    countStoredLessons: () => lessonIds$.peek().length + unreadableLessons$.peek().length,
     getRecord,
     loadLibrary,
+    requireLibrary,
     loadContent,
     loadDeck,
+    readSnapshot,
     addLesson,
     updateLesson,
     updateRecord,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { AppError } from '@/data/errors/app-error';
+import { AppError, ignoreErrorCodes } from '@/data/errors/app-error';
 import type { Storage } from '@/data/storage/storage';
 import { serializeStoredValue } from '@/data/storage/stored-value';
 
@@ -21,6 +21,7 @@ import {
   type LessonRecord,
   type Panel,
 } from './lesson-schemas';
+import { type LessonSnapshot, readImages } from './lesson-snapshot';
 import type { LessonValues } from './lesson-summary';
 
 const TOMBSTONE_KEY_PREFIX = 'tombstone:';
@@ -43,6 +44,8 @@ export function serializeLesson({ record, content, deck }: LessonValues): Record
 export function createLessonStorage(storage: Storage) {
   /** By lesson ID, the journals that are committed but not yet applied, as on a full disk. */
   const journals = new Map<string, Record<string, string>>();
+  /** The lesson IDs of each deletion that is committed but not finished. */
+  const pendingDeletions = new Set<string[]>();
 
   async function writeTexts(textsByKey: Record<string, string>): Promise<void> {
     for (const [key, text] of Object.entries(textsByKey)) await storage.writeText(key, text);
@@ -94,6 +97,8 @@ export function createLessonStorage(storage: Storage) {
 
   async function writeNewLesson(values: LessonValues, writeFiles: () => Promise<void>): Promise<void> {
     const lessonId = values.record.id;
+    // An import can reuse the ID of a deleted lesson, whose tombstone would delete it at the next launch.
+    for (const ids of pendingDeletions) if (ids.includes(lessonId)) await deleteLessons(ids);
     try {
       await storage.writeValue(`${TOMBSTONE_KEY_PREFIX}${lessonId}`, TOMBSTONE_FORMAT, [lessonId]);
       await writeFiles();
@@ -119,11 +124,13 @@ export function createLessonStorage(storage: Storage) {
       await writeTombstone().catch(deleteKeys);
     }
     for (const lessonId of lessonIds) journals.delete(lessonId);
+    pendingDeletions.add(lessonIds);
     onCommit?.();
 
     await deleteFiles();
     await deleteKeys();
     await storage.deleteKeys([tombstoneKey]);
+    pendingDeletions.delete(lessonIds);
   }
 
   /** Completes the deletions and updates of the previous process, then reads every record. */
@@ -175,5 +182,13 @@ export function createLessonStorage(storage: Storage) {
     return { ...content, panels };
   }
 
-  return { readLibrary, readContent, readDeck, writeNewLesson, writeUpdate, deleteLessons };
+  /** A corrupt deck is omitted, because the rest of the lesson is still usable. */
+  async function readSnapshot(record: LessonRecord): Promise<LessonSnapshot> {
+    const content = await readContent(record);
+    const deck = await readDeck(record.id).catch(ignoreErrorCodes('data_corrupt'));
+    const images = await readImages(content, (name) => storage.readBytes(getLessonFilePath(record.id, name)));
+    return { record, content, deck: deck ?? undefined, images };
+  }
+
+  return { readLibrary, readContent, readDeck, readSnapshot, writeNewLesson, writeUpdate, deleteLessons };
 }

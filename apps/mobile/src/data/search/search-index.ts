@@ -70,6 +70,8 @@ export function createSearchIndex({ repository, storage }: DataContext) {
     isObserving = true;
     records$.onChange(updateIndex);
     contents$.onChange(updateIndex);
+    // An imported lesson has no content in memory.
+    lessonIds$.onChange(() => void Promise.allSettled([readContents()]));
     updateIndex();
   }
 

@@ -1,0 +1,54 @@
+import { AppError } from '@/data/errors/app-error';
+import { MAX_PANEL_COUNT } from '@/data/generation/generation-state';
+import { IMAGE_EXTENSION } from '@/data/lessons/lesson-paths';
+import { lessonRecordSchema, type Panel, type Question } from '@/data/lessons/lesson-schemas';
+import type { LessonSnapshot } from '@/data/lessons/lesson-snapshot';
+
+/**
+ * A lesson ID becomes part of a path, a storage key and a route, and is a property name.
+ * The required hyphen excludes inherited names such as "constructor".
+ */
+const LESSON_ID_PATTERN = /^[a-z\d]{1,32}-[a-z\d-]{1,64}$/;
+/** Later lessons count up from it, and must stay safe integers. */
+const MAX_SEQUENCE_NUMBER = 1_000_000;
+const MAX_CARD_COUNT = 2_000;
+
+function hasUniqueIds(items: { id: string }[]): boolean {
+  return new Set(items.map(({ id }) => id)).size === items.length;
+}
+
+function isOrdered(items: { order: number }[]): boolean {
+  return items.every(({ order }, index) => order === index);
+}
+
+function hasValidImageName({ imageName, imageStatus }: Panel): boolean {
+  return imageName === null ? imageStatus !== 'done' : imageName.endsWith(IMAGE_EXTENSION);
+}
+
+function hasValidChoiceIndexes({ choices, correctChoiceIndex, selectedChoiceIndexes }: Question): boolean {
+  return [correctChoiceIndex, ...selectedChoiceIndexes].every((index) => choices[index] !== undefined);
+}
+
+/** Checks what the stored schemas cannot: the rules between values, which the app's own writes keep. */
+export function validateLesson({ record, content, deck }: Omit<LessonSnapshot, 'images'>): void {
+  const { summary, sections, panels } = content;
+  const cards = deck?.cards ?? [];
+  const sectionIds = new Set(sections.map(({ id }) => id));
+  const resultsByRule = {
+    lessonId: LESSON_ID_PATTERN.test(record.id),
+    sequenceNumber: record.sequenceNumber <= MAX_SEQUENCE_NUMBER,
+    completeContent: summary !== '' && panels.length > 0,
+    counts: Math.max(sections.length, panels.length) <= MAX_PANEL_COUNT && cards.length <= MAX_CARD_COUNT,
+    uniqueIds: [sections, panels, cards].every(hasUniqueIds),
+    order: [sections, panels].every(isOrdered),
+    lessonReferences: [...sections, ...panels, ...cards].every(({ lessonId }) => lessonId === record.id),
+    sectionReferences: [...panels, ...cards].every(({ sectionId }) => sectionIds.has(sectionId)),
+    imageNames: panels.every(hasValidImageName),
+    choiceIndexes: sections.every(({ question }) => !question || hasValidChoiceIndexes(question)),
+    // The repository copies `generatedTitle` to the record.
+    title: lessonRecordSchema.shape.title.safeParse(content.generatedTitle).success,
+  };
+  for (const [rule, isValid] of Object.entries(resultsByRule)) {
+    if (!isValid) throw new AppError('data_corrupt', `lessonId=${record.id} violates rule=${rule}`);
+  }
+}

@@ -1,0 +1,20 @@
+import type { LessonContent } from './lesson-schemas';
+import type { LessonValues } from './lesson-summary';
+
+/** A whole lesson in memory, without its source files. */
+export interface LessonSnapshot extends LessonValues {
+  content: LessonContent;
+  /** The image of each `done` panel, by name. */
+  images: Map<string, Uint8Array>;
+}
+
+export async function readImages(
+  { panels }: LessonContent,
+  readImage: (imageName: string) => Promise<Uint8Array>,
+): Promise<LessonSnapshot['images']> {
+  const images: LessonSnapshot['images'] = new Map();
+  for (const { imageName, imageStatus } of panels) {
+    if (imageName !== null && imageStatus === 'done') images.set(imageName, await readImage(imageName));
+  }
+  return images;
+}
