@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { DueCardsBanner } from '@/components/flashcards/due-cards-banner';
+import { SampleShelf } from '@/components/samples/sample-shelf';
 import { ScreenTitle } from '@/components/ui/screen-title';
 import { Text } from '@/components/ui/text';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
@@ -72,6 +73,7 @@ export function LibraryList({ items }: { items: LibraryItem[] }) {
         estimatedItemSize={ROW_HEIGHT}
         sharedValues={{ scrollOffset }}
         ListHeaderComponent={<ListHeader lessonCount={items.length} />}
+        ListFooterComponent={SampleShelf}
         contentContainerStyle={{ paddingBottom: barInset }}
         style={styles.list}
       />

@@ -20,14 +20,21 @@ const settingsSchema = z.object({
   voiceIds: z.array(z.string()),
   speechRate: z.literal(SPEECH_RATES),
   autoplaySeconds: z.int().min(MIN_AUTOPLAY_SECONDS).max(MAX_AUTOPLAY_SECONDS),
+  isSampleShelfHidden: z.boolean(),
+  lastBackupAt: z.iso.datetime().nullable(),
 });
 
 function upgradeSettingsToV2(value: unknown): unknown {
   const settings = z.looseObject({ voiceId: z.string().nullable() }).parse(value);
-  return { ...settings, voiceIds: settings.voiceId === null ? [] : [settings.voiceId] };
+  return {
+    ...settings,
+    isSampleShelfHidden: false,
+    lastBackupAt: null,
+    voiceIds: settings.voiceId === null ? [] : [settings.voiceId],
+  };
 }
 
-const SETTINGS_FORMAT = { schema: settingsSchema, upgrades: [upgradeSettingsToV2] };
+export const SETTINGS_FORMAT = { schema: settingsSchema, upgrades: [upgradeSettingsToV2] };
 
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -36,6 +43,8 @@ const DEFAULT_SETTINGS: Settings = {
   voiceIds: [],
   speechRate: 1,
   autoplaySeconds: 6,
+  isSampleShelfHidden: false,
+  lastBackupAt: null,
 };
 
 export function createSettingsStore(storage: Storage) {
@@ -86,3 +95,5 @@ export function createSettingsStore(storage: Storage) {
 
   return { settings$, loadSettings, updateSettings, adjustAutoplaySeconds, saveVoice };
 }
+
+export type SettingsStore = ReturnType<typeof createSettingsStore>;
