@@ -1,6 +1,10 @@
+import type { Sample } from '@/constants/samples';
 import type { Services } from '@/services/services';
 
 import { type ApiClient, createApiClient } from './api/api-client';
+import { createArchiveExporter } from './archive/archive-exporter';
+import { TEMPORARY_DIRECTORY } from './archive/archive-paths';
+import { createFileImporter } from './archive/file-importer';
 import type { DataContext } from './context/data-context';
 import { createDraftStore } from './draft/draft-store';
 import { createFlashcardStore } from './flashcards/flashcard-store';
@@ -9,10 +13,12 @@ import { createLessonRepository } from './lessons/lesson-repository';
 import { createTaskRegistry } from './lessons/task-registry';
 import { createLessonLibrary } from './library/lesson-library';
 import { createPdfExporter } from './pdf/pdf-exporter';
+import { addSample } from './samples/sample-import';
 import { createSearchIndex } from './search/search-index';
 import { loadLicenses } from './settings/licenses';
 import { createSettingsStore } from './settings/settings-store';
 import { createSpeechController } from './speech/speech-controller';
+import { createLoadTracker } from './storage/load-tracker';
 import { createStorage } from './storage/storage';
 import { createProviderState } from './system/provider-state';
 import { createSystemState } from './system/system-state';
@@ -34,21 +40,25 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
   // Every Try again after a failed read loads the library, so the settings are retried with it.
   repository.loadStatus$.onChange(() => void settings.loadSettings());
 
-  /** Launch. The Library reports unreadable storage, so no failure is thrown from here. */
-  async function loadStoredData(): Promise<void> {
+  /** Launch; a later call waits for the first. The Library reports unreadable storage, so no failure is thrown from here. */
+  const { loadData: loadStoredData } = createLoadTracker(async () => {
     await Promise.allSettled([
       repository.loadLibrary(),
       settings.loadSettings(),
       draft.loadDraft(),
       services.sharing.clearCache(),
+      storage.deletePath(TEMPORARY_DIRECTORY),
     ]);
-  }
+  });
 
   return {
     loadStoredData,
     loadLicenses: () => loadLicenses(services.assetStore),
     openAppSettings: services.openAppSettings,
     lessons: createLessonLibrary(context, services, draft),
+    addSample: (sample: Sample) => addSample(context, services, sample),
+    exporter: createArchiveExporter(context, services, { settings }),
+    importer: createFileImporter(context, services, { settings, draft }),
     generator,
     draft,
     flashcards,

@@ -24,9 +24,9 @@ export function formatByteSize(byteCount: number): string {
   return `${formatNumber(Math.ceil(byteCount / KILOBYTE))} KB`;
 }
 
-function formatDate(date: Date, now: Date): string {
+export function formatDate(date: Date, now: Date, month: 'short' | 'long' = 'short'): string {
   const year = date.getFullYear() === now.getFullYear() ? undefined : 'numeric';
-  return date.toLocaleDateString(LOCALE, { month: 'short', day: 'numeric', year });
+  return date.toLocaleDateString(LOCALE, { month, day: 'numeric', year });
 }
 
 export function formatRelativeTime(isoTimestamp: string, now: Date): string {

@@ -17,6 +17,7 @@ const SLIDE_UP_TRANSITION = {
 
 export const TRANSITIONS_BY_ROUTE_NAME: Record<string, NativeStackNavigationOptions> = {
   search: FADE_TRANSITION,
+  import: SLIDE_UP_TRANSITION,
   review: SLIDE_UP_TRANSITION,
   'lesson/[lessonId]/generating': SLIDE_UP_TRANSITION,
   'lesson/[lessonId]/slideshow': SLIDE_UP_TRANSITION,

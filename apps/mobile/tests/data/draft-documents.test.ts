@@ -36,7 +36,7 @@ describe('picking a file', () => {
   it('keeps the previous file when the picker is dismissed', async () => {
     const app = await launchWithPdf();
 
-    await app.data.draft.pickFile();
+    await app.data.importer.pickFile();
 
     expect(getDraft(app).file?.name).toBe(PDF_FILE.name);
   });

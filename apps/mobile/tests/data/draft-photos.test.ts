@@ -120,7 +120,7 @@ describe('the camera', () => {
     const app = await launchApp();
     app.services.photoPicker.getPendingPhotos.mockResolvedValueOnce(['a']);
 
-    await app.data.loadStoredData();
+    await app.data.draft.loadDraft();
 
     expect(readPhotos(app)).toEqual(['a']);
   });

@@ -66,7 +66,7 @@ describe('lesson actions', () => {
   it('shares the lesson as a PDF', async () => {
     const app = await openLessonActions();
 
-    await pressButton('Share as PDF');
+    await pressButton(/^Share as PDF/);
 
     await waitFor(() =>
       expect(app.services.sharing.sharePdf).toHaveBeenCalledWith(
@@ -84,6 +84,6 @@ describe('lesson actions', () => {
     await pressButton(/More actions/);
 
     expect(await screen.findByRole('button', { name: 'Rename' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Share as PDF' })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Share as PDF/ })).toBeNull();
   });
 });

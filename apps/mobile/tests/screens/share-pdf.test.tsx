@@ -9,7 +9,7 @@ const TITLE = 'Leaves';
 async function shareFromLibrary(app: TestApp) {
   await renderApp(app);
   await fireEvent(await screen.findByRole('button', { name: new RegExp(`^${TITLE}`) }), 'longPress');
-  await fireEvent.press(screen.getByRole('button', { name: 'Share as PDF' }));
+  await fireEvent.press(screen.getByRole('button', { name: /^Share as PDF/ }));
 }
 
 describe('Share as PDF', () => {

@@ -48,7 +48,7 @@ export function relaunchApp(app: TestApp): Promise<TestApp> {
 
 export async function pickFile(app: TestApp, name: string, content: string | Uint8Array): Promise<void> {
   app.services.documentPicker.setNextDocument(name, content);
-  await app.data.draft.pickFile();
+  await app.data.importer.pickFile();
 }
 
 /** Submits a draft, and lets its job run until it ends or waits for a deferred response or a timer. */

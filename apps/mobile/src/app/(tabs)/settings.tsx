@@ -5,6 +5,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { type ComponentRef, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { BackupGroup } from '@/components/backup/backup-group';
 import { AutoplayStepper } from '@/components/settings/autoplay-stepper';
 import { DefaultThemeCard } from '@/components/settings/default-theme-card';
 import { StorageGroup } from '@/components/settings/storage-group';
@@ -39,6 +40,7 @@ export default function SettingsScreen() {
           />
           <ListRow label="Autoplay" icon={Timer} trailing={<AutoplayStepper />} style={styles.controlRow} />
         </ListGroup>
+        <BackupGroup />
         <StorageGroup />
         <ListGroup footnote="No account, no analytics. Lessons stay on this phone.">
           <ListRow

@@ -8,8 +8,7 @@ import type { LessonRecord } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useColors } from '@/hooks/use-colors';
-
-import { useIsNarrow } from './use-is-narrow';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 /** Says which lesson Generate replaces, and offers to leave that lesson as it is. */
 export function EditingCard({ record }: { record: LessonRecord }) {

@@ -10,6 +10,7 @@ import { ButtonRow } from '@/components/ui/button-row';
 import { Sheet } from '@/components/ui/sheet';
 import { RADII, SPACING } from '@/constants/layout';
 import { useAppData } from '@/hooks/use-app-data';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useModal } from '@/hooks/use-modal';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { announceMessage } from '@/lib/announce';
@@ -17,7 +18,6 @@ import { clampValue } from '@/lib/geometry';
 import { playHaptic } from '@/lib/haptics';
 
 import { PhotoStrip } from './photo-strip';
-import { useIsNarrow } from './use-is-narrow';
 
 const MAX_PREVIEW_HEIGHT = 376;
 const MIN_PREVIEW_HEIGHT = 160;

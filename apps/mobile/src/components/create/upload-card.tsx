@@ -10,9 +10,9 @@ import { getHardShadow } from '@/constants/shadows';
 import { getThemeArt } from '@/constants/theme-art';
 import type { Theme } from '@/constants/themes';
 import { useColors } from '@/hooks/use-colors';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 
 import { DocumentIcon } from './document-icon';
-import { useIsNarrow } from './use-is-narrow';
 import type { SourcePickers } from './use-source-pickers';
 
 /** In a shorter window, the illustration would push the buttons out of view. */

@@ -1,15 +1,23 @@
+import { useRouter } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 
+import { getOpenedFileHref } from '@/components/backup/opened-file-href';
 import { showErrorToast } from '@/components/ui/error-toast';
 import { useAppData } from '@/hooks/use-app-data';
 
 /** The button props of each picker. Only one runs at a time: a native picker throws if it is opened twice. */
 export function useSourcePickers(disabled: boolean) {
-  const { pickFile, takePhotos, pickPhotos } = useAppData().draft;
+  const { draft, importer } = useAppData();
+  const router = useRouter();
   const [activeLabel, setActiveLabel] = useState<string | null>(null);
+
+  async function pickFile(): Promise<void> {
+    const archive = await importer.pickFile();
+    if (archive) router.navigate(getOpenedFileHref(archive));
+  }
 
   function getButtonProps(label: string, runPicker: () => Promise<void>) {
     function onPress(): void {
@@ -24,8 +32,8 @@ export function useSourcePickers(disabled: boolean) {
 
   return {
     file: { ...getButtonProps('File', pickFile), icon: Upload },
-    camera: { ...getButtonProps('Camera', takePhotos), icon: Camera },
-    photos: { ...getButtonProps('Photos', pickPhotos), icon: Images },
+    camera: { ...getButtonProps('Camera', draft.takePhotos), icon: Camera },
+    photos: { ...getButtonProps('Photos', draft.pickPhotos), icon: Images },
   };
 }
 

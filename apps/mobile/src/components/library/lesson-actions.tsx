@@ -5,6 +5,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useSendAction } from '@/components/backup/use-send-action';
 import { DiscardDialog } from '@/components/generation/discard-dialog';
 import { useSharePdf } from '@/components/lesson/use-share-pdf';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
@@ -63,6 +64,7 @@ export function LessonActions({ lessonId, extraActions = [], onDelete, onClose }
   const { goToCreate } = useAppNavigation();
   const state = useGenerationState(lessonId);
   const { sharePdf, isSharing } = useSharePdf(lessonId);
+  const sendAction = useSendAction(lessonId);
   const [openModal, setOpenModal] = useState<'sheet' | 'rename' | 'discard' | 'delete' | null>('sheet');
   const closeModal = () => setOpenModal(null);
   const isClosed = openModal === null || !state;
@@ -120,8 +122,17 @@ export function LessonActions({ lessonId, extraActions = [], onDelete, onClose }
       header={<SheetHeader record={record} />}
       actions={[
         { label: 'Rename', icon: Pencil, onPress: () => setOpenModal('rename') },
+        ...(record.status === 'ready' ? [sendAction] : []),
         ...(hasContent(record)
-          ? [{ label: 'Share as PDF', icon: Share, disabled: isSharing, onPress: sharePdf }]
+          ? [
+              {
+                label: 'Share as PDF',
+                description: 'To print or read anywhere',
+                icon: Share,
+                disabled: isSharing,
+                onPress: sharePdf,
+              },
+            ]
           : []),
         ...extraActions,
         ...(isJobActive(state) ? [{ label: 'Cancel generating', icon: CircleX, onPress: cancelJob }] : []),

@@ -1,5 +1,5 @@
 import type { DataContext } from '@/data/context/data-context';
-import { AppError, getErrorCode } from '@/data/errors/app-error';
+import { getErrorCode } from '@/data/errors/app-error';
 import type { PageRange } from '@/data/lessons/request-schemas';
 import { type FileInspection, inspectFile } from '@/data/sources/file-inspection';
 import { getFileRejection, MAX_SOURCE_BYTES } from '@/data/sources/file-rejections';
@@ -16,7 +16,7 @@ import type { DraftState } from './draft-state';
 export function createDraftDocuments(
   { api, storage, createUuid }: DataContext,
   { draft$, updateDraft, runFileOperation }: DraftState,
-  { documentPicker, fileStore }: Services,
+  { fileStore }: Services,
   { appendPhoto, photoProblem$ }: DraftPhotos,
 ) {
   async function storeDocument(document: PickedDocument, path: string): Promise<FileInspection> {
@@ -39,18 +39,6 @@ export function createDraftDocuments(
       const file = createDraftFile({ name, sizeBytes, path, ...inspection });
       updateDraft({ sourceType: 'file', file, photos: [] });
     });
-  }
-
-  async function pickFile(): Promise<void> {
-    try {
-      const document = await documentPicker.pickDocument().catch((cause: unknown) => {
-        throw new AppError('picker_failed', 'pickDocument failed', { cause });
-      });
-      if (document) await addDocument(document);
-    } finally {
-      // A failed pick can leave a partial copy.
-      await runWrite('clear the picker cache', () => documentPicker.clearCache());
-    }
   }
 
   function removeFile(): Promise<void> {
@@ -81,5 +69,5 @@ export function createDraftDocuments(
     return updateFile(path, { pageRanges });
   }
 
-  return { addDocument, pickFile, removeFile, loadOutline, choosePages };
+  return { addDocument, removeFile, loadOutline, choosePages };
 }

@@ -1,0 +1,114 @@
+import { useValue } from '@legendapp/state/react';
+import { useRouter } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { useState } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { showErrorToast } from '@/components/ui/error-toast';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Spinner } from '@/components/ui/progress-ring';
+import type { BackupState } from '@/data/archive/archive-exporter';
+import { describeErrorCode } from '@/data/errors/error-descriptions';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAppData } from '@/hooks/use-app-data';
+import { useColors } from '@/hooks/use-colors';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useSettings } from '@/hooks/use-settings';
+import { formatCount, formatDate } from '@/lib/format';
+
+import { getOpenedFileHref } from './opened-file-href';
+import { ProgressRow } from './progress-row';
+import { RestoreSheet } from './restore-sheet';
+
+function BackupRow() {
+  const { exporter, lessons } = useAppData();
+  const { lastBackupAt } = useSettings();
+  const currentTime = useCurrentTime();
+  const hasCompleteLesson = useValue(() =>
+    Object.values(lessons.records$.get()).some((record) => record.isContentComplete),
+  );
+
+  return (
+    <ListRow
+      label="Back up library"
+      icon={Archive}
+      description={
+        lastBackupAt
+          ? `Last backup file made ${formatDate(new Date(lastBackupAt), currentTime, 'long')}`
+          : 'Not backed up yet'
+      }
+      disabled={!hasCompleteLesson}
+      onPress={() => void exporter.backUpLibrary()}
+    />
+  );
+}
+
+function RestoreRow({ disabled }: { disabled: boolean }) {
+  const { importer } = useAppData();
+  const router = useRouter();
+  const colors = useColors();
+  const [isPicking, setIsPicking] = useState(false);
+
+  function pickBackup(): void {
+    setIsPicking(true);
+    void importer
+      .pickArchive()
+      .then((file) => file && router.navigate(getOpenedFileHref(file)), showErrorToast)
+      .finally(() => setIsPicking(false));
+  }
+
+  return (
+    <ListRow
+      label="Restore from a backup"
+      icon={ArchiveRestore}
+      trailing={isPicking && <Spinner size={20} color={colors.textSecondary} />}
+      disabled={disabled || isPicking}
+      onPress={pickBackup}
+    />
+  );
+}
+
+function BackupOutcome({ backup }: { backup: BackupState }) {
+  useAnnouncement(
+    backup.status === 'done' ? `Backup file made with ${formatCount(backup.lessonCount, 'lesson')}` : null,
+  );
+
+  if (backup.status === 'failed') {
+    const { advice } = describeErrorCode(backup.errorCode);
+    return <Banner tone="danger" title="The backup file wasn’t made" message={advice} />;
+  }
+  if (backup.status === 'running' || backup.omittedCount <= 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      title={`${formatCount(backup.omittedCount, 'lesson isn’t', 'lessons aren’t')} in that backup`}
+      message="A lesson is left out if its story is unfinished or it can’t be opened."
+    />
+  );
+}
+
+export function BackupGroup() {
+  const { exporter, importer } = useAppData();
+  const backup = useValue(exporter.backup$);
+  const file = useValue(importer.openedFile$);
+
+  return (
+    <>
+      <ListGroup
+        title="Backup"
+        footnote="One file with your lessons, cards, courses and progress. Save it somewhere other than this phone."
+      >
+        {backup?.status === 'running' ? (
+          <ProgressRow {...backup} label="Backing up…" icon={Archive} onCancel={exporter.cancelBackup} />
+        ) : (
+          <BackupRow />
+        )}
+        <RestoreRow disabled={backup?.status === 'running'} />
+      </ListGroup>
+      {backup && <BackupOutcome backup={backup} />}
+      {file?.type === 'backup' && <RestoreSheet key={file.path} file={file} />}
+    </>
+  );
+}

@@ -1,0 +1,112 @@
+import { createInstallIdLoader } from '@/data/api/install-id';
+import { createStorage } from '@/data/storage/storage';
+import { readJsonEntry } from '@tests/support/archive-bytes';
+import { createBackupFile, launchWithLessons } from '@tests/support/archive-files';
+import { deferResponses } from '@tests/support/fake-api-client';
+import { launchWithChangedLesson, truncateContent } from '@tests/support/stored-lesson';
+import { generateLesson, launchApp, listNonImagePaths, PDF_FILE, relaunchApp } from '@tests/support/test-app';
+
+describe('backUpLibrary', () => {
+  it('reports each lesson that it has written', async () => {
+    const { app } = await launchWithLessons(2);
+    const doneCounts: number[] = [];
+    app.data.exporter.backup$.onChange(({ value }) => {
+      if (value?.status === 'running') doneCounts.push(value.doneCount);
+    });
+
+    await app.data.exporter.backUpLibrary();
+
+    expect(doneCounts).toEqual([0, 1, 2]);
+  });
+
+  it('remembers when the file was made', async () => {
+    const { app } = await launchWithLessons(1);
+
+    const backup = await createBackupFile(app);
+
+    const { lastBackupAt } = (await relaunchApp(app)).data.settings.settings$.peek();
+    expect(lastBackupAt).toBe(readJsonEntry(backup, 'manifest.json').value.createdAt);
+  });
+
+  it('omits and counts a lesson whose content is unfinished', async () => {
+    const { app } = await launchWithChangedLesson(truncateContent, { status: 'interrupted' });
+    await generateLesson(app);
+
+    await app.data.exporter.backUpLibrary();
+
+    expect(app.data.exporter.backup$.peek()).toEqual({ status: 'done', lessonCount: 1, omittedCount: 1 });
+  });
+
+  it.each([
+    { keyType: 'content', omittedCount: 1 },
+    { keyType: 'cards', omittedCount: 0 },
+  ])('omits $omittedCount lessons for a corrupt $keyType value', async ({ keyType, omittedCount }) => {
+    const { app: firstApp, lessonIds } = await launchWithLessons(2);
+    firstApp.disk.values.set(`lesson:${lessonIds[0]}:${keyType}`, '{');
+    const app = await relaunchApp(firstApp);
+
+    await app.data.exporter.backUpLibrary();
+
+    expect(app.data.exporter.backup$.peek()).toMatchObject({ status: 'done', omittedCount });
+  });
+
+  it('omits the source of a lesson that is still being drawn', async () => {
+    const app = await launchApp();
+    deferResponses(app.api.generateImage);
+    const lessonId = await generateLesson(app, { file: PDF_FILE });
+
+    const backup = await createBackupFile(app);
+
+    expect(listNonImagePaths(app)).toEqual([`lessons/${lessonId}/source`]);
+    expect(Buffer.from(backup).includes(PDF_FILE.content)).toBe(false);
+  });
+
+  it('omits the install ID', async () => {
+    const { app } = await launchWithLessons(1);
+    const installId = await createInstallIdLoader(createStorage(app.services), app.services.createUuid)();
+
+    const backup = await createBackupFile(app);
+
+    expect(Buffer.from(backup).includes(installId!)).toBe(false);
+  });
+
+  it('keeps no content in memory', async () => {
+    const app = await relaunchApp((await launchWithLessons(2)).app);
+
+    await createBackupFile(app);
+
+    expect(app.data.lessons.contents$.peek()).toEqual({});
+  });
+
+  it('shares and keeps nothing after Cancel', async () => {
+    const { app } = await launchWithLessons(2);
+
+    const backup = app.data.exporter.backUpLibrary();
+    app.data.exporter.cancelBackup();
+    await backup;
+
+    expect(app.data.exporter.backup$.peek()).toBeNull();
+    expect(app.services.sharing.shareArchive).not.toHaveBeenCalled();
+    expect(listNonImagePaths(app)).toEqual([]);
+  });
+
+  it('deletes the partial file when the disk is full', async () => {
+    const { app } = await launchWithLessons(1);
+    app.disk.faults.write = (path) => (app.disk.files.get(path)?.length ?? 0) > 1_000;
+
+    await app.data.exporter.backUpLibrary();
+
+    expect(app.data.exporter.backup$.peek()).toEqual({ status: 'failed', errorCode: 'storage_write_failed' });
+    expect(listNonImagePaths(app)).toEqual([]);
+  });
+
+  it('fails instead of omitting an image that cannot be read', async () => {
+    const { app } = await launchWithLessons(1);
+    app.disk.faults.read = (path) => path.endsWith('.webp');
+
+    await app.data.exporter.backUpLibrary();
+
+    expect(app.data.exporter.backup$.peek()).toEqual({ status: 'failed', errorCode: 'storage_read_failed' });
+    expect(app.data.settings.settings$.peek().lastBackupAt).toBeNull();
+  });
+});

@@ -1,0 +1,15 @@
+import { getCards } from '@/data/lessons/deck-schemas';
+
+import type { TestApp } from './test-app';
+
+/** Leaves every kind of progress in a lesson. `index` selects the panel, question, choice and card. */
+export async function studyLesson({ data }: TestApp, lessonId: string, index = 1): Promise<void> {
+  const { sections, panels } = await data.lessons.loadContent(lessonId);
+  const section = sections[index % sections.length]!;
+  const card = getCards(await data.flashcards.loadDeck(lessonId))[index];
+  await data.lessons.saveReadingPosition(lessonId, index < panels.length ? index : null);
+  if (section.question) {
+    await data.lessons.answerQuestion(lessonId, section.id, index % section.question.choices.length);
+  }
+  if (card) await data.flashcards.gradeCard(card, index % 2 === 0 ? 'again' : 'known');
+}
