@@ -28,8 +28,7 @@ export function LessonOptionsRow({ disabled }: { disabled: boolean }) {
         label="Language and level"
         description={`${getLanguageLabel(languageTag)} · ${levelLabel}`}
         hasChevron
-        disabled={disabled}
-        onPress={openSheet}
+        onPress={disabled ? undefined : openSheet}
         style={[styles.row, { borderColor: colors.border }]}
       />
       {isOpen && <LessonOptionsSheet onClose={() => setIsOpen(false)} />}

@@ -13,7 +13,7 @@ const LIMIT_NOTE = `Up to ${MAX_PDF_PAGE_COUNT} for one lesson`;
 
 export function PagesRow({ file, disabled }: { file: DraftFile; disabled: boolean }) {
   const { pushRoute } = useAppNavigation();
-  const pressableProps = { disabled, onPress: () => pushRoute('/choose-pages') };
+  const openPages = () => pushRoute('/choose-pages');
 
   if (needsPageChoice(file)) {
     return (
@@ -21,7 +21,15 @@ export function PagesRow({ file, disabled }: { file: DraftFile; disabled: boolea
         icon={Files}
         label="Pages"
         description={file.outline ? LIMIT_NOTE : `${LIMIT_NOTE}. ${UPLOAD_NOTE}.`}
-        trailing={<Button label="Choose" aria-label="Choose pages" size="small" {...pressableProps} />}
+        trailing={
+          <Button
+            label="Choose"
+            aria-label="Choose pages"
+            size="small"
+            disabled={disabled}
+            onPress={openPages}
+          />
+        }
       />
     );
   }
@@ -34,7 +42,7 @@ export function PagesRow({ file, disabled }: { file: DraftFile; disabled: boolea
       description={file.outline ? undefined : UPLOAD_NOTE}
       value={pages ? `${joinNumberRanges(pages)} (${formatCount(pages.length, 'page')})` : 'All'}
       hasChevron
-      {...pressableProps}
+      onPress={disabled ? undefined : openPages}
     />
   );
 }
