@@ -25,6 +25,7 @@ export function createCard(id = 'card'): Flashcard {
     lessonId: 'lesson',
     sectionId: 'section',
     order: 0,
+    isCustom: false,
     question: 'Question',
     answer: 'Answer',
     explanation: 'Explanation',

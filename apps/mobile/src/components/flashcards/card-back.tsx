@@ -68,19 +68,25 @@ export function CardBack({ card, theme, isVisible }: CardBackProps) {
       </View>
       {!isCompact && <Avatar theme={theme} size={AVATAR_SIZE} style={styles.avatar} />}
       <View style={styles.explanation}>
-        <Text variant="overline" align="center" style={accentStyle}>
-          Here’s why
-        </Text>
-        <Text variant={isCompact ? 'callout' : 'body'} color="outline" align="center">
-          {card.explanation}
-        </Text>
+        {card.explanation !== '' && (
+          <>
+            <Text variant="overline" align="center" style={accentStyle}>
+              Here’s why
+            </Text>
+            <Text variant={isCompact ? 'callout' : 'body'} color="outline" align="center">
+              {card.explanation}
+            </Text>
+          </>
+        )}
       </View>
-      <PressableScale tabIndex={isVisible ? 0 : -1} onPress={openSection} style={styles.link}>
-        <BookOpen size={18} color={theme.primaryColor} />
-        <Text variant="label" style={[styles.linkLabel, accentStyle]}>
-          See it in the comic
-        </Text>
-      </PressableScale>
+      {card.sectionId !== null && (
+        <PressableScale tabIndex={isVisible ? 0 : -1} onPress={openSection} style={styles.link}>
+          <BookOpen size={18} color={theme.primaryColor} />
+          <Text variant="label" style={[styles.linkLabel, accentStyle]}>
+            See it in the comic
+          </Text>
+        </PressableScale>
+      )}
     </>
   );
 }

@@ -53,9 +53,8 @@ export function CardFront({ card, theme, isVisible, isHintShown, onShowHint }: C
           {card.question}
         </Text>
       </View>
-      {isHintShown ? (
-        <CardHint text={card.hint} theme={theme} />
-      ) : (
+      {isHintShown && <CardHint text={card.hint} theme={theme} />}
+      {!isHintShown && card.hint !== '' && (
         <View style={[styles.hintButton, !isCompact && { minHeight: HINT_AREA_HEIGHT }]}>
           <Button
             label="Hint"

@@ -4,8 +4,10 @@ import type { FlashcardsResponse } from '@/data/api/generated';
 import { sendWithRetries } from '@/data/api/retry-policy';
 import type { DataContext } from '@/data/context/data-context';
 import { AppError } from '@/data/errors/app-error';
-import type { CardCount, Deck, Flashcard } from '@/data/lessons/deck-schemas';
+import { type CardCount, type Deck, type Flashcard, getCards } from '@/data/lessons/deck-schemas';
 import type { Section } from '@/data/lessons/lesson-schemas';
+
+import { appendCards } from './deck-edits';
 
 const TASK_NAME = 'flashcards';
 
@@ -22,11 +24,12 @@ export function createDeck(deckId: string, sections: Section[], response: Flashc
       lessonId: section.lessonId,
       sectionId: section.id,
       order,
+      isCustom: false,
       lastResult: null,
       schedule: null,
     };
   });
-  return { id: deckId, cards };
+  return { id: deckId, cards, savedPass: null };
 }
 
 /** A generation continues when its screen closes, so its state is kept here. */
@@ -44,14 +47,25 @@ export function createDeckGenerator(context: DataContext) {
     return createDeck(createUuid(), sections, response);
   }
 
-  /** Replaces the lesson's deck in one write. A failure keeps the deck, and is reported in `generations$`. */
+  /** Only a corrupt deck may be replaced unread: one that is newer or failed to be read can be intact. */
+  async function loadCustomCards(lessonId: string): Promise<Flashcard[]> {
+    const deckState = await repository.loadDeck(lessonId);
+    if (deckState?.status === 'failed' && deckState.errorCode !== 'data_corrupt') {
+      throw new AppError(deckState.errorCode, `failed to load the deck of lessonId=${lessonId}`);
+    }
+    return getCards(deckState).filter((card) => card.isCustom);
+  }
+
+  /** Replaces the generated cards in one write. A failure keeps the deck, and is reported in `generations$`. */
   function generateDeck(lessonId: string, cardCount: CardCount): Promise<void> {
     return tasks.runTask(lessonId, TASK_NAME, async (signal) => {
       const generation$ = generations$[lessonId];
       generation$?.set({ status: 'running', cardCount });
       try {
         const deck = await requestDeck(lessonId, cardCount, signal);
-        await repository.updateLesson(lessonId, () => ({ deck }));
+        await repository.updateLesson(lessonId, async () => ({
+          deck: appendCards(deck, await loadCustomCards(lessonId)),
+        }));
         generation$?.delete();
       } catch (error) {
         if (signal.aborted) generation$?.delete();

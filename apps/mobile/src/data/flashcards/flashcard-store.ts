@@ -1,8 +1,16 @@
 import type { DataContext } from '@/data/context/data-context';
-import { getCards, type CardResult, type CardText, type Flashcard } from '@/data/lessons/deck-schemas';
+import { AppError } from '@/data/errors/app-error';
+import {
+  getCards,
+  type CardResult,
+  type CardText,
+  type Deck,
+  type Flashcard,
+} from '@/data/lessons/deck-schemas';
 import { runWrite } from '@/data/storage/storage';
 import type { Sharing } from '@/services/sharing';
 
+import { appendCards, removeCard, setCardText, updateCard } from './deck-edits';
 import { serializeCards } from './deck-export';
 import { createDeckGenerator } from './deck-generator';
 import { createDeckLoader } from './deck-loader';
@@ -10,23 +18,26 @@ import { scheduleCard } from './scheduler';
 
 /** The flashcards of all lessons. Each change is one atomic write. */
 export function createFlashcardStore(context: DataContext, sharing: Sharing) {
-  const { repository } = context;
+  const { repository, createUuid } = context;
 
-  /** Does nothing if the lesson was deleted. */
-  async function updateCards(
-    lessonId: string,
-    transform: (cards: Flashcard[]) => Flashcard[],
-  ): Promise<void> {
+  /** A lesson without a deck starts with an empty one. Does nothing if the lesson was deleted. */
+  async function updateDeck(lessonId: string, transform: (deck: Deck) => Deck): Promise<void> {
     if (!repository.hasLesson(lessonId)) return;
     await repository.updateLesson(lessonId, async () => {
       const deckState = await repository.loadDeck(lessonId);
-      if (deckState?.status !== 'loaded' || !deckState.deck) return null;
-      return { deck: { ...deckState.deck, cards: transform(deckState.deck.cards) } };
+      if (deckState?.status === 'failed') {
+        throw new AppError(deckState.errorCode, `failed to load the deck of lessonId=${lessonId}`);
+      }
+      return { deck: transform(deckState?.deck ?? { id: createUuid(), cards: [], savedPass: null }) };
     });
   }
 
-  function updateCard({ id, lessonId }: Flashcard, transform: (card: Flashcard) => Flashcard): Promise<void> {
-    return updateCards(lessonId, (cards) => cards.map((card) => (card.id === id ? transform(card) : card)));
+  /** Appends a custom card, and resolves with its ID. */
+  async function addCard(lessonId: string, text: CardText, sectionId: string | null = null): Promise<string> {
+    const id = createUuid();
+    const card = { ...text, id, lessonId, sectionId, isCustom: true, lastResult: null, schedule: null };
+    await updateDeck(lessonId, (deck) => appendCards(deck, [card]));
+    return id;
   }
 
   async function exportDeck(lessonId: string): Promise<void> {
@@ -43,14 +54,14 @@ export function createFlashcardStore(context: DataContext, sharing: Sharing) {
     deckStates$: repository.deckStates$,
     loadDeck: repository.loadDeck,
     exportDeck,
+    addCard,
 
-    gradeCard: (card: Flashcard, result: CardResult) =>
-      updateCard(card, (savedCard) => scheduleCard(savedCard, result, new Date())),
+    gradeCard: ({ id, lessonId }: Flashcard, result: CardResult) =>
+      updateDeck(lessonId, (deck) => updateCard(deck, id, (card) => scheduleCard(card, result, new Date()))),
 
     editCard: (card: Flashcard, text: CardText) =>
-      updateCard(card, (savedCard) => ({ ...savedCard, ...text })),
+      updateDeck(card.lessonId, (deck) => setCardText(deck, card, text)),
 
-    deleteCard: ({ id, lessonId }: Flashcard) =>
-      updateCards(lessonId, (cards) => cards.filter((card) => card.id !== id)),
+    deleteCard: ({ id, lessonId }: Flashcard) => updateDeck(lessonId, (deck) => removeCard(deck, id)),
   };
 }

@@ -21,10 +21,14 @@ const scheduleSchema = z.object({
 const flashcardSchema = z.object({
   id: z.string(),
   lessonId: z.string(),
-  sectionId: z.string(),
+  /** `null` for a custom card that belongs to no section. */
+  sectionId: z.string().nullable(),
   order: z.int(),
+  /** Added by the learner, so a regeneration keeps it. */
+  isCustom: z.boolean(),
   question: z.string(),
   answer: z.string(),
+  // These two can be empty.
   explanation: z.string(),
   hint: z.string(),
   lastResult: cardResultSchema.nullable(),
@@ -32,15 +36,26 @@ const flashcardSchema = z.object({
   schedule: scheduleSchema.nullable(),
 });
 
+const studyPassSchema = z.object({
+  /** Cards that are not listed follow these, in deck order. */
+  orderedCardIds: z.array(z.string()),
+  excludedCardIds: z.array(z.string()),
+  /** By card ID. */
+  results: z.record(z.string(), cardResultSchema),
+});
+
 export const deckSchema = z.object({
   /** Changes when the cards are regenerated. */
   id: z.string(),
   cards: z.array(flashcardSchema),
+  /** The latest pass through this deck. If it is unfinished, the deck reopens on it. */
+  savedPass: studyPassSchema.nullable(),
 });
 
 export type CardResult = z.infer<typeof cardResultSchema>;
 export type Schedule = z.infer<typeof scheduleSchema>;
 export type Flashcard = z.infer<typeof flashcardSchema>;
+export type StudyPass = z.infer<typeof studyPassSchema>;
 export type Deck = z.infer<typeof deckSchema>;
 export type CardText = Pick<Flashcard, 'question' | 'answer' | 'explanation' | 'hint'>;
 

@@ -24,6 +24,7 @@ const contentV1Schema = z.looseObject({
   sections: z.array(z.looseObject({})),
   panels: z.array(z.looseObject({ imagePath: z.string().nullable() })),
 });
+const deckV1Schema = z.looseObject({ cards: z.array(z.looseObject({})) });
 
 function getFileName(path: string | null): string | null {
   return path?.split('/').at(-1) ?? null;
@@ -75,6 +76,11 @@ function upgradeContentToV2(value: unknown): unknown {
   };
 }
 
+function upgradeDeckToV2(value: unknown): unknown {
+  const deck = deckV1Schema.parse(value);
+  return { ...deck, cards: deck.cards.map((card) => ({ ...card, isCustom: false })), savedPass: null };
+}
+
 export const RECORD_FORMAT: StoredFormat<LessonRecord> = {
   schema: lessonRecordSchema,
   upgrades: [upgradeRecordToV2],
@@ -85,4 +91,4 @@ export const CONTENT_FORMAT: StoredFormat<LessonContent> = {
   upgrades: [upgradeContentToV2],
 };
 
-export const DECK_FORMAT: StoredFormat<Deck> = { schema: deckSchema, upgrades: [] };
+export const DECK_FORMAT: StoredFormat<Deck> = { schema: deckSchema, upgrades: [upgradeDeckToV2] };
