@@ -43,6 +43,7 @@ function renderRow(cells: Cell[], lesson: PrintableLesson): Graphic {
   const row = joinGraphics(graphics, {
     direction: getLanguageDirection(lesson.languageTag),
     gap: COLUMN_GAP,
+    align: 'top',
   });
   if (row.width >= ROW_WIDTH) return row;
 
