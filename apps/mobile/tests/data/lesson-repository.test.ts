@@ -20,6 +20,7 @@ function editAllValues(repository: LessonRepository, lessonId: string) {
     content: { ...(await repository.loadContent(lessonId)), summary: EDITED_TEXT },
     deck: {
       id: 'deck',
+      savedPass: null,
       cards: getCards(await repository.loadDeck(lessonId)).map((card) => ({ ...card, hint: EDITED_TEXT })),
     },
   }));
