@@ -3,7 +3,7 @@ import json
 from collections.abc import AsyncGenerator, Mapping
 from typing import Any
 
-from openai import AsyncOpenAI, AsyncStream, omit
+from openai import AsyncOpenAI, AsyncStream, Timeout, omit
 from openai.types.responses.response_create_params import ResponseCreateParamsStreaming
 from pydantic import SecretStr
 
@@ -22,12 +22,16 @@ from panelwise.settings import OpenAISettings
 # Reasoning tokens count too. The longest lesson needs about half of this.
 MAX_OUTPUT_TOKENS = 32_000
 WEBP_QUALITY = 85
+CONNECT_TIMEOUT_SECONDS = 20
 
 
 class OpenAIProvider:
     def __init__(self, client: AsyncOpenAI, settings: OpenAISettings, secret: SecretStr) -> None:
-        # Only the app retries, so that each provider call is counted.
-        self._client = client.with_options(max_retries=0)
+        # Only the app retries, so that each provider call is counted. The caller limits the
+        # reads, and the SDK's timer for each one would add a tenth to a stream's CPU time.
+        self._client = client.with_options(
+            max_retries=0, timeout=Timeout(None, connect=CONNECT_TIMEOUT_SECONDS)
+        )
         self._settings = settings
         self._secret = secret
 
