@@ -4,6 +4,7 @@ import json
 import pytest
 from websockets import InvalidStatus
 
+from panelwise.lessons import service
 from panelwise.progress import broker, router
 from tests.support.api import post_lesson
 from tests.support.databases import start_database, stop_database
@@ -124,3 +125,15 @@ async def test_closes_a_socket_whose_client_sends_a_message(network_client):
         await socket.send("message")
 
         assert await wait_for_close_code(socket) == 1000
+
+
+async def test_repeats_the_reading_step_while_the_source_waits(network_client, monkeypatch):
+    monkeypatch.setattr(service, "STEP_REPEAT_INTERVAL_SECONDS", 0.01)
+    monkeypatch.setattr(service, "read_source", lambda _source: asyncio.Event().wait())
+
+    async with open_progress_socket(network_client, "lesson-1") as socket:
+        request_task = asyncio.create_task(post_lesson(network_client, progressId="lesson-1"))
+        steps = await receive_steps(socket, 3)
+        request_task.cancel()
+
+    assert steps == ["reading"] * 3

@@ -1,3 +1,5 @@
+import { EventEmitter } from 'eventemitter3';
+
 import type { AppErrorCode } from '@/data/errors/app-error';
 import { createStorage } from '@/data/storage/storage';
 import { parseJson } from '@/lib/json';
@@ -68,9 +70,10 @@ export function createApiClient(
     async generateLesson(request, signal, { onUploadProgress, onStep, onPart }) {
       const progressId = services.createUuid();
       const body = { ...request, progressId, installId: await loadInstallId() };
-      const socket = await openProgressSocket(apiUrl, progressId, onStep);
+      const serverSteps = new EventEmitter<'step'>().on('step', onStep);
+      const socket = await openProgressSocket(apiUrl, progressId, (step) => serverSteps.emit('step', step));
       try {
-        const options = { signal, timeoutMs: TEXT_TIMEOUT_MS, onUploadProgress, onPart };
+        const options = { signal, timeoutMs: TEXT_TIMEOUT_MS, serverSteps, onUploadProgress, onPart };
         return await streamLesson(`${apiUrl}/v1/lesson`, body, options);
       } finally {
         socket.onmessage = null;

@@ -12,7 +12,10 @@ const EVENT_STREAM_TYPE = 'text/event-stream';
 
 export type LessonPart = Exclude<LessonEvent, { type: 'complete' | 'error' }>;
 
-interface StreamOptions extends Pick<PostOptions, 'signal' | 'timeoutMs' | 'onUploadProgress'> {
+interface StreamOptions extends Pick<
+  PostOptions,
+  'signal' | 'timeoutMs' | 'serverSteps' | 'onUploadProgress'
+> {
   onPart: (part: LessonPart) => void;
 }
 

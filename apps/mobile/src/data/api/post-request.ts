@@ -1,11 +1,14 @@
 import axios, { type AxiosProgressEvent, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { EventEmitter } from 'eventemitter3';
 
 import { AppError } from '@/data/errors/app-error';
 
 export interface PostOptions extends Pick<AxiosRequestConfig, 'responseType' | 'headers'> {
   signal: AbortSignal;
-  /** The longest time without progress in the upload or the response. */
+  /** The longest time without progress in the upload, `serverSteps` or the response. */
   timeoutMs: number;
+  /** What the server reports before its response begins, such as while a file waits to be read. */
+  serverSteps?: EventEmitter<'step'>;
   /** Android counts uploaded bytes twice and often never reports 1, so no logic may wait for that. */
   onUploadProgress?: (uploadFraction: number) => void;
   /** If it throws, the request is aborted and rejects with that error. */
@@ -16,7 +19,14 @@ export interface PostOptions extends Pick<AxiosRequestConfig, 'responseType' | '
 export async function postRequest<Data>(
   url: string,
   body: object,
-  { signal: callerSignal, timeoutMs, onUploadProgress, onDownloadProgress, ...config }: PostOptions,
+  {
+    signal: callerSignal,
+    timeoutMs,
+    serverSteps,
+    onUploadProgress,
+    onDownloadProgress,
+    ...config
+  }: PostOptions,
 ): Promise<AxiosResponse<Data>> {
   const controller = new AbortController();
   const signal = AbortSignal.any([callerSignal, controller.signal]);
@@ -52,6 +62,7 @@ export async function postRequest<Data>(
   }
 
   restartTimer();
+  serverSteps?.on('step', restartTimer);
   try {
     return await axios.post<Data>(url, body, {
       ...config,
@@ -66,6 +77,7 @@ export async function postRequest<Data>(
     throw new AppError(code, `network error for url=${url}`, { cause });
   } finally {
     isSettled = true;
+    serverSteps?.off('step', restartTimer);
     clearTimeout(timer);
   }
 }

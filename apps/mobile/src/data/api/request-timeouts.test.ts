@@ -5,9 +5,10 @@ import { createFakeDisk } from '@tests/support/fake-disk';
 import { LESSON_REQUEST } from '@tests/support/sample-response';
 
 import { createApiClient } from './api-client';
+import { openProgressSocket } from './progress-socket';
 
 jest.useFakeTimers();
-jest.mock('./progress-socket', () => ({ openProgressSocket: async () => ({ close: jest.fn() }) }));
+jest.mock('./progress-socket', () => ({ openProgressSocket: jest.fn(async () => ({ close: jest.fn() })) }));
 
 const api = createApiClient({
   ...createFakeDisk(),
@@ -51,6 +52,12 @@ it('waits 90 s although the upload never reports its end', async () => {
   scheduleUploadProgress(10, 0.4);
 
   expect(await measureFailure(startLessonRequest())).toEqual({ code: 'timeout', seconds: 10 + 90 });
+});
+
+it('does not time out while the server reports that the file waits to be read', async () => {
+  setTimeout(() => jest.mocked(openProgressSocket).mock.lastCall?.[2]('reading'), 75_000);
+
+  expect(await measureFailure(startLessonRequest())).toEqual({ code: 'timeout', seconds: 75 + 90 });
 });
 
 it('times out a 3-minute stream only 90 s after its last bytes', async () => {

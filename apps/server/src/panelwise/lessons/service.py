@@ -1,6 +1,9 @@
+import asyncio
 from collections.abc import AsyncGenerator, Awaitable, Callable
 from contextlib import aclosing
+from typing import NoReturn
 
+from panelwise.concurrency import wait_for_first
 from panelwise.generation import open_text_stream
 from panelwise.lessons.events import CompleteEvent, ContentEvent
 from panelwise.lessons.parser import LessonParser
@@ -12,6 +15,7 @@ from panelwise.rate_limits.service import RequestQuota
 from panelwise.sources.service import read_source
 
 LESSON_TIMEOUT_SECONDS = 10 * 60
+STEP_REPEAT_INTERVAL_SECONDS = 15
 
 StepReporter = Callable[[ProgressStep], Awaitable[None]]
 
@@ -21,8 +25,7 @@ async def open_lesson_stream(
 ) -> AsyncGenerator[ContentEvent]:
     """Returns the events once the provider has answered. They hold no reference to the source."""
     await quota.count_client_request()
-    await report_step("reading")
-    material = await read_source(request.source)
+    material = await wait_for_first(repeat_reading_step(report_step), read_source(request.source))
 
     parser = LessonParser(request.characters, material.source_page_numbers)
     if request.partial_lesson:
@@ -32,6 +35,13 @@ async def open_lesson_stream(
     task = LessonTask(request, material)
     deltas = await open_text_stream(task, provider, quota, LESSON_TIMEOUT_SECONDS)
     return generate_events(deltas, parser, report_step)
+
+
+async def repeat_reading_step(report_step: StepReporter) -> NoReturn:
+    """Each step restarts the app's timeout, which a long queue for a parser would exceed."""
+    while True:
+        await report_step("reading")
+        await asyncio.sleep(STEP_REPEAT_INTERVAL_SECONDS)
 
 
 async def generate_events(

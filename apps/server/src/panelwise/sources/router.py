@@ -13,14 +13,11 @@ from panelwise.errors import (
     UnavailableError,
     UnreadableFileError,
 )
-from panelwise.generation import enforce_timeout, run_generation
+from panelwise.generation import run_generation
 from panelwise.rate_limits.dependencies import TextQuotaDependency
 from panelwise.sources import service
 from panelwise.sources.schemas import PdfOutlineRequest, PdfOutlineResponse
 from panelwise.uploads.route_classes import UploadRoute
-
-# Includes the wait for a parser process.
-OUTLINE_TIMEOUT_SECONDS = 55
 
 router = APIRouter(route_class=UploadRoute)
 
@@ -45,5 +42,4 @@ async def read_pdf_outline(
 ) -> PdfOutlineResponse:
     """Returns a PDF's page count and two levels of bookmarks, without calling the provider."""
     await quota.count_client_request()
-    async with enforce_timeout(OUTLINE_TIMEOUT_SECONDS):
-        return await run_generation(request, service.read_pdf_outline(body.data_base64))
+    return await run_generation(request, service.read_pdf_outline(body.data_base64))
