@@ -13,12 +13,17 @@ TEST_DATABASE_NAME = "panelwise_test"
 REQUEST_LIMIT = 1_000_000_000
 
 
-def create_fake_app() -> FastAPI:
-    """Ignores OPENAI_API_KEY and the limits, and uses only the server part of DATABASE_URL."""
+def prepare_test_database() -> str:
+    """Returns its URL, which uses only the server part of DATABASE_URL."""
     database_url = DevSettings().sqlalchemy_url.set(database=TEST_DATABASE_NAME)
     prepare_database(database_url)
+    return database_url.render_as_string(hide_password=False)
+
+
+def create_fake_app() -> FastAPI:
+    """Ignores OPENAI_API_KEY and the limits."""
     settings = DevSettings(
-        database_url=database_url.render_as_string(hide_password=False),
+        database_url=prepare_test_database(),
         client_text_requests_per_minute=REQUEST_LIMIT,
         client_text_requests_per_day=REQUEST_LIMIT,
         global_text_requests_per_day=REQUEST_LIMIT,
