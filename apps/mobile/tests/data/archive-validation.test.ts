@@ -73,6 +73,7 @@ describe('opening a file', () => {
     ['a reference to a missing section', /"sectionId":"/, '"sectionId":"other-'],
     ['two panels with one ID', /-panel-1"/, '-panel-0"'],
     ['a gap in the order', /"order":3/, '"order":30'],
+    ['too many bubbles', /"bubbles":\[\{/, `"bubbles":[${'{"speaker":"a","text":"b"},'.repeat(50)}{`],
     ['unfinished content', /"summary":"[^"]*"/, '"summary":""'],
     ['a title that no record can hold', /"generatedTitle":"/, `"generatedTitle":"${'a'.repeat(80)}`],
     ['a sequence number without a successor', /"sequenceNumber":1/, '"sequenceNumber":9007199254740991'],

@@ -12,4 +12,5 @@ export async function studyLesson({ data }: TestApp, lessonId: string, index = 1
     await data.lessons.answerQuestion(lessonId, section.id, index % section.question.choices.length);
   }
   if (card) await data.flashcards.gradeCard(card, index % 2 === 0 ? 'again' : 'known');
+  await data.flashcards.addCard(lessonId, { question: 'Mine?', answer: 'Yes', explanation: '', hint: '' });
 }

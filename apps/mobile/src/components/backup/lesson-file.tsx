@@ -1,3 +1,4 @@
+import { useValue } from '@legendapp/state/react';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
@@ -5,6 +6,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { COVER_HEIGHT_RATIO, LessonCover } from '@/components/art/lesson-cover';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { ErrorBanner } from '@/components/ui/error-banner';
@@ -37,10 +39,13 @@ const MIN_COVER_WIDTH = 110;
 const RESERVED_HEIGHT = 430;
 
 function LessonFileFooter({ lesson }: { lesson: LessonSnapshot }) {
-  const { importer } = useAppData();
-  const { replaceRoute } = useAppNavigation();
+  const { importer, lessons } = useAppData();
+  const { goToLibrary, replaceRoute } = useAppNavigation();
   const colors = useColors();
   const isStored = useLessonRecord(lesson.record.id) !== undefined;
+  const isUnreadable = useValue(lessons.unreadableLessons$).some(
+    ({ lessonId }) => lessonId === lesson.record.id,
+  );
   const [isAdding, setIsAdding] = useState(false);
   const [error, setError] = useState<unknown>(null);
   const openLesson = () => replaceRoute(`/lesson/${lesson.record.id}`);
@@ -54,6 +59,18 @@ function LessonFileFooter({ lesson }: { lesson: LessonSnapshot }) {
     });
   }
 
+  if (isUnreadable) {
+    return (
+      <Footer>
+        <Banner
+          tone="warning"
+          title="Your Library has a copy that can’t be opened"
+          message="Delete that one, then open this file again."
+        />
+        <Button label="Go to Library" onPress={goToLibrary} />
+      </Footer>
+    );
+  }
   if (isStored && !isAdding) {
     return (
       <Footer>

@@ -12,6 +12,14 @@ const LESSON_ID_PATTERN = /^[a-z\d]{1,32}-[a-z\d-]{1,64}$/;
 /** Later lessons count up from it, and must stay safe integers. */
 const MAX_SEQUENCE_NUMBER = 1_000_000;
 const MAX_CARD_COUNT = 2_000;
+/** Of bubbles, choices, key terms and the parts of a figure, which are all rendered at once. */
+const MAX_LIST_LENGTH = 50;
+
+function hasShortLists(value: unknown): boolean {
+  if (typeof value !== 'object' || value === null) return true;
+  const children = Object.values(value);
+  return children.length <= MAX_LIST_LENGTH && children.every(hasShortLists);
+}
 
 function hasUniqueIds(items: { id: string }[]): boolean {
   return new Set(items.map(({ id }) => id)).size === items.length;
@@ -33,16 +41,18 @@ function hasValidChoiceIndexes({ choices, correctChoiceIndex, selectedChoiceInde
 export function validateLesson({ record, content, deck }: Omit<LessonSnapshot, 'images'>): void {
   const { summary, sections, panels } = content;
   const cards = deck?.cards ?? [];
-  const sectionIds = new Set(sections.map(({ id }) => id));
+  const sectionCards = cards.filter((card) => !card.isCustom || card.sectionId !== null);
+  const sectionIds = new Set<string | null>(sections.map(({ id }) => id));
   const resultsByRule = {
     lessonId: LESSON_ID_PATTERN.test(record.id),
     sequenceNumber: record.sequenceNumber <= MAX_SEQUENCE_NUMBER,
     completeContent: summary !== '' && panels.length > 0,
     counts: Math.max(sections.length, panels.length) <= MAX_PANEL_COUNT && cards.length <= MAX_CARD_COUNT,
+    listLengths: hasShortLists([panels, sections.map(({ keyTerms, question }) => [keyTerms, question])]),
     uniqueIds: [sections, panels, cards].every(hasUniqueIds),
     order: [sections, panels].every(isOrdered),
     lessonReferences: [...sections, ...panels, ...cards].every(({ lessonId }) => lessonId === record.id),
-    sectionReferences: [...panels, ...cards].every(({ sectionId }) => sectionIds.has(sectionId)),
+    sectionReferences: [...panels, ...sectionCards].every(({ sectionId }) => sectionIds.has(sectionId)),
     imageNames: panels.every(hasValidImageName),
     choiceIndexes: sections.every(({ question }) => !question || hasValidChoiceIndexes(question)),
     // The repository copies `generatedTitle` to the record.

@@ -72,8 +72,10 @@ function createSentContent(content: LessonContent): LessonContent {
   };
 }
 
-function createSentDeck(deck: Deck, sections: Section[]): Deck {
-  const cards = deck.cards.map(({ sectionId, question, answer, explanation, hint }) => ({
+function createSentDeck(deck: Deck, sections: Section[]): Deck | undefined {
+  const generatedCards = deck.cards.filter((card) => !card.isCustom);
+  if (generatedCards.length === 0) return undefined;
+  const cards = generatedCards.map(({ sectionId, question, answer, explanation, hint }) => ({
     sectionIndex: sections.findIndex(({ id }) => id === sectionId),
     question,
     answer,
@@ -83,7 +85,7 @@ function createSentDeck(deck: Deck, sections: Section[]): Deck {
   return createDeck(deck.id, sections, { cards });
 }
 
-/** Returns `lesson` as new and unread, without the learner's progress, request or notes about the source. */
+/** Returns `lesson` as new and unread, without the learner's progress, request, own cards or notes on the source. */
 export function createSentLesson(lesson: LessonSnapshot): LessonSnapshot {
   const content = createSentContent(lesson.content);
   const deck = lesson.deck && createSentDeck(lesson.deck, content.sections);

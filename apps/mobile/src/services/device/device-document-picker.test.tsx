@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
 import { clearMockFileSystem, listFileNamesRecursively } from '@tests/support/mock-file-system';
@@ -8,6 +9,7 @@ import { deviceDocumentPicker } from './device-document-picker';
 import { createParentDirectory } from './file-system';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({ clearInitialURL: jest.fn(), getLinkingURL: jest.fn() }));
 
 const originalFile = new File(Paths.document, 'provider', 'notes.md');
 
@@ -55,6 +57,34 @@ describe('deviceDocumentPicker', () => {
     const document = await deviceDocumentPicker.pickDocument();
 
     expect(document).toMatchObject({ name: 'notes.md', sizeBytes: 7 });
+  });
+
+  it('takes an incoming file once, with its name, and keeps the original', async () => {
+    jest.mocked(getLinkingURL).mockReturnValue(originalFile.uri);
+
+    const document = await deviceDocumentPicker.takeIncomingDocument();
+    await document?.moveToPath('draft/source');
+
+    expect(document).toMatchObject({ name: 'notes.md', sizeBytes: 7 });
+    expect(originalFile.exists).toBe(true);
+    expect(clearInitialURL).toHaveBeenCalled();
+  });
+
+  it('deletes the copy of an incoming file from the Inbox', async () => {
+    const inboxFile = new File(Paths.document, 'Inbox', 'notes.md');
+    createParentDirectory(inboxFile);
+    await originalFile.copy(inboxFile);
+    jest.mocked(getLinkingURL).mockReturnValue(inboxFile.uri);
+
+    await deviceDocumentPicker.takeIncomingDocument();
+
+    expect(inboxFile.exists).toBe(false);
+  });
+
+  it('takes no file from an app link', async () => {
+    jest.mocked(getLinkingURL).mockReturnValue('panelwise://import');
+
+    expect(await deviceDocumentPicker.takeIncomingDocument()).toBeNull();
   });
 
   it('resolves with null when the picker is dismissed', async () => {

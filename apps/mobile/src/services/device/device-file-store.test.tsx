@@ -59,6 +59,22 @@ describe('deviceFileStore', () => {
     expect(listFileNamesRecursively(Paths.document)).toEqual(['kept.webp']);
   });
 
+  it('writes a file in parts', async () => {
+    const writer = await deviceFileStore.createWriter('archives/1');
+
+    await writer.appendBytes(Uint8Array.of(1, 2));
+    await writer.appendBytes(Uint8Array.of(3));
+    await writer.closeFile();
+
+    expect([...(await deviceFileStore.readBytes('archives/1'))]).toEqual([1, 2, 3]);
+  });
+
+  it('reads a range of a file', async () => {
+    await deviceFileStore.writeBytes(IMAGE_PATH, Uint8Array.of(1, 2, 3, 4));
+
+    expect([...(await deviceFileStore.readRange(IMAGE_PATH, 1, 2))]).toEqual([2, 3]);
+  });
+
   it('ignores the deletion of a missing path', async () => {
     await expect(deviceFileStore.deletePath('lessons/1')).resolves.toBeUndefined();
   });

@@ -82,6 +82,15 @@ describe('deviceSharing', () => {
     });
   });
 
+  it('moves an archive to the cache and shares it under a safe name', async () => {
+    await new File(Paths.document, 'archive').write('PK');
+
+    await deviceSharing.shareArchive({ fileName: 'Acids / Bases', path: 'archive' });
+
+    expect(getSharedFile()).toMatchObject({ name: 'Acids Bases.panelwise', text: 'PK' });
+    expect(listFileNamesRecursively(Paths.document)).toEqual([]);
+  });
+
   it('keeps only the latest export in the cache', async () => {
     await deviceSharing.sharePdf({ fileName: 'First', html: '' });
     await deviceSharing.shareTextFile({ fileName: 'Second', text: '' });
