@@ -31,13 +31,13 @@ export interface CoverHeaderProps {
   theme: Theme;
   title: string;
   width: number;
-  issueNumber?: number;
+  issueLabel?: string;
 }
 
-function CoverOverline({ theme, width, issueNumber }: Omit<CoverHeaderProps, 'title'>) {
+function CoverOverline({ theme, width, issueLabel }: Omit<CoverHeaderProps, 'title'>) {
   const fontSize = RATIOS.overlineFontSize * width;
   const textStyle = { fontSize, lineHeight: RATIOS.overlineHeight * width, letterSpacing: 0.1 * fontSize };
-  const labels = issueNumber === undefined ? [theme.name] : [theme.name, `No. ${issueNumber}`];
+  const labels = issueLabel === undefined ? [theme.name] : [theme.name, issueLabel];
 
   return (
     <View style={[styles.overline, { marginTop: RATIOS.paddingTop * width }]}>
@@ -50,7 +50,7 @@ function CoverOverline({ theme, width, issueNumber }: Omit<CoverHeaderProps, 'ti
   );
 }
 
-export function CoverHeader({ theme, title, width, issueNumber }: CoverHeaderProps) {
+export function CoverHeader({ theme, title, width, issueLabel }: CoverHeaderProps) {
   const size = { width, height: RATIOS.height * width };
   const textWidth = RATIOS.textWidth * width;
   const hasOverline = width >= MIN_WIDTH_WITH_OVERLINE;
@@ -67,7 +67,7 @@ export function CoverHeader({ theme, title, width, issueNumber }: CoverHeaderPro
     <View style={[size, { backgroundColor: theme.primaryColor }]}>
       <Halftone size={size} pitch={Math.max(MIN_HALFTONE_PITCH, RATIOS.halftonePitch * width)} />
       <View style={[styles.content, { width: textWidth, marginLeft: RATIOS.paddingLeft * width }]}>
-        {hasOverline && <CoverOverline theme={theme} width={width} issueNumber={issueNumber} />}
+        {hasOverline && <CoverOverline theme={theme} width={width} issueLabel={issueLabel} />}
         <View style={[styles.title, { alignItems }]}>
           {/* The Text is wider than textWidth, so that an underestimated line does not wrap again. */}
           <Text

@@ -14,7 +14,7 @@ export function RecordCover({ record, width = ROW_COVER_WIDTH }: { record: Lesso
       theme={getTheme(themeId)}
       title={title}
       width={width}
-      issueNumber={sequenceNumber}
+      issueLabel={`No. ${sequenceNumber}`}
       imageSource={coverImageName && lessons.getImageUri(record.id, coverImageName)}
     />
   );

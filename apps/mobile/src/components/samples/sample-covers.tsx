@@ -33,6 +33,7 @@ function SampleCover({ sample, isOpening, width, rotationDegrees, ...buttonProps
       <LessonCover
         theme={getTheme(sample.themeId)}
         title={sample.title}
+        issueLabel="Sample"
         imageSource={sample.coverSource}
         width={width}
         style={{ transform: [{ rotate: `${rotationDegrees}deg` }] }}
