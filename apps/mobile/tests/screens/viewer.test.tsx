@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { getLessonKey } from '@/data/lessons/lesson-paths';
 import { createApiError } from '@tests/support/fake-api-client';
 import { createSampleResponse } from '@tests/support/sample-response';
+import { readSourceFixture } from '@tests/support/source-files';
 import { generateLesson, launchApp, relaunchApp } from '@tests/support/test-app';
 import {
   getPanel,
@@ -98,7 +99,9 @@ describe('header and modes', () => {
       sourcePages: [index + 1, index + 2],
     }));
     app.api.generateLesson.mockResolvedValue({ ...response, sections });
-    const lessonId = await generateLesson(app, { file: { name: 'Leaves.pptx', content: 'PK deck' } });
+    const lessonId = await generateLesson(app, {
+      file: { name: 'Leaves.pptx', content: readSourceFixture('forces.pptx') },
+    });
 
     await renderViewer(app, lessonId, '?mode=transcript');
 
