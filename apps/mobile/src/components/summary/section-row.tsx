@@ -8,6 +8,7 @@ import { PAGE_MARGIN, RADII, SPACING } from '@/constants/layout';
 import { type OutlineEntry, formatNumberRanges, formatSourcePages } from '@/data/lessons/lesson-outline';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
 import { useLessonTheme, usePanel, usePanelImageUri, useRecordField } from '@/hooks/use-lesson';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
 
 const THUMBNAIL_SIZE = 52;
 
@@ -19,6 +20,7 @@ interface SectionRowProps {
 export function SectionRow({ entry: { section, panelIndexes }, onPress }: SectionRowProps) {
   const [firstPanelIndex = 0] = panelIndexes;
   const panelNumbers = panelIndexes.map((panelIndex) => panelIndex + 1);
+  const { isLargeText } = usePageMetrics();
   const colors = useColors();
   const theme = useLessonTheme(section.lessonId);
   const { themeText } = useThemeColors(theme);
@@ -31,7 +33,9 @@ export function SectionRow({ entry: { section, panelIndexes }, onPress }: Sectio
 
   return (
     <PressableScale onPress={onPress} style={styles.row}>
-      <PanelThumbnail theme={theme} imageSource={imageUri} size={THUMBNAIL_SIZE} style={styles.thumbnail} />
+      {!isLargeText && (
+        <PanelThumbnail theme={theme} imageSource={imageUri} size={THUMBNAIL_SIZE} style={styles.thumbnail} />
+      )}
       <View style={styles.text}>
         <Text variant="headline" align="left">
           <TextSpan style={{ color: themeText }}>{`${section.order + 1}  `}</TextSpan>

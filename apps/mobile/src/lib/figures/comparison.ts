@@ -6,6 +6,8 @@ export const CELL_PADDING = 6;
 export const COLUMN_NAME_RATIO = 0.37;
 
 const LETTER_WIDTH = 9;
+/** A narrower column is hard to read even if it splits no word. */
+const MIN_LETTER_COUNT = 6;
 /** Chinese, Japanese and Thai break without spaces, so they form no long words. */
 const WORD_PATTERN = /[^\s\u2E80-\u9FFF\p{Script=Thai}-]+/gu;
 
@@ -22,7 +24,7 @@ export type ComparisonArrangement = 'table' | 'list' | 'stack';
 
 function getLongestWordWidth(texts: string[], fontScale: number): number {
   const words = texts.join(' ').match(WORD_PATTERN) ?? [];
-  return Math.max(0, ...words.map(countCharacters)) * LETTER_WIDTH * fontScale;
+  return Math.max(MIN_LETTER_COUNT, ...words.map(countCharacters)) * LETTER_WIDTH * fontScale;
 }
 
 /** Returns the densest arrangement that splits no word. */

@@ -109,6 +109,7 @@ describe('getComparisonArrangement', () => {
   it.each([
     ['Packed electrons', 1, 'table'],
     ['光があるときだけ二酸化炭素と水を使う', 1, 'table'],
+    ['光があるときだけ二酸化炭素と水を使う', 2, 'list'],
     ['Peptidoglycan', 1, 'list'],
     ['Peptidoglycan', 2, 'stack'],
   ])('arranges "%s" at font scale %p as a %s', (cell, fontScale, expected) => {
