@@ -6,6 +6,7 @@ import { createArchiveExporter } from './archive/archive-exporter';
 import { TEMPORARY_DIRECTORY } from './archive/archive-paths';
 import { createFileImporter } from './archive/file-importer';
 import type { DataContext } from './context/data-context';
+import { createCourseRepository } from './courses/course-repository';
 import { createDraftStore } from './draft/draft-store';
 import { createFlashcardStore } from './flashcards/flashcard-store';
 import { createLessonGenerator } from './generation/lesson-generator';
@@ -31,20 +32,25 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
   const repository = createLessonRepository(storage, tasks);
   const context: DataContext = { api, repository, storage, system, tasks, createUuid: services.createUuid };
 
+  const courseRepository = createCourseRepository(storage);
   const generator = createLessonGenerator(context);
   const draft = createDraftStore(context, generator, services);
   const flashcards = createFlashcardStore(context, services.sharing);
   const settings = createSettingsStore(storage);
   const speech = createSpeechController(context, services.speechEngine, settings.settings$);
 
-  // Every Try again after a failed read loads the library, so the settings are retried with it.
-  repository.loadStatus$.onChange(() => void settings.loadSettings());
+  // Every Try again after a failed read loads the library, so the settings and courses are retried with it.
+  repository.loadStatus$.onChange(() => {
+    void settings.loadSettings();
+    void courseRepository.loadCourses();
+  });
 
   /** Launch; a later call waits for the first. The Library reports unreadable storage, so no failure is thrown from here. */
   const { loadData: loadStoredData } = createLoadTracker(async () => {
     await Promise.allSettled([
       repository.loadLibrary(),
       settings.loadSettings(),
+      courseRepository.loadCourses(),
       draft.loadDraft(),
       services.sharing.clearCache(),
       storage.deletePath(TEMPORARY_DIRECTORY),
@@ -59,6 +65,7 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
     addSample: (sample: Sample) => addSample(context, services, sample),
     exporter: createArchiveExporter(context, services, { settings }),
     importer: createFileImporter(context, services, { settings, draft }),
+    courses: courseRepository,
     generator,
     draft,
     flashcards,

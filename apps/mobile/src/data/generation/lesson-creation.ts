@@ -23,6 +23,7 @@ export interface NewLesson {
   source: { type: 'prompt'; text: string } | NewFileSource;
   themeId: string;
   focus: string | null;
+  courseId?: string | null;
   languageTag?: string | null;
   educationLevel?: EducationLevel | null;
   /** A name that the learner gave, which the model's title does not replace. */
@@ -50,6 +51,7 @@ export function createLessonRecord(id: string, newLesson: NewLesson): LessonReco
     title: title ?? getInitialTitle(source),
     isRenamed: title !== undefined,
     themeId,
+    courseId: newLesson.courseId ?? null,
     sourceType: source.type,
     sourceName: file?.name ?? null,
     sourceFormat: file?.format ?? null,

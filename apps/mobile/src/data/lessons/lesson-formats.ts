@@ -47,6 +47,7 @@ function upgradeRecordToV2(value: unknown): unknown {
         ? [SOURCE_FILE_NAME]
         : [],
     sourceFormat: record.sourceName === null ? null : getV1SourceFormat(record.sourceName),
+    courseId: null,
     pageRanges: null,
     requestedLanguageTag: null,
     educationLevel: null,

@@ -33,6 +33,8 @@ export const lessonRecordSchema = z.object({
   title: z.string().min(1).max(MAX_TITLE_LENGTH),
   isRenamed: z.boolean(),
   themeId: z.string(),
+  /** The ID of a deleted course means the same as `null`. */
+  courseId: z.string().nullable(),
 
   sourceType: z.enum(['file', 'prompt']),
   sourceName: z.string().nullable(),

@@ -1,4 +1,5 @@
 import { observable } from '@legendapp/state';
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 
@@ -13,6 +14,7 @@ export const MIN_AUTOPLAY_SECONDS = 2;
 export const MAX_AUTOPLAY_SECONDS = 30;
 
 const SETTINGS_KEY = 'settings';
+const DEFAULT_REMINDER_MINUTE_OF_DAY = 19 * minutesInHour;
 
 const settingsSchema = z.object({
   defaultThemeId: z.string(),
@@ -22,6 +24,10 @@ const settingsSchema = z.object({
   autoplaySeconds: z.int().min(MIN_AUTOPLAY_SECONDS).max(MAX_AUTOPLAY_SECONDS),
   isSampleShelfHidden: z.boolean(),
   lastBackupAt: z.iso.datetime().nullable(),
+  /** The reminder also needs the phone's permission. */
+  isReminderEnabled: z.boolean(),
+  /** Local time, in minutes after midnight. */
+  reminderMinuteOfDay: z.int().min(0).lt(minutesInDay),
 });
 
 function upgradeSettingsToV2(value: unknown): unknown {
@@ -30,6 +36,8 @@ function upgradeSettingsToV2(value: unknown): unknown {
     ...settings,
     isSampleShelfHidden: false,
     lastBackupAt: null,
+    isReminderEnabled: false,
+    reminderMinuteOfDay: DEFAULT_REMINDER_MINUTE_OF_DAY,
     voiceIds: settings.voiceId === null ? [] : [settings.voiceId],
   };
 }
@@ -45,6 +53,8 @@ const DEFAULT_SETTINGS: Settings = {
   autoplaySeconds: 6,
   isSampleShelfHidden: false,
   lastBackupAt: null,
+  isReminderEnabled: false,
+  reminderMinuteOfDay: DEFAULT_REMINDER_MINUTE_OF_DAY,
 };
 
 export function createSettingsStore(storage: Storage) {

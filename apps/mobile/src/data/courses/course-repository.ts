@@ -1,0 +1,78 @@
+import { observable, ObservableHint } from '@legendapp/state';
+import pLimit from 'p-limit';
+
+import { ignoreErrorCodes } from '@/data/errors/app-error';
+import { createLoadTracker } from '@/data/storage/load-tracker';
+import type { Storage } from '@/data/storage/storage';
+
+import { type Course, COURSES_FORMAT } from './course-schemas';
+
+const COURSES_KEY = 'courses';
+
+/** The courses in memory and on disk, as one stored value. Memory changes only after its write. */
+export function createCourseRepository(storage: Storage) {
+  const state$ = observable({ current: ObservableHint.opaque<{ courses: Course[] }>({ courses: [] }) });
+  const runExclusive = pLimit(1);
+
+  function publishCourses(courses: Course[]): void {
+    state$.current.set(ObservableHint.opaque({ courses }));
+  }
+
+  async function readCourses(): Promise<Course[]> {
+    return (
+      (await storage.readValue(COURSES_KEY, COURSES_FORMAT).catch(ignoreErrorCodes('data_corrupt'))) ?? []
+    );
+  }
+
+  const { loadStatus$, loadData: loadCourses } = createLoadTracker(() =>
+    runExclusive(async () => publishCourses(await readCourses())),
+  );
+
+  /** Transforms the stored value, so that the empty list shown after a failed read never overwrites it. */
+  function updateCourses(transform: (courses: Course[]) => Course[]): Promise<void> {
+    return runExclusive(async () => {
+      const courses = transform(await readCourses());
+      await storage.writeValue(COURSES_KEY, COURSES_FORMAT, courses);
+      publishCourses(courses);
+    });
+  }
+
+  function updateCourse(courseId: string, changes: Partial<Course>): Promise<void> {
+    return updateCourses((courses) =>
+      courses.map((course) => (course.id === courseId ? { ...course, ...changes } : course)),
+    );
+  }
+
+  /** Keeps a stored course that has the same ID. */
+  function addCourse(course: Course): Promise<void> {
+    return updateCourses((courses) =>
+      courses.some(({ id }) => id === course.id) ? courses : [...courses, course],
+    );
+  }
+
+  function deleteCourse(courseId: string): Promise<void> {
+    return updateCourses((courses) => courses.filter(({ id }) => id !== courseId));
+  }
+
+  function deleteAllCourses(): Promise<void> {
+    return runExclusive(async () => {
+      await storage.deleteKeys([COURSES_KEY]);
+      publishCourses([]);
+    });
+  }
+
+  return {
+    loadStatus$,
+    loadCourses,
+    /** Oldest first. A selector tracks it. */
+    getCourses: (): Course[] => state$.current.get().courses,
+    /** Rejects if the stored value cannot be read. */
+    readCourses: () => runExclusive(readCourses),
+    addCourse,
+    updateCourse,
+    deleteCourse,
+    deleteAllCourses,
+  };
+}
+
+export type CourseRepository = ReturnType<typeof createCourseRepository>;

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import type { StoredFormat } from '@/data/storage/stored-value';
+
+export const MAX_COURSE_NAME_LENGTH = 40;
+
+/** How much new material the plan of the study day `date` holds. */
+const dailyQuotaSchema = z.object({
+  date: z.iso.date(),
+  lessonCount: z.int(),
+  newCardCount: z.int(),
+  deckCount: z.int(),
+});
+
+/** A lesson belongs to the course that its record's `courseId` names. */
+const courseSchema = z.object({
+  id: z.string(),
+  name: z.string().trim().min(1).max(MAX_COURSE_NAME_LENGTH),
+  /** A calendar date in whichever time zone the phone is in. */
+  examDate: z.iso.date().nullable(),
+  /** Set when a lesson leaves the course, so that no other lesson replaces it in that day's plan. */
+  quotaOverride: dailyQuotaSchema.nullable(),
+});
+
+export type DailyQuota = z.infer<typeof dailyQuotaSchema>;
+export type Course = z.infer<typeof courseSchema>;
+export type CourseFields = Pick<Course, 'name' | 'examDate'>;
+
+/** Oldest first. */
+export const COURSES_FORMAT: StoredFormat<Course[]> = { schema: z.array(courseSchema), upgrades: [] };
