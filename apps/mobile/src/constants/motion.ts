@@ -5,6 +5,8 @@ export const DURATIONS_MS = {
   cardExit: 220,
   fade: 250,
   cardFlip: 320,
+  /** Longer than the interval of a slow double tap. */
+  controlsEnter: 600,
 } as const;
 
 /** With Reduce Motion on, Reanimated completes a spring immediately. */

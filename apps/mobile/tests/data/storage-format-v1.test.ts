@@ -80,7 +80,9 @@ it('stores a deckSummary that the next launch reads', async () => {
   const relaunchedApp = await relaunchApp(app);
   expect(getRecord(relaunchedApp, READY_LESSON_ID)?.deckSummary).toMatchObject({
     cardCount: 10,
-    dueCounts: { '2027-01-10T04:00:00.000Z': 1 },
+    dueGroups: expect.arrayContaining([
+      { dueAt: '2027-01-10T04:00:00.000Z', reviewDate: '2027-01-08', cardCount: 1 },
+    ]),
   });
 });
 

@@ -17,6 +17,7 @@ import { formatNumber } from '@/lib/format';
 import { playHaptic } from '@/lib/haptics';
 
 import { CARD_RESULTS } from './card-results';
+import { EnteringControls } from './entering-controls';
 import { ScoreArt } from './score-art';
 import { SessionProgress } from './session-progress';
 import type { StudySession } from './use-study-session';
@@ -74,15 +75,19 @@ export function DeckScore({ session, theme, exitLabel, onExit, children }: DeckS
         {children}
       </ScrollView>
       <Footer>
-        {againCount > 0 && (
-          <Button
-            label={againCount === 1 ? 'Retry the “Again” card' : `Reshuffle the ${againCount} “Again” cards`}
-            icon={Shuffle}
-            onPress={() => session.startShuffledPass(againCards)}
-            style={styles.reshuffleButton}
-          />
-        )}
-        <Button label={exitLabel} variant={againCount > 0 ? 'tonal' : 'primary'} onPress={onExit} />
+        <EnteringControls>
+          {againCount > 0 && (
+            <Button
+              label={
+                againCount === 1 ? 'Retry the “Again” card' : `Reshuffle the ${againCount} “Again” cards`
+              }
+              icon={Shuffle}
+              onPress={() => session.startShuffledPass(againCards)}
+              style={styles.reshuffleButton}
+            />
+          )}
+          <Button label={exitLabel} variant={againCount > 0 ? 'tonal' : 'primary'} onPress={onExit} />
+        </EnteringControls>
       </Footer>
     </Transition>
   );

@@ -1,3 +1,4 @@
+import { useValue } from '@legendapp/state/react';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { type PropsWithChildren, useEffect, useState } from 'react';
@@ -11,15 +12,15 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TopBar } from '@/components/ui/top-bar';
 import { SPACING } from '@/constants/layout';
-import { listDueCards } from '@/data/flashcards/due-cards';
+import { listDueGroups } from '@/data/flashcards/due-cards';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useColors } from '@/hooks/use-colors';
 
 import { DeckLoadError, DeckLoading } from './deck-placeholders';
 import { StudyScreen } from './study-screen';
+import { useDueSession } from './use-due-session';
 import { useNextDueMessage } from './use-next-due-message';
-import { useStudySession } from './use-study-session';
 
 const TEST_ID = 'review-screen';
 
@@ -60,17 +61,19 @@ function NextDueNote() {
 }
 
 /** The session holds the cards that were due when it started. */
-function ReviewSession({ isIncomplete, onRetry }: { isIncomplete: boolean; onRetry: () => void }) {
-  const { flashcards } = useAppData();
+function ReviewSession({ onRetry }: { onRetry: () => void }) {
+  const { flashcards, lessons } = useAppData();
   const { goBack } = useAppNavigation();
-  const [dueCards] = useState(() => listDueCards(flashcards.deckStates$.peek(), new Date()));
-  const session = useStudySession(dueCards);
+  const [groups] = useState(() => listDueGroups(Object.values(lessons.records$.peek()), new Date()));
+  const { session, hasReadFailure } = useDueSession(groups);
+  const isIncomplete = useValue(flashcards.summaryStatus$) === 'failed' || hasReadFailure;
 
-  if (session.entries.length === 0) {
-    return (
-      <ReviewFrame>
-        {isIncomplete ? <DeckLoadError errorCode="storage_read_failed" onRetry={onRetry} /> : <EmptyReview />}
-      </ReviewFrame>
+  function renderPlaceholder() {
+    if (session.cardCount > 0) return <DeckLoading />;
+    return isIncomplete ? (
+      <DeckLoadError errorCode="storage_read_failed" onRetry={onRetry} />
+    ) : (
+      <EmptyReview />
     );
   }
 
@@ -81,6 +84,7 @@ function ReviewSession({ isIncomplete, onRetry }: { isIncomplete: boolean; onRet
       finishedTitle="Review finished"
       exitLabel="Back to Library"
       onExit={goBack}
+      emptyScreen={<ReviewFrame>{renderPlaceholder()}</ReviewFrame>}
       scoreNote={<NextDueNote />}
       banner={
         isIncomplete && (
@@ -96,23 +100,20 @@ function ReviewSession({ isIncomplete, onRetry }: { isIncomplete: boolean; onRet
 /** One deck of all due cards, across lessons. */
 export function DueReview() {
   const { flashcards } = useAppData();
-  const [loadStatus, setLoadStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const [isLoading, setIsLoading] = useState(true);
 
   useEffect(() => {
-    if (loadStatus !== 'loading') return;
-    void flashcards
-      .loadDueDecks(new Date())
-      .then((isComplete) => setLoadStatus(isComplete ? 'loaded' : 'failed'));
-  }, [flashcards, loadStatus]);
+    if (isLoading) void flashcards.loadDeckSummaries().then(() => setIsLoading(false));
+  }, [flashcards, isLoading]);
 
-  if (loadStatus === 'loading') {
+  if (isLoading) {
     return (
       <ReviewFrame>
         <DeckLoading />
       </ReviewFrame>
     );
   }
-  return <ReviewSession isIncomplete={loadStatus === 'failed'} onRetry={() => setLoadStatus('loading')} />;
+  return <ReviewSession onRetry={() => setIsLoading(true)} />;
 }
 
 const styles = StyleSheet.create({

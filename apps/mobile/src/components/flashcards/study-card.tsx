@@ -9,7 +9,7 @@ import { ErrorBanner } from '@/components/ui/error-banner';
 import { Footer } from '@/components/ui/footer';
 import { Transition } from '@/components/ui/transition';
 import type { Theme } from '@/constants/themes';
-import type { CardResult, Flashcard } from '@/data/lessons/deck-schemas';
+import type { Flashcard } from '@/data/lessons/deck-schemas';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { CardBack } from './card-back';
@@ -17,23 +17,24 @@ import { CardFace } from './card-face';
 import { CardFront } from './card-front';
 import { CARD_RESULTS } from './card-results';
 import { CardStack } from './card-stack';
+import { EnteringControls } from './entering-controls';
 import { SwipeableCard } from './swipeable-card';
 import { useCardFlip } from './use-card-flip';
 import { useCardGrading } from './use-card-grading';
+import type { StudySession } from './use-study-session';
 
 const HIDDEN_SCALE = 0.96;
 
 interface StudyCardProps {
   card: Flashcard;
   theme: Theme;
-  /** Called once the result is saved and the card has left. It must unmount this component. */
-  onGraded: (result: CardResult) => void;
+  session: StudySession;
 }
 
 /** The current card and its buttons. */
-export function StudyCard({ card, theme, onGraded }: StudyCardProps) {
-  const { offsetX, isLeaving, saveError, gradeCard } = useCardGrading(card, onGraded);
-  const { flipProgress, isFlipped, isFlipping, hasShownBack, flipToSide } = useCardFlip();
+export function StudyCard({ card, theme, session }: StudyCardProps) {
+  const { offsetX, isLeaving, saveError, gradeCard } = useCardGrading(card, session);
+  const { flipProgress, isFlipped, hasShownBack, flipToSide } = useCardFlip();
   const [isHintShown, setIsHintShown] = useState(false);
 
   useAnnouncement(isFlipped ? `Answer: ${card.answer}. ${card.explanation}` : `Question: ${card.question}`);
@@ -77,22 +78,23 @@ export function StudyCard({ card, theme, onGraded }: StudyCardProps) {
             <ErrorBanner error={saveError} />
           </PinnedBannerArea>
         ) : null}
-        {/* The buttons change after the flip, so that a double tap on "Show answer" gives no result. */}
-        {isFlipped && !isFlipping ? (
-          <ButtonRow>
-            {(['again', 'known'] as const).map((result) => (
-              <Button
-                key={result}
-                label={CARD_RESULTS[result].label}
-                icon={CARD_RESULTS[result].icon}
-                variant={result}
-                onPress={() => gradeCard(result)}
-              />
-            ))}
-          </ButtonRow>
-        ) : (
-          <Button label="Show answer" icon={Repeat2} onPress={() => flipToSide('back')} />
-        )}
+        <EnteringControls key={isFlipped ? 'back' : 'front'}>
+          {isFlipped ? (
+            <ButtonRow>
+              {(['again', 'known'] as const).map((result) => (
+                <Button
+                  key={result}
+                  label={CARD_RESULTS[result].label}
+                  icon={CARD_RESULTS[result].icon}
+                  variant={result}
+                  onPress={() => gradeCard(result)}
+                />
+              ))}
+            </ButtonRow>
+          ) : (
+            <Button label="Show answer" icon={Repeat2} onPress={() => flipToSide('back')} />
+          )}
+        </EnteringControls>
       </Footer>
     </>
   );

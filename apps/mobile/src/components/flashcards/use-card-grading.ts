@@ -4,16 +4,15 @@ import { useSharedValue, withSpring, withTiming } from 'react-native-reanimated'
 
 import { DURATIONS_MS, SPRING_CONFIG } from '@/constants/motion';
 import type { CardResult, Flashcard } from '@/data/lessons/deck-schemas';
-import { useAppData } from '@/hooks/use-app-data';
 import { useMotion } from '@/hooks/use-motion';
 import { waitForDelay } from '@/lib/abort';
 import { playHaptic } from '@/lib/haptics';
 
 import { CARD_RESULTS } from './card-results';
+import type { StudySession } from './use-study-session';
 
 /** Saves a result while the card leaves the screen. If the save fails, the card returns. */
-export function useCardGrading(card: Flashcard, onGraded: (result: CardResult) => void) {
-  const { flashcards } = useAppData();
+export function useCardGrading(card: Flashcard, session: StudySession) {
   const { width: windowWidth } = useWindowDimensions();
   const { isReduced, timingConfig } = useMotion('cardExit');
   const offsetX = useSharedValue(0);
@@ -31,8 +30,8 @@ export function useCardGrading(card: Flashcard, onGraded: (result: CardResult) =
     if (!isReduced) offsetX.set(withTiming(CARD_RESULTS[result].direction * windowWidth, timingConfig));
 
     try {
-      await Promise.all([flashcards.gradeCard(card, result), waitForDelay(DURATIONS_MS.cardExit)]);
-      onGraded(result);
+      await Promise.all([session.saveResult(card, result), waitForDelay(DURATIONS_MS.cardExit)]);
+      session.setResult(card.id, result);
     } catch (error) {
       isSaving.current = false;
       setIsLeaving(false);

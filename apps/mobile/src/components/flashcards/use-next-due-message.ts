@@ -9,6 +9,6 @@ import { formatTimeUntil } from '@/lib/format';
 export function useNextDueMessage(): string | null {
   const { lessons } = useAppData();
   const now = useCurrentTime();
-  const nextDueAt = useValue(() => findNextDueAt(Object.values(lessons.records$.get())));
+  const nextDueAt = useValue(() => findNextDueAt(Object.values(lessons.records$.get()), now));
   return nextDueAt && `Your next cards are due ${formatTimeUntil(nextDueAt, now)}.`;
 }

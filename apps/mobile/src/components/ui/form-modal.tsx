@@ -1,9 +1,9 @@
-import { useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, type TextInputInstance, View } from 'react-native';
 
 import { SPACING } from '@/constants/layout';
 import { describeError } from '@/data/errors/error-descriptions';
-import { useModal } from '@/hooks/use-modal';
+import { type ModalController, useModal } from '@/hooks/use-modal';
 import { playHaptic } from '@/lib/haptics';
 import { countCharacters } from '@/lib/text';
 
@@ -37,6 +37,8 @@ interface FormModalProps<Name extends string> {
   description?: string;
   fields: FormField<Name>[];
   saveLabel?: string;
+  /** Renders a further action below the fields. */
+  renderAction?: (modal: ModalController) => ReactNode;
   /** Receives the trimmed values. If it rejects, the form stays open and shows the failure. */
   onSave: (values: Record<Name, string>) => Promise<unknown> | void;
   onClose: () => void;
@@ -57,6 +59,7 @@ export function FormModal<Name extends string>({
   description,
   fields,
   saveLabel = 'Save',
+  renderAction,
   onSave,
   onClose,
 }: FormModalProps<Name>) {
@@ -137,6 +140,7 @@ export function FormModal<Name extends string>({
           onSubmitEditing={fieldProps.multiline ? undefined : () => void saveValues()}
         />
       ))}
+      {renderAction?.(modal)}
       {/* iOS presents a second modal only from inside the first. */}
       {isConfirmingDiscard && (
         <ConfirmDialog

@@ -1,4 +1,6 @@
-import type { CardText, Deck, Flashcard } from '@/data/lessons/deck-schemas';
+import type { CardText, Deck, Flashcard, StudyPass } from '@/data/lessons/deck-schemas';
+
+import { isPassResumable } from './study-session';
 
 export function appendCards(deck: Deck, cards: Omit<Flashcard, 'order'>[]): Deck {
   return { ...deck, cards: [...deck.cards, ...cards].map((card, order) => ({ ...card, order })) };
@@ -15,6 +17,10 @@ export function setCardText(deck: Deck, card: Flashcard, text: CardText): Deck {
     : appendCards(deck, [{ ...card, ...text, isCustom: true }]);
 }
 
+export function setSavedPass(deck: Deck, pass: StudyPass | null): Deck {
+  return { ...deck, savedPass: pass && isPassResumable(pass, deck.cards) ? pass : null };
+}
+
 export function removeCard(deck: Deck, cardId: string): Deck {
-  return { ...deck, cards: deck.cards.filter((card) => card.id !== cardId) };
+  return setSavedPass({ ...deck, cards: deck.cards.filter((card) => card.id !== cardId) }, deck.savedPass);
 }

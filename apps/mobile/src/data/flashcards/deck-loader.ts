@@ -1,10 +1,10 @@
 import { AppError } from '@/data/errors/app-error';
-import type { DeckState } from '@/data/lessons/deck-schemas';
+import { type DeckState, type Flashcard, getCards } from '@/data/lessons/deck-schemas';
 import type { LessonRepository } from '@/data/lessons/lesson-repository';
 import { summarizeDeck } from '@/data/lessons/lesson-summary';
 import { createLoadTracker } from '@/data/storage/load-tracker';
 
-import { summarizeDueCards } from './due-cards';
+import { filterGroupCards, type LessonDueGroup } from './due-cards';
 
 function hasReadFailure(deckState: DeckState | undefined): boolean {
   return deckState?.status === 'failed' && deckState.errorCode === 'storage_read_failed';
@@ -44,13 +44,11 @@ export function createDeckLoader(repository: LessonRepository) {
   const { loadStatus$: summaryStatus$, loadData: loadDeckSummaries } =
     createLoadTracker(buildMissingSummaries);
 
-  /** Resolves with false if more cards can be due than those in memory. */
-  async function loadDueDecks(now: Date): Promise<boolean> {
-    await loadDeckSummaries();
-    const { lessonIds } = summarizeDueCards(listRecords(), now);
-    const deckStates = await Promise.all(lessonIds.map(repository.loadDeck));
-    return summaryStatus$.peek() === 'loaded' && !deckStates.some(hasReadFailure);
+  /** Resolves with `null` if the read failed, and with no cards if the deck is corrupt or newer. */
+  async function loadGroupCards(group: LessonDueGroup): Promise<Flashcard[] | null> {
+    const deckState = await repository.loadDeck(group.lessonId);
+    return hasReadFailure(deckState) ? null : filterGroupCards(getCards(deckState), group);
   }
 
-  return { summaryStatus$, loadDeckSummaries, loadDueDecks };
+  return { summaryStatus$, loadDeckSummaries, loadGroupCards };
 }

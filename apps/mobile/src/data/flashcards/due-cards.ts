@@ -1,43 +1,50 @@
-import { type DeckStates, type Flashcard, getCards, type Schedule } from '@/data/lessons/deck-schemas';
-import type { LessonRecord } from '@/data/lessons/lesson-schemas';
+import type { Flashcard } from '@/data/lessons/deck-schemas';
+import type { DueGroup, LessonRecord } from '@/data/lessons/lesson-schemas';
+import { type DueTimes, getDueTimes, hasEqualDueTimes } from '@/data/lessons/lesson-summary';
 
-type ScheduledCard = Flashcard & { schedule: Schedule };
+import { isReviewInFuture } from './scheduler';
 
-function hasSchedule(card: Flashcard): card is ScheduledCard {
-  return card.schedule !== null;
+export type LessonDueGroup = DueGroup & { lessonId: string };
+
+/** In milliseconds. A card that was reviewed while the clock was set ahead is due at `now`. */
+export function getDueTime(dueTimes: DueTimes, now: Date): number {
+  return isReviewInFuture(dueTimes, now) ? now.getTime() : Date.parse(dueTimes.dueAt);
 }
 
-// UTC ISO timestamps compare chronologically as strings, which avoids parsing one per card.
-export function countDueCards({ deckSummary }: LessonRecord, timestamp: string): number {
-  return Object.entries(deckSummary?.dueCounts ?? {}).reduce(
-    (total, [dueAt, cardCount]) => (dueAt <= timestamp ? total + cardCount : total),
-    0,
-  );
+/** Returns the groups that are due, with the longest overdue first. It needs no deck. */
+export function listDueGroups(records: LessonRecord[], now: Date): LessonDueGroup[] {
+  return records
+    .flatMap(({ id, deckSummary }) =>
+      (deckSummary?.dueGroups ?? []).map((group) => ({
+        ...group,
+        lessonId: id,
+        dueTime: getDueTime(group, now),
+      })),
+    )
+    .filter(({ dueTime }) => dueTime <= now.getTime())
+    .sort((first, second) => first.dueTime - second.dueTime);
 }
 
-/** Counts from the records, so that it needs no deck. */
+export function countGroupCards(groups: DueGroup[]): number {
+  return groups.reduce((total, { cardCount }) => total + cardCount, 0);
+}
+
+export function filterGroupCards(cards: Flashcard[], group: DueGroup): Flashcard[] {
+  return cards.filter(({ schedule }) => schedule && hasEqualDueTimes(getDueTimes(schedule), group));
+}
+
 export function summarizeDueCards(records: LessonRecord[], now: Date) {
-  const timestamp = now.toISOString();
-  const dueRecords = records.filter((record) => countDueCards(record, timestamp) > 0);
+  const groups = listDueGroups(records, now);
   return {
-    lessonIds: dueRecords.map((record) => record.id),
-    cardCount: dueRecords.reduce((total, record) => total + countDueCards(record, timestamp), 0),
+    lessonIds: [...new Set(groups.map((group) => group.lessonId))],
+    cardCount: countGroupCards(groups),
   };
 }
 
-/** Returns the due cards of the loaded decks, with the longest overdue first. */
-export function listDueCards(deckStates: DeckStates, now: Date): ScheduledCard[] {
-  const timestamp = now.toISOString();
-  return Object.values(deckStates)
-    .flatMap(getCards)
-    .filter(hasSchedule)
-    .filter((card) => card.schedule.dueAt <= timestamp)
-    .map((card) => ({ card, dueTime: Date.parse(card.schedule.dueAt) }))
-    .sort((first, second) => first.dueTime - second.dueTime)
-    .map(({ card }) => card);
-}
-
-/** Returns the earliest `dueAt`, which can be in the past, or `null` if no card has a schedule. */
-export function findNextDueAt(records: LessonRecord[]): string | null {
-  return records.flatMap((record) => Object.keys(record.deckSummary?.dueCounts ?? {})).sort()[0] ?? null;
+/** Returns the earliest due time, which can be in the past, or `null` if no card has a schedule. */
+export function findNextDueAt(records: LessonRecord[], now: Date): string | null {
+  const dueTime = records
+    .flatMap((record) => record.deckSummary?.dueGroups ?? [])
+    .reduce((minTime, group) => Math.min(minTime, getDueTime(group, now)), Infinity);
+  return dueTime === Infinity ? null : new Date(dueTime).toISOString();
 }

@@ -6,11 +6,12 @@ import {
   type CardText,
   type Deck,
   type Flashcard,
+  type StudyPass,
 } from '@/data/lessons/deck-schemas';
 import { runWrite } from '@/data/storage/storage';
 import type { Sharing } from '@/services/sharing';
 
-import { appendCards, removeCard, setCardText, updateCard } from './deck-edits';
+import { appendCards, removeCard, setCardText, setSavedPass, updateCard } from './deck-edits';
 import { serializeCards } from './deck-export';
 import { createDeckGenerator } from './deck-generator';
 import { createDeckLoader } from './deck-loader';
@@ -40,6 +41,14 @@ export function createFlashcardStore(context: DataContext, sharing: Sharing) {
     return id;
   }
 
+  /** Saves `pass` in the same write. Without it, as in a review, the deck's saved pass is kept. */
+  function gradeCard({ id, lessonId }: Flashcard, result: CardResult, pass?: StudyPass): Promise<void> {
+    return updateDeck(lessonId, (deck) => {
+      const gradedDeck = updateCard(deck, id, (card) => scheduleCard(card, result, new Date()));
+      return pass ? setSavedPass(gradedDeck, pass) : gradedDeck;
+    });
+  }
+
   async function exportDeck(lessonId: string): Promise<void> {
     const fileName = repository.getRecord(lessonId).title;
     const text = serializeCards(getCards(repository.deckStates$.peek()[lessonId]));
@@ -55,9 +64,9 @@ export function createFlashcardStore(context: DataContext, sharing: Sharing) {
     loadDeck: repository.loadDeck,
     exportDeck,
     addCard,
+    gradeCard,
 
-    gradeCard: ({ id, lessonId }: Flashcard, result: CardResult) =>
-      updateDeck(lessonId, (deck) => updateCard(deck, id, (card) => scheduleCard(card, result, new Date()))),
+    savePass: (lessonId: string, pass: StudyPass) => updateDeck(lessonId, (deck) => setSavedPass(deck, pass)),
 
     editCard: (card: Flashcard, text: CardText) =>
       updateDeck(card.lessonId, (deck) => setCardText(deck, card, text)),

@@ -1,4 +1,10 @@
-import { type DeckStates, getCards, type CardResult, type Flashcard } from '@/data/lessons/deck-schemas';
+import {
+  type DeckStates,
+  getCards,
+  type CardResult,
+  type Flashcard,
+  type StudyPass,
+} from '@/data/lessons/deck-schemas';
 
 const CARDS_PER_MINUTE = 3;
 
@@ -8,20 +14,41 @@ export interface SessionEntry {
   result: CardResult | null;
 }
 
-export function createEntries(cards: Flashcard[]): SessionEntry[] {
-  return cards.map((card) => ({ card, result: null }));
+/** Every card in its given order, without results. */
+export const FULL_PASS: StudyPass = { orderedCardIds: [], excludedCardIds: [], results: {} };
+
+export function createShuffledPass(selectedCards: Flashcard[], allCards: Flashcard[]): StudyPass {
+  const orderedCardIds = shuffleCards(selectedCards).map(({ id }) => id);
+  const selectedIds = new Set(orderedCardIds);
+  const excludedCardIds = allCards.map(({ id }) => id).filter((id) => !selectedIds.has(id));
+  return { orderedCardIds, excludedCardIds, results: {} };
 }
 
-export function recordResult(entries: SessionEntry[], cardId: string, result: CardResult): SessionEntry[] {
-  return entries.map((entry) => (entry.card.id === cardId ? { ...entry, result } : entry));
+export function recordResult(pass: StudyPass, cardId: string, result: CardResult): StudyPass {
+  return { ...pass, results: { ...pass.results, [cardId]: result } };
 }
 
-/** Applies the edits and deletions that were saved since `entries` were created. */
-export function refreshEntries(entries: SessionEntry[], deckStates: DeckStates): SessionEntry[] {
-  return entries.flatMap(({ card: { id, lessonId }, result }) => {
-    const card = getCards(deckStates[lessonId]).find((savedCard) => savedCard.id === id);
-    return card ? { card, result } : [];
+export function listPassEntries(pass: StudyPass, cards: Flashcard[]): SessionEntry[] {
+  const cardsById = new Map(cards.map((card) => [card.id, card]));
+  for (const cardId of pass.excludedCardIds) cardsById.delete(cardId);
+  return [...new Set([...pass.orderedCardIds, ...cardsById.keys()])].flatMap((cardId) => {
+    const card = cardsById.get(cardId);
+    return card ? { card, result: pass.results[cardId] ?? null } : [];
   });
+}
+
+/** True if `pass` differs from a new session and has a card left. */
+export function isPassResumable(pass: StudyPass, cards: Flashcard[]): boolean {
+  const results = listPassEntries(pass, cards).map(({ result }) => result);
+  const isStarted = pass.orderedCardIds.length > 0 || results.some((result) => result !== null);
+  return isStarted && results.includes(null);
+}
+
+/** Applies the edits and deletions that were saved since `cards` were read. */
+export function refreshCards(cards: Flashcard[], deckStates: DeckStates): Flashcard[] {
+  return cards.flatMap(
+    ({ id, lessonId }) => getCards(deckStates[lessonId]).find((card) => card.id === id) ?? [],
+  );
 }
 
 export function filterCardsByResult(entries: SessionEntry[], result: CardResult): Flashcard[] {

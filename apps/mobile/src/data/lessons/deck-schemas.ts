@@ -48,7 +48,7 @@ export const deckSchema = z.object({
   /** Changes when the cards are regenerated. */
   id: z.string(),
   cards: z.array(flashcardSchema),
-  /** The latest pass through this deck. If it is unfinished, the deck reopens on it. */
+  /** The unfinished pass on which the deck reopens. */
   savedPass: studyPassSchema.nullable(),
 });
 

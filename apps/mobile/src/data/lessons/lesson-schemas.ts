@@ -15,11 +15,18 @@ export const PROGRESS_STEPS = { reading: 0, structuring: 1, writing: 2, drawing:
 /** A file in the lesson's directory. It is never a path, so it cannot leave that directory. */
 const fileNameSchema = z.string().regex(/^[\w-]+(\.\w+)?$/);
 
+/** The scheduled cards of a deck that share `dueAt` and `reviewDate`. */
+const dueGroupSchema = z.object({
+  dueAt: z.iso.datetime(),
+  /** The UTC date of `lastReviewedAt`. */
+  reviewDate: z.iso.date(),
+  cardCount: z.int(),
+});
+
 const deckSummarySchema = z.object({
   cardCount: z.int(),
   knownCardCount: z.int(),
-  /** The count of scheduled cards, by `dueAt`. */
-  dueCounts: z.record(z.string(), z.int()),
+  dueGroups: z.array(dueGroupSchema),
 });
 
 /** Where Audio and the slideshow resume. Each field is absent until playback changes it. */
@@ -132,6 +139,7 @@ export const lessonContentSchema = z.object({
 
 export type LessonRecord = z.infer<typeof lessonRecordSchema>;
 export type PlaybackFields = z.infer<typeof playbackFieldsSchema>;
+export type DueGroup = z.infer<typeof dueGroupSchema>;
 export type DeckSummary = z.infer<typeof deckSummarySchema>;
 export type LessonContent = z.infer<typeof lessonContentSchema>;
 export type Section = z.infer<typeof sectionSchema>;

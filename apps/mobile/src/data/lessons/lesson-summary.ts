@@ -1,5 +1,5 @@
-import type { Deck } from './deck-schemas';
-import type { DeckSummary, LessonContent, LessonRecord } from './lesson-schemas';
+import type { Deck, Schedule } from './deck-schemas';
+import type { DeckSummary, DueGroup, LessonContent, LessonRecord } from './lesson-schemas';
 
 /** The values of one lesson that an operation writes. */
 export interface LessonValues {
@@ -24,16 +24,28 @@ export function summarizeContent({ summary, sections, panels }: LessonContent) {
   } satisfies Partial<LessonRecord>;
 }
 
+export type DueTimes = Omit<DueGroup, 'cardCount'>;
+
+export function getDueTimes({ dueAt, lastReviewedAt }: Schedule): DueTimes {
+  return { dueAt, reviewDate: lastReviewedAt.slice(0, 'YYYY-MM-DD'.length) };
+}
+
+export function hasEqualDueTimes(first: DueTimes, second: DueTimes): boolean {
+  return first.dueAt === second.dueAt && first.reviewDate === second.reviewDate;
+}
+
 export function summarizeDeck(deck: Deck | null): DeckSummary {
   const cards = deck?.cards ?? [];
-  const dueCounts: DeckSummary['dueCounts'] = {};
-  for (const { schedule } of cards) {
-    if (schedule) dueCounts[schedule.dueAt] = (dueCounts[schedule.dueAt] ?? 0) + 1;
+  const dueGroups: DueGroup[] = [];
+  for (const dueTimes of cards.flatMap(({ schedule }) => (schedule ? getDueTimes(schedule) : []))) {
+    const matchingGroup = dueGroups.find((group) => hasEqualDueTimes(group, dueTimes));
+    if (matchingGroup) matchingGroup.cardCount += 1;
+    else dueGroups.push({ ...dueTimes, cardCount: 1 });
   }
   return {
     cardCount: cards.length,
     knownCardCount: cards.filter((card) => card.lastResult === 'known').length,
-    dueCounts,
+    dueGroups,
   };
 }
 
