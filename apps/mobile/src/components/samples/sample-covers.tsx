@@ -13,9 +13,11 @@ import { SAMPLES } from '@/constants/samples';
 import { getTheme } from '@/constants/themes';
 import { useThemeColors } from '@/hooks/use-colors';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { getBubbleMetrics } from '@/lib/comic/bubble-metrics';
 
 import { type SampleButtonProps, useSampleButtons } from './use-sample-buttons';
 
+const BUBBLE_TEXT = 'Want a quick look?\nTap a sample comic!';
 // Fractions of the page's width.
 const SIDE_COVER_RATIO = 110 / 390;
 const CENTER_COVER_RATIO = 128 / 390;
@@ -27,9 +29,13 @@ interface SampleCoverProps extends SampleButtonProps {
   rotationDegrees: number;
 }
 
-function SampleCover({ sample, isOpening, width, rotationDegrees, ...buttonProps }: SampleCoverProps) {
+function SampleCover({ sample, isOpening, label, onPress, width, rotationDegrees }: SampleCoverProps) {
   return (
-    <PressableScale {...buttonProps} aria-busy={isOpening} style={styles.button}>
+    <PressableScale
+      aria-busy={isOpening}
+      onPress={onPress}
+      style={[styles.button, rotationDegrees === 0 && styles.front]}
+    >
       <LessonCover
         theme={getTheme(sample.themeId)}
         title={sample.title}
@@ -40,7 +46,7 @@ function SampleCover({ sample, isOpening, width, rotationDegrees, ...buttonProps
       />
       <View style={styles.capsule}>
         {isOpening ? <Spinner {...ICON_PROPS} /> : <BookOpen {...ICON_PROPS} />}
-        <Text variant="label" color="outline">
+        <Text variant="label" color="outline" aria-label={label}>
           Read
         </Text>
       </View>
@@ -51,7 +57,7 @@ function SampleCover({ sample, isOpening, width, rotationDegrees, ...buttonProps
 /** The empty Library's illustration, in which each cover opens its sample. */
 export function SampleCovers() {
   const [leftSample, centerSample, rightSample] = SAMPLES;
-  const { pageWidth } = usePageMetrics();
+  const { pageWidth, fontScale } = usePageMetrics();
   const { themeText } = useThemeColors(getTheme(centerSample.themeId));
   const getButtonProps = useSampleButtons();
   const sideWidth = Math.round(SIDE_COVER_RATIO * pageWidth);
@@ -63,7 +69,8 @@ export function SampleCovers() {
         <Halftone direction="center" color={themeText} pitch={10} />
       </View>
       <SpeechBubble
-        text={'Want a quick look?\nTap a sample comic!'}
+        text={BUBBLE_TEXT}
+        fixedMetrics={{ ...getBubbleMetrics(BUBBLE_TEXT, pageWidth, fontScale), maxTextWidth: pageWidth }}
         getTail={({ width }) => ({ edge: 'bottom', basePosition: 0.45 * width, tipOffset: -18 })}
       />
       <View style={styles.covers}>
@@ -88,6 +95,7 @@ const styles = StyleSheet.create({
   halftone: { position: 'absolute', top: 50, left: 0, right: 0, bottom: -SPACING.xl },
   covers: { flexDirection: 'row', alignItems: 'flex-end' },
   button: { alignItems: 'center' },
+  front: { zIndex: 1 },
   capsule: {
     minHeight: 36,
     flexDirection: 'row',

@@ -8,7 +8,8 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 export interface SampleButtonProps {
   sample: Sample;
   isOpening: boolean;
-  'aria-label': string;
+  /** Set on the button's content, which it replaces for screen readers. */
+  label: string;
   onPress: () => void;
 }
 
@@ -29,7 +30,7 @@ export function useSampleButtons(): (sample: Sample) => SampleButtonProps {
   return (sample) => ({
     sample,
     isOpening: sample === openingSample,
-    'aria-label': `Read sample: ${sample.title}`,
+    label: `Read sample: ${sample.title}`,
     onPress: () => openSample(sample),
   });
 }
