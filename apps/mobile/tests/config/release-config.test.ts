@@ -43,6 +43,20 @@ describe('release configuration', () => {
     expect(android.manifest.manifest.application[0].$['android:supportsRtl']).toBe('false');
   });
 
+  it('opens the iOS file type that it exports', () => {
+    const [{ UTTypeIdentifier }] = ios.infoPlist.UTExportedTypeDeclarations;
+
+    expect(ios.infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes).toEqual([UTTypeIdentifier]);
+  });
+
+  it('opens content URIs of an unknown type on Android', () => {
+    const [activity] = android.manifest.manifest.application[0].activity;
+
+    expect(activity['intent-filter'].flatMap((filter: { data?: object[] }) => filter.data)).toContainEqual({
+      $: { 'android:scheme': 'content', 'android:mimeType': 'application/octet-stream' },
+    });
+  });
+
   it('declares no Android foreground service', () => {
     expect(JSON.stringify(android.manifest)).not.toContain('FOREGROUND_SERVICE');
   });

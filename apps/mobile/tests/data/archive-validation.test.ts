@@ -84,7 +84,7 @@ describe('opening a file', () => {
     expect(await openOnEmptyInstall(file)).toMatchObject(DAMAGED_FILE);
   });
 
-  it.each(['manifest', 'settings', 'record', 'content', 'cards'])(
+  it.each(['manifest', 'settings', 'courses', 'record', 'content', 'cards'])(
     'asks for an update for a newer %s',
     async (valueName) => {
       const file = await editJsonEntries(backupFile, (text, name) =>

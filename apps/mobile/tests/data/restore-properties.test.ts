@@ -4,7 +4,7 @@ import { SAMPLES } from '@/constants/samples';
 import { THEMES } from '@/constants/themes';
 import { SPEECH_RATES } from '@/data/settings/settings-store';
 import { createBackupFile, getLessonData, restoreBackup } from '@tests/support/archive-files';
-import { studyLesson } from '@tests/support/study-lesson';
+import { COURSE, studyLesson } from '@tests/support/study-lesson';
 import { generateLesson, launchApp, type TestApp } from '@tests/support/test-app';
 
 const textArbitrary = fc.string({ unit: 'binary', maxLength: 15 }).map((text) => `A${text}`);
@@ -24,6 +24,10 @@ const settingsArbitrary = fc.record({
   speechRate: fc.constantFrom(...SPEECH_RATES),
   autoplaySeconds: fc.integer({ min: 2, max: 30 }),
 });
+const courseNamesArbitrary = fc.array(
+  textArbitrary.map((name) => name.trim()),
+  { maxLength: 3 },
+);
 
 type LessonPlan = typeof lessonArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
@@ -43,20 +47,29 @@ it('restores, on an empty install, a library that equals the original', async ()
   const plansArbitrary = fc.array(lessonArbitrary, { minLength: 1, maxLength: 4 });
 
   await fc.assert(
-    fc.asyncProperty(plansArbitrary, settingsArbitrary, async (plans, settings) => {
-      const original = await launchApp();
-      await original.data.settings.updateSettings(settings);
-      for (const [index, plan] of plans.entries()) {
-        const lessonId = await addLesson(original, plan);
-        if (plan.isDeleted && index < plans.length - 1) await original.data.lessons.deleteLesson(lessonId);
-      }
-      const restored = await launchApp();
+    fc.asyncProperty(
+      plansArbitrary,
+      settingsArbitrary,
+      courseNamesArbitrary,
+      async (plans, settings, names) => {
+        const original = await launchApp();
+        await original.data.settings.updateSettings(settings);
+        for (const [index, name] of names.entries()) {
+          await original.data.courses.addCourse({ ...COURSE, id: `course-${index}`, name });
+        }
+        for (const [index, plan] of plans.entries()) {
+          const lessonId = await addLesson(original, plan);
+          if (plan.isDeleted && index < plans.length - 1) await original.data.lessons.deleteLesson(lessonId);
+        }
+        const restored = await launchApp();
 
-      await restoreBackup(restored, await createBackupFile(original));
+        await restoreBackup(restored, await createBackupFile(original));
 
-      expect(getLessonData(restored.disk)).toEqual(getLessonData(original.disk));
-      expect(restored.data.settings.settings$.peek()).toEqual(original.data.settings.settings$.peek());
-    }),
+        expect(getLessonData(restored.disk)).toEqual(getLessonData(original.disk));
+        expect(restored.data.courses.getCourses()).toEqual(original.data.courses.getCourses());
+        expect(restored.data.settings.settings$.peek()).toEqual(original.data.settings.settings$.peek());
+      },
+    ),
     { seed: 17, numRuns: 20 },
   );
 });

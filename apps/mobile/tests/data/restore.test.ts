@@ -8,6 +8,7 @@ import {
 } from '@tests/support/archive-files';
 import { deferResponses } from '@tests/support/fake-api-client';
 import { createFakeDisk } from '@tests/support/fake-disk';
+import { COURSE } from '@tests/support/study-lesson';
 import { generateLesson, getRecord, launchApp, PDF_FILE } from '@tests/support/test-app';
 
 async function createBackupOfLessons(lessonCount: number) {
@@ -41,6 +42,18 @@ describe('restoreBackup', () => {
 
     expect(getRecord(app, lessonIds[0]!)?.title).toBe('Changed');
     expect(getRecord(app, lessonIds[1]!)?.status).toBe('ready');
+  });
+
+  it('adds a missing course and keeps a changed one', async () => {
+    const { app: originalApp } = await launchWithLessons(1);
+    await originalApp.data.courses.addCourse(COURSE);
+    await originalApp.data.courses.addCourse({ ...COURSE, id: 'course-2', name: 'Missing' });
+    const app = await launchApp();
+    await app.data.courses.addCourse({ ...COURSE, name: 'Changed' });
+
+    await restoreBackup(app, await createBackupFile(originalApp));
+
+    expect(app.data.courses.getCourses().map(({ name }) => name)).toEqual(['Changed', 'Missing']);
   });
 
   it('keeps the settings of a Library that is not empty', async () => {

@@ -12,7 +12,7 @@ async function openLessonActions() {
   const app = await launchApp();
   await generateLesson(app);
   await renderApp(app);
-  await fireEvent(await screen.findByText(TITLE), 'longPress');
+  await fireEvent(await screen.findByRole('button', { name: new RegExp(`^${TITLE}`) }), 'longPress');
   return app;
 }
 

@@ -66,7 +66,7 @@ describe('Library without rows', () => {
 
     await pressButton('Try again');
 
-    expect(await screen.findByText(TITLE)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: new RegExp(`^${TITLE}`) })).toBeOnTheScreen();
   });
 });
 
@@ -77,7 +77,7 @@ describe('Library row', () => {
     const lessonId = await generateLesson(app);
     const router = await renderApp(app);
 
-    await fireEvent.press(await screen.findByText(TITLE));
+    await fireEvent.press(await screen.findByRole('button', { name: new RegExp(`^${TITLE}`) }));
 
     expect(router.getPathname()).toBe(`/lesson/${lessonId}`);
   });

@@ -1,6 +1,14 @@
+import type { Course } from '@/data/courses/course-schemas';
 import { getCards } from '@/data/lessons/deck-schemas';
 
 import type { TestApp } from './test-app';
+
+export const COURSE: Course = {
+  id: 'course-1',
+  name: 'Biology 101',
+  examDate: '2030-06-01',
+  quotaOverride: null,
+};
 
 /** Leaves every kind of progress in a lesson. `index` selects the panel, question, choice and card. */
 export async function studyLesson({ data }: TestApp, lessonId: string, index = 1): Promise<void> {

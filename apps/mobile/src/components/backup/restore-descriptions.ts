@@ -4,6 +4,8 @@ import type { BackupPreview } from '@/data/archive/backup-preview';
 import type { RestoreProgress } from '@/data/archive/backup-restore';
 import { formatCount } from '@/lib/format';
 
+const UNCHANGED_MESSAGE = 'Your lessons haven’t changed.';
+
 /** Returns, for example, "With 240 cards, 2 courses and your progress". */
 function describeExtras(cardCount: number, courseCount: number): string {
   const counts = [
@@ -13,27 +15,41 @@ function describeExtras(cardCount: number, courseCount: number): string {
   return counts.length > 0 ? `With ${counts.join(', ')} and your progress` : 'With your progress';
 }
 
-export function getPreviewTitle({ newLessons, storedCount, damagedCount }: BackupPreview): string {
-  if (newLessons.length === 0) return damagedCount > 0 ? 'Nothing to add' : 'Everything is already here';
+export function hasAdditions({ newLessons, newCourses }: BackupPreview): boolean {
+  return newLessons.length > 0 || newCourses.length > 0;
+}
+
+export function getPreviewTitle(preview: BackupPreview): string {
+  const { newLessons, newCourses, storedCount, damagedCount } = preview;
+  if (!hasAdditions(preview)) return damagedCount > 0 ? 'Nothing to add' : 'Everything is already here';
+  if (newLessons.length === 0) return formatCount(newCourses.length, 'new course');
   if (storedCount === 0) return formatCount(newLessons.length, 'new lesson');
   return `${newLessons.length} new, ${storedCount} already here`;
 }
 
-export function describeAdditions({ newLessons }: BackupPreview) {
+export function describeAdditions({ newLessons, newCourses }: BackupPreview) {
+  if (newLessons.length === 0) return { label: `${formatCount(newCourses.length, 'course')} will be added` };
+  const cardCount = sum(newLessons, (lesson) => lesson.cardCount);
   return {
     label: `${formatCount(newLessons.length, 'lesson')} will be added`,
-    description: describeExtras(
-      sum(newLessons, (lesson) => lesson.cardCount),
-      0,
-    ),
+    description: describeExtras(cardCount, newCourses.length),
   };
 }
 
-export function describeResult({ newLessons, storedCount }: BackupPreview, progress: RestoreProgress) {
+export function describeResult(
+  { newLessons, newCourses, storedCount }: BackupPreview,
+  progress: RestoreProgress,
+) {
+  if (newLessons.length === 0) {
+    return {
+      title: `${formatCount(newCourses.length, 'course is', 'courses are')} back`,
+      message: UNCHANGED_MESSAGE,
+    };
+  }
   const { addedCount, cardCount, doneCount } = progress;
   const remainingCount = newLessons.length - doneCount;
   const lines = [
-    addedCount > 0 ? `${describeExtras(cardCount, 0)}.` : 'Your lessons haven’t changed.',
+    addedCount > 0 ? `${describeExtras(cardCount, newCourses.length)}.` : UNCHANGED_MESSAGE,
     storedCount > 0 && `${formatCount(storedCount, 'other was', 'others were')} already here.`,
     remainingCount > 0 && `Restore again to add the remaining ${remainingCount}.`,
   ];

@@ -16,6 +16,7 @@ import { useModal } from '@/hooks/use-modal';
 import { formatCount } from '@/lib/format';
 
 import { ProgressRow } from './progress-row';
+import { hasAdditions } from './restore-descriptions';
 import { RestorePreview, RestoreResult } from './restore-views';
 
 /** A backup's preview, progress and result. Closing it closes the file. */
@@ -45,7 +46,7 @@ export function RestoreSheet({ file }: { file: OpenedFileOfType<'backup'> }) {
     if (hasEnded) {
       return <Button label="Go to Library" onPress={() => modal.dismiss(() => router.navigate('/'))} />;
     }
-    if (preview.newLessons.length === 0) return <Button label="Done" onPress={modal.dismiss} />;
+    if (!hasAdditions(preview)) return <Button label="Done" onPress={modal.dismiss} />;
     return (
       <View style={styles.actions}>
         {errorCode && (

@@ -19,7 +19,7 @@ import { preventLineBreaks } from '@/lib/text';
 
 import { CoverStack } from './cover-stack';
 import { FileIllustration } from './file-illustration';
-import { describeAdditions, describeResult, getPreviewTitle } from './restore-descriptions';
+import { describeAdditions, describeResult, getPreviewTitle, hasAdditions } from './restore-descriptions';
 
 function DamageBanner({ damagedCount }: { damagedCount: number }) {
   if (damagedCount === 0) return null;
@@ -33,7 +33,7 @@ function DamageBanner({ damagedCount }: { damagedCount: number }) {
 }
 
 export function RestorePreview({ preview }: { preview: BackupPreview }) {
-  const { createdAt, lessonCount, sizeBytes, newLessons, storedCount, damagedCount, covers } = preview;
+  const { createdAt, lessonCount, sizeBytes, storedCount, damagedCount, covers } = preview;
   const currentTime = useCurrentTime();
   const details = [
     formatDate(new Date(createdAt), currentTime, 'long'),
@@ -53,7 +53,7 @@ export function RestorePreview({ preview }: { preview: BackupPreview }) {
         style={styles.message}
       />
       <ListGroup>
-        {newLessons.length > 0 && <ListRow icon={CirclePlus} {...describeAdditions(preview)} />}
+        {hasAdditions(preview) && <ListRow icon={CirclePlus} {...describeAdditions(preview)} />}
         {storedCount > 0 && (
           <ListRow
             icon={CircleCheck}

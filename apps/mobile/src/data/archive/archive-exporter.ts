@@ -2,12 +2,13 @@ import { observable } from '@legendapp/state';
 import { formatISO } from 'date-fns/formatISO';
 
 import type { DataContext } from '@/data/context/data-context';
+import { COURSES_FORMAT } from '@/data/courses/course-schemas';
 import { AppError, type AppErrorCode, getErrorCode, ignoreErrorCodes } from '@/data/errors/app-error';
 import { SETTINGS_FORMAT } from '@/data/settings/settings-store';
 import { runWrite } from '@/data/storage/storage';
 import type { Services } from '@/services/services';
 
-import { SETTINGS_ENTRY } from './archive-format';
+import { COURSES_ENTRY, SETTINGS_ENTRY } from './archive-format';
 import { getTemporaryPath } from './archive-paths';
 import { type ArchiveWriter, startArchive } from './archive-writer';
 import type { BackupStores } from './backup-restore';
@@ -23,7 +24,7 @@ export type BackupState =
 export function createArchiveExporter(
   { repository, storage, createUuid }: DataContext,
   { fileStore, sharing, computeSha256 }: Services,
-  { settings }: BackupStores,
+  { settings, courseRepository }: BackupStores,
 ) {
   /** `null` before the first backup and after Cancel. */
   const backup$ = observable<BackupState | null>(null);
@@ -84,18 +85,17 @@ export function createArchiveExporter(
     backupController = new AbortController();
     const { signal } = backupController;
     const createdAt = new Date().toISOString();
+    const fileName = `Panelwise backup ${formatISO(createdAt, { representation: 'date' })}`;
     const storedCount = repository.countStoredLessons();
     let lessonCount = 0;
     try {
-      await shareArchive(
-        `Panelwise backup ${formatISO(createdAt, { representation: 'date' })}`,
-        async (writer) => {
-          lessonCount = await writeLessons(writer, signal);
-          await writer.writeValue(SETTINGS_ENTRY, SETTINGS_FORMAT, settings.settings$.peek());
-          await writer.finishArchive({ kind: 'backup', createdAt });
-          signal.throwIfAborted();
-        },
-      );
+      await shareArchive(fileName, async (writer) => {
+        lessonCount = await writeLessons(writer, signal);
+        await writer.writeValue(SETTINGS_ENTRY, SETTINGS_FORMAT, settings.settings$.peek());
+        await writer.writeValue(COURSES_ENTRY, COURSES_FORMAT, await courseRepository.readCourses());
+        await writer.finishArchive({ kind: 'backup', createdAt });
+        signal.throwIfAborted();
+      });
       backup$.set({ status: 'done', lessonCount, omittedCount: storedCount - lessonCount });
       // The file has been shared, so a failure to save its date is not a failed backup.
       await Promise.allSettled([settings.updateSettings({ lastBackupAt: createdAt })]);

@@ -9,6 +9,7 @@ export const SIGNATURE_ENTRY = 'panelwise.txt';
 export const SIGNATURE_TEXT = 'Open the .panelwise file in the Panelwise app, without unzipping it.\n';
 export const MANIFEST_ENTRY = 'manifest.json';
 export const SETTINGS_ENTRY = 'settings.json';
+export const COURSES_ENTRY = 'courses.json';
 
 // The entries of each lesson, beside its images.
 export const RECORD_FILE = 'record.json';
@@ -22,7 +23,7 @@ const MAX_LESSON_COUNT = 5_000;
 const ENTRY_NAME_OFFSET = 30;
 
 const manifestSchema = z.object({
-  /** Only a backup has settings. */
+  /** Only a backup has settings and courses. */
   kind: z.enum(['lesson', 'backup']),
   createdAt: z.iso.datetime(),
   /** Oldest first. */

@@ -1,6 +1,7 @@
 import { observable } from '@legendapp/state';
 
 import type { DataContext } from '@/data/context/data-context';
+import type { CourseRepository } from '@/data/courses/course-repository';
 import { type AppErrorCode, getErrorCode, ignoreErrorCodes } from '@/data/errors/app-error';
 import { SETTINGS_FORMAT, type SettingsStore } from '@/data/settings/settings-store';
 
@@ -12,6 +13,7 @@ import { importLesson } from './lesson-import';
 /** The stores that a backup covers, besides the lesson repository. */
 export interface BackupStores {
   settings: SettingsStore;
+  courseRepository: CourseRepository;
 }
 
 export interface RestoreProgress {
@@ -26,12 +28,12 @@ export interface RestoreProgress {
 /** Previews a backup. Nothing is written until `runRestore`. */
 export async function prepareRestore(
   context: DataContext,
-  { settings }: BackupStores,
+  { settings, courseRepository }: BackupStores,
   archive: ArchiveReader,
 ) {
   const { repository } = context;
   const skipDamagedData = ignoreErrorCodes('data_corrupt');
-  const preview = await readBackupPreview(archive, repository);
+  const preview = await readBackupPreview(archive, repository, courseRepository);
   const savedSettings = await archive.readValue(SETTINGS_ENTRY, SETTINGS_FORMAT).catch(skipDamagedData);
   const progress$ = observable<RestoreProgress>({
     status: 'pending',
@@ -66,6 +68,7 @@ export async function prepareRestore(
   async function runRestore(): Promise<void> {
     progress$.assign({ status: 'running', errorCode: null });
     try {
+      for (const course of preview.newCourses) await courseRepository.addCourse(course);
       await restoreLessons();
       progress$.status.set(progress$.doneCount.peek() < preview.newLessons.length ? 'cancelled' : 'done');
     } catch (error) {

@@ -1,3 +1,4 @@
+import type { Course } from '@/data/courses/course-schemas';
 import { AppError } from '@/data/errors/app-error';
 import { MAX_PANEL_COUNT } from '@/data/generation/generation-state';
 import { IMAGE_EXTENSION } from '@/data/lessons/lesson-paths';
@@ -5,13 +6,14 @@ import { lessonRecordSchema, type Panel, type Question } from '@/data/lessons/le
 import type { LessonSnapshot } from '@/data/lessons/lesson-snapshot';
 
 /**
- * A lesson ID becomes part of a path, a storage key and a route, and is a property name.
+ * The ID of a lesson or course can become a property name, or part of a path, storage key or route.
  * The required hyphen excludes inherited names such as "constructor".
  */
-const LESSON_ID_PATTERN = /^[a-z\d]{1,32}-[a-z\d-]{1,64}$/;
+const ID_PATTERN = /^[a-z\d]{1,32}-[a-z\d-]{1,64}$/;
 /** Later lessons count up from it, and must stay safe integers. */
 const MAX_SEQUENCE_NUMBER = 1_000_000;
 const MAX_CARD_COUNT = 2_000;
+const MAX_COURSE_COUNT = 500;
 /** Of bubbles, choices, key terms and the parts of a figure, which are all rendered at once. */
 const MAX_LIST_LENGTH = 50;
 
@@ -44,11 +46,14 @@ export function validateLesson({ record, content, deck }: Omit<LessonSnapshot, '
   const sectionCards = cards.filter((card) => !card.isCustom || card.sectionId !== null);
   const sectionIds = new Set<string | null>(sections.map(({ id }) => id));
   const resultsByRule = {
-    lessonId: LESSON_ID_PATTERN.test(record.id),
+    lessonId: ID_PATTERN.test(record.id),
     sequenceNumber: record.sequenceNumber <= MAX_SEQUENCE_NUMBER,
     completeContent: summary !== '' && panels.length > 0,
     counts: Math.max(sections.length, panels.length) <= MAX_PANEL_COUNT && cards.length <= MAX_CARD_COUNT,
-    listLengths: hasShortLists([panels, sections.map(({ keyTerms, question }) => [keyTerms, question])]),
+    listLengths: hasShortLists([
+      panels.map(({ bubbles, figure }) => [bubbles, figure]),
+      sections.map(({ keyTerms, question }) => [keyTerms, question]),
+    ]),
     uniqueIds: [sections, panels, cards].every(hasUniqueIds),
     order: [sections, panels].every(isOrdered),
     lessonReferences: [...sections, ...panels, ...cards].every(({ lessonId }) => lessonId === record.id),
@@ -61,4 +66,18 @@ export function validateLesson({ record, content, deck }: Omit<LessonSnapshot, '
   for (const [rule, isValid] of Object.entries(resultsByRule)) {
     if (!isValid) throw new AppError('data_corrupt', `lessonId=${record.id} violates rule=${rule}`);
   }
+}
+
+export function validateCourses(courses: Course[]): Course[] {
+  if (
+    courses.length > MAX_COURSE_COUNT ||
+    !hasUniqueIds(courses) ||
+    !courses.every(({ id }) => ID_PATTERN.test(id))
+  ) {
+    throw new AppError(
+      'data_corrupt',
+      `courseCount=${courses.length} is too high, or a course ID is invalid`,
+    );
+  }
+  return courses;
 }
