@@ -8,6 +8,7 @@ from hypothesis import HealthCheck, example, given, settings
 from hypothesis import strategies as st
 from websockets import InvalidStatus
 
+from panelwise.corrections.schemas import CorrectionsRequest
 from panelwise.error_responses import ErrorResponse
 from panelwise.flashcards.schemas import FlashcardsRequest
 from panelwise.images.schemas import ImageRequest
@@ -33,6 +34,7 @@ REQUEST_TYPES_BY_PATH = {
     "/v1/lesson": LessonRequest,
     "/v1/image": ImageRequest,
     "/v1/flashcards": FlashcardsRequest,
+    "/v1/corrections": CorrectionsRequest,
 }
 REQUEST_FIELDS = [
     (path, field.alias)

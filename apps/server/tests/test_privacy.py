@@ -15,6 +15,7 @@ from tests.support.databases import dump_tables, stop_database
 from tests.support.factories import (
     PPTX_MIME_TYPE,
     SOURCE_DIRECTORY,
+    create_corrections_request,
     create_deck_output,
     create_file_source,
     create_flashcards_request,
@@ -52,6 +53,9 @@ MARKED_BODIES_BY_PATH = {
     "/v1/lesson": create_lesson_request(source=MARKED_PROMPT, focus=MARKER, installId=MARKER),
     "/v1/image": create_image_request(caption=MARKER, installId=MARKER),
     "/v1/flashcards": create_flashcards_request(summary=MARKER, installId=MARKER),
+    "/v1/corrections": create_corrections_request(
+        texts=[{"id": MARKER, "text": MARKER}], installId=MARKER
+    ),
     "/v1/pdf/outline": {"dataBase64": MARKED_PDF["dataBase64"]},
 }
 GET_PATHS = ["/health"]

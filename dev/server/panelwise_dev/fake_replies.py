@@ -1,5 +1,6 @@
 """The JSON text with which the fake provider answers each task."""
 
+from panelwise.corrections.prompt import CorrectionsOutput, CorrectionsTask
 from panelwise.flashcards.prompt import SPARE_CARD_COUNT, FlashcardsTask
 from panelwise.flashcards.schemas import FlashcardsRequest
 from panelwise.lessons.prompt import LessonTask
@@ -10,6 +11,7 @@ from panelwise_dev.cloze_cards import build_cloze_cards
 from panelwise_dev.faults import Route
 from panelwise_dev.lesson_scripts import LessonScript, format_lesson_reply, format_reply
 from panelwise_dev.quoted_lesson import build_quoted_lesson
+from panelwise_dev.rewordings import find_replacements
 from panelwise_dev.samples import FALLBACK_SAMPLE, find_sample_by_prompt, find_sample_by_sections
 
 
@@ -19,6 +21,9 @@ def build_reply(task: TextTask) -> tuple[Route, str]:
             return "lesson", build_lesson_reply(request, material)
         case FlashcardsTask(request):
             return "flashcards", build_deck_reply(request)
+        case CorrectionsTask(request):
+            output = CorrectionsOutput(replacements=find_replacements(request))
+            return "corrections", output.model_dump_json()
     raise NotImplementedError(f"no fake reply for task type={type(task).__name__}")
 
 

@@ -17,6 +17,7 @@ export function createFakeApiClient(): jest.Mocked<ApiClient> {
     generateFlashcards: jest.fn(async (request, _signal) => ({
       cards: SAMPLE_CARDS.slice(0, request.cardCount),
     })),
+    findCorrections: jest.fn(async (_request, _signal) => ({ texts: [] })),
     getPdfOutline: jest.fn(async (_request, _signal) => ({ pageCount: 3, overlayPages: [], bookmarks: [] })),
   };
 }

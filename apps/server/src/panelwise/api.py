@@ -5,6 +5,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from starlette.types import Lifespan
 
+from panelwise.corrections.router import router as corrections_router
 from panelwise.error_handlers import register_error_handlers
 from panelwise.flashcards.router import router as flashcards_router
 from panelwise.health.router import router as health_router
@@ -19,6 +20,7 @@ ROUTERS = (
     sources_router,
     images_router,
     flashcards_router,
+    corrections_router,
     progress_router,
     health_router,
 )

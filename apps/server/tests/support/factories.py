@@ -47,10 +47,22 @@ def create_flashcards_request(**overrides):
     }
 
 
+def create_corrections_request(**overrides):
+    return {
+        "edits": [{"oldText": "Rome fell in 476.", "newText": "Rome fell in 480."}],
+        "texts": [
+            {"id": "summary", "text": "The East lasted."},
+            {"id": "narration", "text": "It ended in Italy in four seventy-six."},
+        ],
+        **overrides,
+    }
+
+
 REQUEST_BODIES_BY_PATH = {
     "/v1/lesson": create_lesson_request(),
     "/v1/image": create_image_request(),
     "/v1/flashcards": create_flashcards_request(),
+    "/v1/corrections": create_corrections_request(),
 }
 
 

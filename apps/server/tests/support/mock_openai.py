@@ -64,6 +64,8 @@ def create_successful_reply(request):
     if "/images/" in request.url.path:
         data = [{"b64_json": b64encode(IMAGE_DATA).decode()}]
         return httpx2.Response(200, json={"data": data, "usage": USAGE})
+    if b'"CorrectionsOutput"' in request.content:
+        return create_output_reply({"replacements": []})
     is_lesson = b'"LessonOutput"' in request.content
     return create_output_reply(create_lesson_output() if is_lesson else create_deck_output())
 

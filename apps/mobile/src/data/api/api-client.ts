@@ -6,6 +6,8 @@ import { parseJson } from '@/lib/json';
 import type { Services } from '@/services/services';
 
 import type {
+  CorrectionsRequest,
+  CorrectionsResponse,
   FlashcardsRequest,
   FlashcardsResponse,
   ImageRequest,
@@ -15,7 +17,7 @@ import type {
   PdfOutlineResponse,
   ProgressMessage,
 } from './generated';
-import { zPdfOutlineResponse } from './generated/zod.gen';
+import { zCorrectionsResponse, zPdfOutlineResponse } from './generated/zod.gen';
 import { createInstallIdLoader } from './install-id';
 import { type LessonPart, streamLesson } from './lesson-stream';
 import { postRequest } from './post-request';
@@ -46,6 +48,7 @@ export interface ApiClient {
   /** Resolves with WebP bytes. */
   generateImage(request: ImageRequest, signal: AbortSignal): Promise<Uint8Array>;
   generateFlashcards(request: FlashcardsRequest, signal: AbortSignal): Promise<FlashcardsResponse>;
+  findCorrections(request: CorrectionsRequest, signal: AbortSignal): Promise<CorrectionsResponse>;
   getPdfOutline(request: PdfOutlineRequest, signal: AbortSignal): Promise<PdfOutlineResponse>;
 }
 
@@ -96,6 +99,11 @@ export function createApiClient(
     async generateFlashcards(request, signal) {
       const body: FlashcardsRequest = { ...request, installId: await loadInstallId() };
       return parseFlashcardsResponse(await postJson('/v1/flashcards', body, signal, 'deck_refused'), request);
+    },
+
+    async findCorrections(request, signal) {
+      const body: CorrectionsRequest = { ...request, installId: await loadInstallId() };
+      return parseBody(await postJson('/v1/corrections', body, signal), zCorrectionsResponse);
     },
 
     async getPdfOutline(request, signal) {
