@@ -5,6 +5,7 @@ import re
 from pathlib import Path
 from typing import Any
 
+from panelwise.explanations.schemas import ExplanationCard
 from panelwise.flashcards.schemas import Flashcard, SectionText
 from panelwise.schemas import ApiModel
 from panelwise_dev.lesson_scripts import LessonScript
@@ -18,6 +19,16 @@ class SampleScript(LessonScript):
     image_names: list[str]
 
 
+class SampleExplanations(ApiModel):
+    """One section's bubbles, in a field named after each mode."""
+
+    section_index: int
+    simpler: list[str]
+    example: list[str]
+    step_by_step: list[str]
+    card: ExplanationCard
+
+
 class Sample(ApiModel):
     """The first 10 and the first 20 of `cards` each cover every section."""
 
@@ -27,6 +38,7 @@ class Sample(ApiModel):
     own_theme_script: SampleScript
     any_theme_script: SampleScript
     cards: list[Flashcard]
+    explanations: list[SampleExplanations]
 
     def get_script(self, theme_id: str | None) -> SampleScript:
         return self.own_theme_script if theme_id == self.theme_id else self.any_theme_script
@@ -84,6 +96,14 @@ def find_sample_by_sections(sections: list[SectionText]) -> Sample | None:
     for sample in SAMPLES.values():
         if [section.body_text for section in sample.own_theme_script.sections] == body_texts:
             return sample
+    return None
+
+
+def find_sample_explanations(body_text: str | None) -> SampleExplanations | None:
+    for sample in SAMPLES.values():
+        for explanations in sample.explanations:
+            if sample.own_theme_script.sections[explanations.section_index].body_text == body_text:
+                return explanations
     return None
 
 

@@ -1,11 +1,9 @@
-import { useValue } from '@legendapp/state/react';
-import { useFocusEffect } from 'expo-router';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 
 import { Notice } from '@/components/ui/notice';
-import { useAppData } from '@/hooks/use-app-data';
+import { useProviderNotice } from '@/hooks/use-provider-notice';
 
 interface ProviderNoticeProps extends Pick<ViewProps, 'style'> {
   /** Rendered when there is no notice. */
@@ -13,8 +11,6 @@ interface ProviderNoticeProps extends Pick<ViewProps, 'style'> {
 }
 
 export function ProviderNotice({ fallback = null, style }: ProviderNoticeProps) {
-  const { notice$, refreshNotice } = useAppData().provider;
-  const notice = useValue(notice$);
-  useFocusEffect(useCallback(() => void refreshNotice(), [refreshNotice]));
+  const notice = useProviderNotice();
   return notice ? <Notice tone="warning" icon={FlaskConical} {...notice} style={style} /> : fallback;
 }

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -42,9 +42,10 @@ function useDragToClose(requestClose: () => void) {
 export interface SheetProps extends ModalContainerProps {
   /** Replaces the visible title. */
   header?: ReactNode;
+  scrollRef?: Ref<ScrollViewInstance>;
 }
 
-export function Sheet({ modal, title, header, footer, onRequestClose, children }: SheetProps) {
+export function Sheet({ modal, title, header, footer, scrollRef, onRequestClose, children }: SheetProps) {
   const colors = useColors();
   const { pageInset } = useBottomInsets();
   const isKeyboardVisible = useKeyboardVisible();
@@ -87,6 +88,7 @@ export function Sheet({ modal, title, header, footer, onRequestClose, children }
             </View>
           </GestureDetector>
           <ScrollView
+            ref={scrollRef}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/layout';
@@ -12,6 +12,7 @@ import { getDirectionStyle } from '@/lib/text-style';
 import { Text, TextSpan } from './text';
 
 const BORDER_WIDTH = 1.5;
+const MIN_INPUT_HEIGHT = 52 - 2 * BORDER_WIDTH;
 const MAX_INPUT_HEIGHT = 220;
 
 interface CharacterCounterProps {
@@ -42,6 +43,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style' | 'r
   maxCharacterCount?: number;
   error?: string;
   minHeight?: number;
+  /** An icon button inside the field, beside its first line. */
+  trailing?: ReactNode;
   ref?: Ref<TextInputInstance>;
 }
 
@@ -53,6 +56,7 @@ export function TextField({
   maxCharacterCount,
   error,
   minHeight,
+  trailing,
   onFocus,
   onBlur,
   ...inputProps
@@ -107,10 +111,12 @@ export function TextField({
           style={[
             styles.input,
             inputProps.multiline && styles.multilineInput,
+            trailing ? styles.inputBesideButton : null,
             { color: colors.textPrimary },
             getDirectionStyle(value),
           ]}
         />
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
         {hasLimit && isLabelHidden && inputProps.multiline && (
           <View style={styles.innerCounter}>{counter}</View>
         )}
@@ -133,13 +139,23 @@ const styles = StyleSheet.create({
   box: { borderWidth: BORDER_WIDTH, borderRadius: RADII.card },
   input: {
     flexGrow: 1,
-    minHeight: 52 - 2 * BORDER_WIDTH,
+    minHeight: MIN_INPUT_HEIGHT,
     paddingVertical: 14 - BORDER_WIDTH,
     paddingHorizontal: SPACING.lg - BORDER_WIDTH,
     fontSize: TEXT_STYLES.body.fontSize,
   },
   // iOS misplaces the text of a single-line input that has a lineHeight.
   multilineInput: { maxHeight: MAX_INPUT_HEIGHT, lineHeight: 24, textAlignVertical: 'top' },
+  // Such a field is pinned above the keyboard, so it must stay short.
+  inputBesideButton: { maxHeight: MAX_INPUT_HEIGHT / 2, paddingRight: MIN_INPUT_HEIGHT },
+  trailing: {
+    position: 'absolute',
+    right: 0,
+    width: MIN_INPUT_HEIGHT,
+    height: MIN_INPUT_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   counter: { fontVariant: ['tabular-nums'] },
   innerCounter: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   note: { paddingHorizontal: SPACING.xs },
