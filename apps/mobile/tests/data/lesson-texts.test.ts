@@ -64,6 +64,20 @@ const CONTENT: LessonContent = {
     narration: TEXT,
     sceneDescription: TEXT,
     figure,
+    explanations: [
+      {
+        id: `explanation-${order}`,
+        subjectKind: 'panel',
+        subjectCardId: null,
+        mode: 'question',
+        question: 'Why?',
+        bubbles: [TEXT, TEXT],
+        figure,
+        isBeyondLesson: false,
+        card: { question: TEXT, answer: TEXT, explanation: TEXT, hint: TEXT },
+        addedCardId: null,
+      },
+    ],
   })),
 };
 

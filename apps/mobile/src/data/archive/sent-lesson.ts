@@ -58,6 +58,7 @@ function createSentPanel(panel: Panel): Panel {
     narration: panel.narration,
     sceneDescription: panel.sceneDescription,
     figure: panel.figure,
+    explanations: [],
   };
 }
 

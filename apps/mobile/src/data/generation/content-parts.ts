@@ -43,6 +43,7 @@ function addPanel(lessonId: string, content: LessonContent, part: PartOfType<'pa
     order,
     imageName: null,
     imageStatus: 'pending',
+    explanations: [],
   };
   return { ...content, panels: [...content.panels, panel] };
 }

@@ -73,6 +73,7 @@ function upgradeContentToV2(value: unknown): unknown {
       imageName: getFileName(panel.imagePath),
       shot: 'two_shot',
       figure: null,
+      explanations: [],
     })),
   };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { explanationSchema } from './explanation-schemas';
 import { figureSchema } from './figure-schemas';
 import { educationLevelSchema, pageRangeSchema, sourceFormatSchema } from './request-schemas';
 
@@ -121,6 +122,8 @@ const panelSchema = z.object({
   narration: z.string(),
   sceneDescription: z.string(),
   figure: figureSchema.nullable(),
+  /** Oldest first. */
+  explanations: z.array(explanationSchema),
   /** Set once the learner has changed the caption or a bubble. */
   isCorrected: z.boolean().optional(),
 });

@@ -1,4 +1,5 @@
-import type { Deck, Flashcard } from './deck-schemas';
+import type { CardText, Deck } from './deck-schemas';
+import type { Explanation } from './explanation-schemas';
 import type { Figure } from './figure-schemas';
 import type { LessonContent, LessonRecord, Panel, Section } from './lesson-schemas';
 
@@ -11,6 +12,7 @@ export type LessonTextKind =
   | 'narration'
   | 'sceneDescription'
   | 'figure'
+  | 'explanation'
   | 'bodyText'
   | 'keyTerm'
   | 'definition'
@@ -89,18 +91,35 @@ function visitRecord(record: Pick<LessonRecord, 'title'>, visitText: TextVisitor
   visitText('title', 'title', record.title);
 }
 
+function visitFigure(figure: Figure, visitText: TextVisitor): void {
+  visitText('figure', 'figure.title', figure.title);
+  visitFigureParts(figure, (path, text) => visitText('figure', `figure.${path}`, text));
+  visitText('figure', 'figure.guideComment', figure.guideComment);
+  visitText('narration', 'figure.narration', figure.narration);
+}
+
+/** Omits `question`, which is the learner's own words. */
+function visitExplanation(
+  { bubbles, figure, card }: Explanation,
+  visitText: (path: string, text: string) => void,
+): void {
+  bubbles.forEach((text, index) => visitText(`bubbles.${index}`, text));
+  if (figure) visitFigure(figure, (_kind, path, text) => visitText(path, text));
+  if (card) visitCard(card, (_kind, path, text) => visitText(`card.${path}`, text));
+}
+
 function visitPanel(panel: Panel, visitText: TextVisitor): void {
   visitText('caption', 'caption', panel.caption);
   panel.bubbles.forEach(({ text }, index) => visitText('bubble', `bubbles.${index}.text`, text));
   visitText('slideCaption', 'slideCaption', panel.slideCaption);
   visitText('narration', 'narration', panel.narration);
   visitText('sceneDescription', 'sceneDescription', panel.sceneDescription);
-  if (!panel.figure) return;
-
-  visitText('figure', 'figure.title', panel.figure.title);
-  visitFigureParts(panel.figure, (path, text) => visitText('figure', `figure.${path}`, text));
-  visitText('figure', 'figure.guideComment', panel.figure.guideComment);
-  visitText('narration', 'figure.narration', panel.figure.narration);
+  if (panel.figure) visitFigure(panel.figure, visitText);
+  panel.explanations.forEach((explanation, index) =>
+    visitExplanation(explanation, (path, text) =>
+      visitText('explanation', `explanations.${index}.${path}`, text),
+    ),
+  );
 }
 
 function visitSection(section: Section, visitText: TextVisitor): void {
@@ -128,7 +147,7 @@ function visitSummary(content: LessonContent, visitText: TextVisitor): void {
   content.sourceErrors.forEach((text, index) => visitText('sourceError', `sourceErrors.${index}`, text));
 }
 
-function visitCard(card: Flashcard, visitText: TextVisitor): void {
+function visitCard(card: CardText, visitText: TextVisitor): void {
   for (const field of ['question', 'answer', 'explanation', 'hint'] as const) {
     visitText('card', field, card[field]);
   }

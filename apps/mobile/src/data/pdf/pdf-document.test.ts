@@ -43,6 +43,7 @@ function createLesson(text: string): PrintableLesson {
     slideCaption: text,
     narration: text,
     sceneDescription: text,
+    explanations: [],
     figure: figureSchema.parse({ title: text, guideComment: text, narration: text, ...body }),
   }));
   const section = {
