@@ -8,7 +8,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TextField } from '@/components/ui/text-field';
 import { DISABLED_OPACITY, PAGE_MARGIN, SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
-import { type Draft, MAX_FOCUS_LENGTH } from '@/data/draft/draft';
+import { areAllPhotosBlank, type Draft, MAX_FOCUS_LENGTH } from '@/data/draft/draft';
 import { useAppData } from '@/hooks/use-app-data';
 import { useDraft } from '@/hooks/use-draft';
 
@@ -41,9 +41,10 @@ interface CreateFormProps {
 
 export function CreateForm({ theme, disabled }: CreateFormProps) {
   const { updateDraft, photoProblem$ } = useAppData().draft;
-  const { sourceType, file, pastedNotes, focus } = useDraft();
+  const { sourceType, file, photos, pastedNotes, focus } = useDraft();
   const photoProblem = useValue(photoProblem$);
-  const invalidField = sourceType === 'file' && (file?.rejection || photoProblem) ? 'file' : null;
+  const hasFileBanner = Boolean(file?.rejection ?? photoProblem) || areAllPhotosBlank(photos);
+  const invalidField = sourceType === 'file' && hasFileBanner ? 'file' : null;
   const { scrollViewProps, storeFieldLayout, editedField, setEditedField } = useFieldScroll(invalidField);
   const [wasFocusEdited, setWasFocusEdited] = useState(false);
   const isFocusExpanded = wasFocusEdited || focus !== '';

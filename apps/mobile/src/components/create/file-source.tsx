@@ -1,5 +1,7 @@
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import type { Theme } from '@/constants/themes';
+import { areAllPhotosBlank } from '@/data/draft/draft';
 import { useDraft } from '@/hooks/use-draft';
 
 import { FileCard } from './file-card';
@@ -17,6 +19,13 @@ export function FileSource({ theme, disabled }: { theme: Theme; disabled: boolea
     <>
       {!file && photos.length === 0 && <UploadCard theme={theme} pickers={pickers} />}
       {photos.length > 0 && <PhotosCard photos={photos} pickers={pickers} disabled={disabled} />}
+      {areAllPhotosBlank(photos) && (
+        <Banner
+          tone="danger"
+          title={`We found nothing to read in ${photos.length === 1 ? 'this photo' : 'these photos'}`}
+          message="Add new ones, taken close up and in good light."
+        />
+      )}
       {file && <FileCard file={file} theme={theme} disabled={disabled} />}
       {file?.rejection && <Button {...pickers.file} label="Choose another file" variant="tonal" />}
       {file?.rejection === 'too_large' && (

@@ -5,21 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
 import { SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
-import { appendFocusTopic } from '@/data/draft/draft';
+import { appendTopic, hasTopic, removeTopic } from '@/data/draft/focus-text';
 import { useAppData } from '@/hooks/use-app-data';
 import { useDraft } from '@/hooks/use-draft';
 import { playHaptic } from '@/lib/haptics';
 
 const TOPICS = ['Key definitions', 'Common mistakes', 'Worked examples', 'Keep it simple'];
-
-function hasTopic(focus: string, topic: string): boolean {
-  return focus.includes(`${topic}.`);
-}
-
-function removeTopic(focus: string, topic: string): string {
-  const remainingParts = focus.split(`${topic}.`).map((part) => part.trim());
-  return remainingParts.join(' ').trim();
-}
 
 export function FocusTopics({ theme, disabled }: { theme: Theme; disabled: boolean }) {
   const { updateDraft } = useAppData().draft;
@@ -28,7 +19,7 @@ export function FocusTopics({ theme, disabled }: { theme: Theme; disabled: boole
   function toggleTopic(topic: string): void {
     playHaptic('selection');
     updateDraft({
-      focus: hasTopic(focus, topic) ? removeTopic(focus, topic) : appendFocusTopic(focus, topic),
+      focus: hasTopic(focus, topic) ? removeTopic(focus, topic) : appendTopic(focus, topic),
     });
   }
 

@@ -1,4 +1,4 @@
-import { type Draft, needsPageChoice } from '@/data/draft/draft';
+import { areAllPhotosBlank, type Draft, needsPageChoice } from '@/data/draft/draft';
 import type { FileRejection } from '@/data/sources/file-rejections';
 
 const ACCEPTED_LINE = 'Got it. Anything I should focus on?';
@@ -20,6 +20,7 @@ export function getGuideLine({ sourceType, file, photos, pastedNotes }: Draft): 
   if (document?.rejection) return REJECTION_LINES[document.rejection];
   if (sourceType === 'prompt') return document ? ACCEPTED_LINE : 'What would you like to understand today?';
   if (file && needsPageChoice(file)) return 'That’s a whole book! Which part do you need?';
+  if (areAllPhotosBlank(photos)) return REJECTION_LINES.empty_source;
   if (photos.length > 1) return 'Got them. Are the pages in order?';
   return file || photos.length === 1 ? ACCEPTED_LINE : 'Hand me your notes. I’ll find the story.';
 }

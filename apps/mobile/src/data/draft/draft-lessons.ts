@@ -6,7 +6,7 @@ import { type Draft, getDraftSourceType, isDraftValid } from './draft';
 import {
   clearRequest,
   detachReplacedLesson,
-  getDraftFilePath,
+  getMovedPath,
   isDraftFilePath,
   listAcceptedPaths,
   mapDraftPaths,
@@ -14,15 +14,10 @@ import {
 import type { DraftState } from './draft-state';
 import { getDraftSource, readLessonRequest } from './lesson-requests';
 
-/** Returns where the draft keeps a lesson's file once that lesson is deleted. */
-function getMovedPath(path: string): string {
-  return isDraftFilePath(path) ? path : getDraftFilePath(path.replaceAll('/', '-'));
-}
-
 /** Turns the draft into a lesson, and a lesson back into the draft. */
 export function createDraftLessons(
   { repository, storage }: DataContext,
-  { draft$, saveDraft, updateDraft, replaceRequest, runFileOperation }: DraftState,
+  { draft$, locateFiles, saveDraft, updateDraft, replaceRequest, runFileOperation }: DraftState,
   generator: LessonGenerator,
 ) {
   function findReplacedRecord(): LessonRecord | undefined {
@@ -60,14 +55,14 @@ export function createDraftLessons(
   async function createRestoredDraft(lessonId: string): Promise<Draft> {
     const record = repository.getRecord(lessonId);
     const request = await readLessonRequest(storage, record);
-    return { ...clearRequest(draft$.peek(), getDraftSourceType(record)), ...request };
+    return { ...clearRequest(draft$.peek(), getDraftSourceType(record)), ...request, replacedLessonId: lessonId };
   }
 
   /** Edit request: fills the draft from a lesson, which stays stored until Generate replaces it. */
   function restoreRequest(lessonId: string): Promise<void> {
     return runFileOperation(async () => {
       if (draft$.peek().replacedLessonId === lessonId) return;
-      replaceRequest({ ...(await createRestoredDraft(lessonId)), replacedLessonId: lessonId });
+      replaceRequest(await createRestoredDraft(lessonId));
     });
   }
 
@@ -83,14 +78,18 @@ export function createDraftLessons(
   async function discardLesson(lessonId: string): Promise<void> {
     await generator.stopLesson(lessonId);
     await runFileOperation(async () => {
-      const restoredDraft = await createRestoredDraft(lessonId);
-      const draft = mapDraftPaths(restoredDraft, getMovedPath);
-      // Saved first, so that launch keeps each file that was moved before a kill. A copy needs free space.
+      const draft = await createRestoredDraft(lessonId);
+      // A copy needs free space, so the files are moved. After a kill or failure, the draft is an Edit request.
       await saveDraft(draft);
-      for (const path of listAcceptedPaths(restoredDraft)) {
-        if (!isDraftFilePath(path)) await storage.moveFile(path, getMovedPath(path));
+      try {
+        for (const path of listAcceptedPaths(draft)) {
+          if (!isDraftFilePath(path)) await storage.moveFile(path, getMovedPath(path));
+        }
+      } catch (error) {
+        replaceRequest(await locateFiles(draft));
+        throw error;
       }
-      replaceRequest(draft);
+      replaceRequest({ ...mapDraftPaths(draft, getMovedPath), replacedLessonId: null });
       await repository.deleteLesson(lessonId);
     });
   }

@@ -44,7 +44,7 @@ export function createDraftPhotos(
     const bytes = await encodePhoto(uri);
     if (!bytes) return 'unreadable';
     const path = getDraftFilePath(`${createUuid()}.jpg`);
-    const photos = [...draft$.peek().photos, { path, sizeBytes: bytes.length }];
+    const photos = [...draft$.peek().photos, { path, sizeBytes: bytes.length, isBlank: false }];
     if (photos.reduce((sum, photo) => sum + photo.sizeBytes, 0) > MAX_SOURCE_BYTES) return 'too_large';
     await storage.writeBytes(path, bytes);
     updateDraft({ sourceType: 'file', file: null, photos });

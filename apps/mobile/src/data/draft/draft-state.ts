@@ -8,7 +8,7 @@ import type { Storage } from '@/data/storage/storage';
 import { serializeStoredValue } from '@/data/storage/stored-value';
 
 import { createEmptyDraft, type Draft, draftSchema } from './draft';
-import { DRAFT_DIRECTORY, listAcceptedPaths, mapDraftPaths } from './draft-files';
+import { DRAFT_DIRECTORY, getMovedPath, listAcceptedPaths, mapDraftPaths } from './draft-files';
 
 const DRAFT_KEY = 'draft';
 const DRAFT_FORMAT = { schema: draftSchema, upgrades: [] };
@@ -29,18 +29,21 @@ export function createDraftState(storage: Storage) {
   const { loadStatus$, loadData: loadDraft } = createLoadTracker(readDraft);
   let savedDraft: Draft | undefined;
 
-  /** A cloud backup restores the draft without its files. */
-  async function removeMissingFiles(draft: Draft): Promise<Draft> {
+  /** Follows the files that an unfinished Cancel moved, and removes those that a cloud backup omitted. */
+  async function locateFiles(draft: Draft): Promise<Draft> {
     const lessonDirectories = draft.replacedLessonId ? [getLessonDirectory(draft.replacedLessonId)] : [];
     const files = (await Promise.all([DRAFT_DIRECTORY, ...lessonDirectories].map(storage.listFiles))).flat();
-    const missingPaths = listAcceptedPaths(draft).filter((path) => !files.some((file) => file.path === path));
-    return mapDraftPaths(draft, (path) => (missingPaths.includes(path) ? null : path));
+    const acceptedPaths = listAcceptedPaths(draft);
+    return mapDraftPaths(draft, (path) => {
+      if (!acceptedPaths.includes(path)) return path;
+      return files.find((file) => file.path === path || file.path === getMovedPath(path))?.path ?? null;
+    });
   }
 
   async function readDraft(): Promise<void> {
     const [storedDraft] = await storage.readValues([DRAFT_KEY], DRAFT_FORMAT);
     if (!storedDraft || storedDraft instanceof AppError) return;
-    const draft = await removeMissingFiles(storedDraft);
+    const draft = await locateFiles(storedDraft);
     // Input that was entered before the read succeeded is newer.
     if (isDraftEmpty(draft$.peek())) draft$.set(draft);
   }
@@ -108,6 +111,7 @@ export function createDraftState(storage: Storage) {
     requestNumber$,
     hasSaveFailed$,
     loadDraft,
+    locateFiles,
     saveDraft,
     updateDraft,
     replaceRequest,

@@ -28,8 +28,13 @@ const draftFileSchema = storedFileSchema.extend({
   pageRanges: z.array(pageRangeSchema).nullable(),
   /** `null` until Choose pages has requested it, which it does again if the API's schema has changed. */
   outline: zPdfOutlineResponse.nullable().catch(null),
-  /** The server refused this PDF for a reason that other pages can avoid. */
-  hasRefusedPages: z.boolean(),
+  /** The server refused this PDF for its length, so only some of its pages can be sent. */
+  isTooLong: z.boolean(),
+});
+
+const photoSchema = storedFileSchema.extend({
+  /** The photo was part of a request that failed with `empty_source`. */
+  isBlank: z.boolean(),
 });
 
 const pastedNotesSchema = storedFileSchema.extend({
@@ -43,7 +48,7 @@ export const draftSchema = z.object({
   sourceType: z.enum(['file', 'prompt']),
   // The file segment holds a file or photos, never both.
   file: draftFileSchema.nullable(),
-  photos: z.array(storedFileSchema),
+  photos: z.array(photoSchema),
   // Pasted notes include `prompt`, and are displayed and sent in its place.
   prompt: z.string(),
   pastedNotes: pastedNotesSchema.nullable(),
@@ -81,13 +86,13 @@ export function createEmptyDraft(sourceType: Draft['sourceType']): Draft {
 }
 
 export function createDraftFile(
-  file: Omit<DraftFile, 'pageRanges' | 'outline' | 'hasRefusedPages'>,
+  file: Omit<DraftFile, 'pageRanges' | 'outline' | 'isTooLong'>,
 ): DraftFile {
-  return { ...file, pageRanges: null, outline: null, hasRefusedPages: false };
+  return { ...file, pageRanges: null, outline: null, isTooLong: false };
 }
 
-export function canSendWholeFile({ outline, hasRefusedPages }: DraftFile): boolean {
-  if (hasRefusedPages) return false;
+export function canSendWholeFile({ outline, isTooLong }: DraftFile): boolean {
+  if (isTooLong) return false;
   return !outline || !isOverPageLimit([{ firstPage: 1, lastPage: outline.pageCount }], outline);
 }
 
@@ -95,11 +100,17 @@ export function needsPageChoice(file: DraftFile): boolean {
   return file.pageRanges === null && !canSendWholeFile(file);
 }
 
+export function areAllPhotosBlank(photos: Draft['photos']): boolean {
+  return photos.length > 0 && photos.every((photo) => photo.isBlank);
+}
+
 const promptSchema = z.string().trim().min(MIN_PROMPT_LENGTH).max(MAX_PROMPT_LENGTH);
 const focusSchema = z.string().trim().max(MAX_FOCUS_LENGTH);
 
 function hasValidSource({ sourceType, file, photos, prompt, pastedNotes }: Draft): boolean {
-  if (sourceType === 'file') return file ? !file.rejection && !needsPageChoice(file) : photos.length > 0;
+  if (sourceType === 'file') {
+    return file ? !file.rejection && !needsPageChoice(file) : photos.some((photo) => !photo.isBlank);
+  }
   return pastedNotes ? !pastedNotes.rejection : promptSchema.safeParse(prompt).success;
 }
 
@@ -138,11 +149,4 @@ export function wouldOverwriteSegment(draft: Draft, sourceType: Draft['sourceTyp
 /** True if returning the request of `record` to Create would overwrite the learner's input. */
 export function wouldOverwriteDraft(draft: Draft, record: LessonRecord): boolean {
   return draft.replacedLessonId !== record.id && wouldOverwriteSegment(draft, getDraftSourceType(record));
-}
-
-/** Appends `topic` to `focus` as a sentence of its own. */
-export function appendFocusTopic(focus: string, topic: string): string {
-  const text = focus.trim();
-  if (text === '') return `${topic}.`;
-  return /[.!?,;:。！？]$/.test(text) ? `${text} ${topic}.` : `${text}. ${topic}.`;
 }

@@ -43,7 +43,7 @@ function restoreFile(record: LessonRecord, storedFile: StoredFile): DraftFile {
   const { sourceName, sourceFormat: format, errorCode, pageRanges } = record;
   const file = createDraftFile({ ...storedFile, name: sourceName ?? '', format, rejection: null });
   return hasRefusedPages(record)
-    ? { ...file, hasRefusedPages: true }
+    ? { ...file, isTooLong: errorCode !== 'empty_source' }
     : { ...file, pageRanges, rejection: getFileRejection(errorCode) };
 }
 
@@ -52,7 +52,9 @@ async function restoreSource(storage: Storage, record: LessonRecord): Promise<Pa
   const files = await listSourceFiles(storage, record);
   const [file] = files;
   if (!file) return {};
-  if (record.sourceFormat === 'photos') return { photos: files };
+  if (record.sourceFormat === 'photos') {
+    return { photos: files.map((photo) => ({ ...photo, isBlank: record.errorCode === 'empty_source' })) };
+  }
   if (record.sourceFormat !== 'pasted_text') return { file: restoreFile(record, file) };
   const pastedNotes = describePastedNotes(file, decodeSourceText(await storage.readBytes(file.path)));
   return { pastedNotes: { ...pastedNotes, rejection: getFileRejection(record.errorCode) } };

@@ -46,7 +46,7 @@ const ERROR_DESCRIPTIONS: Record<AppErrorCode, ErrorDescription> = {
   empty_source: {
     label: 'Nothing to read',
     message: 'We found nothing to read in this',
-    advice: 'Choose a file with text or pictures, or ask a fuller question.',
+    advice: 'Try a file with text or pictures, clearer photos, or a fuller question.',
     isRetryable: false,
   },
   password_protected: {
