@@ -106,16 +106,19 @@ describe('Edit request', () => {
   it.each([
     { addedUris: [], expected: false },
     { addedUris: ['sharp'], expected: true },
-  ])('of blank photos has isDraftValid=$expected with addedUris=$addedUris', async ({ addedUris, expected }) => {
-    const app = await launchApp();
-    app.api.generateLesson.mockRejectedValueOnce(createApiError('empty_source'));
-    await pickPhotos(app, ['dark', 'blurred']);
-    await app.data.draft.restoreRequest((await submitDraft(app)).lessonId);
+  ])(
+    'of blank photos has isDraftValid=$expected with addedUris=$addedUris',
+    async ({ addedUris, expected }) => {
+      const app = await launchApp();
+      app.api.generateLesson.mockRejectedValueOnce(createApiError('empty_source'));
+      await pickPhotos(app, ['dark', 'blurred']);
+      await app.data.draft.restoreRequest((await submitDraft(app)).lessonId);
 
-    await pickPhotos(app, addedUris);
+      await pickPhotos(app, addedUris);
 
-    expect(isDraftValid(getDraft(app))).toBe(expected);
-  });
+      expect(isDraftValid(getDraft(app))).toBe(expected);
+    },
+  );
 
   it.each([
     ['Delete', (app: TestApp, lessonId: string) => app.data.lessons.deleteLesson(lessonId)],

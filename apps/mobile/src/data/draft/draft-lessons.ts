@@ -55,7 +55,11 @@ export function createDraftLessons(
   async function createRestoredDraft(lessonId: string): Promise<Draft> {
     const record = repository.getRecord(lessonId);
     const request = await readLessonRequest(storage, record);
-    return { ...clearRequest(draft$.peek(), getDraftSourceType(record)), ...request, replacedLessonId: lessonId };
+    return {
+      ...clearRequest(draft$.peek(), getDraftSourceType(record)),
+      ...request,
+      replacedLessonId: lessonId,
+    };
   }
 
   /** Edit request: fills the draft from a lesson, which stays stored until Generate replaces it. */

@@ -85,9 +85,7 @@ export function createEmptyDraft(sourceType: Draft['sourceType']): Draft {
   };
 }
 
-export function createDraftFile(
-  file: Omit<DraftFile, 'pageRanges' | 'outline' | 'isTooLong'>,
-): DraftFile {
+export function createDraftFile(file: Omit<DraftFile, 'pageRanges' | 'outline' | 'isTooLong'>): DraftFile {
   return { ...file, pageRanges: null, outline: null, isTooLong: false };
 }
 

@@ -1,7 +1,8 @@
 /** `dirty` holds the journal of an unfinished update. */
 const LESSON_KEY_TYPES = ['record', 'content', 'cards', 'dirty'] as const;
 
-type LessonKeyType = (typeof LESSON_KEY_TYPES)[number];
+/** `tombstone` marks an unfinished addition or deletion, so it is deleted after the other keys. */
+type LessonKeyType = (typeof LESSON_KEY_TYPES)[number] | 'tombstone';
 
 export const LESSONS_DIRECTORY = 'lessons';
 export const SOURCE_FILE_NAME = 'source';

@@ -24,10 +24,8 @@ import {
 import { type LessonSnapshot, readImages } from './lesson-snapshot';
 import type { LessonValues } from './lesson-summary';
 
-const TOMBSTONE_KEY_PREFIX = 'tombstone:';
-
-/** The IDs of the lessons that launch deletes. */
-const TOMBSTONE_FORMAT = { schema: z.array(z.string()), upgrades: [] };
+/** The IDs of the lessons that launch deletes. Format 1 stored `null`, for the key's own lesson. */
+const TOMBSTONE_FORMAT = { schema: z.array(z.string()).nullable(), upgrades: [] };
 /** The serialized values of a committed update, by key; `null` while its images are being written. */
 const JOURNAL_FORMAT = { schema: z.record(z.string(), z.string()).nullable(), upgrades: [] };
 
@@ -100,10 +98,10 @@ export function createLessonStorage(storage: Storage) {
     // An import can reuse the ID of a deleted lesson, whose tombstone would delete it at the next launch.
     for (const ids of pendingDeletions) if (ids.includes(lessonId)) await deleteLessons(ids);
     try {
-      await storage.writeValue(`${TOMBSTONE_KEY_PREFIX}${lessonId}`, TOMBSTONE_FORMAT, [lessonId]);
+      await storage.writeValue(getLessonKey(lessonId, 'tombstone'), TOMBSTONE_FORMAT, [lessonId]);
       await writeFiles();
       await writeTexts(serializeLesson(values));
-      await storage.deleteKeys([`${TOMBSTONE_KEY_PREFIX}${lessonId}`]);
+      await storage.deleteKeys([getLessonKey(lessonId, 'tombstone')]);
     } catch (error) {
       await deleteLessons([lessonId]);
       throw error;
@@ -111,7 +109,8 @@ export function createLessonStorage(storage: Storage) {
   }
 
   async function deleteLessons(lessonIds: string[], onCommit?: () => void): Promise<void> {
-    const tombstoneKey = `${TOMBSTONE_KEY_PREFIX}${lessonIds[0] ?? ''}`;
+    if (!lessonIds[0]) return;
+    const tombstoneKey = getLessonKey(lessonIds[0], 'tombstone');
     const writeTombstone = () => storage.writeValue(tombstoneKey, TOMBSTONE_FORMAT, lessonIds);
     const deleteFiles = () => Promise.all(lessonIds.map(getLessonDirectory).map(storage.deletePath));
     const deleteKeys = () => storage.deleteKeys(lessonIds.flatMap(listLessonKeys));
@@ -136,9 +135,11 @@ export function createLessonStorage(storage: Storage) {
   /** Completes the deletions and updates of the previous process, then reads every record. */
   async function readLibrary() {
     const keys = await storage.listKeys();
-    const tombstoneKeys = keys.filter((key) => key.startsWith(TOMBSTONE_KEY_PREFIX));
-    const tombstones = await storage.readValues(tombstoneKeys, TOMBSTONE_FORMAT);
-    const deletions = tombstones.filter((tombstone) => Array.isArray(tombstone));
+    const deletions: string[][] = [];
+    for (const lessonId of findLessonIds(keys, 'tombstone')) {
+      const [ids] = await storage.readValues([getLessonKey(lessonId, 'tombstone')], TOMBSTONE_FORMAT);
+      deletions.push(Array.isArray(ids) ? ids : [lessonId]);
+    }
     const deletedIds = new Set(deletions.flat());
     const lessonIds = findLessonIds(keys, 'record').filter((lessonId) => !deletedIds.has(lessonId));
     const dirtyIds = findLessonIds(keys, 'dirty').filter((lessonId) => !deletedIds.has(lessonId));
@@ -151,11 +152,8 @@ export function createLessonStorage(storage: Storage) {
     await Promise.allSettled([...deletions.map((ids) => deleteLessons(ids)), ...dirtyIds.map(applyJournal)]);
 
     const recordKeys = lessonIds.map((lessonId) => getLessonKey(lessonId, 'record'));
-    const records = await storage.readValues(
-      recordKeys,
-      RECORD_FORMAT,
-      Object.assign({}, ...journals.values()),
-    );
+    const pendingTexts = Object.assign({}, ...journals.values());
+    const records = await storage.readValues(recordKeys, RECORD_FORMAT, pendingTexts);
     return { lessonIds, dirtyIds, records };
   }
 
