@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 
 import { init as scanLicenses, type ModuleInfo } from 'license-checker-rseidelsohn';
 
-import type { License } from '@/data/settings/licenses';
+import type { License } from '@/constants/licenses';
 
 const APP_LOCATION = 'apps/mobile';
 

@@ -1,7 +1,6 @@
 import { Asset } from 'expo-asset';
 
 import { FONT_SOURCES } from '@/constants/fonts';
-import { LICENSES_SOURCE } from '@/constants/licenses';
 import { getThemeArt } from '@/constants/theme-art';
 import type { AssetStore } from '@/services/asset-store';
 
@@ -18,5 +17,4 @@ export const browserAssetStore: AssetStore = {
   readFontBase64: (fontFamily) => fetchAssetBase64(FONT_SOURCES[fontFamily]),
   readThemeImageBase64: (theme, imageName) => fetchAssetBase64(getThemeArt(theme)[imageName]),
   readSampleArchive: async (sample) => (await fetchAsset(sample.archiveSource)).bytes(),
-  readLicensesJson: async () => (await fetchAsset(LICENSES_SOURCE)).text(),
 };

@@ -1,2 +1,12 @@
-/** JSON from `npm run generate:licenses`. Metro would bundle a .json file, but ships .yaml as an asset. */
-export const LICENSES_SOURCE: number = require('@assets/licenses.yaml');
+import licenses from '@assets/licenses.json';
+
+export interface License {
+  /** The package's name. */
+  name: string;
+  /** An SPDX expression. */
+  identifier: string;
+  text: string;
+}
+
+/** Written by `npm run generate:licenses`. */
+export const LICENSES: License[] = licenses;

@@ -8,7 +8,6 @@ const themeSchema = z.object({
   styleBlurb: z.string(),
   primaryColor: z.string(),
   tintColor: z.string(),
-  iconName: z.string(),
   characters: z.array(
     z.object({ name: z.string(), role: z.enum(['guide', 'learner']), appearance: z.string() }),
   ),

@@ -16,7 +16,6 @@ import { createLessonLibrary } from './library/lesson-library';
 import { createPdfExporter } from './pdf/pdf-exporter';
 import { addSample } from './samples/sample-import';
 import { createSearchIndex } from './search/search-index';
-import { loadLicenses } from './settings/licenses';
 import { createSettingsStore } from './settings/settings-store';
 import { createSpeechController } from './speech/speech-controller';
 import { createLoadTracker } from './storage/load-tracker';
@@ -59,7 +58,6 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
 
   return {
     loadStoredData,
-    loadLicenses: () => loadLicenses(services.assetStore),
     openAppSettings: services.openAppSettings,
     lessons: createLessonLibrary(context, services, draft),
     addSample: (sample: Sample) => addSample(context, services, sample),

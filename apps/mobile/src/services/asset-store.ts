@@ -8,5 +8,4 @@ export interface AssetStore {
   readFontBase64(fontFamily: FontFamily): Promise<string>;
   readThemeImageBase64(theme: Theme, imageName: ThemeImageName): Promise<string>;
   readSampleArchive(sample: Sample): Promise<Uint8Array>;
-  readLicensesJson(): Promise<string>;
 }

@@ -1,3 +1,4 @@
+import { LICENSES } from '@/constants/licenses';
 import { createAppData } from '@/data/app-data';
 import { getLessonKey } from '@/data/lessons/lesson-paths';
 import { LESSONS_PER_BATCH } from '@/data/library/storage-usage';
@@ -111,18 +112,14 @@ describe('measureStorageUsage', () => {
   });
 });
 
-describe('loadLicenses', () => {
+describe('LICENSES', () => {
   it('lists every dependency of the app', async () => {
-    const licenses = await (await launchApp()).data.loadLicenses();
-
-    expect(licenses.map(({ name }) => name)).toEqual(
+    expect(LICENSES.map(({ name }) => name)).toEqual(
       expect.arrayContaining(Object.keys(packageJson.dependencies)),
     );
   });
 
   it.each(['bricolage-grotesque', 'shantell-sans'])('includes the font license of %s', async (fontName) => {
-    const licenses = await (await launchApp()).data.loadLicenses();
-
-    expect(licenses.find(({ name }) => name.endsWith(fontName))?.text).toContain('SIL OPEN FONT LICENSE');
+    expect(LICENSES.find(({ name }) => name.endsWith(fontName))?.text).toContain('SIL OPEN FONT LICENSE');
   });
 });

@@ -14,7 +14,6 @@ import { createFakeSpeechEngine } from './fake-speech-engine';
 import { createFakeSystemMonitor } from './fake-system-monitor';
 
 const PICKER_CACHE_PATH = 'picker-cache/document';
-const LICENSES_PATH = require.resolve('@assets/licenses.yaml');
 
 function createFakeDocumentPicker({ fileStore }: FakeDisk) {
   let nextDocument: { name: string; bytes: Uint8Array } | null = null;
@@ -61,7 +60,6 @@ function createFakeAssetStore(): jest.Mocked<AssetStore> {
     readSampleArchive: jest.fn(
       async ({ name }) => new Uint8Array(readFileSync(require.resolve(`@assets/samples/${name}.zip`))),
     ),
-    readLicensesJson: jest.fn(async () => readFileSync(LICENSES_PATH, 'utf8')),
   };
 }
 

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
-import type { License } from '@/data/settings/licenses';
+import type { License } from '@/constants/licenses';
 import { useBottomInsets } from '@/hooks/use-bottom-insets';
 import { useModal } from '@/hooks/use-modal';
 

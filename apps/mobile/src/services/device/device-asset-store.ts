@@ -2,7 +2,6 @@ import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 
 import { FONT_SOURCES } from '@/constants/fonts';
-import { LICENSES_SOURCE } from '@/constants/licenses';
 import { getThemeArt } from '@/constants/theme-art';
 
 import type { AssetStore } from '../asset-store';
@@ -19,5 +18,4 @@ export const deviceAssetStore: AssetStore = {
   readThemeImageBase64: async (theme, imageName) =>
     (await getAssetFile(getThemeArt(theme)[imageName])).base64(),
   readSampleArchive: async (sample) => (await getAssetFile(sample.archiveSource)).bytes(),
-  readLicensesJson: async () => new TextDecoder().decode(await (await getAssetFile(LICENSES_SOURCE)).bytes()),
 };
