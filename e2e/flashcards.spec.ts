@@ -5,7 +5,8 @@ import { SAMPLE_CARDS } from '@tests/support/sample-response';
 import { expect, test } from './support/fixtures';
 import { seedCards } from './support/seed-cards';
 import { seedLesson, seedLessons } from './support/seed-lessons';
-import { createResultLabels, StudyDeck } from './support/study-deck';
+import { ARABIC_SEED } from './support/stress-lessons';
+import { addCard, createResultLabels, StudyDeck } from './support/study-deck';
 import { swipeFinger } from './support/touch';
 
 // A pass through a deck waits for the flip and exit animations of every card.
@@ -123,12 +124,76 @@ test(
     await page.getByRole('button', { name: 'Save' }).tap();
 
     await deck.selectMenuAction('Export cards');
+    await page.getByRole('button', { name: 'For Quizlet' }).tap();
 
     await expect.poll(async () => (await device.getSharedItems()).textFiles).toHaveLength(1);
     const [file] = (await device.getSharedItems()).textFiles;
     const rows = file?.text.split('\n').map((line) => line.split('\t'));
-    expect(file?.fileName).toBe(lesson.record.title);
     expect(rows?.map((fields) => fields.length)).toEqual(Array(10).fill(2));
-    expect(rows?.[0]?.[0]).toBe('\u2060=1+1 in "a" <\u2060script>?');
+    expect(rows?.[0]?.[0]).toBe(' =1+1 in "a" ↵ <script>?');
   },
 );
+
+test(
+  'a custom card is practiced, and survives a regeneration with its schedule',
+  { tag: '@courses' },
+  async ({ page, device }) => {
+    const question = 'Which enzyme fixes carbon?';
+    const lesson = await seedLesson(device);
+    await seedCards(device, lesson, { cardCount: 1 });
+    const deck = new StudyDeck(page);
+    await page.clock.install({ time: new Date('2030-03-04T12:00:00Z') });
+    await page.goto(`/lesson/${lesson.id}/flashcards`);
+    await deck.selectMenuAction('See all cards');
+    await addCard(page, question, 'Rubisco');
+    await page.getByRole('button', { name: 'Back', exact: true }).tap();
+    await deck.markCards(['Again']);
+    await expect(deck.screen.getByTestId('card-question')).toHaveText(question);
+    await deck.markCards(['Known']);
+
+    await deck.selectMenuAction('Regenerate flashcards');
+    await expect(page.getByText('The card you added stays, with its review date.')).toBeVisible();
+    await page.getByRole('button', { name: 'Replace' }).tap();
+
+    await expect(deck.getTitle()).toHaveText('Card 1 of 11');
+    await page.goto(`/lesson/${lesson.id}/cards`);
+    await page.getByRole('radio', { name: 'Known 1' }).tap();
+    await expect(page.getByRole('button', { name: question })).toContainText('Due in 2 days');
+  },
+);
+
+test('a second tap on Known after half a second does nothing', async ({ page, device }) => {
+  const lesson = await seedLesson(device);
+  await seedCards(device, lesson, { cardCount: 2 });
+  const deck = new StudyDeck(page);
+  await page.clock.install();
+  await page.goto(`/lesson/${lesson.id}/flashcards`);
+
+  for (const expectedTitle of ['Card 2 of 2', 'Deck finished']) {
+    await deck.getButton('Show answer').tap();
+    const { x, y, width, height } = (await deck.getButton('Known').boundingBox())!;
+    const tapKnown = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 10_000));
+    await tapKnown();
+    await page.clock.runFor(250);
+    await expect(deck.getTitle()).toHaveText(expectedTitle);
+    await page.clock.runFor(250);
+
+    await tapKnown();
+    await page.clock.runFor(1_000);
+
+    await expect(deck.getTitle()).toHaveText(expectedTitle);
+    await expect(deck.screen.getByTestId('card-back')).toHaveCount(0);
+    await page.clock.resume();
+  }
+});
+
+test('a reviewed card takes its direction from the language of its lesson', async ({ page, device }) => {
+  const lesson = await seedLesson(device, ARABIC_SEED);
+  const card = { ...SAMPLE_CARDS[0]!, question: 'DNA polymerase ما هو؟' };
+  await seedCards(device, lesson, { cards: [card], dueCount: 1 });
+
+  await page.goto('/review');
+
+  await expect(page.getByTestId('card-question')).toHaveCSS('direction', 'rtl');
+});

@@ -1,10 +1,12 @@
 import { getLessonKey } from '@/data/lessons/lesson-paths';
 
+import { readDrawnLesson } from '../support/drawn-lessons';
 import { expect, test } from '../support/fixtures';
 import { seedCards } from '../support/seed-cards';
+import { seedDrawnLesson } from '../support/seed-drawn-lesson';
 import { readSampleLesson, seedLesson } from '../support/seed-lessons';
 import { ARABIC_SEED, JAPANESE_SEED, MAXIMUM_TEXT_SEED } from '../support/stress-lessons';
-import { createResultLabels, StudyDeck } from '../support/study-deck';
+import { addCard, createResultLabels, StudyDeck } from '../support/study-deck';
 
 const LONG_SENTENCE =
   'Chlorophyll absorbs red and blue light and passes its energy along a chain of proteins. ';
@@ -85,6 +87,72 @@ test('flashcards: studying a deck', async ({ page, device, captureScreen }) => {
   await captureScreen('flashcards-score');
 });
 
+test('flashcards: resuming and listing a deck', async ({ page, device, captureScreen }) => {
+  const lesson = await seedDrawnLesson(device, 'photosynthesis');
+  await seedCards(device, lesson, { cards: readDrawnLesson('photosynthesis').cards, cardCount: 20 });
+  const deck = new StudyDeck(page);
+  await page.goto(`/lesson/${lesson.id}/flashcards`);
+  await deck.markCards(['Known', 'Known', 'Again']);
+  await page.reload();
+  await expect(deck.getButton('Start over')).toBeVisible();
+  await captureScreen('flashcards-resume');
+
+  await deck.selectMenuAction('See all cards');
+  await expect(page.getByTestId('card-row').first()).toBeVisible();
+  await captureScreen('flashcards-list');
+
+  await addCard(page, 'Which enzyme fixes carbon?', 'Rubisco');
+  await expect(page.getByText('Your card')).toBeInViewport();
+  await captureScreen('flashcards-list-added');
+
+  await page.getByRole('button', { name: 'Export for Anki or Quizlet' }).tap();
+  await captureScreen('flashcards-export');
+
+  await device.setOptions({ fontScale: 2 });
+  await page.reload();
+  await expect(page.getByTestId('card-row').first()).toBeVisible();
+  await captureScreen('flashcards-list-large-text');
+});
+
+test('flashcards: only a custom card', async ({ page, device, captureScreen }) => {
+  const lesson = await seedLesson(device);
+  const deck = new StudyDeck(page);
+  await page.goto(`/lesson/${lesson.id}/flashcards`);
+  await deck.getButton('See all cards').tap();
+  await expect(page.getByText('No cards here')).toBeVisible();
+  await captureScreen('flashcards-list-empty');
+
+  await addCard(page, 'Which enzyme fixes carbon?', 'Rubisco');
+  await page.getByTestId('card-row').tap();
+  await page.getByRole('button', { name: 'Delete card' }).scrollIntoViewIfNeeded();
+  await captureScreen('flashcards-custom-edit');
+
+  await page.goto(`/lesson/${lesson.id}/flashcards`);
+  await expect(deck.getButton('Generate flashcards')).toBeVisible();
+  await captureScreen('flashcards-custom-only');
+
+  await deck.getButton('Practice your 1 card').tap();
+  await captureScreen('flashcards-custom-front');
+
+  await deck.getButton('Show answer').tap();
+  await captureScreen('flashcards-custom-back');
+});
+
+test('flashcards: wide and tall images', async ({ page, device, captureScreen }) => {
+  const lesson = await seedDrawnLesson(device, 'photosynthesis');
+  const { cards } = readDrawnLesson('photosynthesis');
+  await seedCards(device, lesson, {
+    cards: [1, 2].map((index) => cards.find((card) => card.sectionIndex === index)!),
+  });
+  const deck = new StudyDeck(page);
+  await page.goto(`/lesson/${lesson.id}/flashcards`);
+  await expect(deck.getButton('Show answer')).toBeVisible();
+  await captureScreen('flashcards-wide-image');
+
+  await deck.markCards(['Known']);
+  await captureScreen('flashcards-tall-image');
+});
+
 test('flashcards: changing a card', async ({ page, device, captureScreen }) => {
   const lesson = await seedLesson(device, { sampleName: 'inflation', themeId: 'tiny-cats' });
   await seedCards(device, lesson, { cards: readSampleLesson('inflation').cards, cardCount: 30 });
@@ -126,6 +194,7 @@ test('flashcards: regenerating a deck', async ({ page, device, api, captureScree
 
   await api.setFaults({ faults: [{ route: 'flashcards', kind: 'slow_reply' }] });
   await deck.getButton('Try again').tap();
+  await page.getByRole('button', { name: 'Replace' }).tap();
   await expect(deck.screen.getByText('Writing 10 new cards…')).toBeVisible();
   await captureScreen('flashcards-regenerating');
 });

@@ -40,3 +40,12 @@ export class StudyDeck {
 export function createResultLabels(againIndexes: number[]): ResultLabel[] {
   return Array.from({ length: 10 }, (_, index) => (againIndexes.includes(index) ? 'Again' : 'Known'));
 }
+
+/** Starts on the All cards screen. */
+export async function addCard(page: Page, question: string, answer: string): Promise<void> {
+  await page.getByRole('button', { name: 'Add card' }).tap();
+  await page.getByRole('textbox', { name: 'Question' }).fill(question);
+  await page.getByRole('textbox', { name: 'Answer' }).fill(answer);
+  await page.getByRole('button', { name: 'Save' }).tap();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}

@@ -34,6 +34,17 @@ describe('a lesson without cards', () => {
     expect(screen.getByRole('button', { name: 'Writing 10 cards…' })).toBeBusy();
   });
 
+  it('offers Generate again after Cancel', async () => {
+    const app = await openLessonWithoutCards();
+    deferResponses(app.api.generateFlashcards);
+    await pressButton('Generate flashcards');
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByRole('button', { name: 'Generate flashcards' })).toBeEnabled();
+    expect(app.api.generateFlashcards.mock.lastCall?.[1].aborted).toBe(true);
+  });
+
   it('shows why the generation failed', async () => {
     const app = await openLessonWithoutCards();
     app.api.generateFlashcards.mockRejectedValue(createApiError('rate_limited'));
@@ -51,6 +62,20 @@ describe('a lesson without cards', () => {
     expect(screen.getByText("You're offline — generation needs a connection")).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Generate flashcards' })).toBeDisabled();
   });
+});
+
+it.each([
+  ['Generate flashcards', 'Card 1 of 11'],
+  ['Practice your 1 card', 'Card 1 of 1'],
+])('offers "%s" for a lesson with only a custom card', async (label, expectedTitle) => {
+  const app = await launchApp();
+  const lessonId = await generateLesson(app);
+  await app.data.flashcards.addCard(lessonId, { question: 'Q', answer: 'A', explanation: '', hint: '' });
+  await renderFlashcards(app, lessonId);
+
+  await pressButton(label);
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
 describe('an unreadable deck', () => {
@@ -116,6 +141,18 @@ describe('regenerating', () => {
 
     expect(await screen.findByText('Your current cards are still here.')).toBeOnTheScreen();
     expect(screen.getByText('Card 2 of 10')).toBeOnTheScreen();
+  });
+
+  it('asks for confirmation on Try again', async () => {
+    const { app, lessonId } = await openDeck();
+    app.api.generateFlashcards.mockRejectedValue(createApiError('rate_limited'));
+    await act(() => app.data.flashcards.generateDeck(lessonId, 30));
+    app.api.generateFlashcards.mockClear();
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('radio', { name: '30 cards' })).toBeChecked();
+    expect(app.api.generateFlashcards).not.toHaveBeenCalled();
   });
 
   it('aborts the request on Cancel', async () => {

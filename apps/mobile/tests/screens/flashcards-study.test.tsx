@@ -211,10 +211,11 @@ describe('the menu', () => {
     const { app, firstCard } = await openDeck();
 
     await selectMenuAction(/Export cards/);
+    await pressButton(/For Quizlet/);
 
     await waitFor(() =>
       expect(app.services.sharing.shareTextFile).toHaveBeenCalledWith({
-        fileName: 'The Treasure of Photosynthesis',
+        fileName: 'The Treasure of Photosynthesis (Quizlet)',
         text: expect.stringContaining(`${firstCard.question}\t${firstCard.answer}`),
       }),
     );
@@ -225,6 +226,7 @@ describe('the menu', () => {
     app.services.sharing.shareTextFile.mockRejectedValue(new Error('injected share failure'));
 
     await selectMenuAction(/Export cards/);
+    await pressButton(/For Anki/);
 
     expect(await screen.findByText(/Free up some storage space/)).toBeOnTheScreen();
   });

@@ -1,13 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
 import { getTheme } from '@/constants/themes';
 import { getLessonKey } from '@/data/lessons/lesson-paths';
-import { markCards } from '@tests/support/flashcards-screen';
+import { markCards, selectMenuAction } from '@tests/support/flashcards-screen';
 import { pressButton } from '@tests/support/press-button';
 import { renderApp } from '@tests/support/render-app';
 import { launchApp, relaunchApp, type TestApp } from '@tests/support/test-app';
-import { generateDeck } from '@tests/support/test-decks';
+import { generateDeck, listCards } from '@tests/support/test-decks';
 
 const START_TIME = new Date(2030, 2, 4, 12);
 const MINUTE_MS = 60_000;
@@ -73,6 +73,15 @@ describe('the due-cards banner', () => {
     expect(screen.getByText('1 card due')).toBeOnTheScreen();
   });
 
+  it('counts the cards that were reviewed while the clock was a year ahead', async () => {
+    const { app } = await launchWithScheduledCards();
+    await renderApp(app);
+
+    await resumeAfterDays(app, -365);
+
+    expect(screen.getByText('2 cards due')).toBeOnTheScreen();
+  });
+
   it('counts the cards without reading a deck', async () => {
     const { app } = await launchWithScheduledCards();
     app.disk.faults.read = () => true;
@@ -91,6 +100,32 @@ describe('the review', () => {
     await openReview(app);
 
     expect(screen.getByText(spaceDeck.cards[1]!.question)).toBeOnTheScreen();
+  });
+
+  it('shows the total, having read only the decks of its first two cards', async () => {
+    const { app: previousApp } = await launchWithScheduledCards();
+    await previousApp.data.flashcards.gradeCard((await generateDeck(previousApp)).firstCard, 'again');
+    const app = await relaunchApp(previousApp);
+
+    await openReview(app);
+
+    expect(await screen.findByText('Card 1 of 3')).toBeOnTheScreen();
+    expect(Object.keys(app.data.flashcards.deckStates$.peek())).toHaveLength(2);
+  });
+
+  it('saves an open edit onto its own card after the current card changes', async () => {
+    const { app, spaceDeck } = await launchWithScheduledCards();
+    await openReview(app);
+    await selectMenuAction('Edit this card');
+    await fireEvent.changeText(await screen.findByLabelText('Answer'), 'Edited');
+
+    await act(() => app.data.flashcards.generateDeck(spaceDeck.lessonId, 10));
+    await pressButton('Save');
+
+    expect(listCards(app, spaceDeck.lessonId).at(-1)).toMatchObject({
+      id: spaceDeck.cards[1]!.id,
+      answer: 'Edited',
+    });
   });
 
   it('shows each card in the theme of its lesson', async () => {

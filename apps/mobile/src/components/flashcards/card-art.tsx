@@ -8,9 +8,16 @@ import type { Theme } from '@/constants/themes';
 import type { Flashcard } from '@/data/lessons/deck-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { useLessonLoadState, usePanelImageUri } from '@/hooks/use-lesson';
+import type { Shot } from '@/lib/comic/shots';
 
-// The characters' faces are in the upper half of a panel.
-const CONTENT_POSITION = { top: '30%', left: '50%' };
+/** Keeps each shot's subject in a landscape crop. A splash shows its reveal, above the characters' heads. */
+const CROP_TOP_OFFSETS: Record<Shot, string> = {
+  two_shot: '30%',
+  wide: '65%',
+  close_up: '60%',
+  insert: '55%',
+  splash: '25%',
+};
 
 /** Fills its parent with the first panel of the card's section, or with the theme's sample. */
 export function CardArt({ card: { lessonId, sectionId }, theme }: { card: Flashcard; theme: Theme }) {
@@ -21,14 +28,15 @@ export function CardArt({ card: { lessonId, sectionId }, theme }: { card: Flashc
   );
   const imageUri = usePanelImageUri(firstPanel);
   const [failedUri, setFailedUri] = useState<string | null>(null);
+  const hasPanelImage = firstPanel && imageUri && imageUri !== failedUri;
 
   if (status === 'loading') return null;
   return (
     <Image
       testID="card-art"
       accessibilityLabel=""
-      source={imageUri && imageUri !== failedUri ? imageUri : getThemeArt(theme).sample}
-      contentPosition={CONTENT_POSITION}
+      source={hasPanelImage ? imageUri : getThemeArt(theme).sample}
+      contentPosition={{ top: CROP_TOP_OFFSETS[hasPanelImage ? firstPanel.shot : 'two_shot'], left: '50%' }}
       onError={() => setFailedUri(imageUri)}
       style={StyleSheet.absoluteFill}
     />

@@ -14,6 +14,7 @@ import { CARD_COUNTS } from '@/data/lessons/deck-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { formatCount } from '@/lib/format';
 
 import { CardCountPicker } from './card-count-picker';
 import { DeckIllustration } from './deck-illustration';
@@ -33,10 +34,18 @@ interface EmptyDeckProps {
   theme: Theme;
   /** A stored deck exists but does not match its schema. */
   isCorrupt: boolean;
+  customCardCount: number;
+  onPracticeCustomCards: () => void;
 }
 
-/** Offers to generate a deck. */
-export function EmptyDeck({ lessonId, theme, isCorrupt }: EmptyDeckProps) {
+/** Offers to generate cards for a lesson that has none, or only custom ones. */
+export function EmptyDeck({
+  lessonId,
+  theme,
+  isCorrupt,
+  customCardCount,
+  onPracticeCustomCards,
+}: EmptyDeckProps) {
   const { flashcards } = useAppData();
   const { isLargeText } = usePageMetrics();
   const isOnline = useIsOnline();
@@ -57,6 +66,16 @@ export function EmptyDeck({ lessonId, theme, isCorrupt }: EmptyDeckProps) {
       </ScrollView>
       <Footer>
         {banner && <PinnedBannerArea>{banner}</PinnedBannerArea>}
+        {isGenerating && (
+          <Button label="Cancel" variant="tonal" onPress={() => void flashcards.cancelGeneration(lessonId)} />
+        )}
+        {!isGenerating && customCardCount > 0 && (
+          <Button
+            label={`Practice your ${formatCount(customCardCount, 'card')}`}
+            variant="tonal"
+            onPress={onPracticeCustomCards}
+          />
+        )}
         <Button
           label={isGenerating ? `Writing ${cardCount} cards…` : 'Generate flashcards'}
           icon={Sparkles}

@@ -1,15 +1,16 @@
+import List from 'lucide-react-native/icons/list';
 import Share from 'lucide-react-native/icons/share';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 
 import type { SheetAction } from '@/components/ui/action-sheet';
-import { showErrorToast } from '@/components/ui/error-toast';
-import type { Flashcard } from '@/data/lessons/deck-schemas';
+import { type Deck, hasGeneratedCards } from '@/data/lessons/deck-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsOnline } from '@/hooks/use-is-online';
 
+import { ExportSheet } from './export-sheet';
 import { RegenerateDialog } from './regenerate-dialog';
 import { RegenerationBanner } from './regeneration-banner';
 import { StudyScreen } from './study-screen';
@@ -17,13 +18,15 @@ import { useDeckGeneration } from './use-deck-generation';
 import { useStudySession } from './use-study-session';
 
 /** A session over all cards of one lesson, with the actions that apply to its whole deck. */
-export function LessonDeck({ lessonId, cards }: { lessonId: string; cards: Flashcard[] }) {
+export function LessonDeck({ lessonId, deck: { cards, savedPass } }: { lessonId: string; deck: Deck }) {
   const { flashcards } = useAppData();
-  const { dismissToRoute } = useAppNavigation();
+  const { dismissToRoute, pushRoute } = useAppNavigation();
   const isOnline = useIsOnline();
-  const session = useStudySession(cards);
+  const session = useStudySession(cards, { deck: { lessonId, savedPass } });
   const generation = useDeckGeneration(lessonId);
-  const [isConfirmingRegeneration, setIsConfirmingRegeneration] = useState(false);
+  const [openModal, setOpenModal] = useState<'export' | 'regenerate' | null>(null);
+  const closeModal = () => setOpenModal(null);
+  const confirmRegeneration = () => setOpenModal('regenerate');
 
   const deckActions: SheetAction[] = [
     { label: 'Shuffle and start over', icon: Shuffle, onPress: () => session.startShuffledPass(cards) },
@@ -31,14 +34,14 @@ export function LessonDeck({ lessonId, cards }: { lessonId: string; cards: Flash
       label: 'Export cards',
       description: 'A text file for Anki or Quizlet',
       icon: Share,
-      onPress: () => void flashcards.exportDeck(lessonId).catch(showErrorToast),
+      onPress: () => setOpenModal('export'),
     },
     {
-      label: 'Regenerate flashcards',
+      label: hasGeneratedCards(cards) ? 'Regenerate flashcards' : 'Generate flashcards',
       description: isOnline ? undefined : 'Needs a connection',
       icon: Sparkles,
       disabled: !isOnline,
-      onPress: () => setIsConfirmingRegeneration(true),
+      onPress: confirmRegeneration,
     },
   ];
 
@@ -50,15 +53,24 @@ export function LessonDeck({ lessonId, cards }: { lessonId: string; cards: Flash
         finishedTitle="Deck finished"
         exitLabel="Back to lesson"
         onExit={() => dismissToRoute(`/lesson/${lessonId}`)}
+        leadingActions={[
+          { label: 'See all cards', icon: List, onPress: () => pushRoute(`/lesson/${lessonId}/cards`) },
+        ]}
         deckActions={deckActions}
         isMenuHidden={generation?.status === 'running'}
-        banner={generation && <RegenerationBanner lessonId={lessonId} generation={generation} />}
+        banner={
+          generation && (
+            <RegenerationBanner lessonId={lessonId} generation={generation} onRetry={confirmRegeneration} />
+          )
+        }
       />
-      {isConfirmingRegeneration && (
+      {openModal === 'export' && <ExportSheet lessonId={lessonId} onClose={closeModal} />}
+      {openModal === 'regenerate' && (
         <RegenerateDialog
-          currentCount={cards.length}
+          cards={cards}
+          initialCount={generation?.cardCount}
           onConfirm={(cardCount) => void flashcards.generateDeck(lessonId, cardCount)}
-          onClose={() => setIsConfirmingRegeneration(false)}
+          onClose={closeModal}
         />
       )}
     </>

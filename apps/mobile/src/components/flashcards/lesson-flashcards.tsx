@@ -1,8 +1,10 @@
-import { useValue } from '@legendapp/state/react';
-import { useEffect } from 'react';
+import List from 'lucide-react-native/icons/list';
+import { useState } from 'react';
 
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { TopBar } from '@/components/ui/top-bar';
+import { hasGeneratedCards } from '@/data/lessons/deck-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useLessonTheme, useLessonTitle, useRecordField } from '@/hooks/use-lesson';
@@ -10,22 +12,21 @@ import { useLessonTheme, useLessonTitle, useRecordField } from '@/hooks/use-less
 import { DeckAwaitingContent, DeckLoadError, DeckLoading } from './deck-placeholders';
 import { EmptyDeck } from './empty-deck';
 import { LessonDeck } from './lesson-deck';
+import { useDeckState } from './use-deck-state';
 
 /** Loads the lesson's deck, and shows it or the reason why there is none. */
 export function LessonFlashcards({ lessonId }: { lessonId: string }) {
   const { flashcards } = useAppData();
-  const { goBack } = useAppNavigation();
+  const { goBack, pushRoute } = useAppNavigation();
   const theme = useLessonTheme(lessonId);
   const lessonTitle = useLessonTitle(lessonId);
   const isContentComplete = useRecordField(lessonId, 'isContentComplete');
-  const deckState = useValue(() => flashcards.deckStates$.get()[lessonId]);
+  const deckState = useDeckState(lessonId);
+  const [isPracticingCustomCards, setIsPracticingCustomCards] = useState(false);
+  const deck = deckState?.status === 'loaded' ? deckState.deck : null;
 
-  useEffect(() => {
-    void flashcards.loadDeck(lessonId);
-  }, [flashcards, lessonId]);
-
-  if (deckState?.status === 'loaded' && deckState.deck?.cards.length) {
-    return <LessonDeck key={deckState.deck.id} lessonId={lessonId} cards={deckState.deck.cards} />;
+  if (deck?.cards.length && (isPracticingCustomCards || hasGeneratedCards(deck.cards))) {
+    return <LessonDeck key={deck.id} lessonId={lessonId} deck={deck} />;
   }
 
   function renderContent() {
@@ -37,12 +38,34 @@ export function LessonFlashcards({ lessonId }: { lessonId: string }) {
       );
     }
     if (!isContentComplete) return <DeckAwaitingContent lessonId={lessonId} />;
-    return <EmptyDeck lessonId={lessonId} theme={theme} isCorrupt={deckState.status === 'failed'} />;
+    return (
+      <EmptyDeck
+        lessonId={lessonId}
+        theme={theme}
+        isCorrupt={deckState.status === 'failed'}
+        customCardCount={deck?.cards.length ?? 0}
+        onPracticeCustomCards={() => setIsPracticingCustomCards(true)}
+      />
+    );
   }
 
   return (
     <Screen testID="flashcards-screen" theme={theme}>
-      <TopBar backVariant="close" onBack={goBack} title="Flashcards" subtitle={lessonTitle} />
+      <TopBar
+        backVariant="close"
+        onBack={goBack}
+        title="Flashcards"
+        subtitle={lessonTitle}
+        trailing={
+          deckState?.status === 'loaded' && (
+            <IconButton
+              icon={List}
+              label="See all cards"
+              onPress={() => pushRoute(`/lesson/${lessonId}/cards`)}
+            />
+          )
+        }
+      />
       {renderContent()}
     </Screen>
   );

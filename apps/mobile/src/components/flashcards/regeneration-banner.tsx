@@ -12,14 +12,14 @@ import { useAppData } from '@/hooks/use-app-data';
 import { useColors } from '@/hooks/use-colors';
 import { useIsOnline } from '@/hooks/use-is-online';
 
-/** The progress or failure of a regeneration, above the cards that it would replace. */
-export function RegenerationBanner({
-  lessonId,
-  generation,
-}: {
+interface RegenerationBannerProps {
   lessonId: string;
   generation: DeckGeneration;
-}) {
+  onRetry: () => void;
+}
+
+/** The progress or failure of a regeneration, above the cards that it would replace. */
+export function RegenerationBanner({ lessonId, generation, onRetry }: RegenerationBannerProps) {
   const { flashcards } = useAppData();
   const colors = useColors();
   const progressText = useIsOnline()
@@ -32,13 +32,7 @@ export function RegenerationBanner({
     const { message, isRetryable } = describeError(generation.error);
     return (
       <Banner tone="danger" title={message} message="Your current cards are still here.">
-        {isRetryable && (
-          <Button
-            label="Try again"
-            size="small"
-            onPress={() => void flashcards.generateDeck(lessonId, generation.cardCount)}
-          />
-        )}
+        {isRetryable && <Button label="Try again" size="small" onPress={onRetry} />}
         <Button label="Dismiss" size="small" variant="plain" onPress={cancelGeneration} />
       </Banner>
     );

@@ -22,7 +22,7 @@ interface ChipProps {
   /** Fills the chip with the theme's color instead of a tint of it. */
   isSolid?: boolean;
   /** Colors the chip by its meaning instead of by a theme. */
-  tone?: 'warning';
+  tone?: 'warning' | 'known' | 'again';
   size?: keyof typeof CHIP_SIZES;
   onPress?: () => void;
   disabled?: boolean;
@@ -32,7 +32,8 @@ interface ChipProps {
 function useChipColors(theme: Theme | undefined, isSolid: boolean, tone: ChipProps['tone']) {
   const colors = useColors();
   const scheme = useScheme();
-  if (tone) return { backgroundColor: colors[`${tone}Surface`], color: colors[tone] };
+  if (tone === 'warning') return { backgroundColor: colors.warningSurface, color: colors.warning };
+  if (tone) return { backgroundColor: colors[`${tone}Fill`], color: colors.outline };
   if (!theme) return { backgroundColor: colors.surface, color: colors.textSecondary };
   if (isSolid) return { backgroundColor: theme.primaryColor, color: colors.textOnColor };
   const { themeSurface, themeText } = getThemeColors(theme, scheme);

@@ -2,29 +2,49 @@ import { unparse } from 'papaparse';
 
 import type { CardText } from '@/data/lessons/deck-schemas';
 
-/** Invisible, unlike the apostrophe or HTML entity that Anki or Quizlet would show as part of the card. */
-const WORD_JOINER = '\u2060';
-const DELIMITER_PATTERN = /\s*[\t\r\n]\s*/g;
-/** Starts a spreadsheet formula, a quoted field, or an Anki comment or tags line. */
-const SYNTAX_PREFIX_PATTERN = /^([=+\-@"#]|tags:)/;
-/** Starts a tag or a character reference. Anki reads all fields as HTML when it detects a tag. */
-const MARKUP_START_PATTERN = /<(?=[a-z/!?])|&(?=#?\w+;)/gi;
+const ANKI_HEADER = '#separator:tab\n#html:false\n';
+const QUIZLET_LINE_BREAK_MARK = ' ↵ ';
+const FORMULA_START_PATTERN = /^[=+\-@]/;
+/** A signed number, alone or before a unit or a dash, is no valid formula. */
+const SIGNED_NUMBER_PATTERN = /^[+-]\d[\d.,]*(?:$| ?°| [—\p{Letter}])/u;
 
-function escapeField(text: string): string {
-  return text
-    .trim()
-    .replace(DELIMITER_PATTERN, ' ')
-    .replace(SYNTAX_PREFIX_PATTERN, `${WORD_JOINER}$&`)
-    .replace(MARKUP_START_PATTERN, `$&${WORD_JOINER}`);
+/** `cellText` is `field` as a spreadsheet reads it. The leading space makes that cell text. */
+function escapeFormula(field: string, cellText = field): string {
+  return FORMULA_START_PATTERN.test(cellText) && !SIGNED_NUMBER_PATTERN.test(cellText) ? ` ${field}` : field;
 }
 
-/**
- * Returns one line per card: front, tab, back. Quizlet splits at tabs and line breaks and has neither
- * quoting nor header lines, so this is the subset of Anki's text format that both import.
- */
-export function serializeCards(cards: CardText[]): string {
-  const rows = cards.map(({ question, answer, explanation, hint }) =>
-    [question, `${answer} — ${explanation} (Hint: ${hint})`].map(escapeField),
+function createRows(cards: CardText[], formatField: (text: string) => string): string[][] {
+  return cards.map(({ question, answer, explanation, hint }) => {
+    const details = [explanation, hint && `(Hint: ${hint})`].filter(Boolean).join(' ');
+    return [question, details ? `${answer} — ${details}` : answer].map((text) => formatField(text.trim()));
+  });
+}
+
+/** Every field is quoted, because Anki skips a line that starts with `#`. */
+function serializeForAnki(cards: CardText[]): string {
+  return (
+    ANKI_HEADER + unparse(createRows(cards, escapeFormula), { delimiter: '\t', newline: '\n', quotes: true })
   );
-  return unparse(rows, { delimiter: '\t', newline: '\n', quoteChar: '' });
+}
+
+function formatQuizletField(text: string): string {
+  const field = text.replace(/\r\n?|\n/g, QUIZLET_LINE_BREAK_MARK).replaceAll('\t', ' ');
+  // A spreadsheet reads the quotes at the start of an unquoted field as CSV quoting, and drops them.
+  return escapeFormula(field, field.replace(/^"+/, ''));
+}
+
+/** Quizlet splits at every tab and line break, and has neither quoting nor header lines. */
+function serializeForQuizlet(cards: CardText[]): string {
+  return createRows(cards, formatQuizletField)
+    .map((fields) => fields.join('\t'))
+    .join('\n');
+}
+
+const SERIALIZERS = { Anki: serializeForAnki, Quizlet: serializeForQuizlet };
+
+export type ExportTarget = keyof typeof SERIALIZERS;
+
+/** Returns one record per card: the question, a tab, then the answer with its explanation and hint. */
+export function serializeCards(cards: CardText[], target: ExportTarget): string {
+  return SERIALIZERS[target](cards);
 }

@@ -12,7 +12,7 @@ import { runWrite } from '@/data/storage/storage';
 import type { Sharing } from '@/services/sharing';
 
 import { appendCards, removeCard, setCardText, setSavedPass, updateCard } from './deck-edits';
-import { serializeCards } from './deck-export';
+import { type ExportTarget, serializeCards } from './deck-export';
 import { createDeckGenerator } from './deck-generator';
 import { createDeckLoader } from './deck-loader';
 import { scheduleCard } from './scheduler';
@@ -49,9 +49,9 @@ export function createFlashcardStore(context: DataContext, sharing: Sharing) {
     });
   }
 
-  async function exportDeck(lessonId: string): Promise<void> {
-    const fileName = repository.getRecord(lessonId).title;
-    const text = serializeCards(getCards(repository.deckStates$.peek()[lessonId]));
+  async function exportDeck(lessonId: string, target: ExportTarget): Promise<void> {
+    const fileName = `${repository.getRecord(lessonId).title} (${target})`;
+    const text = serializeCards(getCards(repository.deckStates$.peek()[lessonId]), target);
     await runWrite(`export the cards of lessonId=${lessonId}`, () =>
       sharing.shareTextFile({ fileName, text }),
     );

@@ -1,6 +1,6 @@
 import { createCard } from '@tests/support/test-decks';
 
-import { estimateStudyMinutes, shuffleCards } from './study-session';
+import { createShuffledPass, estimateStudyMinutes, listPassEntries, shuffleCards } from './study-session';
 
 const CARDS = ['a', 'b', 'c'].map(createCard);
 
@@ -24,4 +24,24 @@ it.each([
   [20, 7],
 ])('estimates %d cards at %d minutes', (cardCount, expectedMinutes) => {
   expect(estimateStudyMinutes(cardCount)).toBe(expectedMinutes);
+});
+
+it('lists the cards of a pass in its order, with its results', () => {
+  const entries = listPassEntries(
+    { orderedCardIds: ['c', 'a'], excludedCardIds: ['b'], results: { c: 'again' } },
+    CARDS,
+  );
+
+  expect(entries).toEqual([
+    { card: CARDS[2], result: 'again' },
+    { card: CARDS[0], result: null },
+  ]);
+});
+
+it('appends a card that was added during a pass', () => {
+  const pass = createShuffledPass([CARDS[1]!], CARDS);
+
+  const entries = listPassEntries(pass, [...CARDS, createCard('d')]);
+
+  expect(entries.map(({ card }) => card.id)).toEqual(['b', 'd']);
 });

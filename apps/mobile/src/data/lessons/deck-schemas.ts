@@ -69,3 +69,7 @@ export type DeckStates = Record<string, DeckState>;
 export function getCards(deckState: DeckState | undefined): Flashcard[] {
   return deckState?.status === 'loaded' && deckState.deck ? deckState.deck.cards : [];
 }
+
+export function hasGeneratedCards(cards: Flashcard[]): boolean {
+  return cards.some((card) => !card.isCustom);
+}
