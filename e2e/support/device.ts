@@ -131,6 +131,19 @@ export class Device {
     return this.evaluate(({ sharedItems }) => sharedItems);
   }
 
+  getReminders() {
+    return this.evaluate(({ notifications }) => notifications.reminders);
+  }
+
+  tapNextReminder() {
+    return this.evaluate(({ notifications }) => notifications.tapReminder(notifications.reminders[0]!));
+  }
+
+  /** The learner refuses when the running app asks for permission. */
+  refuseNotifications() {
+    return this.evaluate(({ notifications }) => void (notifications.dialogAnswer = 'denied'));
+  }
+
   private async waitForUtterance(): Promise<void> {
     await this.page.waitForFunction(() => window.testHarness?.controls?.speech.isSpeaking());
   }

@@ -5,6 +5,7 @@ import { createBrowserDocumentPicker, openDroppedFiles } from './browser-documen
 import { type BrowserFileStore, createBrowserFileStore } from './browser-file-store';
 import { browserImageEncoder } from './browser-image-encoder';
 import { createBrowserKeyValueStore } from './browser-key-value-store';
+import { createBrowserNotifications } from './browser-notifications';
 import { browserPhotoPicker } from './browser-photo-picker';
 import { createBrowserSharing } from './browser-sharing';
 import { browserSpeechEngine } from './browser-speech-engine';
@@ -31,6 +32,7 @@ export async function createBrowserServices(
     speechEngine: browserSpeechEngine,
     systemMonitor: browserSystemMonitor,
     sharing: createBrowserSharing(fileStore),
+    notifications: createBrowserNotifications(),
     // The service worker serves images from IndexedDB, without a cache.
     clearImageCache: () => Promise.resolve(),
     openAppSettings: async () => alert('On a phone, this opens the settings of Panelwise.'),

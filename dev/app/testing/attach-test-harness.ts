@@ -1,5 +1,6 @@
 import type { Services } from '@/services/services';
 
+import { createFakeNotifications } from './fake-notifications';
 import { createFakeSpeechEngine } from './fake-speech-engine';
 import { createFakeSystemMonitor } from './fake-system-monitor';
 import { simulateFontScale } from './font-scale';
@@ -18,12 +19,14 @@ export function attachTestHarness(services: BrowserServices): Services {
   if (harness.options.fontScale) simulateFontScale(harness.options.fontScale);
   const stores = injectStorageFaults(services, harness.options);
   const speech = createFakeSpeechEngine(harness.options);
+  const notifications = createFakeNotifications();
   const sharedItems: SharedItems = { pdfs: [], textFiles: [], emails: [] };
   harness.controls = {
     keyValueStore: services.keyValueStore,
     fileStore: services.fileStore,
     speech,
     sharedItems,
+    notifications,
   };
 
   return {
@@ -32,6 +35,7 @@ export function attachTestHarness(services: BrowserServices): Services {
     apiUrl: harness.options.apiUrl,
     documentPicker: createBrowserDocumentPicker(stores.fileStore),
     speechEngine: speech,
+    notifications,
     systemMonitor: createFakeSystemMonitor(harness.options),
     sharing: {
       ...services.sharing,

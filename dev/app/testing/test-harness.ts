@@ -2,6 +2,7 @@ import type { KeyValueStore } from '@/services/key-value-store';
 import type { Sharing } from '@/services/sharing';
 import type { Utterance, Voice } from '@/services/speech-engine';
 
+import type { FakeNotifications } from './fake-notifications';
 import type { BrowserFileStore } from '../browser/browser-file-store';
 
 /** To change an option while the app runs, assign it and dispatch `harnessoptionschange`. */
@@ -40,6 +41,7 @@ export interface HarnessControls {
   fileStore: BrowserFileStore;
   speech: SpeechControls;
   sharedItems: SharedItems;
+  notifications: FakeNotifications;
 }
 
 declare global {

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 
+import { ReminderOpener } from '@/components/courses/reminder-opener';
 import { JobWakeLock } from '@/components/generation/job-wake-lock';
 import { IncompletePdfDialog } from '@/components/lesson/incomplete-pdf-dialog';
 import { RootErrorBoundary, ScreenErrorBoundary } from '@/components/recovery/error-boundaries';
@@ -22,6 +23,7 @@ export default function RootLayout() {
         screenOptions={({ route }) => ({ headerShown: false, ...getScreenTransition(route.name, isReduced) })}
       />
       <JobWakeLock />
+      <ReminderOpener />
       <IncompletePdfDialog />
     </AppShell>
   );

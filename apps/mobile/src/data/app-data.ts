@@ -7,6 +7,7 @@ import { TEMPORARY_DIRECTORY } from './archive/archive-paths';
 import { createFileImporter } from './archive/file-importer';
 import type { DataContext } from './context/data-context';
 import { createCourseRepository } from './courses/course-repository';
+import { createCourseStore } from './courses/course-store';
 import { createDraftStore } from './draft/draft-store';
 import { createFlashcardStore } from './flashcards/flashcard-store';
 import { createLessonGenerator } from './generation/lesson-generator';
@@ -14,6 +15,7 @@ import { createLessonRepository } from './lessons/lesson-repository';
 import { createTaskRegistry } from './lessons/task-registry';
 import { createLessonLibrary } from './library/lesson-library';
 import { createPdfExporter } from './pdf/pdf-exporter';
+import { createReminderStore } from './reminders/reminder-store';
 import { addSample } from './samples/sample-import';
 import { createSearchIndex } from './search/search-index';
 import { createSettingsStore } from './settings/settings-store';
@@ -32,10 +34,12 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
   const context: DataContext = { api, repository, storage, system, tasks, createUuid: services.createUuid };
 
   const courseRepository = createCourseRepository(storage);
+  const courses = createCourseStore(context, courseRepository);
   const generator = createLessonGenerator(context);
   const draft = createDraftStore(context, generator, services);
   const flashcards = createFlashcardStore(context, services.sharing);
   const settings = createSettingsStore(storage);
+  const reminders = createReminderStore(context, services.notifications, { courses, settings });
   const speech = createSpeechController(context, services.speechEngine, settings.settings$);
 
   // Every Try again after a failed read loads the library, so the settings and courses are retried with it.
@@ -51,6 +55,7 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
       settings.loadSettings(),
       courseRepository.loadCourses(),
       draft.loadDraft(),
+      reminders.refreshPermission(),
       services.sharing.clearCache(),
       storage.deletePath(TEMPORARY_DIRECTORY),
     ]);
@@ -59,11 +64,12 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
   return {
     loadStoredData,
     openAppSettings: services.openAppSettings,
-    lessons: createLessonLibrary(context, services, draft),
+    lessons: createLessonLibrary(context, services, { courses, draft, reminders }),
     addSample: (sample: Sample) => addSample(context, services, sample),
     exporter: createArchiveExporter(context, services, { settings, courseRepository }),
     importer: createFileImporter(context, services, { settings, courseRepository, draft }),
-    courses: courseRepository,
+    courses,
+    reminders,
     generator,
     draft,
     flashcards,

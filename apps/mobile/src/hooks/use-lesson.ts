@@ -13,6 +13,7 @@ import {
 } from '@/data/lessons/lesson-schemas';
 
 import { useAppData } from './use-app-data';
+import { useJsonValue } from './use-json-value';
 
 /** Renders again on every change of the record: each drawn panel and each saved reading position. */
 export function useLessonRecord(lessonId: string): LessonRecord | undefined {
@@ -54,10 +55,7 @@ export function useContentValue<Value>(
   selectValue: (content: LessonContent) => Value,
 ): Value {
   const { lessons } = useAppData();
-  const json = useValue(() =>
-    JSON.stringify(selectValue(lessons.contents$[lessonId]?.get() ?? createEmptyContent())),
-  );
-  return JSON.parse(json) as Value;
+  return useJsonValue(() => selectValue(lessons.contents$[lessonId]?.get() ?? createEmptyContent()));
 }
 
 export function useOutline(lessonId: string): OutlineEntry[] {

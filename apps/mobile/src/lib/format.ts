@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { parseISO } from 'date-fns/parseISO';
 
 const LOCALE = 'en-US';
 const KILOBYTE = 1024;
@@ -24,9 +25,31 @@ export function formatByteSize(byteCount: number): string {
   return `${formatNumber(Math.ceil(byteCount / KILOBYTE))} KB`;
 }
 
+function getYearFormat(date: Date, now: Date): 'numeric' | undefined {
+  return date.getFullYear() === now.getFullYear() ? undefined : 'numeric';
+}
+
 export function formatDate(date: Date, now: Date, month: 'short' | 'long' = 'short'): string {
-  const year = date.getFullYear() === now.getFullYear() ? undefined : 'numeric';
-  return date.toLocaleDateString(LOCALE, { month, day: 'numeric', year });
+  return date.toLocaleDateString(LOCALE, { month, day: 'numeric', year: getYearFormat(date, now) });
+}
+
+export function formatWeekdayDate(isoDate: string, now: Date, weekday: 'short' | 'long'): string {
+  const date = parseISO(isoDate);
+  return date.toLocaleDateString(LOCALE, {
+    weekday,
+    month: 'long',
+    day: 'numeric',
+    year: getYearFormat(date, now),
+  });
+}
+
+export function formatMonth(date: Date, now: Date): string {
+  return date.toLocaleDateString(LOCALE, { month: 'long', year: getYearFormat(date, now) });
+}
+
+export function formatTimeOfDay(minuteOfDay: number): string {
+  const time = new Date(Date.UTC(1970, 0, 1, 0, minuteOfDay));
+  return time.toLocaleTimeString(LOCALE, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' });
 }
 
 export function formatRelativeTime(isoTimestamp: string, now: Date): string {

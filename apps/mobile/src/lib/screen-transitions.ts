@@ -19,6 +19,7 @@ export const TRANSITIONS_BY_ROUTE_NAME: Record<string, NativeStackNavigationOpti
   search: FADE_TRANSITION,
   import: SLIDE_UP_TRANSITION,
   review: SLIDE_UP_TRANSITION,
+  'course/[courseId]/practice': SLIDE_UP_TRANSITION,
   'lesson/[lessonId]/generating': SLIDE_UP_TRANSITION,
   'lesson/[lessonId]/slideshow': SLIDE_UP_TRANSITION,
   'lesson/[lessonId]/audio': SLIDE_UP_TRANSITION,

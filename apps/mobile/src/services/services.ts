@@ -3,6 +3,7 @@ import type { DocumentPicker } from './document-picker';
 import type { FileStore } from './file-store';
 import type { ImageEncoder } from './image-encoder';
 import type { KeyValueStore } from './key-value-store';
+import type { Notifications } from './notifications';
 import type { PhotoPicker } from './photo-picker';
 import type { ProviderNotice } from './provider-notice';
 import type { Sharing } from './sharing';
@@ -24,6 +25,7 @@ export interface Services {
   speechEngine: SpeechEngine;
   systemMonitor: SystemMonitor;
   sharing: Sharing;
+  notifications: Notifications;
   /** Deletes the copies of displayed images that the image component keeps on disk. */
   clearImageCache: () => Promise<unknown>;
   /** Opens the app's page in the phone's settings, where a refused permission can be granted. */

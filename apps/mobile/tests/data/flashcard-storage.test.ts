@@ -8,7 +8,11 @@ import { generateDeck, launchWithDeck, listCards, readStoredCards } from '@tests
 const EDITED_TEXT = { question: 'Q', answer: 'A', explanation: 'E', hint: 'H' };
 
 function listGroups(app: TestApp, dayOffset: number) {
-  return listDueGroups(Object.values(app.data.lessons.records$.peek()), addDays(new Date(), dayOffset));
+  return listDueGroups(
+    Object.values(app.data.lessons.records$.peek()),
+    new Map(),
+    addDays(new Date(), dayOffset),
+  );
 }
 
 async function listDueIds(app: TestApp, dayOffset: number) {

@@ -81,7 +81,7 @@ it('stores a deckSummary that the next launch reads', async () => {
   expect(getRecord(relaunchedApp, READY_LESSON_ID)?.deckSummary).toMatchObject({
     cardCount: 10,
     dueGroups: expect.arrayContaining([
-      { dueAt: '2027-01-10T04:00:00.000Z', reviewDate: '2027-01-08', cardCount: 1 },
+      { dueAt: '2027-01-10T04:00:00.000Z', reviewedAt: '2027-01-08T20:30:00.000Z', cardCount: 1 },
     ]),
   });
 });

@@ -12,6 +12,7 @@ import { computeSha256 } from './archive-bytes';
 import type { FakeDisk } from './fake-disk';
 import { createFakeSpeechEngine } from './fake-speech-engine';
 import { createFakeSystemMonitor } from './fake-system-monitor';
+import { createFakeNotifications } from '../../../../dev/app/testing/fake-notifications';
 
 const PICKER_CACHE_PATH = 'picker-cache/document';
 
@@ -94,6 +95,7 @@ export function createFakeServices(disk: FakeDisk, supportEmail: string | null) 
     speechEngine: createFakeSpeechEngine(),
     systemMonitor: createFakeSystemMonitor(),
     sharing: createFakeSharing(),
+    notifications: createFakeNotifications(),
     clearImageCache: jest.fn().mockResolvedValue(true),
     openAppSettings: jest.fn().mockResolvedValue(undefined),
     loadProviderNotice: jest.fn().mockResolvedValue(null),

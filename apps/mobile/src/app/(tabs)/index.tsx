@@ -1,5 +1,7 @@
 import { useValue } from '@legendapp/state/react';
+import { StyleSheet, View } from 'react-native';
 
+import { CourseCards } from '@/components/courses/course-cards';
 import { EmptyLibrary } from '@/components/library/empty-library';
 import { LibraryList } from '@/components/library/library-list';
 import { LibraryReadError } from '@/components/library/library-read-error';
@@ -7,6 +9,7 @@ import { SkeletonRows } from '@/components/library/skeleton-rows';
 import { CenteredScrollView } from '@/components/ui/centered-scroll-view';
 import { Screen } from '@/components/ui/screen';
 import { ScreenTitle } from '@/components/ui/screen-title';
+import { PAGE_MARGIN } from '@/constants/layout';
 import { useAppData } from '@/hooks/use-app-data';
 
 export default function LibraryScreen() {
@@ -27,6 +30,7 @@ export default function LibraryScreen() {
   return (
     <Screen testID="library-screen">
       <ScreenTitle title="Library" />
+      <View style={styles.courses}>{loadStatus === 'loaded' && <CourseCards />}</View>
       {loadStatus === 'loading' ? (
         <SkeletonRows label="Loading your lessons" />
       ) : (
@@ -37,3 +41,7 @@ export default function LibraryScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  courses: { paddingHorizontal: PAGE_MARGIN },
+});

@@ -8,6 +8,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { BackupGroup } from '@/components/backup/backup-group';
 import { AutoplayStepper } from '@/components/settings/autoplay-stepper';
 import { DefaultThemeCard } from '@/components/settings/default-theme-card';
+import { ReminderGroup } from '@/components/settings/reminder-group';
 import { StorageGroup } from '@/components/settings/storage-group';
 import { SpeechRateControl } from '@/components/speech/speech-rate-control';
 import { VoiceRow } from '@/components/speech/voice-row';
@@ -40,6 +41,7 @@ export default function SettingsScreen() {
           />
           <ListRow label="Autoplay" icon={Timer} trailing={<AutoplayStepper />} style={styles.controlRow} />
         </ListGroup>
+        <ReminderGroup />
         <BackupGroup />
         <StorageGroup />
         <ListGroup footnote="No account, no analytics. Lessons stay on this phone.">

@@ -14,6 +14,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { useLessonRecord } from '@/hooks/use-lesson';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 
+import { CourseNotice } from './course-notice';
 import { EditingCard } from './editing-card';
 import { getGuideLine } from './guide-lines';
 import { ProviderNotice } from './provider-notice';
@@ -39,6 +40,7 @@ export function CreateHeader({ theme }: { theme: Theme }) {
         {!isOnline && <OfflineBanner />}
         {replacedRecord && <EditingCard record={replacedRecord} />}
         {isOnline && !replacedRecord && <GuideLine theme={theme} />}
+        <CourseNotice />
         {hasSaveFailed && (
           <Banner
             tone="warning"

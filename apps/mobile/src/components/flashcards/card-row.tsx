@@ -9,15 +9,20 @@ import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { getDueTime } from '@/data/flashcards/due-cards';
 import type { Flashcard, Schedule } from '@/data/lessons/deck-schemas';
 import { getDueTimes } from '@/data/lessons/lesson-summary';
+import { useCourse } from '@/hooks/use-courses';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useRecordField } from '@/hooks/use-lesson';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { formatTimeUntil } from '@/lib/format';
 
 import { CARD_RESULTS } from './card-results';
 
-function DueLabel({ schedule }: { schedule: Schedule }) {
+function DueLabel({ lessonId, schedule }: { lessonId: string; schedule: Schedule }) {
   const now = useCurrentTime();
-  const dueAt = new Date(getDueTime(getDueTimes(schedule), now)).toISOString();
+  const course = useCourse(useRecordField(lessonId, 'courseId'));
+  const dueTime = getDueTime(getDueTimes(schedule), course?.examDate ?? null, now);
+  if (dueTime === Infinity) return null;
+  const dueAt = new Date(dueTime).toISOString();
   return <Text variant="footnote" color="textSecondary">{`Due ${formatTimeUntil(dueAt, now)}`}</Text>;
 }
 
@@ -43,7 +48,7 @@ export function CardRow({ card, onPress }: { card: Flashcard; onPress: () => voi
         </View>
         <View style={isLargeText ? styles.stackedStatus : styles.status}>
           <Chip label={label} icon={icon} tone={card.lastResult ?? undefined} />
-          {card.schedule && <DueLabel schedule={card.schedule} />}
+          {card.schedule && <DueLabel lessonId={card.lessonId} schedule={card.schedule} />}
           {card.isCustom && (
             <Text variant="footnote" color="textSecondary">
               Your card

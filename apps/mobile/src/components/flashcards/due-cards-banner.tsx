@@ -48,14 +48,14 @@ function CardIcon({ lessonId, layoutIndex }: { lessonId: string; layoutIndex: nu
 
 /** Opens the review of all due cards. Renders nothing when none is due. */
 export function DueCardsBanner({ style }: Pick<ViewProps, 'style'>) {
-  const { flashcards, lessons } = useAppData();
+  const { courses, flashcards, lessons } = useAppData();
   const { pushRoute } = useAppNavigation();
   const summaryStatus = useValue(flashcards.summaryStatus$);
   const colors = useColors();
   const { pageWidth, fontScale } = usePageMetrics();
   const now = useCurrentTime();
   const { lessonIds, cardCount } = useValue(() =>
-    summarizeDueCards(Object.values(lessons.records$.get()), now),
+    summarizeDueCards(Object.values(lessons.records$.get()), courses.getExamDates(), now),
   );
 
   useEffect(() => {

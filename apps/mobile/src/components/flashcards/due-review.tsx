@@ -62,9 +62,11 @@ function NextDueNote() {
 
 /** The session holds the cards that were due when it started. */
 function ReviewSession({ onRetry }: { onRetry: () => void }) {
-  const { flashcards, lessons } = useAppData();
+  const { courses, flashcards, lessons } = useAppData();
   const { goBack } = useAppNavigation();
-  const [groups] = useState(() => listDueGroups(Object.values(lessons.records$.peek()), new Date()));
+  const [groups] = useState(() =>
+    listDueGroups(Object.values(lessons.records$.peek()), courses.getExamDates(), new Date()),
+  );
   const { session, hasReadFailure } = useDueSession(groups);
   const isIncomplete = useValue(flashcards.summaryStatus$) === 'failed' || hasReadFailure;
 
@@ -99,12 +101,13 @@ function ReviewSession({ onRetry }: { onRetry: () => void }) {
 
 /** One deck of all due cards, across lessons. */
 export function DueReview() {
-  const { flashcards } = useAppData();
+  const { courses, flashcards } = useAppData();
   const [isLoading, setIsLoading] = useState(true);
 
   useEffect(() => {
-    if (isLoading) void flashcards.loadDeckSummaries().then(() => setIsLoading(false));
-  }, [flashcards, isLoading]);
+    if (!isLoading) return;
+    void Promise.all([flashcards.loadDeckSummaries(), courses.loadCourses()]).then(() => setIsLoading(false));
+  }, [courses, flashcards, isLoading]);
 
   if (isLoading) {
     return (

@@ -7,8 +7,10 @@ import { formatTimeUntil } from '@/lib/format';
 
 /** Says when the next cards are due. Returns `null` if no card has a schedule. */
 export function useNextDueMessage(): string | null {
-  const { lessons } = useAppData();
+  const { courses, lessons } = useAppData();
   const now = useCurrentTime();
-  const nextDueAt = useValue(() => findNextDueAt(Object.values(lessons.records$.get()), now));
+  const nextDueAt = useValue(() =>
+    findNextDueAt(Object.values(lessons.records$.get()), courses.getExamDates(), now),
+  );
   return nextDueAt && `Your next cards are due ${formatTimeUntil(nextDueAt, now)}.`;
 }

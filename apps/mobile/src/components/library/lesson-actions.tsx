@@ -1,4 +1,5 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
+import FolderInput from 'lucide-react-native/icons/folder-input';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -6,6 +7,8 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSendAction } from '@/components/backup/use-send-action';
+import { NewCourseForm } from '@/components/courses/course-form';
+import { MoveToCourseSheet, useMoveLesson } from '@/components/courses/move-to-course';
 import { DiscardDialog } from '@/components/generation/discard-dialog';
 import { useSharePdf } from '@/components/lesson/use-share-pdf';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
@@ -19,6 +22,7 @@ import { isJobActive } from '@/data/generation/generation-state';
 import { hasContent, type LessonRecord, MAX_TITLE_LENGTH } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useCourse } from '@/hooks/use-courses';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useGenerationState } from '@/hooks/use-generation-progress';
 import { formatCount, formatRelativeTime } from '@/lib/format';
@@ -50,6 +54,8 @@ function SheetHeader({ record }: { record: LessonRecord }) {
   );
 }
 
+type ModalName = 'sheet' | 'rename' | 'move' | 'newCourse' | 'discard' | 'delete';
+
 interface LessonActionsProps {
   lessonId: string;
   extraActions?: SheetAction[];
@@ -60,12 +66,14 @@ interface LessonActionsProps {
 
 /** A lesson's action sheet and its dialogs. Open while mounted. */
 export function LessonActions({ lessonId, extraActions = [], onDelete, onClose }: LessonActionsProps) {
-  const { draft, generator, lessons } = useAppData();
+  const { courses, draft, generator, lessons } = useAppData();
   const { goToCreate } = useAppNavigation();
   const state = useGenerationState(lessonId);
   const { sharePdf, isSharing } = useSharePdf(lessonId);
   const sendAction = useSendAction(lessonId);
-  const [openModal, setOpenModal] = useState<'sheet' | 'rename' | 'discard' | 'delete' | null>('sheet');
+  const course = useCourse(state?.record.courseId);
+  const moveLesson = useMoveLesson(lessonId);
+  const [openModal, setOpenModal] = useState<ModalName | null>('sheet');
   const closeModal = () => setOpenModal(null);
   const isClosed = openModal === null || !state;
 
@@ -96,6 +104,14 @@ export function LessonActions({ lessonId, extraActions = [], onDelete, onClose }
     return <DeleteLessonDialog lessonId={lessonId} onDelete={onDelete} onClose={closeModal} />;
   }
 
+  if (openModal === 'move') {
+    return (
+      <MoveToCourseSheet record={record} onNewCourse={() => setOpenModal('newCourse')} onClose={closeModal} />
+    );
+  }
+
+  if (openModal === 'newCourse') return <NewCourseForm onCreate={moveLesson} onClose={closeModal} />;
+
   if (openModal === 'rename') {
     return (
       <FormModal
@@ -122,6 +138,12 @@ export function LessonActions({ lessonId, extraActions = [], onDelete, onClose }
       header={<SheetHeader record={record} />}
       actions={[
         { label: 'Rename', icon: Pencil, onPress: () => setOpenModal('rename') },
+        {
+          label: 'Move to course',
+          icon: FolderInput,
+          value: course?.name,
+          onPress: () => setOpenModal(courses.getCourses().length > 0 ? 'move' : 'newCourse'),
+        },
         ...(record.status === 'ready' ? [sendAction] : []),
         ...(hasContent(record)
           ? [

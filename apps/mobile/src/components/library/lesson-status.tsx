@@ -1,18 +1,12 @@
 import Brush from 'lucide-react-native/icons/brush';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { StyleSheet, View } from 'react-native';
 
 import { STEP_LABELS } from '@/components/generation/step-descriptions';
-import { Chip } from '@/components/ui/chip';
-import { ProgressBar } from '@/components/ui/progress-bar';
-import { SPACING } from '@/constants/layout';
 import { getTheme } from '@/constants/themes';
 import type { AppErrorCode } from '@/data/errors/app-error';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
@@ -22,7 +16,8 @@ import { useColors, useThemeColors } from '@/hooks/use-colors';
 import { useGenerationState, useImageRetryCode } from '@/hooks/use-generation-progress';
 import { formatCount } from '@/lib/format';
 
-import { StatusLine } from './row-lines';
+import { ReadyStatus } from './ready-status';
+import { ProgressLine, StatusLine } from './row-lines';
 
 function formatProgress(record: LessonRecord): string | undefined {
   if (record.isContentComplete) return `${record.drawnPanelCount}/${record.panelCount}`;
@@ -54,29 +49,7 @@ function GeneratingStatus({ state }: { state: GenerationState }) {
   return (
     <>
       <StatusLine {...(delayLine ?? stepLine)} color={color} />
-      <View aria-hidden style={styles.progress}>
-        <ProgressBar label="Panels drawn" progress={progress} color={color} />
-      </View>
-    </>
-  );
-}
-
-function ReadyStatus({ record: { panelCount, drawnPanelCount } }: { record: LessonRecord }) {
-  const { textSecondary } = useColors();
-  const missingCount = panelCount - drawnPanelCount;
-  return (
-    <>
-      <StatusLine
-        icon={CircleCheck}
-        color={textSecondary}
-        label="Ready"
-        detail={formatCount(panelCount, 'panel')}
-      />
-      {missingCount > 0 && (
-        <View style={styles.chips}>
-          <Chip tone="warning" icon={ImageOff} label={`${formatCount(missingCount, 'picture')} missing`} />
-        </View>
-      )}
+      <ProgressLine label="Panels drawn" progress={progress} color={color} />
     </>
   );
 }
@@ -106,8 +79,3 @@ export function LessonStatus({ record }: { record: LessonRecord }) {
       return <GeneratingStatus state={state} />;
   }
 }
-
-const styles = StyleSheet.create({
-  progress: { paddingTop: SPACING.xs, paddingEnd: SPACING.md },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-});

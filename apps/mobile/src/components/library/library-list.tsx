@@ -5,6 +5,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { CourseCards } from '@/components/courses/course-cards';
 import { DueCardsBanner } from '@/components/flashcards/due-cards-banner';
 import { SampleShelf } from '@/components/samples/sample-shelf';
 import { ScreenTitle } from '@/components/ui/screen-title';
@@ -35,6 +36,7 @@ function ListHeader({ lessonCount }: { lessonCount: number }) {
       <View style={styles.header}>
         <ContinueReadingBanner />
         <DueCardsBanner />
+        <CourseCards />
         <View style={styles.heading}>
           <Text variant="title2" role="heading">
             All lessons

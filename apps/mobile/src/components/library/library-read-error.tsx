@@ -7,11 +7,17 @@ import { describeErrorCode } from '@/data/errors/error-descriptions';
 import { useAppData } from '@/hooks/use-app-data';
 
 export function LibraryReadError() {
-  const { lessons } = useAppData();
+  const { courses, lessons } = useAppData();
   const { message, advice } = describeErrorCode('storage_read_failed');
+
+  function retryLoad(): void {
+    void lessons.loadLibrary();
+    void courses.loadCourses();
+  }
+
   return (
     <MessageBlock isError icon={CircleAlert} title={message} message={advice}>
-      <Button label="Try again" icon={RotateCw} onPress={() => void lessons.loadLibrary()} />
+      <Button label="Try again" icon={RotateCw} onPress={retryLoad} />
     </MessageBlock>
   );
 }

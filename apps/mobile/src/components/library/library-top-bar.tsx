@@ -2,9 +2,10 @@ import Search from 'lucide-react-native/icons/search';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
+import { NewCourseButton } from '@/components/courses/new-course-button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { PAGE_MARGIN, TOP_BAR_HEIGHT } from '@/constants/layout';
+import { PAGE_MARGIN, SPACING, TOP_BAR_HEIGHT } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useColors } from '@/hooks/use-colors';
@@ -32,6 +33,7 @@ export function LibraryTopBar({ scrollOffset }: { scrollOffset: SharedValue<numb
           Library
         </Text>
       </Animated.View>
+      <NewCourseButton />
       <IconButton icon={Search} label="Search" onPress={() => pushRoute('/search')} />
     </View>
   );
@@ -44,8 +46,10 @@ const styles = StyleSheet.create({
     top: 0,
     width: '100%',
     height: TOP_BAR_HEIGHT,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
     paddingHorizontal: PAGE_MARGIN,
   },
   layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },

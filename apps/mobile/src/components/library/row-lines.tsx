@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ThemeIcon } from '@/components/art/theme-icon';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text, TextSpan } from '@/components/ui/text';
+import { SPACING } from '@/constants/layout';
 import { getTheme } from '@/constants/themes';
 import { TEXT_STYLES } from '@/constants/typography';
 import type { LessonRecord } from '@/data/lessons/lesson-schemas';
@@ -61,10 +63,20 @@ export function StatusLine({ icon: Icon, color, label, detail }: StatusLineProps
   );
 }
 
+/** Decorative: the status line above it gives the numbers. */
+export function ProgressLine(props: ComponentProps<typeof ProgressBar>) {
+  return (
+    <View aria-hidden style={styles.progress}>
+      <ProgressBar {...props} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   // A short right-to-left title stays beside its cover.
   title: { alignSelf: 'flex-start' },
   line: { flexDirection: 'row', gap: 5 },
   icon: { justifyContent: 'center' },
   text: { flex: 1 },
+  progress: { paddingVertical: SPACING.xs, paddingEnd: SPACING.md },
 });

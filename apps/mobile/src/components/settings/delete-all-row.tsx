@@ -1,14 +1,20 @@
+import { useValue } from '@legendapp/state/react';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ListRow } from '@/components/ui/list-row';
+import { useAppData } from '@/hooks/use-app-data';
+import { useSettings } from '@/hooks/use-settings';
 import { formatByteSize, formatCount } from '@/lib/format';
 import { preventLineBreaks } from '@/lib/text';
 
 import type { StorageUsageState } from './use-storage-usage';
 
-function describeDeletion(usage: StorageUsageState): { title: string; message: string } {
+function useDeletionText(usage: StorageUsageState): { title: string; message: string } {
+  const { courses } = useAppData();
+  const courseText = useValue(() => courses.getCourses().length > 0) ? 'your courses and ' : '';
+  const reminderText = useSettings().isReminderEnabled ? ' Your daily reminder will be turned off.' : '';
   const subject =
     usage.lessonCount === 1 ? 'your only lesson' : `all ${formatCount(usage.lessonCount, 'lesson')}`;
   const freedSpace =
@@ -17,7 +23,7 @@ function describeDeletion(usage: StorageUsageState): { title: string; message: s
       : '';
   return {
     title: `Delete ${subject}?`,
-    message: `Every comic, picture and flashcard will be removed from this phone${freedSpace}. So will anything you’ve started in Create. This can’t be undone.`,
+    message: `Every comic, picture and flashcard will be removed from this phone${freedSpace}. So will ${courseText}anything you’ve started in Create.${reminderText} This can’t be undone.`,
   };
 }
 
@@ -29,6 +35,7 @@ interface DeleteAllRowProps {
 
 export function DeleteAllRow({ usage, isDeleting, onConfirm }: DeleteAllRowProps) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const deletionText = useDeletionText(usage);
 
   return (
     <>
@@ -41,7 +48,7 @@ export function DeleteAllRow({ usage, isDeleting, onConfirm }: DeleteAllRowProps
       />
       {isDialogOpen && (
         <ConfirmDialog
-          {...describeDeletion(usage)}
+          {...deletionText}
           icon={Trash2}
           confirmLabel="Delete all"
           onConfirm={onConfirm}

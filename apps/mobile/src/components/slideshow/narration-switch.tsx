@@ -1,24 +1,16 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { type MissingVoice, useMissingVoice } from '@/components/speech/use-missing-voice';
 import { PressableScale } from '@/components/ui/pressable-scale';
+import { SwitchTrack } from '@/components/ui/switch-track';
 import { Text } from '@/components/ui/text';
-import { FIXED_COLORS } from '@/constants/colors';
-import { DISABLED_OPACITY, RADII, SPACING } from '@/constants/layout';
-import { SPRING_CONFIG } from '@/constants/motion';
-import { SEGMENT_SHADOW } from '@/constants/shadows';
+import { SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 import { playHaptic } from '@/lib/haptics';
-
-const TRACK_WIDTH = 50;
-const TRACK_PADDING = 3;
-const THUMB_SIZE = 24;
-const THUMB_ON_OFFSET = TRACK_WIDTH - THUMB_SIZE - 2 * TRACK_PADDING;
 
 function getDescription(missingVoice: MissingVoice | null): string {
   if (!missingVoice) return 'Reads each slide aloud';
@@ -39,9 +31,6 @@ export function NarrationSwitch({ languageTag, theme, value, onChange }: Narrati
   // If the voice is removed while narration is on, it can still be turned off.
   const isDisabled = missingVoice !== null && !value;
   const Icon = missingVoice ? VolumeOff : Volume2;
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withSpring(value ? THUMB_ON_OFFSET : 0, SPRING_CONFIG) }],
-  }));
 
   function toggleValue(): void {
     playHaptic('selection');
@@ -65,15 +54,7 @@ export function NarrationSwitch({ languageTag, theme, value, onChange }: Narrati
           {getDescription(missingVoice)}
         </Text>
       </View>
-      <View
-        style={[
-          styles.track,
-          { backgroundColor: value ? theme.primaryColor : colors.track },
-          isDisabled && styles.disabled,
-        ]}
-      >
-        <Animated.View style={[styles.thumb, thumbStyle]} />
-      </View>
+      <SwitchTrack isOn={value} theme={theme} disabled={isDisabled} />
     </PressableScale>
   );
 }
@@ -90,13 +71,4 @@ const styles = StyleSheet.create({
     borderRadius: 28,
   },
   labels: { flex: 1 },
-  track: { width: TRACK_WIDTH, padding: TRACK_PADDING, borderRadius: RADII.round },
-  thumb: {
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    borderRadius: RADII.round,
-    backgroundColor: FIXED_COLORS.textOnColor,
-    boxShadow: SEGMENT_SHADOW,
-  },
-  disabled: { opacity: DISABLED_OPACITY },
 });

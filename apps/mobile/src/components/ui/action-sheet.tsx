@@ -11,6 +11,7 @@ export interface SheetAction {
   label: string;
   icon: LucideIcon;
   description?: string;
+  value?: string;
   isDestructive?: boolean;
   disabled?: boolean;
   /** Called after `onClose`, once the sheet is dismissed, so it can open another modal or the share sheet. */

@@ -37,6 +37,11 @@ interface FormModalProps<Name extends string> {
   description?: string;
   fields: FormField<Name>[];
   saveLabel?: string;
+  /** Focuses the first field when the form opens. Defaults to true if it is the only one. */
+  autoFocus?: boolean;
+  /** Controls below the fields, whose state the caller holds. */
+  children?: ReactNode;
+  hasChildChanges?: boolean;
   /** Renders a further action below the fields. */
   renderAction?: (modal: ModalController) => ReactNode;
   /** Receives the trimmed values. If it rejects, the form stays open and shows the failure. */
@@ -59,6 +64,9 @@ export function FormModal<Name extends string>({
   description,
   fields,
   saveLabel = 'Save',
+  autoFocus = fields.length === 1,
+  children,
+  hasChildChanges = false,
   renderAction,
   onSave,
   onClose,
@@ -91,7 +99,7 @@ export function FormModal<Name extends string>({
 
   function requestClose(): void {
     if (isSaving) return;
-    if (hasChanges) setIsConfirmingDiscard(true);
+    if (hasChanges || hasChildChanges) setIsConfirmingDiscard(true);
     else modal.dismiss();
   }
 
@@ -125,7 +133,7 @@ export function FormModal<Name extends string>({
           {description}
         </Text>
       ) : null}
-      {fields.map(({ name, initialValue, ...fieldProps }) => (
+      {fields.map(({ name, initialValue, ...fieldProps }, fieldIndex) => (
         <TextField
           key={name}
           {...fieldProps}
@@ -134,12 +142,13 @@ export function FormModal<Name extends string>({
             !fieldProps.isOptional && editedValues[name]?.trim() === '' ? 'This can’t be empty.' : undefined
           }
           minHeight={fieldProps.multiline ? getMultilineMinHeight(initialValue) : undefined}
-          ref={fields.length === 1 ? inputRef : undefined}
+          ref={autoFocus && fieldIndex === 0 ? inputRef : undefined}
           enterKeyHint={fieldProps.multiline ? undefined : 'done'}
           onChangeText={(value) => setEditedValues((current) => ({ ...current, [name]: value }))}
           onSubmitEditing={fieldProps.multiline ? undefined : () => void saveValues()}
         />
       ))}
+      {children}
       {renderAction?.(modal)}
       {/* iOS presents a second modal only from inside the first. */}
       {isConfirmingDiscard && (

@@ -15,9 +15,16 @@ export interface PressableScaleProps
     Pick<ViewProps, 'children' | 'style'> {
   onPress: () => void;
   onLongPress?: () => void;
+  onPressOut?: () => void;
 }
 
-export function PressableScale({ style, onPress, onLongPress, ...pressableProps }: PressableScaleProps) {
+export function PressableScale({
+  style,
+  onPress,
+  onLongPress,
+  onPressOut,
+  ...pressableProps
+}: PressableScaleProps) {
   const { isReduced, timingConfig } = useMotion('press');
   const pressProgress = useSharedValue(0);
   const pressedStyle = useAnimatedStyle(() => ({
@@ -30,6 +37,11 @@ export function PressableScale({ style, onPress, onLongPress, ...pressableProps 
     onLongPress?.();
   }
 
+  function handlePressOut(): void {
+    pressProgress.set(withTiming(0, timingConfig));
+    onPressOut?.();
+  }
+
   return (
     <AnimatedPressable
       role="button"
@@ -37,7 +49,7 @@ export function PressableScale({ style, onPress, onLongPress, ...pressableProps 
       onPress={() => onPress()}
       onLongPress={onLongPress && handleLongPress}
       onPressIn={() => pressProgress.set(withTiming(1, timingConfig))}
-      onPressOut={() => pressProgress.set(withTiming(0, timingConfig))}
+      onPressOut={handlePressOut}
       style={[style, pressedStyle]}
     />
   );

@@ -1,4 +1,4 @@
-import { observable, ObservableHint } from '@legendapp/state';
+import { observable } from '@legendapp/state';
 import pLimit from 'p-limit';
 
 import { ignoreErrorCodes } from '@/data/errors/app-error';
@@ -11,12 +11,9 @@ const COURSES_KEY = 'courses';
 
 /** The courses in memory and on disk, as one stored value. Memory changes only after its write. */
 export function createCourseRepository(storage: Storage) {
-  const state$ = observable({ current: ObservableHint.opaque<{ courses: Course[] }>({ courses: [] }) });
+  /** Oldest first. */
+  const courses$ = observable<Course[]>([]);
   const runExclusive = pLimit(1);
-
-  function publishCourses(courses: Course[]): void {
-    state$.current.set(ObservableHint.opaque({ courses }));
-  }
 
   async function readCourses(): Promise<Course[]> {
     return (
@@ -25,7 +22,7 @@ export function createCourseRepository(storage: Storage) {
   }
 
   const { loadStatus$, loadData: loadCourses } = createLoadTracker(() =>
-    runExclusive(async () => publishCourses(await readCourses())),
+    runExclusive(async () => courses$.set(await readCourses())),
   );
 
   /** Transforms the stored value, so that the empty list shown after a failed read never overwrites it. */
@@ -33,7 +30,7 @@ export function createCourseRepository(storage: Storage) {
     return runExclusive(async () => {
       const courses = transform(await readCourses());
       await storage.writeValue(COURSES_KEY, COURSES_FORMAT, courses);
-      publishCourses(courses);
+      courses$.set(courses);
     });
   }
 
@@ -57,15 +54,14 @@ export function createCourseRepository(storage: Storage) {
   function deleteAllCourses(): Promise<void> {
     return runExclusive(async () => {
       await storage.deleteKeys([COURSES_KEY]);
-      publishCourses([]);
+      courses$.set([]);
     });
   }
 
   return {
+    courses$,
     loadStatus$,
     loadCourses,
-    /** Oldest first. A selector tracks it. */
-    getCourses: (): Course[] => state$.current.get().courses,
     /** Rejects if the stored value cannot be read. */
     readCourses: () => runExclusive(readCourses),
     addCourse,

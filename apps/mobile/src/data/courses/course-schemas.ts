@@ -4,13 +4,15 @@ import type { StoredFormat } from '@/data/storage/stored-value';
 
 export const MAX_COURSE_NAME_LENGTH = 40;
 
-/** How much new material the plan of the study day `date` holds. */
+/** How much new material one day's plan holds. */
 const dailyQuotaSchema = z.object({
-  date: z.iso.date(),
   lessonCount: z.int(),
   newCardCount: z.int(),
   deckCount: z.int(),
 });
+
+/** Applies on the study day `date`, for as long as the course has `courseLessonCount` complete lessons. */
+const quotaOverrideSchema = dailyQuotaSchema.extend({ date: z.iso.date(), courseLessonCount: z.int() });
 
 /** A lesson belongs to the course that its record's `courseId` names. */
 const courseSchema = z.object({
@@ -19,7 +21,7 @@ const courseSchema = z.object({
   /** A calendar date in whichever time zone the phone is in. */
   examDate: z.iso.date().nullable(),
   /** Set when a lesson leaves the course, so that no other lesson replaces it in that day's plan. */
-  quotaOverride: dailyQuotaSchema.nullable(),
+  quotaOverride: quotaOverrideSchema.nullable(),
 });
 
 export type DailyQuota = z.infer<typeof dailyQuotaSchema>;

@@ -45,5 +45,5 @@ export function detachReplacedLesson(draft: Draft): Draft {
 /** Shows the segment `sourceType` with no request. The other segment, the language and the level stay. */
 export function clearRequest(draft: Draft, sourceType: Draft['sourceType']): Draft {
   const source = sourceType === 'file' ? { file: null, photos: [] } : { prompt: '', pastedNotes: null };
-  return { ...detachReplacedLesson(draft), ...source, sourceType, focus: '', themeId: null };
+  return { ...detachReplacedLesson(draft), ...source, sourceType, focus: '', themeId: null, courseId: null };
 }

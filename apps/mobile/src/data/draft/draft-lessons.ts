@@ -40,6 +40,7 @@ export function createDraftLessons(
       const lessonId = await generator.startLesson({
         source: getDraftSource(draft),
         themeId,
+        courseId: draft.courseId,
         focus: draft.focus.trim() || null,
         languageTag: draft.languageTag,
         educationLevel: draft.educationLevel,

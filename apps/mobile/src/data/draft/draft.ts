@@ -55,6 +55,8 @@ export const draftSchema = z.object({
   focus: z.string(),
   /** `null` selects the default theme. */
   themeId: z.string().nullable(),
+  /** The course that the lesson joins. */
+  courseId: z.string().nullable(),
   /** The failed or interrupted lesson that Generate replaces. */
   replacedLessonId: z.string().nullable(),
   // Generate keeps these for the next lesson. With `null`, they follow the material.
@@ -78,6 +80,7 @@ export function createEmptyDraft(sourceType: Draft['sourceType']): Draft {
     pastedNotes: null,
     focus: '',
     themeId: null,
+    courseId: null,
     replacedLessonId: null,
     languageTag: null,
     educationLevel: null,

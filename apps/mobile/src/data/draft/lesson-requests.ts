@@ -66,6 +66,7 @@ export async function readLessonRequest(storage: Storage, record: LessonRecord):
     ...(await restoreSource(storage, record)),
     focus: record.focus ?? '',
     themeId: record.themeId,
+    courseId: record.courseId,
     languageTag: record.requestedLanguageTag,
     educationLevel: record.educationLevel,
   };

@@ -18,8 +18,8 @@ const model = FSRS6Model.create({
 });
 
 /** True if the clock was set ahead at the last review. A correction of up to a day is ignored. */
-export function isReviewInFuture({ reviewDate }: DueTimes, now: Date): boolean {
-  return Date.parse(reviewDate) - now.getTime() > millisecondsInDay;
+export function isReviewInFuture({ reviewedAt }: DueTimes, now: Date): boolean {
+  return Date.parse(reviewedAt) - now.getTime() > millisecondsInDay;
 }
 
 /** Returns `card` with `result` recorded and its next review scheduled. */

@@ -5,6 +5,7 @@ import { AppError, type AppErrorCode, getErrorCode } from '@/data/errors/app-err
 import { createLoadTracker } from '@/data/storage/load-tracker';
 import type { Storage } from '@/data/storage/storage';
 
+import { trackDeckActivity } from './deck-activity';
 import type { DeckState, DeckStates } from './deck-schemas';
 import { findLessonIds, LESSONS_DIRECTORY } from './lesson-paths';
 import type { LessonContent, LessonRecord } from './lesson-schemas';
@@ -144,8 +145,15 @@ export function createLessonRepository(storage: Storage, tasks: TaskRegistry) {
       const changes = await transform(getRecord(lessonId));
       if (!changes) return;
       const { content, deck, images = {} } = changes;
-      const record = { ...getRecord(lessonId), ...changes.record, updatedAt: new Date().toISOString() };
-      const values = { record: deriveRecord({ record, content, deck }), content, deck };
+      const now = new Date();
+      const previousRecord = getRecord(lessonId);
+      const changedRecord = { ...previousRecord, ...changes.record, updatedAt: now.toISOString() };
+      const record = deriveRecord({ record: changedRecord, content, deck });
+      const values = {
+        record: deck ? trackDeckActivity(previousRecord, record, now) : record,
+        content,
+        deck,
+      };
       await lessonStorage.writeUpdate(values, images, () => publishLesson(values));
     });
   }

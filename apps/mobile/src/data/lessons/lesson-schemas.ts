@@ -16,11 +16,11 @@ export const PROGRESS_STEPS = { reading: 0, structuring: 1, writing: 2, drawing:
 /** A file in the lesson's directory. It is never a path, so it cannot leave that directory. */
 const fileNameSchema = z.string().regex(/^[\w-]+(\.\w+)?$/);
 
-/** The scheduled cards of a deck that share `dueAt` and `reviewDate`. */
+/** The scheduled cards of a deck that share `dueAt` and `reviewedAt`. */
 const dueGroupSchema = z.object({
   dueAt: z.iso.datetime(),
-  /** The UTC date of `lastReviewedAt`. */
-  reviewDate: z.iso.date(),
+  /** `lastReviewedAt`, rounded down to a quarter hour, which keeps its study day in every time zone. */
+  reviewedAt: z.iso.datetime(),
   cardCount: z.int(),
 });
 
@@ -28,6 +28,14 @@ const deckSummarySchema = z.object({
   cardCount: z.int(),
   knownCardCount: z.int(),
   dueGroups: z.array(dueGroupSchema),
+});
+
+/** A deck at the start of the study day `date`, and how many of its cards got their first result since. */
+const deckActivitySchema = z.object({
+  date: z.iso.date(),
+  initialCardCount: z.int(),
+  initialNewCardCount: z.int(),
+  firstReviewCount: z.int(),
 });
 
 /** Where Audio and the slideshow resume. Each field is absent until playback changes it. */
@@ -73,6 +81,8 @@ export const lessonRecordSchema = z.object({
 
   /** `null` in an upgraded version 1 record, until its deck has been read. */
   deckSummary: deckSummarySchema.nullable(),
+  /** Covers the latest day on which the deck changed. Absent until then. */
+  deckActivity: deckActivitySchema.optional(),
 
   /** The panel at which the lesson reopens; `null` if it is unread or was read to the end. */
   lastPanelIndex: z.int().nullable(),
@@ -144,6 +154,7 @@ export type LessonRecord = z.infer<typeof lessonRecordSchema>;
 export type PlaybackFields = z.infer<typeof playbackFieldsSchema>;
 export type DueGroup = z.infer<typeof dueGroupSchema>;
 export type DeckSummary = z.infer<typeof deckSummarySchema>;
+export type DeckActivity = z.infer<typeof deckActivitySchema>;
 export type LessonContent = z.infer<typeof lessonContentSchema>;
 export type Section = z.infer<typeof sectionSchema>;
 export type Question = z.infer<typeof questionSchema>;

@@ -1,5 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { Deck, Schedule } from './deck-schemas';
 import type { DeckSummary, DueGroup, LessonContent, LessonRecord } from './lesson-schemas';
+
+const REVIEW_TIME_STEP_MS = 15 * millisecondsInMinute;
 
 /** The values of one lesson that an operation writes. */
 export interface LessonValues {
@@ -27,11 +31,12 @@ export function summarizeContent({ summary, sections, panels }: LessonContent) {
 export type DueTimes = Omit<DueGroup, 'cardCount'>;
 
 export function getDueTimes({ dueAt, lastReviewedAt }: Schedule): DueTimes {
-  return { dueAt, reviewDate: lastReviewedAt.slice(0, 'YYYY-MM-DD'.length) };
+  const reviewTime = Date.parse(lastReviewedAt);
+  return { dueAt, reviewedAt: new Date(reviewTime - (reviewTime % REVIEW_TIME_STEP_MS)).toISOString() };
 }
 
 export function hasEqualDueTimes(first: DueTimes, second: DueTimes): boolean {
-  return first.dueAt === second.dueAt && first.reviewDate === second.reviewDate;
+  return first.dueAt === second.dueAt && first.reviewedAt === second.reviewedAt;
 }
 
 export function summarizeDeck(deck: Deck | null): DeckSummary {

@@ -1,5 +1,6 @@
 import { deleteInstallId } from '@/data/api/install-id';
 import type { DataContext } from '@/data/context/data-context';
+import type { CourseStore } from '@/data/courses/course-store';
 import type { DraftStore } from '@/data/draft/draft-store';
 import {
   applyPanelText,
@@ -9,6 +10,7 @@ import {
   updatePanel,
 } from '@/data/lessons/content-edits';
 import { getLessonFilePath } from '@/data/lessons/lesson-paths';
+import type { ReminderStore } from '@/data/reminders/reminder-store';
 import { runWrite } from '@/data/storage/storage';
 import type { Services } from '@/services/services';
 
@@ -16,8 +18,19 @@ import { createProblemReporter } from './problem-report';
 import { createReadingProgress } from './reading-progress';
 import { measureStorageUsage } from './storage-usage';
 
+/** The stores that a deletion also changes. */
+interface DependentStores {
+  courses: CourseStore;
+  draft: DraftStore;
+  reminders: ReminderStore;
+}
+
 /** The lesson state and operations that screens use. */
-export function createLessonLibrary(context: DataContext, services: Services, draft: DraftStore) {
+export function createLessonLibrary(
+  context: DataContext,
+  services: Services,
+  { courses, draft, reminders }: DependentStores,
+) {
   const { repository } = context;
   const { updateRecord, updateContent } = repository;
 
@@ -28,15 +41,18 @@ export function createLessonLibrary(context: DataContext, services: Services, dr
     );
 
   async function deleteLesson(lessonId: string): Promise<void> {
+    await courses.excludeFromPlan(lessonId);
     await repository.deleteLesson(lessonId);
     await clearCaches();
   }
 
   async function deleteAllLessons(): Promise<void> {
     await repository.deleteAllLessons();
+    await courses.deleteAllCourses();
     await deleteInstallId(context.storage);
     await draft.deleteDraft();
     await clearCaches();
+    await reminders.disableReminder();
   }
 
   return {

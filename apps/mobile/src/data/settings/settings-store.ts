@@ -70,7 +70,7 @@ export function createSettingsStore(storage: Storage) {
     }
   }
 
-  const { loadData: loadSettings } = createLoadTracker(() =>
+  const { loadStatus$, loadData: loadSettings } = createLoadTracker(() =>
     runExclusive(async () => settings$.set({ ...(await readSettings()) })),
   );
 
@@ -95,6 +95,13 @@ export function createSettingsStore(storage: Storage) {
     }));
   }
 
+  /** Wraps around midnight. */
+  function adjustReminderTime(deltaMinutes: number): Promise<void> {
+    return applyChanges(({ reminderMinuteOfDay }) => ({
+      reminderMinuteOfDay: (reminderMinuteOfDay + deltaMinutes + minutesInDay) % minutesInDay,
+    }));
+  }
+
   /** Replaces the choice among `languageVoiceIds`, the voices of one language. `null` removes it. */
   function saveVoice(voiceId: string | null, languageVoiceIds: string[]): Promise<void> {
     return applyChanges(({ voiceIds }) => {
@@ -103,7 +110,15 @@ export function createSettingsStore(storage: Storage) {
     });
   }
 
-  return { settings$, loadSettings, updateSettings, adjustAutoplaySeconds, saveVoice };
+  return {
+    settings$,
+    loadStatus$,
+    loadSettings,
+    updateSettings,
+    adjustAutoplaySeconds,
+    adjustReminderTime,
+    saveVoice,
+  };
 }
 
 export type SettingsStore = ReturnType<typeof createSettingsStore>;

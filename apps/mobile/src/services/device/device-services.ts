@@ -8,6 +8,7 @@ import { deviceDocumentPicker } from './device-document-picker';
 import { deviceFileStore } from './device-file-store';
 import { deviceImageEncoder } from './device-image-encoder';
 import { deviceKeyValueStore } from './device-key-value-store';
+import { deviceNotifications } from './device-notifications';
 import { devicePhotoPicker } from './device-photo-picker';
 import { deviceSharing } from './device-sharing';
 import { createDeviceSpeechEngine } from './device-speech-engine';
@@ -25,6 +26,7 @@ export function createDeviceServices(settings: Pick<Services, 'apiUrl' | 'suppor
     speechEngine: createDeviceSpeechEngine(),
     systemMonitor: deviceSystemMonitor,
     sharing: deviceSharing,
+    notifications: deviceNotifications,
     clearImageCache: () => Image.clearDiskCache(),
     openAppSettings: () => Linking.openSettings(),
     createUuid: randomUUID,

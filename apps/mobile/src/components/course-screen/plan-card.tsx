@@ -1,0 +1,123 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Divider } from '@/components/ui/divider';
+import { Text } from '@/components/ui/text';
+import { Transition } from '@/components/ui/transition';
+import { SPACING } from '@/constants/layout';
+import type { Course } from '@/data/courses/course-schemas';
+import type { DailyPlan } from '@/data/courses/daily-plan';
+import { describeWork, getRemainingWork, hasSteps, type RemainingWork } from '@/data/courses/remaining-work';
+import { useAppData } from '@/hooks/use-app-data';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useJsonValue } from '@/hooks/use-json-value';
+import { useRecordField } from '@/hooks/use-lesson';
+import { countDaysUntil } from '@/lib/calendar-date';
+import { formatCount, formatNumber } from '@/lib/format';
+import { playHaptic } from '@/lib/haptics';
+import { getStudyDayStart } from '@/lib/study-day';
+
+import { PlanSteps } from './plan-steps';
+
+function getHeadline(plan: DailyPlan): string {
+  const text = describeWork(getRemainingWork(plan));
+  if (text !== '') return text.charAt(0).toUpperCase() + text.slice(1);
+  return hasSteps(plan) ? 'You’re done for today!' : 'Nothing to study today';
+}
+
+function describeTomorrow(work: RemainingWork): string {
+  const counts = [
+    work.lessonIds.length > 0 && formatCount(work.lessonIds.length, 'lesson'),
+    work.cardCount > 0 && `about ${formatCount(work.cardCount, 'card')}`,
+  ];
+  return `Tomorrow: ${counts.filter(Boolean).join(' and ') || describeWork(work) || 'a day off'}`;
+}
+
+function TomorrowNote({ course, now }: { course: Course; now: Date }) {
+  const { courses } = useAppData();
+  const work = useJsonValue(() => getRemainingWork(courses.getDailyPlan(course, getStudyDayStart(now, 1))));
+  const isExamNext = course.examDate !== null && countDaysUntil(course.examDate, getStudyDayStart(now)) <= 1;
+
+  return (
+    <Transition style={styles.note}>
+      <Divider />
+      <Text variant="footnote" color="textSecondary">
+        {isExamNext ? 'Next up: your exam' : describeTomorrow(work)}
+      </Text>
+    </Transition>
+  );
+}
+
+/** Starts the first open step. */
+function StartButton({ courseId, work }: { courseId: string; work: RemainingWork }) {
+  const { pushRoute } = useAppNavigation();
+  const [lessonId] = work.lessonIds;
+  const [deckStep] = work.deckSteps;
+  const lastReadAt = useRecordField(lessonId ?? '', 'lastReadAt');
+
+  if (lessonId) {
+    return (
+      <Button
+        label={lastReadAt ? 'Keep reading' : 'Start reading'}
+        onPress={() => pushRoute(`/lesson/${lessonId}`)}
+      />
+    );
+  }
+  if (work.cardCount === 0 && deckStep) {
+    return (
+      <Button
+        label={deckStep.hasCards ? 'Try your new cards' : 'Make flashcards'}
+        onPress={() => pushRoute(`/lesson/${deckStep.lessonId}/flashcards`)}
+      />
+    );
+  }
+  return (
+    <Button
+      label={`Practice ${formatCount(work.cardCount, 'card')}`}
+      onPress={() => pushRoute(`/course/${courseId}/practice`)}
+    />
+  );
+}
+
+/** The last step is completed on another screen, so the haptic waits for the learner's return. */
+function useCompletionHaptic(isComplete: boolean): void {
+  const wasComplete = useRef(isComplete);
+  useFocusEffect(
+    useCallback(() => {
+      if (isComplete && !wasComplete.current) playHaptic('success');
+      wasComplete.current = isComplete;
+    }, [isComplete]),
+  );
+}
+
+export function PlanCard({ course, plan, now }: { course: Course; plan: DailyPlan; now: Date }) {
+  const work = getRemainingWork(plan);
+  useCompletionHaptic(work.isEmpty && hasSteps(plan));
+
+  return (
+    <View testID="plan-card" style={styles.card}>
+      <View style={styles.text}>
+        <Text variant="overline" color="textSecondary">
+          {work.isEmpty ? 'Today' : `Today · About ${formatNumber(work.minuteCount)} min`}
+        </Text>
+        <Text variant="title2" role="heading">
+          {getHeadline(plan)}
+        </Text>
+        {hasSteps(plan) && <PlanSteps plan={plan} />}
+      </View>
+      {work.isEmpty ? (
+        <TomorrowNote course={course} now={now} />
+      ) : (
+        <StartButton courseId={course.id} work={work} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 14 },
+  text: { gap: SPACING.xs },
+  note: { gap: SPACING.md },
+});

@@ -1,0 +1,90 @@
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet } from 'react-native';
+
+import { showErrorToast } from '@/components/ui/error-toast';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { showToast } from '@/components/ui/toast';
+import { SPACING } from '@/constants/layout';
+import type { Course } from '@/data/courses/course-schemas';
+import type { LessonRecord } from '@/data/lessons/lesson-schemas';
+import { useAppData } from '@/hooks/use-app-data';
+import { useColors } from '@/hooks/use-colors';
+import { useCourse, useSortedCourses } from '@/hooks/use-courses';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useModal } from '@/hooks/use-modal';
+import { formatCount } from '@/lib/format';
+
+import { appendExamDistance } from './exam-descriptions';
+
+/** Returns a function that moves the lesson into `course`, or out of its course, and shows the outcome. */
+export function useMoveLesson(lessonId: string): (course: Course | undefined) => void {
+  const { courses } = useAppData();
+  return (course) => {
+    const message = course ? `Moved to ${course.name}` : 'Removed from its course';
+    courses.moveLessons([lessonId], course?.id ?? null).then(() => showToast(message), showErrorToast);
+  };
+}
+
+interface MoveToCourseSheetProps {
+  record: LessonRecord;
+  /** Called after `onClose`. */
+  onNewCourse: () => void;
+  onClose: () => void;
+}
+
+export function MoveToCourseSheet({ record, onNewCourse, onClose }: MoveToCourseSheetProps) {
+  const { listRecords } = useAppData().courses;
+  const { textPrimary } = useColors();
+  const modal = useModal(onClose);
+  const now = useCurrentTime();
+  const courses = useSortedCourses(now);
+  const currentCourse = useCourse(record.courseId);
+  const moveLesson = useMoveLesson(record.id);
+
+  function renderOption(course: Course | undefined) {
+    const isCurrent = course?.id === currentCourse?.id;
+    return (
+      <ListRow
+        key={course?.id}
+        role="radio"
+        aria-checked={isCurrent}
+        label={course?.name ?? 'No course'}
+        description={
+          course &&
+          appendExamDistance(formatCount(listRecords(course.id).length, 'lesson'), course.examDate, now)
+        }
+        trailing={isCurrent && <Check size={20} color={textPrimary} />}
+        onPress={() => modal.dismiss(isCurrent ? undefined : () => moveLesson(course))}
+      />
+    );
+  }
+
+  return (
+    <Sheet modal={modal} title="Move to course">
+      <Text
+        variant="callout"
+        color="textSecondary"
+        align="center"
+        numberOfLines={2}
+        style={styles.lessonTitle}
+      >
+        {record.title}
+      </Text>
+      <ListGroup dividerInset={SPACING.lg}>
+        {courses.map(renderOption)}
+        {renderOption(undefined)}
+      </ListGroup>
+      <ListGroup>
+        <ListRow label="New course" icon={Plus} onPress={() => modal.dismiss(onNewCourse)} />
+      </ListGroup>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  lessonTitle: { marginBottom: SPACING.xs },
+});

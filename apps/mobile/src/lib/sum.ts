@@ -1,0 +1,3 @@
+export function sumValues<Item>(items: Item[], getValue: (item: Item) => number): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
