@@ -4,7 +4,7 @@ import type { ErrorCode } from '@/data/api/generated';
 
 import { API_URL } from './environment';
 
-type ApiRoute = 'lesson' | 'image' | 'flashcards' | 'corrections';
+type ApiRoute = 'lesson' | 'image' | 'flashcards' | 'explanation' | 'corrections';
 
 interface Fault {
   route: ApiRoute;

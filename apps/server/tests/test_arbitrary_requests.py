@@ -10,6 +10,7 @@ from websockets import InvalidStatus
 
 from panelwise.corrections.schemas import CorrectionsRequest
 from panelwise.error_responses import ErrorResponse
+from panelwise.explanations.schemas import ExplanationRequest
 from panelwise.flashcards.schemas import FlashcardsRequest
 from panelwise.images.schemas import ImageRequest
 from panelwise.lessons.schemas import LessonRequest
@@ -34,6 +35,7 @@ REQUEST_TYPES_BY_PATH = {
     "/v1/lesson": LessonRequest,
     "/v1/image": ImageRequest,
     "/v1/flashcards": FlashcardsRequest,
+    "/v1/explanation": ExplanationRequest,
     "/v1/corrections": CorrectionsRequest,
 }
 REQUEST_FIELDS = [

@@ -2,11 +2,13 @@ import asyncio
 
 import pytest
 
-from tests.support.api import get_error, post_flashcards, post_image, post_lesson
+from tests.support.api import get_error, post_explanation, post_flashcards, post_image, post_lesson
 from tests.support.servers import wait_until
 
 
-@pytest.mark.parametrize("post_request", [post_lesson, post_image, post_flashcards])
+@pytest.mark.parametrize(
+    "post_request", [post_lesson, post_image, post_flashcards, post_explanation]
+)
 async def test_a_disconnect_cancels_the_provider_call(
     network_client, mock_openai, log_stream, post_request
 ):

@@ -17,6 +17,7 @@ from tests.support.factories import (
     SOURCE_DIRECTORY,
     create_corrections_request,
     create_deck_output,
+    create_explanation_request,
     create_file_source,
     create_flashcards_request,
     create_image_request,
@@ -55,6 +56,9 @@ MARKED_BODIES_BY_PATH = {
     "/v1/flashcards": create_flashcards_request(summary=MARKER, installId=MARKER),
     "/v1/corrections": create_corrections_request(
         texts=[{"id": MARKER, "text": MARKER}], installId=MARKER
+    ),
+    "/v1/explanation": create_explanation_request(
+        mode="question", question=MARKER, installId=MARKER
     ),
     "/v1/pdf/outline": {"dataBase64": MARKED_PDF["dataBase64"]},
 }

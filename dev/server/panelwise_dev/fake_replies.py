@@ -1,6 +1,8 @@
 """The JSON text with which the fake provider answers each task."""
 
 from panelwise.corrections.prompt import CorrectionsOutput, CorrectionsTask
+from panelwise.explanations.prompt import ExplanationTask
+from panelwise.explanations.schemas import ExplanationRequest
 from panelwise.flashcards.prompt import SPARE_CARD_COUNT, FlashcardsTask
 from panelwise.flashcards.schemas import FlashcardsRequest
 from panelwise.lessons.prompt import LessonTask
@@ -8,6 +10,7 @@ from panelwise.lessons.schemas import LessonRequest
 from panelwise.provider.protocol import TextTask
 from panelwise.sources.material import SourceMaterial
 from panelwise_dev.cloze_cards import build_cloze_cards
+from panelwise_dev.fake_explanations import build_explanation
 from panelwise_dev.faults import Route
 from panelwise_dev.lesson_scripts import LessonScript, format_lesson_reply, format_reply
 from panelwise_dev.quoted_lesson import build_quoted_lesson
@@ -24,6 +27,8 @@ def build_reply(task: TextTask) -> tuple[Route, str]:
         case CorrectionsTask(request):
             output = CorrectionsOutput(replacements=find_replacements(request))
             return "corrections", output.model_dump_json()
+        case ExplanationTask(request):
+            return "explanation", build_explanation_reply(request)
     raise NotImplementedError(f"no fake reply for task type={type(task).__name__}")
 
 
@@ -46,3 +51,8 @@ def build_deck_reply(request: FlashcardsRequest) -> str:
     card_values = [card.model_dump() for card in cards]
     # The cards are distinct, so the spare cards are never used.
     return format_reply({"cards": card_values, "spareCards": card_values[:SPARE_CARD_COUNT]})
+
+
+def build_explanation_reply(request: ExplanationRequest) -> str:
+    explanation = build_explanation(request)
+    return format_reply({"outcome": "explanation", "explanation": explanation.model_dump()})

@@ -13,7 +13,7 @@ ERROR_TYPES_BY_CODE = {
     error_type.code: error_type for error_type in PanelwiseError.__subclasses__()
 }
 
-Route = Literal["lesson", "image", "flashcards", "corrections"]
+Route = Literal["lesson", "image", "flashcards", "explanation", "corrections"]
 
 
 class Fault(ApiModel, extra="forbid"):

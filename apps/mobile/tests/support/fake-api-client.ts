@@ -1,10 +1,23 @@
 import type { ApiClient } from '@/data/api/api-client';
+import type { ExplanationResponse } from '@/data/api/generated';
 import { AppError, type AppErrorCode } from '@/data/errors/app-error';
 import { listParts } from '@/data/generation/content-parts';
 
 import { createSampleResponse, SAMPLE_CARDS } from './sample-response';
 
 export const IMAGE_BYTES = Uint8Array.from(Buffer.from('RIFF\x09\0\0\0WEBPimage'));
+
+export const SAMPLE_EXPLANATION: ExplanationResponse = {
+  bubbles: ['A leaf keeps red and blue light.', 'The green bounces off.'],
+  isBeyondLesson: false,
+  figure: null,
+  card: {
+    question: 'Which color bounces off a leaf?',
+    answer: 'Green',
+    explanation: 'It is absorbed least.',
+    hint: 'Look at one.',
+  },
+};
 
 export function createApiError(code: AppErrorCode, retryAfterSeconds?: number): AppError {
   return new AppError(code, `injected error with code=${code}`, { retryAfterSeconds });
@@ -18,6 +31,7 @@ export function createFakeApiClient(): jest.Mocked<ApiClient> {
       cards: SAMPLE_CARDS.slice(0, request.cardCount),
     })),
     findCorrections: jest.fn(async (_request, _signal) => ({ texts: [] })),
+    generateExplanation: jest.fn(async (_request, _signal) => SAMPLE_EXPLANATION),
     getPdfOutline: jest.fn(async (_request, _signal) => ({ pageCount: 3, overlayPages: [], bookmarks: [] })),
   };
 }

@@ -7,6 +7,7 @@ from starlette.types import Lifespan
 
 from panelwise.corrections.router import router as corrections_router
 from panelwise.error_handlers import register_error_handlers
+from panelwise.explanations.router import router as explanations_router
 from panelwise.flashcards.router import router as flashcards_router
 from panelwise.health.router import router as health_router
 from panelwise.images.router import router as images_router
@@ -20,6 +21,7 @@ ROUTERS = (
     sources_router,
     images_router,
     flashcards_router,
+    explanations_router,
     corrections_router,
     progress_router,
     health_router,

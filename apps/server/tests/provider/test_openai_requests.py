@@ -7,7 +7,7 @@ import pytest
 from PIL import Image
 
 from tests.conftest import RATE_LIMIT_SECRET
-from tests.support.api import post_flashcards, post_image, post_lesson
+from tests.support.api import post_explanation, post_flashcards, post_image, post_lesson
 from tests.support.factories import load_file_source
 from tests.support.mock_openai import create_error_reply
 
@@ -20,7 +20,7 @@ def parse_form(request):
     }
 
 
-@pytest.mark.parametrize("post_request", [post_lesson, post_flashcards])
+@pytest.mark.parametrize("post_request", [post_lesson, post_flashcards, post_explanation])
 async def test_asks_openai_not_to_store_the_response(client, mock_openai, post_request):
     await post_request(client)
 
@@ -54,7 +54,7 @@ async def test_asks_for_streamed_output_in_a_strict_schema(client, mock_openai):
     assert output_format["schema"]["required"] == ["outcome", "lesson"]
 
 
-@pytest.mark.parametrize("post_request", [post_lesson, post_flashcards])
+@pytest.mark.parametrize("post_request", [post_lesson, post_flashcards, post_explanation])
 async def test_every_object_of_the_schema_is_valid_in_strict_mode(
     client, mock_openai, post_request
 ):
@@ -73,7 +73,9 @@ async def test_the_deck_schema_fixes_the_card_count(client, mock_openai):
     assert (cards_schema["minItems"], cards_schema["maxItems"]) == (20, 20)
 
 
-@pytest.mark.parametrize("post_request", [post_lesson, post_image, post_flashcards])
+@pytest.mark.parametrize(
+    "post_request", [post_lesson, post_image, post_flashcards, post_explanation]
+)
 async def test_does_not_retry(client, mock_openai, post_request):
     mock_openai.reply = create_error_reply(500)
 
@@ -104,7 +106,9 @@ async def test_turns_the_implicit_prompt_cache_off(client, mock_openai):
     assert mock_openai.last_body["prompt_cache_options"] == {"mode": "explicit"}
 
 
-@pytest.mark.parametrize("post_request", [post_lesson, post_image, post_flashcards])
+@pytest.mark.parametrize(
+    "post_request", [post_lesson, post_image, post_flashcards, post_explanation]
+)
 async def test_the_safety_identifier_is_an_hmac_of_the_install_id(
     client, mock_openai, post_request
 ):

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.api import get_error, post_flashcards, post_image, post_lesson
+from tests.support.api import get_error, post_explanation, post_flashcards, post_image, post_lesson
 from tests.support.factories import load_file_source
 from tests.support.servers import create_client
 
@@ -67,9 +67,10 @@ async def test_clients_share_only_the_global_limit(start_app, scope, expected_st
 
 @pytest.mark.parametrize("scope", ["client", "global"])
 @pytest.mark.parametrize(
-    ("post_request", "expected_status"), [(post_flashcards, 429), (post_image, 200)]
+    ("post_request", "expected_status"),
+    [(post_flashcards, 429), (post_explanation, 429), (post_image, 200)],
 )
-async def test_lessons_share_a_limit_with_flashcards_but_not_images(
+async def test_lessons_share_a_limit_with_other_text_but_not_images(
     start_app, scope, post_request, expected_status
 ):
     client = create_client(await start_app(**{f"{scope}_text_requests_per_day": 1}))

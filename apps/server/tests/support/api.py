@@ -1,6 +1,7 @@
 import json
 
 from tests.support.factories import (
+    create_explanation_request,
     create_flashcards_request,
     create_image_request,
     create_lesson_request,
@@ -29,6 +30,10 @@ async def post_image(client, **overrides):
 
 async def post_flashcards(client, **overrides):
     return await client.post("/v1/flashcards", json=create_flashcards_request(**overrides))
+
+
+async def post_explanation(client, **overrides):
+    return await client.post("/v1/explanation", json=create_explanation_request(**overrides))
 
 
 async def post_forwarded_images(client, *header_values):

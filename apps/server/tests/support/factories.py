@@ -58,10 +58,23 @@ def create_corrections_request(**overrides):
     }
 
 
+def create_explanation_request(**overrides):
+    return {
+        "languageTag": "en",
+        "characters": CHARACTERS,
+        "storyVoice": "Pirate talk",
+        "section": {"heading": "Leaves", "bodyText": "Chlorophyll absorbs red.", "panelTexts": []},
+        "subject": {"kind": "panel", "text": "A leaf is green."},
+        "mode": "simpler",
+        **overrides,
+    }
+
+
 REQUEST_BODIES_BY_PATH = {
     "/v1/lesson": create_lesson_request(),
     "/v1/image": create_image_request(),
     "/v1/flashcards": create_flashcards_request(),
+    "/v1/explanation": create_explanation_request(),
     "/v1/corrections": create_corrections_request(),
 }
 
@@ -132,3 +145,19 @@ def create_deck_output(card_count=10, **overrides):
         {"question": f"Question {index}?", **card, **overrides} for index in range(card_count + 2)
     ]
     return {"cards": cards[:card_count], "spareCards": cards[card_count:]}
+
+
+def create_explanation_output(**overrides):
+    explanation = {
+        "bubbles": ["A leaf keeps red and blue light.", "The green bounces off."],
+        "isBeyondLesson": False,
+        "figure": None,
+        "card": {
+            "question": "Which color?",
+            "answer": "Green",
+            "explanation": "It is reflected.",
+            "hint": "Look.",
+        },
+        **overrides,
+    }
+    return {"outcome": "explanation", "explanation": explanation}

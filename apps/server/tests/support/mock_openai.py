@@ -8,7 +8,11 @@ import httpx2
 from starlette.requests import Request
 from starlette.responses import Response
 
-from tests.support.factories import create_deck_output, create_lesson_output
+from tests.support.factories import (
+    create_deck_output,
+    create_explanation_output,
+    create_lesson_output,
+)
 
 IMAGE_DATA = b"generated image"
 USAGE = {"input_tokens": 1200, "output_tokens": 3400}
@@ -66,6 +70,8 @@ def create_successful_reply(request):
         return httpx2.Response(200, json={"data": data, "usage": USAGE})
     if b'"CorrectionsOutput"' in request.content:
         return create_output_reply({"replacements": []})
+    if b'"ExplanationOutput"' in request.content:
+        return create_output_reply(create_explanation_output())
     is_lesson = b'"LessonOutput"' in request.content
     return create_output_reply(create_lesson_output() if is_lesson else create_deck_output())
 

@@ -8,6 +8,8 @@ import type { Services } from '@/services/services';
 import type {
   CorrectionsRequest,
   CorrectionsResponse,
+  ExplanationRequest,
+  ExplanationResponse,
   FlashcardsRequest,
   FlashcardsResponse,
   ImageRequest,
@@ -17,7 +19,7 @@ import type {
   PdfOutlineResponse,
   ProgressMessage,
 } from './generated';
-import { zCorrectionsResponse, zPdfOutlineResponse } from './generated/zod.gen';
+import { zCorrectionsResponse, zExplanationResponse, zPdfOutlineResponse } from './generated/zod.gen';
 import { createInstallIdLoader } from './install-id';
 import { type LessonPart, streamLesson } from './lesson-stream';
 import { postRequest } from './post-request';
@@ -48,6 +50,7 @@ export interface ApiClient {
   /** Resolves with WebP bytes. */
   generateImage(request: ImageRequest, signal: AbortSignal): Promise<Uint8Array>;
   generateFlashcards(request: FlashcardsRequest, signal: AbortSignal): Promise<FlashcardsResponse>;
+  generateExplanation(request: ExplanationRequest, signal: AbortSignal): Promise<ExplanationResponse>;
   findCorrections(request: CorrectionsRequest, signal: AbortSignal): Promise<CorrectionsResponse>;
   getPdfOutline(request: PdfOutlineRequest, signal: AbortSignal): Promise<PdfOutlineResponse>;
 }
@@ -104,6 +107,12 @@ export function createApiClient(
     async findCorrections(request, signal) {
       const body: CorrectionsRequest = { ...request, installId: await loadInstallId() };
       return parseBody(await postJson('/v1/corrections', body, signal), zCorrectionsResponse);
+    },
+
+    async generateExplanation(request, signal) {
+      const body: ExplanationRequest = { ...request, installId: await loadInstallId() };
+      const refusalCode = request.question ? 'question_refused' : 'explanation_refused';
+      return parseBody(await postJson('/v1/explanation', body, signal, refusalCode), zExplanationResponse);
     },
 
     async getPdfOutline(request, signal) {

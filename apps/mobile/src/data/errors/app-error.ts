@@ -7,6 +7,8 @@ export type AppErrorCode =
   | 'image_refused'
   | 'instruction_refused'
   | 'deck_refused'
+  | 'question_refused'
+  | 'explanation_refused'
   | 'storage_read_failed'
   | 'storage_write_failed'
   | 'mail_unavailable'

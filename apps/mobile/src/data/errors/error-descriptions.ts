@@ -36,6 +36,18 @@ const ERROR_DESCRIPTIONS: Record<AppErrorCode, ErrorDescription> = {
     advice: 'You can still read it and listen to it.',
     isRetryable: false,
   },
+  question_refused: {
+    label: 'No answer',
+    message: 'That question can’t be answered here',
+    advice: 'Try other words, or ask a teacher.',
+    isRetryable: false,
+  },
+  explanation_refused: {
+    label: 'No answer',
+    message: 'This part can’t be explained further here',
+    advice: 'Reread the chapter, or ask a teacher.',
+    isRetryable: false,
+  },
   learner_at_risk: {
     label: 'Tap to read',
     message: 'You don’t have to face this alone',
