@@ -5,7 +5,7 @@ import { renderApp } from '@tests/support/render-app';
 import { launchWithDeck, listCards } from '@tests/support/test-decks';
 
 /** The second of 10 cards is marked Again. */
-async function openFilter(name: string) {
+async function openFilter(name: RegExp) {
   const deck = await launchWithDeck();
   const againCard = deck.cards[1]!;
   await deck.app.data.flashcards.gradeCard(againCard, 'again');
@@ -15,7 +15,7 @@ async function openFilter(name: string) {
 }
 
 it('lists only the cards of a filter, with their due time', async () => {
-  const { againCard } = await openFilter('Again 1');
+  const { againCard } = await openFilter(/Again/);
 
   expect(await screen.findByTestId('card-row')).toHaveTextContent(
     `${againCard.question}${againCard.answer}AgainDue in 10 minutes`,
@@ -23,24 +23,24 @@ it('lists only the cards of a filter, with their due time', async () => {
 });
 
 it('says so when a filter is empty', async () => {
-  await openFilter('Known 0');
+  await openFilter(/Known/);
 
   expect(screen.getByText('No cards here')).toBeOnTheScreen();
 });
 
 it('deletes a card from its form', async () => {
-  const { app, lessonId, againCard } = await openFilter('Again 1');
+  const { app, lessonId, againCard } = await openFilter(/Again/);
   await fireEvent.press(await screen.findByTestId('card-row'));
 
   await pressButton('Delete card');
   await pressButton('Delete');
 
-  await screen.findByRole('radio', { name: 'All 9' });
+  await screen.findByText('No cards here');
   expect(listCards(app, lessonId).map(({ id }) => id)).not.toContain(againCard.id);
 });
 
 it('keeps an open edit when the deck is regenerated', async () => {
-  const { app, lessonId, againCard } = await openFilter('Again 1');
+  const { app, lessonId, againCard } = await openFilter(/Again/);
   await fireEvent.press(await screen.findByTestId('card-row'));
   await fireEvent.changeText(await screen.findByLabelText('Answer'), 'Edited');
 

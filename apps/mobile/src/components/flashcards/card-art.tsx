@@ -12,11 +12,11 @@ import type { Shot } from '@/lib/comic/shots';
 
 /** Keeps each shot's subject in a landscape crop. A splash shows its reveal, above the characters' heads. */
 const CROP_TOP_OFFSETS: Record<Shot, string> = {
-  two_shot: '30%',
+  two_shot: '45%',
   wide: '65%',
   close_up: '60%',
   insert: '55%',
-  splash: '25%',
+  splash: '20%',
 };
 
 /** Fills its parent with the first panel of the card's section, or with the theme's sample. */

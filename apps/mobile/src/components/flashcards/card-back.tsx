@@ -66,19 +66,23 @@ export function CardBack({ card, theme, isVisible }: CardBackProps) {
           {card.answer}
         </Text>
       </View>
-      {!isCompact && <Avatar theme={theme} size={AVATAR_SIZE} style={styles.avatar} />}
-      <View style={styles.explanation}>
-        {card.explanation !== '' && (
-          <>
-            <Text variant="overline" align="center" style={accentStyle}>
-              Here’s why
-            </Text>
-            <Text variant={isCompact ? 'callout' : 'body'} color="outline" align="center">
-              {card.explanation}
-            </Text>
-          </>
-        )}
-      </View>
+      {!isCompact && (
+        <Avatar
+          theme={theme}
+          size={AVATAR_SIZE}
+          style={[styles.avatar, card.explanation === '' && styles.avatarWithoutExplanation]}
+        />
+      )}
+      {card.explanation !== '' && (
+        <View style={styles.explanation}>
+          <Text variant="overline" align="center" style={accentStyle}>
+            Here’s why
+          </Text>
+          <Text variant={isCompact ? 'callout' : 'body'} color="outline" align="center">
+            {card.explanation}
+          </Text>
+        </View>
+      )}
       {card.sectionId !== null && (
         <PressableScale tabIndex={isVisible ? 0 : -1} onPress={openSection} style={styles.link}>
           <BookOpen size={18} color={theme.primaryColor} />
@@ -104,6 +108,7 @@ const styles = StyleSheet.create({
   question: { fontSize: 15 },
   // The card is white in both schemes, so the avatar needs no outer outline.
   avatar: { alignSelf: 'center', marginTop: -AVATAR_SIZE / 2, boxShadow: [] },
+  avatarWithoutExplanation: { marginBottom: SPACING.xl },
   explanation: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -10,11 +10,11 @@ import { CenteredScrollView } from '@/components/ui/centered-scroll-view';
 import { Footer, FOOTER_FADE_HEIGHT } from '@/components/ui/footer';
 import { MessageBlock } from '@/components/ui/message-block';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { showToast } from '@/components/ui/toast';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import type { CardText, Flashcard } from '@/data/lessons/deck-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { announceMessage } from '@/lib/announce';
 import { formatNumber } from '@/lib/format';
 
 import { AddCardForm, EditCardForm } from './card-forms';
@@ -63,7 +63,7 @@ export function CardList({ lessonId, cards }: { lessonId: string; cards: Flashca
   async function addCard(text: CardText): Promise<void> {
     setAddedCardId(await flashcards.addCard(lessonId, text));
     if (filter !== 'new') setFilter('all');
-    showToast('Card added', 'success');
+    announceMessage('Card added');
   }
 
   return (

@@ -39,7 +39,7 @@ export function CardRow({ card, onPress }: { card: Flashcard; onPress: () => voi
         style={[styles.row, isLargeText && styles.stackedRow]}
       >
         <View style={[styles.text, !isLargeText && styles.flexibleText]}>
-          <Text variant="headline" numberOfLines={4}>
+          <Text variant="label" numberOfLines={4}>
             {card.question}
           </Text>
           <Text variant="callout" color="textSecondary" numberOfLines={2}>
