@@ -2,8 +2,10 @@ import { addDays } from 'date-fns/addDays';
 
 import { SAMPLE_CARDS } from '@tests/support/sample-response';
 
+import { readDrawnLesson } from './support/drawn-lessons';
 import { expect, test } from './support/fixtures';
 import { seedCards } from './support/seed-cards';
+import { seedDrawnLesson } from './support/seed-drawn-lesson';
 import { seedLesson, seedLessons } from './support/seed-lessons';
 import { ARABIC_SEED } from './support/stress-lessons';
 import { addCard, createResultLabels, StudyDeck } from './support/study-deck';
@@ -16,7 +18,7 @@ test(
   'acceptance check 5: 10 generated cards have a hint and an explanation, and Hint reveals only the hint',
   { tag: '@acceptance' },
   async ({ page, device }) => {
-    const lesson = await seedLesson(device);
+    const lesson = await seedDrawnLesson(device, 'photosynthesis');
     const deck = new StudyDeck(page);
     await page.goto(`/lesson/${lesson.id}`);
 
@@ -24,7 +26,7 @@ test(
     await deck.screen.getByRole('radio', { name: '10 cards' }).tap();
     await deck.getButton('Generate flashcards').tap();
 
-    for (const [index, card] of SAMPLE_CARDS.slice(0, 10).entries()) {
+    for (const [index, card] of readDrawnLesson('photosynthesis').cards.slice(0, 10).entries()) {
       await expect(deck.getTitle()).toHaveText(`Card ${index + 1} of 10`);
       await expect(deck.screen.getByText(card.hint)).toBeHidden();
       await deck.getButton('Hint').tap();
