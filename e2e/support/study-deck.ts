@@ -2,13 +2,13 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 type ResultLabel = 'Known' | 'Again';
 
-/** The Flashcards screen or the Review screen. */
+/** The Flashcards, Review or Practice screen. */
 export class StudyDeck {
   readonly screen: Locator;
 
   constructor(
     private readonly page: Page,
-    testId: 'flashcards-screen' | 'review-screen' = 'flashcards-screen',
+    testId: 'flashcards-screen' | 'review-screen' | 'practice-screen' = 'flashcards-screen',
   ) {
     this.screen = page.getByTestId(testId);
   }

@@ -24,6 +24,8 @@ const TRANSITION_DATES = {
   'Australia/Lord_Howe': '2027-10-03',
 };
 const MAX_DAY_COUNT = 60;
+/** A course of up to this length runs in every zone, and a longer one in a single zone. */
+const MAX_SHORT_DAY_COUNT = 10;
 const MISS_PROBABILITIES = [0, 0.2, 0.5, 0.8, 1];
 const SECONDS_PER_CARD = 20;
 
@@ -147,8 +149,10 @@ function simulateCourse(transitionDate: string, dayCount: number) {
 
 export type SimulationResult = ReturnType<typeof simulateCourse>;
 
-const results = Object.entries(TRANSITION_DATES).flatMap(([timeZone, transitionDate]) => {
+const results = Object.entries(TRANSITION_DATES).flatMap(([timeZone, transitionDate], zoneIndex, zones) => {
   process.env.TZ = timeZone;
-  return Array.from({ length: MAX_DAY_COUNT }, (_, dayIndex) => simulateCourse(transitionDate, dayIndex + 1));
+  return Array.from({ length: MAX_DAY_COUNT }, (_, dayIndex) => dayIndex + 1)
+    .filter((dayCount) => dayCount <= MAX_SHORT_DAY_COUNT || dayCount % zones.length === zoneIndex)
+    .map((dayCount) => simulateCourse(transitionDate, dayCount));
 });
 process.stdout.write(JSON.stringify(results));

@@ -46,7 +46,7 @@ export function CourseHeader({
   const { pageWidth, fontScale } = usePageMetrics();
   const isNarrow = useIsNarrow();
   const textInset = isNarrow ? SPACING.lg : WIDE_TEXT_INSET;
-  const textWidth = pageWidth - 2 * (PAGE_MARGIN + FRAME_STROKE_WIDTH) - textInset;
+  const textWidth = pageWidth - 2 * (PAGE_MARGIN + FRAME_STROKE_WIDTH) - textInset - SPACING.sm;
   const boxShadow = `0px 0px 0px ${FRAME_OUTER_STROKE_WIDTH}px ${outerOutline}`;
 
   return (

@@ -1,3 +1,4 @@
+import { useValue } from '@legendapp/state/react';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,11 +9,11 @@ import { Text } from '@/components/ui/text';
 import { Transition } from '@/components/ui/transition';
 import { SPACING } from '@/constants/layout';
 import type { Course } from '@/data/courses/course-schemas';
-import type { DailyPlan } from '@/data/courses/daily-plan';
+import { computeDailyPlan, type DailyPlan } from '@/data/courses/daily-plan';
 import { describeWork, getRemainingWork, hasSteps, type RemainingWork } from '@/data/courses/remaining-work';
+import type { LessonRecord } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useJsonValue } from '@/hooks/use-json-value';
 import { useRecordField } from '@/hooks/use-lesson';
 import { countDaysUntil } from '@/lib/calendar-date';
 import { formatCount, formatNumber } from '@/lib/format';
@@ -35,16 +36,21 @@ function describeTomorrow(work: RemainingWork): string {
   return `Tomorrow: ${counts.filter(Boolean).join(' and ') || describeWork(work) || 'a day off'}`;
 }
 
-function TomorrowNote({ course, now }: { course: Course; now: Date }) {
+function describeNextWork(course: Course, records: LessonRecord[], now: Date): string {
+  if (records.some((record) => !record.isContentComplete)) return 'A lesson joins your plan once it’s written.';
+  if (course.examDate && countDaysUntil(course.examDate, getStudyDayStart(now)) <= 1) return 'Next up: your exam';
+  return describeTomorrow(getRemainingWork(computeDailyPlan(course, records, getStudyDayStart(now, 1))));
+}
+
+function NextWorkNote({ course, now }: { course: Course; now: Date }) {
   const { courses } = useAppData();
-  const work = useJsonValue(() => getRemainingWork(courses.getDailyPlan(course, getStudyDayStart(now, 1))));
-  const isExamNext = course.examDate !== null && countDaysUntil(course.examDate, getStudyDayStart(now)) <= 1;
+  const text = useValue(() => describeNextWork(course, courses.listRecords(course.id), now));
 
   return (
     <Transition style={styles.note}>
       <Divider />
       <Text variant="footnote" color="textSecondary">
-        {isExamNext ? 'Next up: your exam' : describeTomorrow(work)}
+        {text}
       </Text>
     </Transition>
   );
@@ -108,7 +114,7 @@ export function PlanCard({ course, plan, now }: { course: Course; plan: DailyPla
         {hasSteps(plan) && <PlanSteps plan={plan} />}
       </View>
       {work.isEmpty ? (
-        <TomorrowNote course={course} now={now} />
+        <NextWorkNote course={course} now={now} />
       ) : (
         <StartButton courseId={course.id} work={work} />
       )}

@@ -1,5 +1,7 @@
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { endOfWeek } from 'date-fns/endOfWeek';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { max } from 'date-fns/max';
 import { parseISO } from 'date-fns/parseISO';
@@ -23,8 +25,7 @@ import { formatMonth, formatWeekdayDate } from '@/lib/format';
 import { playHaptic } from '@/lib/haptics';
 
 const WEEKDAY_INITIALS = ['S', 'M', 'T', 'W', 'T', 'F', 'S'];
-/** Six weeks for every month: a sheet grows upward, so a change of height would move the month buttons. */
-const CELL_COUNT = 42;
+const MAX_WEEK_COUNT = 6;
 const CELL_TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
 
 interface MonthCalendarProps {
@@ -74,7 +75,7 @@ function DayButton({ day, selectedDate, now, onSelect }: MonthCalendarProps & { 
 export function MonthCalendar(props: MonthCalendarProps) {
   const { selectedDate, now } = props;
   const [month, setMonth] = useState(() => startOfMonth(max([parseISO(selectedDate), now])));
-  const days = Array.from({ length: CELL_COUNT }, (_, cellIndex) => addDays(startOfWeek(month), cellIndex));
+  const days = eachDayOfInterval({ start: startOfWeek(month), end: endOfWeek(endOfMonth(month)) });
 
   function changeMonth(monthOffset: number): void {
     const nextMonth = addMonths(month, monthOffset);
@@ -115,17 +116,19 @@ export function MonthCalendar(props: MonthCalendarProps) {
           </Text>
         ))}
       </View>
+      <View style={styles.weeks}>
       {splitIntoBatches(days, WEEKDAY_INITIALS.length).map((week, weekIndex) => (
         <View key={weekIndex} style={styles.row}>
           {week.map((day) =>
             isSameMonth(day, month) ? (
               <DayButton key={day.getDay()} {...props} day={day} />
             ) : (
-              <View key={day.getDay()} style={[styles.cell, styles.day]} />
+              <View key={day.getDay()} style={styles.cell} />
             ),
           )}
         </View>
       ))}
+      </View>
     </View>
   );
 }
@@ -135,6 +138,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   month: { flex: 1, paddingStart: SPACING.md },
   weekdays: { paddingVertical: SPACING.xs },
+  // A sheet grows upward, so a height that varied by month would move the month buttons.
+  weeks: { height: MAX_WEEK_COUNT * MIN_TOUCH_TARGET, justifyContent: 'space-around' },
   cell: { flex: 1 },
   day: { height: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
   circle: { width: 40, height: 40, justifyContent: 'center', borderRadius: RADII.round },

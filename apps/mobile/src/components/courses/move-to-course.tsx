@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { showErrorToast } from '@/components/ui/error-toast';
 import { ListGroup } from '@/components/ui/list-group';
@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
 import { SPACING } from '@/constants/layout';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import type { Course } from '@/data/courses/course-schemas';
 import type { LessonRecord } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
@@ -19,6 +20,9 @@ import { useModal } from '@/hooks/use-modal';
 import { formatCount } from '@/lib/format';
 
 import { appendExamDistance } from './exam-descriptions';
+
+const TITLE = 'Move to course';
+const HEADER_TEXT_PROPS = { align: 'center', numberOfLines: 2, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
 
 /** Returns a function that moves the lesson into `course`, or out of its course, and shows the outcome. */
 export function useMoveLesson(lessonId: string): (course: Course | undefined) => void {
@@ -63,17 +67,19 @@ export function MoveToCourseSheet({ record, onNewCourse, onClose }: MoveToCourse
     );
   }
 
-  return (
-    <Sheet modal={modal} title="Move to course">
-      <Text
-        variant="callout"
-        color="textSecondary"
-        align="center"
-        numberOfLines={2}
-        style={styles.lessonTitle}
-      >
+  const header = (
+    <View style={styles.header}>
+      <Text {...HEADER_TEXT_PROPS} variant="title2" role="heading">
+        {TITLE}
+      </Text>
+      <Text {...HEADER_TEXT_PROPS} variant="callout" color="textSecondary">
         {record.title}
       </Text>
+    </View>
+  );
+
+  return (
+    <Sheet modal={modal} title={TITLE} header={header}>
       <ListGroup dividerInset={SPACING.lg}>
         {courses.map(renderOption)}
         {renderOption(undefined)}
@@ -86,5 +92,5 @@ export function MoveToCourseSheet({ record, onNewCourse, onClose }: MoveToCourse
 }
 
 const styles = StyleSheet.create({
-  lessonTitle: { marginBottom: SPACING.xs },
+  header: { gap: SPACING.xs },
 });
