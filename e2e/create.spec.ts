@@ -34,7 +34,7 @@ for (const [fileName, expectedText] of Object.entries({
     expect(await listSourceCopies(device)).toEqual([]);
 
     await page.goto('/');
-    await getLessonRow(page, 'Ready').tap();
+    await getLessonRow(page, /Ready|Reading/).tap();
 
     await expect(page.getByTestId('comic-panel-1').getByTestId('panel-image')).toBeVisible();
     await page.getByRole('tab', { name: 'Transcript' }).tap();

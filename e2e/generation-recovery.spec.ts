@@ -103,7 +103,7 @@ test.describe('generation', { tag: '@recovery' }, () => {
     await expect(page).toHaveURL(LESSON_URL_PATTERN);
     expect(await listSourceCopies(device)).toEqual([]);
     await page.goto('/');
-    await expect(page.getByTestId('lesson-row')).toHaveText([/Ready/]);
+    await expect(page.getByTestId('lesson-row')).toHaveText([/Ready|Reading/]);
   });
 
   test('a full disk is reported, and Retry completes the lesson once there is space', async ({

@@ -38,7 +38,7 @@ test(
     await page.getByRole('tab', { name: 'Summary' }).tap();
     await expect(page.getByText(lesson.summary)).toBeVisible();
     await page.getByRole('button', { name: 'Back', exact: true }).tap();
-    await expect(getLessonRow(page, lesson.title)).toContainText(/Ready.*10 panels/);
+    await expect(getLessonRow(page, lesson.title)).toContainText('Reading · Panel 1 of 10');
   },
 );
 
@@ -60,6 +60,6 @@ test(
     await expect(panel.getByTestId('panel-image')).toBeVisible();
     await expect(panel.getByRole('button', REDRAW_BUTTON)).toBeHidden();
     await page.goto('/');
-    await expect(getLessonRow(page, lesson.title)).toContainText('Ready');
+    await expect(getLessonRow(page, lesson.title)).toHaveText(/Reading · Panel \d of 10$/);
   },
 );

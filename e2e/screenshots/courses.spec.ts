@@ -26,10 +26,38 @@ const COURSES = [
 
 /** Oldest first. The first `knownCount` cards were known when the lesson was finished. */
 const LESSONS: (Partial<LessonRecord> & { knownCount?: number })[] = [
-  { title: 'Who Toppled Rome?', themeId: 'detective', courseId: 'history', ...FINISHED, correctAnswerCount: 4, knownCount: 10 },
-  { title: 'The Treasure of Photosynthesis', themeId: 'pirates', courseId: 'biology', ...FINISHED, correctAnswerCount: 3, knownCount: 6 },
-  { title: 'Why the Sky Is Blue', themeId: 'space', courseId: 'physics', ...FINISHED, finishedAt: NOW, correctAnswerCount: 3, knownCount: 10 },
-  { title: 'The Renaissance', themeId: 'famous-people', courseId: 'history', lastReadAt: NOW, lastPanelIndex: 5 },
+  {
+    title: 'Who Toppled Rome?',
+    themeId: 'detective',
+    courseId: 'history',
+    ...FINISHED,
+    correctAnswerCount: 4,
+    knownCount: 10,
+  },
+  {
+    title: 'The Treasure of Photosynthesis',
+    themeId: 'pirates',
+    courseId: 'biology',
+    ...FINISHED,
+    correctAnswerCount: 3,
+    knownCount: 6,
+  },
+  {
+    title: 'Why the Sky Is Blue',
+    themeId: 'space',
+    courseId: 'physics',
+    ...FINISHED,
+    finishedAt: NOW,
+    correctAnswerCount: 3,
+    knownCount: 10,
+  },
+  {
+    title: 'The Renaissance',
+    themeId: 'famous-people',
+    courseId: 'history',
+    lastReadAt: NOW,
+    lastPanelIndex: 5,
+  },
   { title: 'How Cells Divide', themeId: 'medieval', courseId: 'biology', knownCount: 0, drawnPanelCount: 10 },
 ];
 
@@ -43,7 +71,9 @@ async function seedLibrary(device: Device): Promise<void> {
     deck.cards = deck.cards.map((card) =>
       card.order < knownCount ? scheduleCard(card, 'known', new Date(record.finishedAt!)) : card,
     );
-    await device.writeValues(serializeLesson({ record: deriveRecord({ record: lesson.record, deck }), deck }));
+    await device.writeValues(
+      serializeLesson({ record: deriveRecord({ record: lesson.record, deck }), deck }),
+    );
   }
 }
 
@@ -97,7 +127,12 @@ test('a course before and after its exam', async ({ page, captureScreen }) => {
 });
 
 test('other course states', async ({ page, captureScreen }) => {
-  const courseIds = { 'no-exam': 'history', done: 'physics', 'empty-undated': 'chemistry', empty: 'economics' };
+  const courseIds = {
+    'no-exam': 'history',
+    done: 'physics',
+    'empty-undated': 'chemistry',
+    empty: 'economics',
+  };
   for (const [stateName, courseId] of Object.entries(courseIds)) {
     await openCourse(page, courseId);
     await captureScreen(`course-${stateName}`);

@@ -37,8 +37,10 @@ function describeTomorrow(work: RemainingWork): string {
 }
 
 function describeNextWork(course: Course, records: LessonRecord[], now: Date): string {
-  if (records.some((record) => !record.isContentComplete)) return 'A lesson joins your plan once it’s written.';
-  if (course.examDate && countDaysUntil(course.examDate, getStudyDayStart(now)) <= 1) return 'Next up: your exam';
+  if (records.some((record) => !record.isContentComplete))
+    return 'A lesson joins your plan once it’s written.';
+  if (course.examDate && countDaysUntil(course.examDate, getStudyDayStart(now)) <= 1)
+    return 'Next up: your exam';
   return describeTomorrow(getRemainingWork(computeDailyPlan(course, records, getStudyDayStart(now, 1))));
 }
 

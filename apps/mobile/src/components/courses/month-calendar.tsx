@@ -117,17 +117,17 @@ export function MonthCalendar(props: MonthCalendarProps) {
         ))}
       </View>
       <View style={styles.weeks}>
-      {splitIntoBatches(days, WEEKDAY_INITIALS.length).map((week, weekIndex) => (
-        <View key={weekIndex} style={styles.row}>
-          {week.map((day) =>
-            isSameMonth(day, month) ? (
-              <DayButton key={day.getDay()} {...props} day={day} />
-            ) : (
-              <View key={day.getDay()} style={styles.cell} />
-            ),
-          )}
-        </View>
-      ))}
+        {splitIntoBatches(days, WEEKDAY_INITIALS.length).map((week, weekIndex) => (
+          <View key={weekIndex} style={styles.row}>
+            {week.map((day) =>
+              isSameMonth(day, month) ? (
+                <DayButton key={day.getDay()} {...props} day={day} />
+              ) : (
+                <View key={day.getDay()} style={styles.cell} />
+              ),
+            )}
+          </View>
+        ))}
       </View>
     </View>
   );

@@ -22,7 +22,11 @@ import { formatCount } from '@/lib/format';
 import { appendExamDistance } from './exam-descriptions';
 
 const TITLE = 'Move to course';
-const HEADER_TEXT_PROPS = { align: 'center', numberOfLines: 2, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE } as const;
+const HEADER_TEXT_PROPS = {
+  align: 'center',
+  numberOfLines: 2,
+  maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+} as const;
 
 /** Returns a function that moves the lesson into `course`, or out of its course, and shows the outcome. */
 export function useMoveLesson(lessonId: string): (course: Course | undefined) => void {

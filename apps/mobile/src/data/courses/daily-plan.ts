@@ -1,5 +1,5 @@
-import { parseISO } from 'date-fns/parseISO';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 
 import { countGroupCards, type LessonDueGroup, listScheduledGroups } from '@/data/flashcards/due-cards';
 import { countCards, countNewCards, getDeckActivity } from '@/data/lessons/deck-activity';
