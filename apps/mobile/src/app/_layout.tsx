@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 
+import { CorrectionSheetHost } from '@/components/corrections/correction-sheet';
 import { ReminderOpener } from '@/components/courses/reminder-opener';
 import { JobWakeLock } from '@/components/generation/job-wake-lock';
 import { IncompletePdfDialog } from '@/components/lesson/incomplete-pdf-dialog';
@@ -25,6 +26,7 @@ export default function RootLayout() {
       <JobWakeLock />
       <ReminderOpener />
       <IncompletePdfDialog />
+      <CorrectionSheetHost />
     </AppShell>
   );
 }

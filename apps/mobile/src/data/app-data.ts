@@ -6,6 +6,7 @@ import { createArchiveExporter } from './archive/archive-exporter';
 import { TEMPORARY_DIRECTORY } from './archive/archive-paths';
 import { createFileImporter } from './archive/file-importer';
 import type { DataContext } from './context/data-context';
+import { createCorrectionStore } from './corrections/correction-store';
 import { createCourseRepository } from './courses/course-repository';
 import { createCourseStore } from './courses/course-store';
 import { createDraftStore } from './draft/draft-store';
@@ -70,6 +71,7 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
     importer: createFileImporter(context, services, { settings, courseRepository, draft }),
     courses,
     reminders,
+    corrections: createCorrectionStore(context),
     generator,
     draft,
     flashcards,

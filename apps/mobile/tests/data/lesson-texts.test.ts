@@ -1,9 +1,11 @@
+import { createFigureFields } from '@/components/comic/figure-fields';
 import type { Figure } from '@/data/lessons/figure-schemas';
 import { createEmptyContent, type LessonContent } from '@/data/lessons/lesson-schemas';
-import { listLessonTexts } from '@/data/lessons/lesson-texts';
+import { listFigureTexts, listLessonTexts } from '@/data/lessons/lesson-texts';
 import { createCard } from '@tests/support/test-decks';
 
 /** The value of every field that must be listed. */
+const BAR_VALUE = 476;
 const TEXT = 'text';
 const BASE_FIGURE = { title: TEXT, guideComment: TEXT, narration: TEXT };
 const FIGURES: Figure[] = [
@@ -24,7 +26,7 @@ const FIGURES: Figure[] = [
     series: [{ name: TEXT, isCurved: false, points: [] }],
     markers: [{ x: 0, y: 0, label: TEXT }],
   },
-  { ...BASE_FIGURE, kind: 'bar_chart', unit: TEXT, bars: [{ label: TEXT, value: 1 }] },
+  { ...BASE_FIGURE, kind: 'bar_chart', unit: TEXT, bars: [{ label: TEXT, value: BAR_VALUE }] },
 ];
 
 const CONTENT: LessonContent = {
@@ -82,7 +84,7 @@ const CONTENT: LessonContent = {
 };
 
 function findTextPaths(value: unknown, path: string[] = []): string[] {
-  if (value === TEXT) return [path.join('.')];
+  if (value === TEXT || value === BAR_VALUE) return [path.join('.')];
   if (typeof value !== 'object' || value === null) return [];
   return Object.entries(value).flatMap(([key, child]) => findTextPaths(child, [...path, key]));
 }
@@ -110,6 +112,12 @@ describe('listLessonTexts', () => {
       sectionId,
       panelIndex,
     });
+  });
+
+  it.each(FIGURES)('has a distinct form label for each text of a $kind figure', (figure) => {
+    const labels = new Set(createFigureFields(figure).map(({ label }) => label));
+
+    expect(labels.size).toBe(listFigureTexts(figure).length);
   });
 
   it('omits the texts that are not written yet', () => {

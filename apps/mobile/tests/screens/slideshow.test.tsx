@@ -147,7 +147,7 @@ describe('narration', () => {
   it('speaks the corrected text of an edited panel', async () => {
     const lessonId = await generateLesson(app);
     const panel = await loadPanel(app, lessonId, 0);
-    await app.data.lessons.editPanel(lessonId, panel.id, { caption: 'Corrected', bubbles: [] });
+    await app.data.lessons.editPanel(lessonId, panel.id, { narration: 'Corrected' });
     await renderApp(app, `/lesson/${lessonId}/slideshow`);
 
     await startNarration();

@@ -47,6 +47,19 @@ describe('editing', () => {
     expect(await loadPanel(app, lessonId, 0)).toMatchObject({ narration });
   });
 
+  it('puts a removed first bubble back', async () => {
+    const { app, lessonId } = await openLesson();
+    const { bubbles } = await loadPanel(app, lessonId, 0);
+    const { speaker, text } = bubbles[0]!;
+    await selectPanelAction('Edit text');
+    await saveField(`${speaker} says`, '');
+    await selectPanelAction('Edit text');
+
+    await saveField(`Add a first bubble for ${speaker}`, text);
+
+    expect((await loadPanel(app, lessonId, 0)).bubbles).toEqual(bubbles);
+  });
+
   it('shows the corrected summary', async () => {
     await openLesson('?mode=summary');
     await pressControl('button', 'Edit summary');
@@ -71,6 +84,53 @@ describe('editing', () => {
     await fireEvent(getPanel(1).getByRole('img'), 'longPress');
 
     expect(screen.getByRole('button', { name: 'Edit text' })).toBeOnTheScreen();
+  });
+});
+
+describe('an edit without exact matches', () => {
+  async function editSummary() {
+    const { app } = await openLesson('?mode=summary');
+    await pressControl('button', 'Edit summary');
+    await saveField('Summary', 'Light becomes sugar.');
+    return app;
+  }
+
+  it('sends nothing to the server', async () => {
+    const app = await editSummary();
+
+    expect(app.api.findCorrections).not.toHaveBeenCalled();
+  });
+
+  it('offers the check for 8 seconds', async () => {
+    await editSummary();
+
+    await act(() => jest.advanceTimersByTimeAsync(6_000));
+    expect(screen.getByRole('button', { name: 'Check other places' })).toBeOnTheScreen();
+    await act(() => jest.advanceTimersByTimeAsync(2_000));
+    await flushUpdates();
+    expect(screen.queryByRole('button', { name: 'Check other places' })).toBeNull();
+  });
+
+  it('lists a rewording unchecked', async () => {
+    const app = await editSummary();
+    app.api.findCorrections.mockResolvedValue({
+      texts: [{ id: 'record.title', text: 'The Treasure of Light' }],
+    });
+
+    await pressControl('button', 'Check other places');
+
+    expect(screen.getByRole('checkbox', { name: 'Title, change Photosynthesis to Light' })).not.toBeChecked();
+    expect(screen.getByRole('button', { name: 'Fix 0 places' })).toBeDisabled();
+  });
+
+  it('cancels the search on Skip', async () => {
+    const app = await editSummary();
+    deferResponses(app.api.findCorrections);
+    await pressControl('button', 'Check other places');
+
+    await pressControl('button', 'Skip');
+
+    expect(app.api.findCorrections.mock.lastCall?.[1].aborted).toBe(true);
   });
 });
 

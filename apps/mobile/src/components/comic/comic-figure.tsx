@@ -5,7 +5,6 @@ import { SPACING } from '@/constants/layout';
 import type { Panel } from '@/data/lessons/lesson-schemas';
 import { useLessonTheme } from '@/hooks/use-lesson';
 
-import { useFigureActions } from './figure-action-sheet';
 import { PanelActions } from './panel-actions';
 import type { PanelModal } from './panel-modals';
 
@@ -17,17 +16,13 @@ interface ComicFigureProps {
 /** The figure that follows `panel`. */
 export function ComicFigure({ panel, onOpenModal }: ComicFigureProps) {
   const theme = useLessonTheme(panel.lessonId);
-  const hasOptions = useFigureActions(panel).length > 0;
   const openOptions = () => onOpenModal({ type: 'figureActions', panelIndex: panel.order });
 
   if (!panel.figure) return null;
   return (
     <View style={styles.row}>
       <FigureView figure={panel.figure} theme={theme} variant="comic" />
-      <PanelActions
-        subject={`the figure “${panel.figure.title}”`}
-        onOpenOptions={hasOptions ? openOptions : undefined}
-      />
+      <PanelActions subject={`the figure “${panel.figure.title}”`} onOpenOptions={openOptions} />
     </View>
   );
 }

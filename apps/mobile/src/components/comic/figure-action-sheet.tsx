@@ -1,14 +1,22 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+
 import { useReportActions } from '@/components/lesson/use-report-actions';
-import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
+import { ActionSheet } from '@/components/ui/action-sheet';
 import type { Panel } from '@/data/lessons/lesson-schemas';
 
-/** Empty without a support address. */
-export function useFigureActions({ lessonId, order, figure }: Panel): SheetAction[] {
-  const excerpt = [`Figure after panel ${order + 1}.`, figure?.title, figure?.narration].join('\n');
-  return useReportActions(lessonId, excerpt);
+interface FigureActionSheetProps {
+  panel: Panel;
+  onEdit: () => void;
+  onClose: () => void;
 }
 
-export function FigureActionSheet({ panel, onClose }: { panel: Panel; onClose: () => void }) {
-  const actions = useFigureActions(panel);
-  return <ActionSheet title={panel.figure?.title ?? ''} actions={actions} onClose={onClose} />;
+export function FigureActionSheet({
+  panel: { lessonId, order, figure },
+  onEdit,
+  onClose,
+}: FigureActionSheetProps) {
+  const excerpt = [`Figure after panel ${order + 1}.`, figure?.title, figure?.narration].join('\n');
+  const reportActions = useReportActions(lessonId, excerpt);
+  const actions = [{ label: 'Edit text', icon: Pencil, onPress: onEdit }, ...reportActions];
+  return <ActionSheet title={figure?.title ?? ''} actions={actions} onClose={onClose} />;
 }

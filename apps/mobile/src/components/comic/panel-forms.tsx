@@ -1,50 +1,96 @@
+import { useState } from 'react';
+
+import { LessonTextForm } from '@/components/corrections/lesson-text-form';
+import { createNarrationField } from '@/components/corrections/narration-field';
 import { type FormField, FormModal } from '@/components/ui/form-modal';
 import { MAX_REDRAW_INSTRUCTION_LENGTH } from '@/data/generation/image-generator';
+import { applyFigureTexts } from '@/data/lessons/content-edits';
 import { MAX_BUBBLE_LENGTH, MAX_CAPTION_LENGTH, type Panel } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
+import { useLessonTheme } from '@/hooks/use-lesson';
 
+import { listBubbleSlots } from './bubble-slots';
+import { createFigureFields } from './figure-fields';
 import { useRedrawPanel } from './use-redraw-panel';
 
-type TextFieldName = 'caption' | `bubble-${number}`;
+type TextFieldName = 'caption' | 'slideCaption' | 'narration' | `bubble-${number}`;
 
 interface PanelFormProps {
   panel: Panel;
   onClose: () => void;
 }
 
-export function PanelTextForm({ panel, onClose }: PanelFormProps) {
-  const { lessons } = useAppData();
-  const captionField: FormField<TextFieldName> = {
-    name: 'caption',
-    label: 'Caption',
-    initialValue: panel.caption,
-    maxCharacterCount: MAX_CAPTION_LENGTH,
-    multiline: true,
-  };
-  const bubbleFields = panel.bubbles.map(({ speaker, text }, bubbleIndex): FormField<TextFieldName> => ({
-    name: `bubble-${bubbleIndex}`,
-    label: `${speaker} says`,
+function createBubbleField(
+  { speaker, text }: Panel['bubbles'][number],
+  slotIndex: number,
+): FormField<TextFieldName> {
+  const emptyLabel = `Add a ${slotIndex === 0 ? 'first' : 'last'} bubble for ${speaker}`;
+  return {
+    name: `bubble-${slotIndex}`,
+    label: text ? `${speaker} says` : emptyLabel,
     initialValue: text,
-    placeholder: 'Leave empty to remove this bubble',
+    placeholder: text ? 'Leave empty to remove this bubble' : undefined,
     maxCharacterCount: MAX_BUBBLE_LENGTH,
     multiline: true,
     isOptional: true,
-  }));
+  };
+}
+
+export function PanelTextForm({ panel, onClose }: PanelFormProps) {
+  const { lessons } = useAppData();
+  const characterNames = useLessonTheme(panel.lessonId).characters.map(({ name }) => name);
+  // The saved bubbles must not rearrange the fields while the form closes.
+  const [bubbleSlots] = useState(() => listBubbleSlots(panel, characterNames));
+  const subject = `panel ${panel.order + 1}`;
+
+  const createCaptionField = (name: 'caption' | 'slideCaption', label: string): FormField<TextFieldName> => ({
+    name,
+    label,
+    initialValue: panel[name],
+    maxCharacterCount: MAX_CAPTION_LENGTH,
+    multiline: true,
+  });
 
   function saveText(values: Record<TextFieldName, string>): Promise<void> {
-    const bubbles = panel.bubbles.map((bubble, bubbleIndex) => ({
+    const { caption, slideCaption, narration } = values;
+    const bubbles = bubbleSlots.map((bubble, slotIndex) => ({
       ...bubble,
-      text: values[`bubble-${bubbleIndex}`] ?? bubble.text,
+      text: values[`bubble-${slotIndex}`] ?? bubble.text,
     }));
-    return lessons.editPanel(panel.lessonId, panel.id, { caption: values.caption, bubbles });
+    return lessons.editPanel(panel.lessonId, panel.id, { caption, bubbles, slideCaption, narration });
   }
 
   return (
-    <FormModal
-      title={`Edit panel ${panel.order + 1}`}
-      description="The slideshow will show and read your text."
-      fields={[captionField, ...bubbleFields]}
+    <LessonTextForm
+      lessonId={panel.lessonId}
+      subject={subject}
+      title={`Edit ${subject}`}
+      fields={[
+        createCaptionField('caption', 'Caption'),
+        ...bubbleSlots.map(createBubbleField),
+        createCaptionField('slideCaption', 'In the slideshow'),
+        createNarrationField(panel.narration),
+      ]}
       onSave={saveText}
+      onClose={onClose}
+    />
+  );
+}
+
+export function FigureTextForm({ panel: { id, lessonId, figure }, onClose }: PanelFormProps) {
+  const { lessons } = useAppData();
+  if (!figure) return null;
+
+  return (
+    <LessonTextForm
+      lessonId={lessonId}
+      subject="the figure"
+      title="Edit figure"
+      description={
+        figure.kind === 'equations' ? 'An equation that you change is shown as plain text.' : undefined
+      }
+      fields={createFigureFields(figure)}
+      onSave={(values) => lessons.editPanel(lessonId, id, { figure: applyFigureTexts(figure, values) })}
       onClose={onClose}
     />
   );

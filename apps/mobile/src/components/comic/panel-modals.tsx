@@ -5,13 +5,13 @@ import { IDENTITY_TRANSFORM, ZOOM_STEP, type ZoomTransform } from '@/lib/comic/z
 import { FigureActionSheet } from './figure-action-sheet';
 import { KeyTermSheet } from './key-term-sheet';
 import { PanelActionSheet } from './panel-action-sheet';
-import { PanelRedrawForm, PanelTextForm } from './panel-forms';
+import { FigureTextForm, PanelRedrawForm, PanelTextForm } from './panel-forms';
 import { PanelZoomModal } from './panel-zoom-modal';
 
 const ENLARGED_TRANSFORM = { ...IDENTITY_TRANSFORM, scale: ZOOM_STEP };
 
 export type PanelModal =
-  | { type: 'actions' | 'figureActions' | 'edit' | 'redraw'; panelIndex: number }
+  | { type: 'actions' | 'figureActions' | 'edit' | 'figureEdit' | 'redraw'; panelIndex: number }
   | { type: 'keyTerms'; panelIndex: number; keyTerms: KeyTerm[] }
   | { type: 'zoom'; panelIndex: number; transform: ZoomTransform };
 
@@ -40,7 +40,9 @@ export function PanelModals({ lessonId, modal, onChange, onOpenKeyTerms }: Panel
         />
       );
     case 'figureActions':
-      return <FigureActionSheet {...modalProps} />;
+      return (
+        <FigureActionSheet {...modalProps} onEdit={() => onChange({ type: 'figureEdit', panelIndex })} />
+      );
     case 'keyTerms':
       return (
         <KeyTermSheet
@@ -52,6 +54,8 @@ export function PanelModals({ lessonId, modal, onChange, onOpenKeyTerms }: Panel
       );
     case 'edit':
       return <PanelTextForm {...modalProps} />;
+    case 'figureEdit':
+      return <FigureTextForm {...modalProps} />;
     case 'redraw':
       return <PanelRedrawForm {...modalProps} />;
     case 'zoom':

@@ -1,6 +1,7 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
+import { LessonTextForm } from '@/components/corrections/lesson-text-form';
 import { type FormField, FormModal } from '@/components/ui/form-modal';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
@@ -37,7 +38,9 @@ export function EditCardForm({ card, onClose }: { card: Flashcard; onClose: () =
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   return (
-    <FormModal
+    <LessonTextForm
+      lessonId={card.lessonId}
+      subject="the card"
       title="Edit card"
       fields={createFields(card)}
       renderAction={(modal) => (

@@ -20,7 +20,7 @@ const PARAGRAPHS = [
   {
     icon: Send,
     heading: 'What is sent to make a lesson',
-    text: 'Your question, file or photos pass through our server to OpenAI, as do your instructions and the lesson text needed for pictures and flashcards. OpenAI doesn’t train on them. It may keep and review them for up to 30 days to check for abuse, or longer if the law or someone’s safety requires.',
+    text: 'Your question, file or photos pass through our server to OpenAI, as do your instructions and the lesson text needed for pictures, flashcards, explanations and corrections. OpenAI doesn’t train on them. It may keep and review them for up to 30 days to check for abuse, or longer if the law or someone’s safety requires.',
   },
   {
     icon: Server,

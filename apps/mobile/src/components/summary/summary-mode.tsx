@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LessonTextForm } from '@/components/corrections/lesson-text-form';
 import { FigureView } from '@/components/figures/figure-view';
 import { ComicContinuation } from '@/components/generation/comic-continuation';
 import { ModeList, type ModeProps } from '@/components/lesson/mode-list';
-import { FormModal } from '@/components/ui/form-modal';
 import { SPACING } from '@/constants/layout';
 import { getOutline } from '@/data/lessons/lesson-outline';
 import { MAX_TEXT_LENGTH } from '@/data/lessons/lesson-schemas';
@@ -101,7 +101,9 @@ export function SummaryMode({ lessonId, anchor, scrollState$, onOpenSection }: S
         )}
       />
       {isEditing && (
-        <FormModal
+        <LessonTextForm
+          lessonId={lessonId}
+          subject="the summary"
           title="Edit summary"
           fields={[
             {

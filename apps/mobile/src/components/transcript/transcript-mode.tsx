@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
+import { LessonTextForm } from '@/components/corrections/lesson-text-form';
+import { createNarrationField } from '@/components/corrections/narration-field';
 import { ComicContinuation } from '@/components/generation/comic-continuation';
 import { ModeList, type ModeProps } from '@/components/lesson/mode-list';
-import { FormModal } from '@/components/ui/form-modal';
 import { MAX_HEADING_LENGTH, MAX_TEXT_LENGTH, type Section } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { useOutline } from '@/hooks/use-lesson';
@@ -15,9 +16,10 @@ function SectionForm({ section, onClose }: { section: Section; onClose: () => vo
   const { lessons } = useAppData();
 
   return (
-    <FormModal
+    <LessonTextForm
+      lessonId={section.lessonId}
+      subject={`chapter ${section.order + 1}`}
       title={`Edit section ${section.order + 1}`}
-      description="Audio and the slideshow will use your text."
       fields={[
         {
           name: 'heading',
@@ -32,6 +34,7 @@ function SectionForm({ section, onClose }: { section: Section; onClose: () => vo
           maxCharacterCount: MAX_TEXT_LENGTH,
           multiline: true,
         },
+        createNarrationField(section.narration),
       ]}
       onSave={(text) => lessons.editSection(section.lessonId, section.id, text)}
       onClose={onClose}

@@ -26,7 +26,7 @@ interface CheckboxRowProps extends Pick<ViewProps, 'style'> {
   onToggle: () => void;
 }
 
-function Checkbox({ checked }: Pick<CheckboxRowProps, 'checked'>) {
+export function Checkbox({ checked }: Pick<CheckboxRowProps, 'checked'>) {
   const colors = useColors();
   if (!checked) return <View style={[styles.box, styles.emptyBox, { borderColor: colors.borderStrong }]} />;
   const Icon = checked === 'mixed' ? Minus : Check;

@@ -29,9 +29,11 @@ export interface FormField<Name extends string = string> {
   multiline?: boolean;
   isOptional?: boolean;
   isLabelHidden?: boolean;
+  /** Receives the trimmed value. A message is shown under the field and prevents saving. */
+  getError?: (value: string) => string | undefined;
 }
 
-interface FormModalProps<Name extends string> {
+export interface FormModalProps<Name extends string> {
   presentation?: 'sheet' | 'dialog';
   title: string;
   description?: string;
@@ -54,7 +56,8 @@ function getMultilineMinHeight(initialValue: string): number {
 }
 
 function isValueValid(field: FormField, value: string): boolean {
-  return value === '' ? Boolean(field.isOptional) : countCharacters(value) <= field.maxCharacterCount;
+  if (value === '') return Boolean(field.isOptional);
+  return countCharacters(value) <= field.maxCharacterCount && !field.getError?.(value);
 }
 
 /** A form of text fields with Cancel and Save. It asks before discarding changes. */
@@ -133,13 +136,15 @@ export function FormModal<Name extends string>({
           {description}
         </Text>
       ) : null}
-      {fields.map(({ name, initialValue, ...fieldProps }, fieldIndex) => (
+      {fields.map(({ name, initialValue, getError, ...fieldProps }, fieldIndex) => (
         <TextField
           key={name}
           {...fieldProps}
           value={editedValues[name] ?? initialValue}
           error={
-            !fieldProps.isOptional && editedValues[name]?.trim() === '' ? 'This can’t be empty.' : undefined
+            !fieldProps.isOptional && editedValues[name]?.trim() === ''
+              ? 'This can’t be empty.'
+              : getError?.((editedValues[name] ?? initialValue).trim())
           }
           minHeight={fieldProps.multiline ? getMultilineMinHeight(initialValue) : undefined}
           ref={autoFocus && fieldIndex === 0 ? inputRef : undefined}

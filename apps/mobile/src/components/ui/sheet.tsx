@@ -42,10 +42,21 @@ function useDragToClose(requestClose: () => void) {
 export interface SheetProps extends ModalContainerProps {
   /** Replaces the visible title. */
   header?: ReactNode;
+  /** Defaults to the height of the content. The screen limits both. */
+  height?: number;
   scrollRef?: Ref<ScrollViewInstance>;
 }
 
-export function Sheet({ modal, title, header, footer, scrollRef, onRequestClose, children }: SheetProps) {
+export function Sheet({
+  modal,
+  title,
+  header,
+  height,
+  footer,
+  scrollRef,
+  onRequestClose,
+  children,
+}: SheetProps) {
   const colors = useColors();
   const { pageInset } = useBottomInsets();
   const isKeyboardVisible = useKeyboardVisible();
@@ -62,7 +73,7 @@ export function Sheet({ modal, title, header, footer, scrollRef, onRequestClose,
         style={styles.sheet}
       >
         <Animated.View
-          style={[styles.card, { paddingBottom, backgroundColor: colors.surfaceElevated }, dragStyle]}
+          style={[styles.card, { height, paddingBottom, backgroundColor: colors.surfaceElevated }, dragStyle]}
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.header}>

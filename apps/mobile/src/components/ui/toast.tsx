@@ -14,6 +14,7 @@ import { announceMessage } from '@/lib/announce';
 import { openModalCount$ } from './modal-frame';
 import { Spinner } from './progress-ring';
 import { Text } from './text';
+import { type ToastAction, ToastActionButtons } from './toast-action-buttons';
 import { Transition } from './transition';
 
 const TOAST_TONES = {
@@ -26,6 +27,7 @@ const TOAST_TONES = {
 interface Toast {
   message: string;
   tone: keyof typeof TOAST_TONES;
+  action?: ToastAction;
   isVisible: boolean;
 }
 
@@ -35,6 +37,15 @@ const toastEvents = new EventEmitter<{ change: [SetStateAction<Toast | null>] }>
 export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
   announceMessage(message);
   toastEvents.emit('change', { message, tone, isVisible: true });
+}
+
+export function showActionToast(message: string, action: ToastAction): void {
+  announceMessage(message);
+  toastEvents.emit('change', { message, tone: 'success', action, isVisible: true });
+}
+
+function hideToast(): void {
+  toastEvents.emit('change', (toast) => toast && { ...toast, isVisible: false });
 }
 
 export function hideProgressToast(): void {
@@ -56,9 +67,10 @@ export function ToastHost() {
   }, []);
 
   useEffect(() => {
-    if (!toast || isErrorCovered) return;
+    // `ToastActionButtons` decides when a toast with an action hides.
+    if (!toast || isErrorCovered || (toast.action && toast.isVisible)) return;
     const timeoutId = toast.isVisible
-      ? setTimeout(() => setToast({ ...toast, isVisible: false }), TOAST_TONES[toast.tone].durationMs)
+      ? setTimeout(hideToast, TOAST_TONES[toast.tone].durationMs)
       : setTimeout(() => setToast(null), DURATIONS_MS.fade);
     return () => clearTimeout(timeoutId);
   }, [isErrorCovered, toast]);
@@ -71,13 +83,22 @@ export function ToastHost() {
       hiddenOffset={SPACING.lg}
       style={[styles.container, { bottom: barInset - SPACING.sm }]}
     >
-      <View role="status" style={[styles.toast, { backgroundColor: colors.textPrimary }]}>
+      <View
+        role="status"
+        style={[
+          styles.toast,
+          { backgroundColor: colors.textPrimary, borderColor: colors.background },
+          toast.action && styles.actionToast,
+          toast.action && toast.isVisible ? styles.touchable : styles.untouchable,
+        ]}
+      >
         <View>
           <Icon size={18} color={colors.textInverse} />
         </View>
         <Text variant="label" color="textInverse" style={styles.message}>
           {toast.message}
         </Text>
+        {toast.action && <ToastActionButtons action={toast.action} onDismiss={hideToast} />}
       </View>
     </Transition>
   );
@@ -90,7 +111,7 @@ const styles = StyleSheet.create({
     right: PAGE_MARGIN,
     flexDirection: 'row',
     justifyContent: 'center',
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   toast: {
     flexShrink: 1,
@@ -103,5 +124,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xl,
     borderRadius: RADII.card,
   },
+  actionToast: { paddingVertical: 0, paddingEnd: SPACING.sm, borderWidth: 1.5 },
+  touchable: { pointerEvents: 'auto' },
+  untouchable: { pointerEvents: 'none' },
   message: { flexShrink: 1 },
 });

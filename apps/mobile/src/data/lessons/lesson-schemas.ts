@@ -134,8 +134,6 @@ const panelSchema = z.object({
   figure: figureSchema.nullable(),
   /** Oldest first. */
   explanations: z.array(explanationSchema),
-  /** Set once the learner has changed the caption or a bubble. */
-  isCorrected: z.boolean().optional(),
 });
 
 export const lessonContentSchema = z.object({

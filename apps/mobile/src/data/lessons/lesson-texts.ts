@@ -1,7 +1,18 @@
+import { countCharacters } from '@/lib/text';
+
 import type { CardText, Deck } from './deck-schemas';
 import type { Explanation } from './explanation-schemas';
 import type { Figure } from './figure-schemas';
-import type { LessonContent, LessonRecord, Panel, Section } from './lesson-schemas';
+import {
+  type LessonContent,
+  type LessonRecord,
+  MAX_CAPTION_LENGTH,
+  MAX_HEADING_LENGTH,
+  MAX_TEXT_LENGTH,
+  MAX_TITLE_LENGTH,
+  type Panel,
+  type Section,
+} from './lesson-schemas';
 
 export type LessonTextKind =
   | 'title'
@@ -41,18 +52,25 @@ interface LessonTextSource {
   deck?: Pick<Deck, 'cards'> | null;
 }
 
+/** The limits that storage or the server enforces, if lower than `MAX_TEXT_LENGTH`. */
+const MAX_LENGTHS_BY_KIND: Partial<Record<LessonTextKind, number>> = {
+  title: MAX_TITLE_LENGTH,
+  heading: MAX_HEADING_LENGTH,
+  caption: MAX_CAPTION_LENGTH,
+};
+
 /** `path` is relative to the object that is visited. */
 type TextVisitor = (kind: LessonTextKind, path: string, text: string) => void;
 
-/** Omits `latex`, which is markup, and the numbers of a chart. */
+/** Omits `latex`, which is markup, and the coordinates of a line chart. */
 function visitFigureParts(figure: Figure, visitText: (path: string, text: string) => void): void {
   function visitItems<Field extends string>(
     path: string,
-    items: Record<NoInfer<Field>, string>[],
+    items: Record<NoInfer<Field>, string | number>[],
     fields: Field[],
   ) {
     items.forEach((item, index) => {
-      for (const field of fields) visitText(`${path}.${index}.${field}`, item[field]);
+      for (const field of fields) visitText(`${path}.${index}.${field}`, String(item[field]));
     });
   }
 
@@ -82,9 +100,20 @@ function visitFigureParts(figure: Figure, visitText: (path: string, text: string
       break;
     case 'bar_chart':
       visitText('unit', figure.unit);
-      visitItems('bars', figure.bars, ['label']);
+      visitItems('bars', figure.bars, ['label', 'value']);
       break;
   }
+}
+
+/** `path` is relative to `figure`. */
+export function listFigureTexts(figure: Figure): { path: string; text: string }[] {
+  const texts = [{ path: 'title', text: figure.title }];
+  visitFigureParts(figure, (path, text) => texts.push({ path, text }));
+  return [
+    ...texts,
+    { path: 'guideComment', text: figure.guideComment },
+    { path: 'narration', text: figure.narration },
+  ];
 }
 
 function visitRecord(record: Pick<LessonRecord, 'title'>, visitText: TextVisitor): void {
@@ -92,10 +121,9 @@ function visitRecord(record: Pick<LessonRecord, 'title'>, visitText: TextVisitor
 }
 
 function visitFigure(figure: Figure, visitText: TextVisitor): void {
-  visitText('figure', 'figure.title', figure.title);
-  visitFigureParts(figure, (path, text) => visitText('figure', `figure.${path}`, text));
-  visitText('figure', 'figure.guideComment', figure.guideComment);
-  visitText('narration', 'figure.narration', figure.narration);
+  for (const { path, text } of listFigureTexts(figure)) {
+    visitText(path === 'narration' ? 'narration' : 'figure', `figure.${path}`, text);
+  }
 }
 
 /** Omits `question`, which is the learner's own words. */
@@ -177,4 +205,14 @@ export function listLessonTexts({ record, content, deck }: LessonTextSource): Le
   visitSummary(content, createVisitor('content'));
   deck?.cards.forEach((card, index) => visitCard(card, createVisitor(`deck.cards.${index}`, card.sectionId)));
   return texts;
+}
+
+/** The value of a bar is listed as text, but stored as a number. */
+export function isInvalidBarValue(path: string, text: string): boolean {
+  return path.endsWith('.value') && !Number.isFinite(Number(text));
+}
+
+export function canStoreText({ id, kind }: LessonText, newText: string): boolean {
+  const maxLength = MAX_LENGTHS_BY_KIND[kind] ?? MAX_TEXT_LENGTH;
+  return countCharacters(newText) <= maxLength && !isInvalidBarValue(id, newText);
 }

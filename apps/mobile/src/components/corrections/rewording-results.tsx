@@ -1,0 +1,132 @@
+import Check from 'lucide-react-native/icons/check';
+import Search from 'lucide-react-native/icons/search';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { ListGroup } from '@/components/ui/list-group';
+import { ListRow } from '@/components/ui/list-row';
+import { Spinner } from '@/components/ui/progress-ring';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/layout';
+import { describeError } from '@/data/errors/error-descriptions';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useColors } from '@/hooks/use-colors';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { formatCount } from '@/lib/format';
+
+import { CorrectionList, CorrectionListSkeleton, type SelectionProps } from './correction-list';
+import type { RewordingSearch } from './use-rewording-search';
+
+const PRIVACY_NOTICE = 'The lesson’s text is sent to OpenAI.';
+
+interface ResultHeadingProps {
+  title: string;
+  announcement?: string;
+  icon?: ReactNode;
+  note?: string;
+}
+
+function ResultHeading({ title, announcement = title, icon, note }: ResultHeadingProps) {
+  useAnnouncement(announcement);
+  return (
+    <View style={styles.heading}>
+      <View style={styles.title}>
+        {icon}
+        <Text variant="label" role="heading" style={styles.titleText}>
+          {title}
+        </Text>
+      </View>
+      {note ? (
+        <Text variant="footnote" color="textSecondary">
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+interface RewordingResultsProps extends SelectionProps {
+  search: RewordingSearch;
+  onSearch: () => void;
+}
+
+export function RewordingResults({ search, onSearch, ...selectionProps }: RewordingResultsProps) {
+  const colors = useColors();
+  const isOnline = useIsOnline();
+
+  if (!isOnline && search.status !== 'found') {
+    return (
+      <Banner
+        tone="warning"
+        icon={WifiOff}
+        title="Exact matches only"
+        message="You’re offline, so we can’t look for places that say it another way."
+      />
+    );
+  }
+  switch (search.status) {
+    case 'idle':
+      return (
+        <ListGroup>
+          <ListRow
+            label="Look for other wordings"
+            description={PRIVACY_NOTICE}
+            icon={Search}
+            hasChevron
+            onPress={onSearch}
+          />
+        </ListGroup>
+      );
+    case 'searching':
+      return (
+        <>
+          <ResultHeading title="Looking for more…" icon={<Spinner size={18} color={colors.textPrimary} />} />
+          <CorrectionListSkeleton />
+          <Text variant="footnote" color="textSecondary" align="center">
+            {PRIVACY_NOTICE}
+          </Text>
+        </>
+      );
+    case 'failed':
+      return (
+        <Banner
+          tone="danger"
+          title="Couldn’t look for more"
+          message={`${describeError(search.error).message}.`}
+        >
+          <Button label="Retry" size="small" onPress={onSearch} />
+        </Banner>
+      );
+    case 'found':
+      if (search.corrections.length === 0) {
+        return <ResultHeading title="No more found" icon={<Check size={18} color={colors.success} />} />;
+      }
+      return (
+        <>
+          <ResultHeading
+            title="Said another way"
+            announcement={`Found ${formatCount(search.corrections.length, 'more place')}`}
+            note="Check the ones to fix"
+          />
+          <CorrectionList corrections={search.corrections} {...selectionProps} />
+        </>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingTop: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+  },
+  title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titleText: { flexShrink: 1 },
+});

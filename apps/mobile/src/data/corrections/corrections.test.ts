@@ -1,0 +1,143 @@
+import type { LessonText } from '@/data/lessons/lesson-texts';
+
+import { findExactCorrections, toggleCorrection } from './corrections';
+
+function createText(text: string, overrides: Partial<LessonText> = {}): LessonText {
+  return { id: 'content.summary', kind: 'summary', text, sectionId: null, panelIndex: null, ...overrides };
+}
+
+function correctText(oldText: string, newText: string, text: string, languageTag = 'en') {
+  return findExactCorrections([createText(text)], [{ oldText, newText }], languageTag)[0]?.newText;
+}
+
+describe('findExactCorrections', () => {
+  it.each([
+    ['every occurrence', 'It fell in 476.', 'It fell in 480.', '476? Yes, 395–476.', '480? Yes, 395–480.'],
+    ['each of two numbers', 'From 235 to 284', 'From 236 to 285', 'Peace came in 284.', 'Peace came in 285.'],
+    ['a decimal', 'It is 9.18 m', 'It is 9.81 m', 'Use 9.18, not 9.', 'Use 9.81, not 9.'],
+    ['a possessive', 'Then Odoacer won.', 'Then Alaric won.', 'Odoacer’s army', 'Alaric’s army'],
+    [
+      'a word that starts a sentence',
+      'It makes starch.',
+      'It makes glucose.',
+      'Yes. Starch is.',
+      'Yes. Glucose is.',
+    ],
+    [
+      'a word inside a sentence',
+      'Starch is made.',
+      'Glucose is made.',
+      'It needs starch.',
+      'It needs glucose.',
+    ],
+    ['to an acronym', 'Starch is made.', 'ATP is made.', 'It needs starch.', 'It needs ATP.'],
+    [
+      'a digit with its unit',
+      'It takes 6 molecules.',
+      'It takes 8 molecules.',
+      '6 molecules in 6 s',
+      '8 molecules in 6 s',
+    ],
+    ['a short equation', 'x = 2', 'x = 3', 'So x = 2 and y = 2.', 'So x = 3 and y = 2.'],
+    [
+      'a common word in its context',
+      'Goths came before Vandals.',
+      'Goths came after Vandals.',
+      'They came before Vandals, before dawn.',
+      'They came after Vandals, before dawn.',
+    ],
+    [
+      'an insertion in its context',
+      'Rome fell quickly.',
+      'Rome never fell quickly.',
+      'Rome rose. Rome fell.',
+      'Rome rose. Rome never fell.',
+    ],
+    [
+      'a deletion in its context',
+      'He deposed the boy emperor.',
+      'He deposed the emperor.',
+      'A boy saw the boy emperor.',
+      'A boy saw the emperor.',
+    ],
+    [
+      'a copy of a rewritten text',
+      'Green plants make food.',
+      'A leaf needs light.',
+      'Green plants make food.',
+      'A leaf needs light.',
+    ],
+    [
+      'an occurrence that the edit missed',
+      'In 476, yes 476.',
+      'In 480, yes 476.',
+      'In 480, yes 476.',
+      'In 480, yes 480.',
+    ],
+  ])('corrects %s', (_name, oldText, newText, text, expectedText) => {
+    expect(correctText(oldText, newText, text)).toBe(expectedText);
+  });
+
+  it.each([
+    ['ja', '帝国は476年に滅びた。', '帝国は480年に滅びた。', '西暦476年と1476年', '西暦480年と1476年'],
+    ['ja', '首都は大阪です。', '首都は東京です。', '大阪へ行く大人', '東京へ行く大人'],
+    ['zh', '西罗马帝国灭亡', '东罗马帝国灭亡', '西方的西罗马', '西方的东罗马'],
+    ['ko', '476년에 멸망했다', '480년에 멸망했다', '서기 476년의 일', '서기 480년의 일'],
+    ['ar', 'سقطت عام ٤٧٦', 'سقطت عام ٤٨٠', 'في ٤٧٦ انتهت', 'في ٤٨٠ انتهت'],
+  ])('corrects text in %s', (languageTag, oldText, newText, text, expectedText) => {
+    expect(correctText(oldText, newText, text, languageTag)).toBe(expectedText);
+  });
+
+  it.each([
+    ['longer numbers', 'In 476.', 'In 480.', '1476, 4.765, 4.476, 476,000 and 476.5'],
+    ['part of a word', 'The empire fell.', 'The kingdom fell.', 'Two empires'],
+    ['a name that is spelled like the word', 'They polish it.', 'They clean it.', 'A Polish king'],
+    [
+      'an insertion that is already there',
+      'Rome once ruled.',
+      'Ancient Rome once ruled.',
+      'Ancient Rome once won.',
+    ],
+    [
+      'the words of a rewritten text',
+      'Green plants make food.',
+      'Tall trees make sugar.',
+      'Green plants are food.',
+    ],
+    ['a lone digit', '6', '8', '6'],
+    ['the words that the edit swapped', 'In 410, not 476.', 'In 476, not 410.', 'In 476, not 410.'],
+  ])('leaves %s', (_name, oldText, newText, text) => {
+    expect(correctText(oldText, newText, text)).toBeUndefined();
+  });
+
+  it.each([
+    ['en-US', 'He saw the emperor.', 'He saw an emperor.', 'The army left the city.'],
+    ['de', 'Rom fiel wegen einer Seuche.', 'Rom fiel trotz einer Seuche.', 'Er floh wegen Geld.'],
+    ['ja', '帝国は滅びた。', '帝国が滅びた。', '皇帝は逃げた。'],
+    ['is', 'Róm og Aþena', 'Róm eða Aþena', 'Gull og silfur'],
+  ])('leaves a common word of %s outside its context', (languageTag, oldText, newText, text) => {
+    expect(correctText(oldText, newText, text, languageTag)).toBeUndefined();
+  });
+
+  it.each([
+    ['a title over its limit', createText(`${'a'.repeat(76)} 476`, { kind: 'title' })],
+    ['a bar value that is no number', createText('476', { id: 'content.panels.0.figure.bars.0.value' })],
+  ])('does not propose %s', (_name, text) => {
+    expect(
+      findExactCorrections([text], [{ oldText: 'It has 476', newText: 'It has hundreds' }], 'en'),
+    ).toEqual([]);
+  });
+});
+
+describe('toggleCorrection', () => {
+  const exact = { target: createText('476, or 977 years'), newText: '480, or 977 years' };
+  const rewording = { target: createText(exact.newText), newText: '480, or 973 years' };
+
+  it('selects the exact correction that a rewording starts from', () => {
+    expect(toggleCorrection([exact, rewording], [], rewording)).toEqual([exact, rewording]);
+  });
+
+  it('deselects a rewording with its exact correction', () => {
+    expect(toggleCorrection([exact, rewording], [exact, rewording], exact)).toEqual([]);
+  });
+});

@@ -1,0 +1,76 @@
+import {
+  correctYear,
+  getCorrectionSheet,
+  openRomeLesson,
+  saveReplacement,
+  spellYearInNarration,
+} from '../support/corrections';
+import { expect, test } from '../support/fixtures';
+import { seedDrawnLesson } from '../support/seed-drawn-lesson';
+
+test('corrections: exact matches', async ({ page, device, api, captureScreen }) => {
+  await openRomeLesson(page, device, spellYearInNarration);
+  await correctYear(page);
+  const sheet = getCorrectionSheet(page);
+  await captureScreen('correction-matches');
+
+  await device.setOnline(false);
+  await sheet.getByRole('alert').scrollIntoViewIfNeeded();
+  await captureScreen('correction-offline');
+
+  await device.setOnline(true);
+  const searchButton = sheet.getByRole('button', { name: 'Look for other wordings' });
+  await searchButton.scrollIntoViewIfNeeded();
+  await captureScreen('correction-search-offer');
+
+  await api.setFaults({ faults: [{ route: 'corrections', kind: 'rate_limited' }] });
+  await searchButton.tap();
+  await expect(sheet.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen('correction-failed');
+
+  await sheet.getByRole('button', { name: 'Retry' }).tap();
+  await expect(sheet.getByText('Said another way')).toBeVisible();
+  await captureScreen('correction-found');
+
+  await sheet.getByRole('button', { name: /^Fix/ }).tap();
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await captureScreen('correction-undo');
+});
+
+test('corrections: a figure without exact matches', async ({ page, device, api, captureScreen }) => {
+  const { id, content } = await seedDrawnLesson(device, 'quadratics');
+  const { order, figure } = content.panels.find((panel) => panel.figure?.kind === 'equations')!;
+  await page.goto(`/lesson/${id}?anchor=figure&panelIndex=${order}`);
+  await page.getByRole('button', { name: `Options for the figure “${figure!.title}”` }).tap();
+  await page.getByRole('button', { name: 'Edit text' }).tap();
+  await expect(page.getByRole('dialog', { name: 'Edit figure' })).toBeVisible();
+  await captureScreen('correction-figure-form');
+
+  await api.setFaults({ faults: [{ route: 'corrections', kind: 'slow_reply', delaySeconds: 4 }] });
+  await saveReplacement(page, 'Title', figure!.title, 'My worked example');
+  await page.getByRole('button', { name: 'Check other places' }).tap();
+  await expect(page.getByText('Looking for more…')).toBeVisible();
+  await captureScreen('correction-searching');
+
+  await expect(page.getByText('No more found')).toBeVisible();
+  await captureScreen('correction-none-found');
+
+  await page.getByRole('button', { name: 'Skip' }).tap();
+  await page.getByRole('button', { name: 'Options for the figure “My worked example”' }).tap();
+  await page.getByRole('button', { name: 'Edit text' }).tap();
+  await page.getByRole('textbox', { name: 'Equation 2', exact: true }).fill('7y² − 3 = 25');
+  await page.getByRole('button', { name: 'Save' }).tap();
+  await expect(page.getByRole('button', { name: 'Check other places' })).toBeVisible();
+  await captureScreen('correction-saved');
+});
+
+test('corrections: large text', async ({ page, device, captureScreen }) => {
+  await device.setOptions({ fontScale: 2 });
+  await openRomeLesson(page, device);
+  await correctYear(page);
+  await captureScreen('correction-large-text');
+
+  await page.getByRole('button', { name: /^Fix/ }).tap();
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await captureScreen('correction-large-text-undo');
+});
