@@ -6,7 +6,7 @@ import {
   PHOTOSYNTHESIS_SAMPLE as SAMPLE,
 } from '@tests/support/archive-files';
 import { launchWithChangedLesson } from '@tests/support/stored-lesson';
-import { studyLesson } from '@tests/support/study-lesson';
+import { EXPLANATION, studyLesson } from '@tests/support/study-lesson';
 import { getRecord, launchApp } from '@tests/support/test-app';
 
 describe('sendLesson', () => {
@@ -42,11 +42,15 @@ describe('sendLesson', () => {
     );
   });
 
-  it('omits the request, the file name and the notes about the source', async () => {
+  it('omits the request, the file name, own questions and the notes on the source', async () => {
     const { app, lessonId } = await launchWithChangedLesson(
       (content) => ({
         ...content,
         sourceErrors: ['PRIVATE'],
+        panels: content.panels.map((panel) => ({
+          ...panel,
+          explanations: [{ ...EXPLANATION, question: 'PRIVATE' }],
+        })),
         omittedTopics: [{ topic: 'PRIVATE', sourcePages: [] }],
       }),
       { prompt: 'PRIVATE', focus: 'PRIVATE', sourceName: 'PRIVATE.pdf' },

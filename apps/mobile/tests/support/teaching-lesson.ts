@@ -3,7 +3,7 @@ import type { LessonResponse, Question } from '@/data/api/generated';
 import { createSampleResponse } from './sample-response';
 import { generateLesson, launchApp } from './test-app';
 
-const QUESTION: Question = {
+export const QUESTION: Question = {
   text: 'Where does a tree’s mass come from?',
   choices: [
     { text: 'Soil', feedback: 'The soil weighs the same.' },

@@ -7,7 +7,7 @@ import type { CoverPreview } from '@/data/archive/cover-preview';
 /** Up to three overlapping covers, with the first in front. */
 export function CoverStack({ covers }: { covers: CoverPreview[] }) {
   return (
-    <View style={styles.stack}>
+    <View style={[styles.stack, covers.length === 2 && styles.centeredPair]}>
       {covers.map(({ title, themeId, imageUri }, index) => (
         <LessonCover
           key={index}
@@ -24,6 +24,7 @@ export function CoverStack({ covers }: { covers: CoverPreview[] }) {
 
 const styles = StyleSheet.create({
   stack: { alignItems: 'center', justifyContent: 'center' },
+  centeredPair: { transform: [{ translateX: 38 }] },
   front: { zIndex: 1 },
   left: { position: 'absolute', transform: [{ translateX: -76 }, { rotate: '-9deg' }] },
   right: { position: 'absolute', transform: [{ translateX: 76 }, { rotate: '9deg' }] },
