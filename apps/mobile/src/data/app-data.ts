@@ -10,6 +10,7 @@ import { createCorrectionStore } from './corrections/correction-store';
 import { createCourseRepository } from './courses/course-repository';
 import { createCourseStore } from './courses/course-store';
 import { createDraftStore } from './draft/draft-store';
+import { createExplanationStore } from './explanations/explanation-store';
 import { createFlashcardStore } from './flashcards/flashcard-store';
 import { createLessonGenerator } from './generation/lesson-generator';
 import { createLessonRepository } from './lessons/lesson-repository';
@@ -75,6 +76,7 @@ export function createAppData(services: Services, api: ApiClient = createApiClie
     generator,
     draft,
     flashcards,
+    explanations: createExplanationStore(context, flashcards),
     pdf: createPdfExporter(services, repository),
     provider: createProviderState(services),
     search: createSearchIndex(context),

@@ -4,7 +4,7 @@ import { ComicList } from '@/components/comic/comic-list';
 import { ComicPanel } from '@/components/comic/comic-panel';
 import { deferResponses, IMAGE_BYTES, sendParts } from '@tests/support/fake-api-client';
 import { launchWithTeachingLesson } from '@tests/support/teaching-lesson';
-import { generateLesson, getRecord, launchApp } from '@tests/support/test-app';
+import { generateLesson, getRecord, launchApp, loadPanel } from '@tests/support/test-app';
 import {
   flushUpdates,
   getQuestion,
@@ -80,5 +80,17 @@ it('renders neither the list nor a panel again for an answer', async () => {
 
   expect(screen.getByText('You got it on the first try!')).toBeOnTheScreen();
   expect(listRenderedPanelIndexes()).toEqual([]);
+  expect(ComicList).not.toHaveBeenCalled();
+});
+
+it('renders only its own panel again for an explanation', async () => {
+  const { app, lessonId } = await openLesson();
+  await scrollToPanel(2);
+  const subject = { kind: 'panel', panel: await loadPanel(app, lessonId, 1) } as const;
+  jest.clearAllMocks();
+
+  await act(() => app.data.explanations.generateExplanation(subject, { mode: 'simpler', question: null }));
+
+  expect(listRenderedPanelIndexes()).toEqual([1]);
   expect(ComicList).not.toHaveBeenCalled();
 });

@@ -22,7 +22,12 @@ export function ComicFigure({ panel, onOpenModal }: ComicFigureProps) {
   return (
     <View style={styles.row}>
       <FigureView figure={panel.figure} theme={theme} variant="comic" />
-      <PanelActions subject={`the figure “${panel.figure.title}”`} onOpenOptions={openOptions} />
+      <PanelActions
+        subject={{ kind: 'figure', panel }}
+        subjectName={`the figure “${panel.figure.title}”`}
+        onExplain={() => onOpenModal({ type: 'explain', panelIndex: panel.order, kind: 'figure' })}
+        onOpenOptions={openOptions}
+      />
     </View>
   );
 }

@@ -87,7 +87,12 @@ export function ComicPanel({ panel, isSectionStart, onPress, onOpenModal }: Comi
           {imageStatus === 'done' && isRequested && <RedrawIndicator lessonId={lessonId} />}
           {isRequested && panel.imageStatus !== 'pending' && <CancelRedrawButton panel={panel} />}
         </LetteredPanel>
-        <PanelActions subject={`panel ${panelIndex + 1}`} onOpenOptions={openActions} />
+        <PanelActions
+          subject={{ kind: 'panel', panel }}
+          subjectName={`panel ${panelIndex + 1}`}
+          onExplain={() => onOpenModal({ type: 'explain', panelIndex, kind: 'panel' })}
+          onOpenOptions={openActions}
+        />
       </View>
     </PinchableView>
   );

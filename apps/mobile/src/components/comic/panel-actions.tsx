@@ -1,31 +1,47 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { StyleSheet, View } from 'react-native';
 
+import { ExplainButton } from '@/components/explanations/explain-button';
+import { SavedExplanations } from '@/components/explanations/saved-explanations';
 import { IconButton } from '@/components/ui/icon-button';
-import { MIN_TOUCH_TARGET, PAGE_MARGIN, SPACING } from '@/constants/layout';
+import { getHitSlop, MIN_TOUCH_TARGET, PAGE_MARGIN, SPACING } from '@/constants/layout';
+import type { ExplanationSubject } from '@/data/explanations/explanation-subject';
+
+const BUTTON_HEIGHT = 32;
 
 interface PanelActionsProps {
+  subject: ExplanationSubject;
   /** Completes the buttons' accessible names, for example "panel 3". */
-  subject: string;
-  onOpenOptions?: () => void;
+  subjectName: string;
+  onExplain: () => void;
+  onOpenOptions: () => void;
 }
 
-/** The row of buttons under a panel or a figure. */
-export function PanelActions({ subject, onOpenOptions }: PanelActionsProps) {
+/** The row of buttons under a panel or a figure, and its saved explanations. */
+export function PanelActions({ subject, subjectName, onExplain, onOpenOptions }: PanelActionsProps) {
   return (
-    <View style={styles.row}>
-      {onOpenOptions && (
+    <>
+      <View style={styles.row}>
+        <ExplainButton
+          subject={subject}
+          subjectName={subjectName}
+          size="small"
+          hitSlop={getHitSlop(BUTTON_HEIGHT)}
+          onPress={onExplain}
+          style={styles.explainButton}
+        />
         <IconButton
           icon={Ellipsis}
-          label={`Options for ${subject}`}
+          label={`Options for ${subjectName}`}
           variant="tonal"
-          size={32}
+          size={BUTTON_HEIGHT}
           iconSize={18}
           iconColor="textSecondary"
           onPress={onOpenOptions}
         />
-      )}
-    </View>
+      </View>
+      <SavedExplanations subject={subject} />
+    </>
   );
 }
 
@@ -39,4 +55,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: PAGE_MARGIN,
     pointerEvents: 'box-none',
   },
+  explainButton: { flexShrink: 1, minHeight: BUTTON_HEIGHT },
 });

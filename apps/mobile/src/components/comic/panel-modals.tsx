@@ -1,3 +1,4 @@
+import { ExplainSheet } from '@/components/explanations/explain-sheet';
 import type { KeyTerm } from '@/data/lessons/key-term-uses';
 import { usePanel } from '@/hooks/use-lesson';
 import { IDENTITY_TRANSFORM, ZOOM_STEP, type ZoomTransform } from '@/lib/comic/zoom';
@@ -12,6 +13,7 @@ const ENLARGED_TRANSFORM = { ...IDENTITY_TRANSFORM, scale: ZOOM_STEP };
 
 export type PanelModal =
   | { type: 'actions' | 'figureActions' | 'edit' | 'figureEdit' | 'redraw'; panelIndex: number }
+  | { type: 'explain'; panelIndex: number; kind: 'panel' | 'figure' }
   | { type: 'keyTerms'; panelIndex: number; keyTerms: KeyTerm[] }
   | { type: 'zoom'; panelIndex: number; transform: ZoomTransform };
 
@@ -43,6 +45,8 @@ export function PanelModals({ lessonId, modal, onChange, onOpenKeyTerms }: Panel
       return (
         <FigureActionSheet {...modalProps} onEdit={() => onChange({ type: 'figureEdit', panelIndex })} />
       );
+    case 'explain':
+      return <ExplainSheet subject={{ kind: modal.kind, panel }} onClose={modalProps.onClose} />;
     case 'keyTerms':
       return (
         <KeyTermSheet

@@ -1,18 +1,16 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/art/avatar';
 import { Halftone } from '@/components/art/halftone';
-import { PressableScale } from '@/components/ui/pressable-scale';
 import { Text } from '@/components/ui/text';
-import { MIN_TOUCH_TARGET, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import type { Flashcard } from '@/data/lessons/deck-schemas';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { getMaxHeadingScale } from '@/lib/comic/heading-scale';
 
+import { CardLinks } from './card-links';
 import { CARD_TEXT_INSET, cardStyles } from './card-styles';
 import { getAnswerTextStyle } from './card-text';
 import { useIsCompactCard } from './use-is-compact-card';
@@ -23,21 +21,16 @@ interface CardBackProps {
   card: Flashcard;
   theme: Theme;
   isVisible: boolean;
+  onExplain: () => void;
 }
 
-export function CardBack({ card, theme, isVisible }: CardBackProps) {
-  const { pushRoute } = useAppNavigation();
+export function CardBack({ card, theme, isVisible, onExplain }: CardBackProps) {
   const { pageWidth, fontScale } = usePageMetrics();
   const isCompact = useIsCompactCard();
   const textWidth = pageWidth - 2 * CARD_TEXT_INSET;
   const answerStyle = getAnswerTextStyle(card.answer, textWidth, fontScale);
   const maxScale = getMaxHeadingScale(card.answer, answerStyle.fontSize, textWidth);
   const accentStyle = { color: theme.primaryColor };
-
-  function openSection(): void {
-    const params = { lessonId: card.lessonId, mode: 'comic', sectionId: card.sectionId };
-    pushRoute({ pathname: '/lesson/[lessonId]', params });
-  }
 
   return (
     <>
@@ -66,13 +59,7 @@ export function CardBack({ card, theme, isVisible }: CardBackProps) {
           {card.answer}
         </Text>
       </View>
-      {!isCompact && (
-        <Avatar
-          theme={theme}
-          size={AVATAR_SIZE}
-          style={[styles.avatar, card.explanation === '' && styles.avatarWithoutExplanation]}
-        />
-      )}
+      {!isCompact && <Avatar theme={theme} size={AVATAR_SIZE} style={styles.avatar} />}
       {card.explanation !== '' && (
         <View style={styles.explanation}>
           <Text variant="overline" align="center" style={accentStyle}>
@@ -83,14 +70,7 @@ export function CardBack({ card, theme, isVisible }: CardBackProps) {
           </Text>
         </View>
       )}
-      {card.sectionId !== null && (
-        <PressableScale tabIndex={isVisible ? 0 : -1} onPress={openSection} style={styles.link}>
-          <BookOpen size={18} color={theme.primaryColor} />
-          <Text variant="label" style={[styles.linkLabel, accentStyle]}>
-            See it in the comic
-          </Text>
-        </PressableScale>
-      )}
+      <CardLinks card={card} isVisible={isVisible} onExplain={onExplain} />
     </>
   );
 }
@@ -108,7 +88,6 @@ const styles = StyleSheet.create({
   question: { fontSize: 15 },
   // The card is white in both schemes, so the avatar needs no outer outline.
   avatar: { alignSelf: 'center', marginTop: -AVATAR_SIZE / 2, boxShadow: [] },
-  avatarWithoutExplanation: { marginBottom: SPACING.xl },
   explanation: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -116,14 +95,4 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingHorizontal: SPACING.xl,
   },
-  link: {
-    minHeight: MIN_TOUCH_TARGET,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    marginVertical: SPACING.sm,
-    paddingHorizontal: SPACING.xl,
-  },
-  linkLabel: { flexShrink: 1 },
 });

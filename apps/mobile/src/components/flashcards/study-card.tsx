@@ -2,6 +2,8 @@ import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ExplainSheet } from '@/components/explanations/explain-sheet';
+import { useCardSubject } from '@/components/explanations/use-card-subject';
 import { PinnedBannerArea } from '@/components/lesson/pinned-banner-area';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
@@ -36,6 +38,8 @@ export function StudyCard({ card, theme, session }: StudyCardProps) {
   const { offsetX, isLeaving, saveError, gradeCard } = useCardGrading(card, session);
   const { flipProgress, isFlipped, hasShownBack, flipToSide } = useCardFlip();
   const [isHintShown, setIsHintShown] = useState(false);
+  const [isExplainSheetOpen, setIsExplainSheetOpen] = useState(false);
+  const subject = useCardSubject(card);
 
   useAnnouncement(isFlipped ? `Answer: ${card.answer}. ${card.explanation}` : `Question: ${card.question}`);
   useAnnouncement(isHintShown ? `Hint: ${card.hint}` : null);
@@ -66,7 +70,12 @@ export function StudyCard({ card, theme, session }: StudyCardProps) {
             </CardFace>
             {hasShownBack && (
               <CardFace {...faceProps} side="back" isVisible={isFlipped}>
-                <CardBack card={card} theme={theme} isVisible={isFlipped} />
+                <CardBack
+                  card={card}
+                  theme={theme}
+                  isVisible={isFlipped}
+                  onExplain={() => setIsExplainSheetOpen(true)}
+                />
               </CardFace>
             )}
           </SwipeableCard>
@@ -96,6 +105,9 @@ export function StudyCard({ card, theme, session }: StudyCardProps) {
           )}
         </EnteringControls>
       </Footer>
+      {isExplainSheetOpen && subject && (
+        <ExplainSheet subject={subject} onClose={() => setIsExplainSheetOpen(false)} />
+      )}
     </>
   );
 }
