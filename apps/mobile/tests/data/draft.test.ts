@@ -31,6 +31,10 @@ it.each([
   },
 );
 
+it('accepts a prompt at the limit with a trailing line break', () => {
+  expect(isDraftValid({ ...createEmptyDraft('prompt'), prompt: `${'a'.repeat(2_000)}\n` })).toBe(true);
+});
+
 it.each([
   { length: 0, nextLength: 2_001, expected: true },
   { length: 1_900, nextLength: 2_100, expected: true },

@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createApiError } from '@tests/support/fake-api-client';
 import { pressButton } from '@tests/support/press-button';
 import { renderApp } from '@tests/support/render-app';
 import { launchApp } from '@tests/support/test-app';
-import { pickPhotos, readPhotos } from '@tests/support/test-draft';
+import { pickPhotos, readPhotos, submitDraft } from '@tests/support/test-draft';
 
 async function openCreateWithPhotos(uris: string[]) {
   const app = await launchApp();
@@ -77,4 +78,15 @@ it('removes all photos only after a confirmation', async () => {
   await fireEvent.press(confirmButton);
 
   expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+});
+
+it('says why photos that the model found blank cannot be sent again', async () => {
+  const app = await launchApp();
+  app.api.generateLesson.mockRejectedValueOnce(createApiError('empty_source'));
+  await pickPhotos(app, ['dark', 'blurred']);
+  await app.data.draft.restoreRequest((await submitDraft(app)).lessonId);
+
+  await renderApp(app, '/create');
+
+  expect(await screen.findByText('We found nothing to read in these photos')).toBeOnTheScreen();
 });
