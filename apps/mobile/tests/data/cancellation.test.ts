@@ -7,6 +7,7 @@ import {
   launchApp,
   launchWithInterruptedLesson,
   listRequestedPanelIndexes,
+  loadPanel,
   PDF_FILE,
   type TestApp,
 } from '@tests/support/test-app';
@@ -33,10 +34,10 @@ describe.each([
 
   it('stores nothing from a late content', async () => {
     const app = await launchApp();
-    const stories = deferResponses(app.api.generateLesson);
+    const responses = deferResponses(app.api.generateLesson);
     await removeLesson(app, await generateLesson(app));
 
-    stories[0]?.resolve(createSampleResponse());
+    responses[0]?.resolve(createSampleResponse());
     await flushPromises();
 
     expect(listLessonData(app)).toEqual([]);
@@ -99,6 +100,20 @@ describe('Cancel', () => {
     await app.data.draft.discardLesson(await generateLesson(app));
 
     expect(app.data.lessons.lessonIds$.peek()).toEqual([firstLessonId]);
+  });
+
+  it('of a Resume does not abort the learner’s redraw of a panel that it drew', async () => {
+    const { app, lessonId } = await launchWithInterruptedLesson(4);
+    deferResponses(app.api.generateImage);
+    app.api.generateImage.mockResolvedValueOnce(IMAGE_BYTES);
+    void app.data.generator.resumeLesson(lessonId);
+    await flushPromises();
+    const isRedrawn = app.data.generator.redrawPanel(await loadPanel(app, lessonId, 4), 'Brighter');
+    app.api.generateImage.mockResolvedValue(IMAGE_BYTES);
+
+    await app.data.generator.stopLesson(lessonId);
+
+    expect(await isRedrawn).toBe(true);
   });
 
   it('keeps the saved lesson of a stopped Resume', async () => {

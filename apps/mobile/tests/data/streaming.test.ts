@@ -211,6 +211,15 @@ describe('a refusal in mid-stream', () => {
     expect(app.disk.files.size).toBe(0);
   });
 
+  it('keeps a name that the learner gave during the request', async () => {
+    const { app, lessonId, failStream } = await startStream();
+    await app.data.lessons.renameLesson(lessonId, 'Week 3');
+
+    await failStream('learner_at_risk');
+
+    expect(getRecord(app, lessonId)?.title).toBe('Week 3');
+  });
+
   it('aborts the images of the discarded panels', async () => {
     const { app, receiveParts, failStream } = await startStream();
     deferResponses(app.api.generateImage);

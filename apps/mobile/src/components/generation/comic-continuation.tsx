@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { getTheme } from '@/constants/themes';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
-import { type GenerationState, isJobActive, MAX_PANEL_COUNT } from '@/data/generation/generation-state';
+import { type GenerationState, isJobActive } from '@/data/generation/generation-state';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
 import { useGenerationState } from '@/hooks/use-generation-progress';
 
@@ -16,13 +16,13 @@ import { StoppedLessonBanner } from './stopped-lesson-banner';
 
 const ICON_SIZE = 20;
 
-function describeContinuation({ phase, retryCode, record }: GenerationState) {
+function describeContinuation({ phase, retryCode }: GenerationState) {
   if (phase === 'paused') {
     return { title: 'Waiting for a connection', detail: 'We’ll carry on once you’re back online.' };
   }
   if (retryCode) return { title: 'Trying again', detail: `${describeErrorCode(retryCode).message}.` };
-  const nextPart = record.panelCount < MAX_PANEL_COUNT ? `panel ${record.panelCount + 1}` : 'the ending';
-  return { title: `Writing ${nextPart}`, detail: 'The rest will appear right here.' };
+  // The next part can be a panel, the end of a section or the summary.
+  return { title: 'Still writing', detail: 'The rest will appear right here.' };
 }
 
 function NextPanelPlaceholder({ state }: { state: GenerationState }) {

@@ -65,11 +65,12 @@ export function createLessonGenerator(context: DataContext) {
       await repository.updateRecord(lessonId, { status: 'ready', progressStep: PROGRESS_STEPS.complete });
     } catch (error) {
       const errorCode = signal.aborted ? null : getErrorCode(error);
+      const isRenamed = repository.records$.peek()[lessonId]?.isRenamed;
       await reportStop(lessonId, {
         status: signal.aborted ? 'interrupted' : 'failed',
         errorCode,
         progressStep: progress.jobs.getValue(lessonId)?.step ?? step,
-        ...(errorCode === 'learner_at_risk' && !record.isRenamed && { title: DISCREET_TITLE }),
+        ...(errorCode === 'learner_at_risk' && !isRenamed && { title: DISCREET_TITLE }),
       });
     } finally {
       progress.jobs.setValue(lessonId, null);
