@@ -20,8 +20,8 @@ test.describe('sources', { tag: '@sources' }, () => {
 
     await generateComic(page);
 
-    const jpeg = { dataBase64: expect.stringMatching(/^\/9j\//) };
-    expect(api.getRequestBodies('lesson')[0]?.source).toEqual({ type: 'images', images: [jpeg, jpeg, jpeg] });
+    const webp = { dataBase64: expect.stringMatching(`^${btoa('RIF')}`) };
+    expect(api.getRequestBodies('lesson')[0]?.source).toEqual({ type: 'images', images: [webp, webp, webp] });
     await expect.poll(() => listSourceCopies(device)).toEqual([]);
   });
 

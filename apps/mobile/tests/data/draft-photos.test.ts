@@ -58,11 +58,11 @@ describe('limits', () => {
 
   it('lowers the quality of a photo above a twentieth of the size limit', async () => {
     const app = await launchApp();
-    app.services.imageEncoder.encodeJpeg.mockResolvedValueOnce(new Uint8Array(MEBIBYTE + 1));
+    app.services.imageEncoder.encodeWebp.mockResolvedValueOnce(new Uint8Array(MEBIBYTE + 1));
 
     await pickPhotos(app, ['a']);
 
-    expect(app.services.imageEncoder.encodeJpeg).toHaveBeenLastCalledWith('a', {
+    expect(app.services.imageEncoder.encodeWebp).toHaveBeenLastCalledWith('a', {
       quality: 0.55,
       maxSidePixels: 2_048,
     });
@@ -70,7 +70,7 @@ describe('limits', () => {
 
   it('leaves out a photo that takes the total above 20 MiB', async () => {
     const app = await launchApp();
-    app.services.imageEncoder.encodeJpeg.mockResolvedValue(new Uint8Array(8 * MEBIBYTE));
+    app.services.imageEncoder.encodeWebp.mockResolvedValue(new Uint8Array(8 * MEBIBYTE));
 
     await pickPhotos(app, ['a', 'b', 'c']);
 
@@ -80,7 +80,7 @@ describe('limits', () => {
 
   it('adds the other photos when one cannot be decoded', async () => {
     const app = await launchApp();
-    app.services.imageEncoder.encodeJpeg.mockResolvedValueOnce(null);
+    app.services.imageEncoder.encodeWebp.mockResolvedValueOnce(null);
 
     await pickPhotos(app, ['a', 'b']);
 

@@ -64,10 +64,10 @@ function createFakeAssetStore(): jest.Mocked<AssetStore> {
   };
 }
 
-/** The content of each JPEG is the URI of its original. */
+/** The content of each encoded image is the URI of its original. */
 function createFakeImageEncoder(): jest.Mocked<ImageEncoder> {
   return {
-    encodeJpeg: jest.fn(async (uri, _options) => new Uint8Array(Buffer.from(uri))),
+    encodeWebp: jest.fn(async (uri, _options) => new Uint8Array(Buffer.from(uri))),
     encodeJpegBase64: jest.fn(async (uri) => btoa(uri)),
   };
 }

@@ -12,7 +12,7 @@ import type { DraftState } from './draft-state';
 
 const MAX_PHOTO_SIDE_PIXELS = 2_048;
 /** A photo gets the first quality at which MAX_PHOTO_COUNT such photos are within MAX_SOURCE_BYTES. */
-const JPEG_QUALITIES = [0.8, 0.55, 0.3];
+const PHOTO_QUALITIES = [0.8, 0.55, 0.3];
 
 /** Why the last attempt to add photos left some out. */
 export type PhotoProblem = 'camera_denied' | 'camera_failed' | 'unreadable' | 'too_many' | 'too_large';
@@ -29,9 +29,9 @@ export function createDraftPhotos(
 
   async function encodePhoto(uri: string): Promise<Uint8Array | null> {
     let bytes: Uint8Array | null = null;
-    for (const quality of JPEG_QUALITIES) {
+    for (const quality of PHOTO_QUALITIES) {
       bytes = await runWrite(`encode a photo at quality=${quality}`, () =>
-        imageEncoder.encodeJpeg(uri, { quality, maxSidePixels: MAX_PHOTO_SIDE_PIXELS }),
+        imageEncoder.encodeWebp(uri, { quality, maxSidePixels: MAX_PHOTO_SIDE_PIXELS }),
       );
       if (!bytes || bytes.length <= MAX_SOURCE_BYTES / MAX_PHOTO_COUNT) break;
     }
@@ -43,7 +43,7 @@ export function createDraftPhotos(
     if (getFreePhotoCount() === 0) return 'too_many';
     const bytes = await encodePhoto(uri);
     if (!bytes) return 'unreadable';
-    const path = getDraftFilePath(`${createUuid()}.jpg`);
+    const path = getDraftFilePath(createUuid());
     const photos = [...draft$.peek().photos, { path, sizeBytes: bytes.length, isBlank: false }];
     if (photos.reduce((sum, photo) => sum + photo.sizeBytes, 0) > MAX_SOURCE_BYTES) return 'too_large';
     await storage.writeBytes(path, bytes);

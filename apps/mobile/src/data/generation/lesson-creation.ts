@@ -30,8 +30,9 @@ export interface NewLesson {
   title?: string;
 }
 
+/** The name has no extension, because `IMAGE_EXTENSION` marks a panel's image. */
 function getSourceFileName({ format }: NewFileSource, fileIndex: number): string {
-  return format === 'photos' ? `${SOURCE_FILE_NAME}-${fileIndex + 1}.jpg` : SOURCE_FILE_NAME;
+  return format === 'photos' ? `${SOURCE_FILE_NAME}-${fileIndex + 1}` : SOURCE_FILE_NAME;
 }
 
 /** The title that is displayed until the content supplies one. */

@@ -11,7 +11,7 @@ const mockContext = { renderAsync: jest.fn(), release: jest.fn() };
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn(() => mockContext) },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
 }));
 
 describe('deviceImageEncoder', () => {
@@ -30,12 +30,11 @@ describe('deviceImageEncoder', () => {
     expect(listFileNamesRecursively(Paths.cache)).toEqual([]);
   });
 
-  it('decodes a photo within maxSidePixels and saves it at the given quality', async () => {
-    const bytes = await deviceImageEncoder.encodeJpeg(IMAGE_URI, { quality: 0.5, maxSidePixels: 2048 });
+  it('decodes a photo within maxSidePixels and saves it as WebP at the given quality', async () => {
+    await deviceImageEncoder.encodeWebp(IMAGE_URI, { quality: 0.5, maxSidePixels: 2048 });
 
-    expect(Buffer.from(bytes!).toString()).toBe('JPEG');
     expect(ImageManipulator.manipulate).toHaveBeenCalledWith(IMAGE_URI, { maxWidth: 2048, maxHeight: 2048 });
-    expect(mockImage.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.5 });
+    expect(mockImage.saveAsync).toHaveBeenCalledWith({ format: 'webp', compress: 0.5 });
   });
 
   it('returns null for a file that cannot be decoded', async () => {

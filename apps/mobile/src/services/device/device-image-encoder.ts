@@ -1,21 +1,22 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { type ImageEncoder, JPEG_QUALITY, type JpegOptions } from '../image-encoder';
+import { type EncodeOptions, type ImageEncoder, JPEG_QUALITY } from '../image-encoder';
 import { deleteIfExists } from './file-system';
 
-async function convertToJpeg<Result>(
+async function convertImage<Result>(
   uri: string,
-  { quality, maxSidePixels }: JpegOptions,
-  readJpeg: (file: File) => Promise<Result>,
+  format: SaveFormat,
+  { quality, maxSidePixels }: EncodeOptions,
+  readFile: (file: File) => Promise<Result>,
 ): Promise<Result | null> {
   const context = ImageManipulator.manipulate(uri, { maxWidth: maxSidePixels, maxHeight: maxSidePixels });
   const image = await context.renderAsync().catch(() => null);
   try {
     if (!image) return null;
-    const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-    const file = new File(jpeg.uri);
-    return await readJpeg(file).finally(() => deleteIfExists(file));
+    const savedImage = await image.saveAsync({ format, compress: quality });
+    const file = new File(savedImage.uri);
+    return await readFile(file).finally(() => deleteIfExists(file));
   } finally {
     image?.release();
     context.release();
@@ -23,6 +24,7 @@ async function convertToJpeg<Result>(
 }
 
 export const deviceImageEncoder: ImageEncoder = {
-  encodeJpeg: (uri, options) => convertToJpeg(uri, options, (file) => file.bytes()),
-  encodeJpegBase64: (uri) => convertToJpeg(uri, { quality: JPEG_QUALITY }, (file) => file.base64()),
+  encodeWebp: (uri, options) => convertImage(uri, SaveFormat.WEBP, options, (file) => file.bytes()),
+  encodeJpegBase64: (uri) =>
+    convertImage(uri, SaveFormat.JPEG, { quality: JPEG_QUALITY }, (file) => file.base64()),
 };
