@@ -45,7 +45,7 @@ def extend_timeouts(monkeypatch):
         "database.DATABASE_TIMEOUT_SECONDS",
         "progress.broker.LISTENER_TIMEOUT_SECONDS",
         "sources.service.MAX_PARSE_SECONDS",
-        "sources.service.MAX_PDF_EXTRACTION_SECONDS",
+        "sources.service.MAX_BLANK_CHECK_SECONDS",
     ):
         monkeypatch.setattr(f"panelwise.{name}", WAIT_TIMEOUT_SECONDS)
 

@@ -9,6 +9,8 @@ from panelwise.lessons.output import GeneratedBubble, GeneratedPanel
 from panelwise.lessons.plans import MAX_PANELS_PER_SECTION, MIN_PANEL_COUNT, MIN_SECTION_COUNT
 from panelwise.schemas import MAX_PANEL_COUNT, MAX_SECTION_COUNT, MAX_TEXT_LENGTH, CharacterRole
 from panelwise.sources.material import SourceMaterial
+from panelwise.sources.pdf.document import open_pdf
+from panelwise.sources.plain_text import normalize_text
 from panelwise_dev.language import detect_language_tag
 from panelwise_dev.lesson_scripts import LessonScript, SectionScript
 from panelwise_dev.quoted_study_aids import build_question, find_key_terms
@@ -59,14 +61,19 @@ def build_quoted_lesson(material: SourceMaterial) -> LessonScript | None:
 def split_blocks(material: SourceMaterial) -> list[list[Sentence]]:
     """A block starts at each page, slide or Markdown heading, and is never empty."""
     blocks = []
-    for page_number, page in enumerate(material.pages, start=1):
-        page_text = page.unlabeled_text
-        if material.kind == "pdf":
-            page_text = WRAPPED_LINE_BREAK_PATTERN.sub(" ", page_text)
+    for page_number, page_text in enumerate(list_page_texts(material), start=1):
         for block_text in MARKDOWN_HEADING_PATTERN.split(page_text):
             if texts := split_sentences(block_text):
                 blocks.append([Sentence(text, page_number) for text in texts])
     return blocks
+
+
+def list_page_texts(material: SourceMaterial) -> list[str]:
+    if material.pdf_data is None:
+        return [page.unlabeled_text for page in material.pages]
+    with open_pdf(material.pdf_data) as document:
+        texts = [normalize_text(page.get_textpage().get_text_bounded()) for page in document]
+    return [WRAPPED_LINE_BREAK_PATTERN.sub(" ", text) for text in texts]
 
 
 def group_into_sections(blocks: list[list[Sentence]]) -> list[list[Sentence]]:

@@ -6,7 +6,7 @@ from PIL import Image
 
 from panelwise.lessons.prompt import LessonTask
 from panelwise.lessons.schemas import LessonRequest
-from panelwise.sources.material import SourceMaterial, SourcePage
+from panelwise.sources.material import SourceMaterial
 from panelwise_dev.fake_replies import build_lesson_reply
 from panelwise_dev.scene_images import SCENE_DIRECTORY
 from tests.support import (
@@ -53,7 +53,7 @@ def test_unknown_prompt_states_that_no_key_is_set(client):
 
 
 def test_scan_returns_the_study_lesson():
-    material = SourceMaterial(kind="pdf", pages=(SourcePage(""),), pdf_data=b"%PDF")
+    material = SourceMaterial(kind="pdf", pdf_data=b"%PDF")
 
     output = json.loads(build_lesson_reply(REQUEST, material))
 

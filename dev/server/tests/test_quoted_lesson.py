@@ -1,9 +1,14 @@
+from io import BytesIO
+
 from hypothesis import given, settings
 from hypothesis import strategies as st
+from pypdf import PdfWriter
+from pypdf.generic import ContentStream
 
 from panelwise.flashcards.schemas import FlashcardsRequest
 from panelwise.flashcards.service import select_cards
 from panelwise.model_output import parse_output
+from panelwise.sources.material import SourceMaterial
 from panelwise_dev.cloze_cards import build_cloze_cards
 from panelwise_dev.lesson_scripts import LessonScript
 from panelwise_dev.quoted_lesson import build_quoted_lesson
@@ -25,6 +30,18 @@ SEEDED = settings(derandomize=True, deadline=None)
 
 def create_sentences(sentence_count):
     return [f"This is fact {index} of the notes." for index in range(sentence_count)]
+
+
+def create_pdf_material(*page_texts):
+    writer = PdfWriter()
+    for page_text in page_texts:
+        content = ContentStream(None, writer)
+        lines = "".join(f"({line}) Tj 0 -14 Td " for line in page_text.splitlines())
+        content.set_data(f"BT /F1 12 Tf 20 700 Td {lines}ET".encode())
+        writer.add_blank_page(600, 800).replace_contents(content)
+    buffer = BytesIO()
+    writer.write(buffer)
+    return SourceMaterial("pdf", pdf_data=buffer.getvalue())
 
 
 def test_5_sentences_return_no_lesson():
@@ -62,7 +79,7 @@ def test_comic_of_a_long_source_ends_with_its_last_sentence():
 
 
 def test_source_pages_cover_every_page_with_text():
-    material = create_material("", *create_sentences(59), kind="pdf")
+    material = create_pdf_material("", *create_sentences(59))
 
     sections = build_quoted_lesson(material).sections
 
@@ -79,7 +96,7 @@ def test_markdown_headings_become_section_headings():
 
 def test_wrapped_pdf_lines_are_one_sentence():
     first_line = "The sun heats the water in oceans, lakes and rivers until some of it"
-    material = create_material(f"{first_line}\nevaporates.", *create_sentences(5), kind="pdf")
+    material = create_pdf_material(f"{first_line}\nevaporates.", *create_sentences(5))
 
     lesson = build_quoted_lesson(material)
 

@@ -54,7 +54,7 @@ class SourceImage:
 
 @dataclass(frozen=True)
 class SourcePage:
-    """A PDF page, a slide or a photo. `text` has no page or slide label."""
+    """A slide, a photo or a whole text. `text` has no page or slide label."""
 
     text: str = field(repr=False)
     images: tuple[SourceImage, ...] = ()
@@ -70,10 +70,10 @@ class SourcePage:
 
 @dataclass(frozen=True)
 class SourceMaterial:
-    """The model numbers `pages` from 1. A prompt, a text or a document has one page."""
+    """A PDF has `pdf_data` instead of `pages`. A prompt, a text or a document has one page."""
 
     kind: SourceKind
-    pages: tuple[SourcePage, ...]
+    pages: tuple[SourcePage, ...] = ()
     pdf_data: bytes | None = field(default=None, repr=False)
     # Each page's number in the learner's source. It is empty if the source has no numbered pages.
     source_page_numbers: tuple[int, ...] = ()

@@ -1,6 +1,7 @@
 """Turns a request's source into material for the provider, or raises the error that refuses it."""
 
 import binascii
+from contextlib import suppress
 from functools import partial
 
 from panelwise.errors import (
@@ -15,8 +16,8 @@ from panelwise.sources.limits import MAX_FILE_BYTES, MAX_PARSE_SECONDS
 from panelwise.sources.material import SourceMaterial, SourcePage
 from panelwise.sources.ooxml.archive import identify_archive
 from panelwise.sources.parser_pool import ParserPool
+from panelwise.sources.pdf.blank_pages import validate_pdf_content
 from panelwise.sources.pdf.outline import read_outline
-from panelwise.sources.pdf.pages import extract_pdf_pages
 from panelwise.sources.pdf.selection import select_pages, validate_requested_pages
 from panelwise.sources.photos import read_photos
 from panelwise.sources.plain_text import normalize_text
@@ -29,8 +30,7 @@ from panelwise.sources.schemas import (
     Source,
 )
 
-# The model reads the PDF itself, so its text is not worth a long wait.
-MAX_PDF_EXTRACTION_SECONDS = 5
+MAX_BLANK_CHECK_SECONDS = 2
 
 # Separate pools, so that refusing a file past a limit never waits for slow extractions.
 _validation_pool = ParserPool(process_count=1)
@@ -108,10 +108,7 @@ async def _read_pdf(data: bytes, page_ranges: list[PageRange] | None) -> SourceM
         partial(select_pages, page_ranges=page_ranges), data, MAX_PARSE_SECONDS
     )
     pdf_data = selection.excerpt or data
-    try:
-        pages = await _extraction_pool.run_parser(
-            extract_pdf_pages, pdf_data, MAX_PDF_EXTRACTION_SECONDS
-        )
-    except (SourceTooLargeError, UnreadableFileError):
-        pages = (SourcePage(text=""),) * len(selection.page_numbers)
-    return SourceMaterial("pdf", pages, pdf_data, selection.page_numbers)
+    # Content that pypdf cannot parse, or not in time, is left for the model to judge.
+    with suppress(SourceTooLargeError, UnreadableFileError):
+        await _extraction_pool.run_parser(validate_pdf_content, pdf_data, MAX_BLANK_CHECK_SECONDS)
+    return SourceMaterial("pdf", pdf_data=pdf_data, source_page_numbers=selection.page_numbers)

@@ -2,13 +2,12 @@ import re
 from io import BytesIO
 
 import pytest
-from pypdf import PdfWriter
+from pypdf import PdfReader, PdfWriter
 from pypdf.annotations import FreeText
 from pypdf.generic import ContentStream
 
 from panelwise.errors import PasswordProtectedError, TooManyPagesError, UnreadableFileError
 from panelwise.sources import service
-from panelwise.sources.material import SourceMaterial, SourcePage
 from panelwise.sources.schemas import FileSource
 from tests.sources.pdfs import save_pdf
 from tests.support.factories import SOURCE_DIRECTORY, create_file_source
@@ -26,6 +25,10 @@ async def read_file(data):
     return await service.read_source(FileSource.model_validate(create_file_source(data)))
 
 
+def extract_texts(data):
+    return [page.extract_text() for page in PdfReader(BytesIO(data)).pages]
+
+
 def create_pdf_with_content(operations):
     writer = PdfWriter()
     writer.append(BytesIO(WATER_CYCLE_DATA), pages=[0])
@@ -41,16 +44,6 @@ def create_encrypted_pdf(user_password, algorithm):
     return save_pdf(writer)
 
 
-async def test_extracts_the_text_of_each_page():
-    material = await read_file(WATER_CYCLE_DATA)
-
-    assert [page.text.splitlines()[0] for page in material.pages] == [
-        "Evaporation",
-        "Condensation",
-        "Precipitation",
-    ]
-
-
 async def test_removes_bytes_before_the_header():
     material = await read_file(b"<b>Notice</b>\r\n" * 100 + WATER_CYCLE_DATA)
 
@@ -59,9 +52,9 @@ async def test_removes_bytes_before_the_header():
 
 @pytest.mark.parametrize("data", RECOVERABLE_FILES.values(), ids=RECOVERABLE_FILES)
 async def test_reads_a_recoverable_file_like_an_intact_one(data):
-    expected = await read_file(WATER_CYCLE_DATA)
+    material = await read_file(data)
 
-    assert (await read_file(data)).pages == expected.pages
+    assert extract_texts(material.pdf_data) == extract_texts(WATER_CYCLE_DATA)
 
 
 async def test_refuses_an_incomplete_download():
@@ -78,9 +71,9 @@ async def test_counts_the_pages_of_a_file_that_declares_too_few():
 
 @pytest.mark.parametrize("algorithm", ["RC4-128", "AES-128", "AES-256"])
 async def test_reads_a_file_with_only_an_owner_password(algorithm):
-    expected = await read_file(WATER_CYCLE_DATA)
+    material = await read_file(create_encrypted_pdf("", algorithm))
 
-    assert (await read_file(create_encrypted_pdf("", algorithm))).pages == expected.pages
+    assert extract_texts(material.pdf_data) == extract_texts(WATER_CYCLE_DATA)
 
 
 @pytest.mark.parametrize("algorithm", ["RC4-128", "AES-128", "AES-256"])
@@ -89,17 +82,17 @@ async def test_refuses_a_file_with_a_user_password(algorithm):
         await read_file(create_encrypted_pdf("secret", algorithm))
 
 
-async def test_keeps_a_file_whose_text_extraction_fails():
+async def test_keeps_a_file_whose_blank_check_fails():
     data = create_pdf_with_content(b"BT /F1 12 Tf (unterminated")
 
-    assert await read_file(data) == SourceMaterial("pdf", (SourcePage(""),), data, (1,))
+    assert (await read_file(data)).pdf_data == data
 
 
-async def test_keeps_a_file_whose_text_extraction_times_out(monkeypatch):
-    monkeypatch.setattr(service, "MAX_PDF_EXTRACTION_SECONDS", 0.5)
-    data = create_pdf_with_content(b"BT /F1 12 Tf (word) Tj ET\n" * 500_000)
+async def test_keeps_a_file_whose_blank_check_times_out(monkeypatch):
+    monkeypatch.setattr(service, "MAX_BLANK_CHECK_SECONDS", 0.05)
+    data = create_pdf_with_content(b"q Q\n" * 500_000)
 
-    assert await read_file(data) == SourceMaterial("pdf", (SourcePage(""),), data, (1,))
+    assert (await read_file(data)).pdf_data == data
 
 
 async def test_keeps_a_page_of_vector_handwriting():
