@@ -31,6 +31,15 @@ def allocate_mebibytes(data):
     return len(bytearray(int(data) * 1024 * 1024))
 
 
+def fill_memory_with_garbage(_data):
+    reference_cycle = []
+    reference_cycle.append(reference_cycle)
+    with suppress(MemoryError):
+        for _ in range(100):
+            reference_cycle.append(bytes(4 * 1024 * 1024))
+    reference_cycle.pop()
+
+
 def raise_with_content(data):
     raise ValueError(data)
 

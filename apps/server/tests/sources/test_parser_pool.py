@@ -7,11 +7,13 @@ import pytest
 
 from panelwise.errors import SourceTooLargeError, UnavailableError, UnreadableFileError
 from panelwise.sources import parser_process
+from panelwise.sources.limits import MAX_FILE_BYTES
 from panelwise.sources.parser_pool import MIN_LARGE_FILE_BYTES, ParserPool
 from tests.sources import parsers
 from tests.support.servers import wait_until
 
 MAX_CPU_SECONDS = 60
+requires_memory_limit = pytest.mark.skipif(sys.platform != "linux", reason="Linux only")
 
 
 @pytest.fixture
@@ -111,10 +113,17 @@ async def test_reuses_a_process_that_was_starting_when_its_request_was_cancelled
     assert [worker.pid for worker in list_workers()] == [process_id]
 
 
-@pytest.mark.skipif(sys.platform != "linux", reason="The memory limit applies only on Linux")
+@requires_memory_limit
 async def test_reports_excess_memory_as_source_too_large(pool):
     with pytest.raises(SourceTooLargeError, match="MAX_PARSER_MEMORY_BYTES"):
         await pool.run_parser(parsers.allocate_mebibytes, b"400", MAX_CPU_SECONDS)
+
+
+@requires_memory_limit
+async def test_reads_a_large_file_after_a_parse_that_reached_the_memory_limit(pool):
+    await pool.run_parser(parsers.fill_memory_with_garbage, b"", MAX_CPU_SECONDS)
+
+    assert await pool.run_parser(len, bytes(MAX_FILE_BYTES), MAX_CPU_SECONDS) == MAX_FILE_BYTES
 
 
 async def test_omits_the_content_from_a_parser_error(pool):

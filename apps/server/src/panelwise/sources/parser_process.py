@@ -4,6 +4,7 @@ import asyncio
 import gc
 import logging
 import pickle
+import resource
 import signal
 import sys
 from collections.abc import Callable, Iterator
@@ -60,11 +61,10 @@ def _run_with_limits(
 ) -> ParserResult[ResultT]:
     # The parsing libraries quote the file in their log records and exception messages.
     logging.disable()
-    _limit_memory()
     # The previous presentation is a reference cycle that would count against the memory limit.
     gc.collect()
     try:
-        with _limit_cpu_time(max_cpu_seconds):
+        with _limit_memory(), _limit_cpu_time(max_cpu_seconds):
             value = parser(data)
         return ParserResult(value, len(pickle.dumps(value)))
     except PanelwiseError:
@@ -92,9 +92,16 @@ def _limit_cpu_time(max_cpu_seconds: float) -> Iterator[None]:
         signal.setitimer(signal.ITIMER_PROF, 0)
 
 
-def _limit_memory() -> None:
+@contextmanager
+def _limit_memory() -> Iterator[None]:
+    """Ends with the parse: a worker that cannot receive the next file reads it as commands."""
     # Only Linux applies RLIMIT_DATA to memory mappings.
-    if sys.platform == "linux":
-        import resource
-
-        resource.setrlimit(resource.RLIMIT_DATA, (MAX_PARSER_MEMORY_BYTES, MAX_PARSER_MEMORY_BYTES))
+    if sys.platform != "linux":
+        yield
+        return
+    soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_DATA)
+    resource.setrlimit(resource.RLIMIT_DATA, (MAX_PARSER_MEMORY_BYTES, hard_limit))
+    try:
+        yield
+    finally:
+        resource.setrlimit(resource.RLIMIT_DATA, (soft_limit, hard_limit))
