@@ -1,4 +1,5 @@
 import pytest
+from pptx.util import Inches
 
 from panelwise.sources.material import SourcePage
 from tests.sources.presentations import (
@@ -10,6 +11,7 @@ from tests.sources.presentations import (
     create_paragraph,
     create_shape,
     create_text_box,
+    parse_fragment,
 )
 
 UNREADABLE_FRAME_CONTENTS = {
@@ -101,7 +103,7 @@ def test_labels_an_image_without_a_part(presentation):
     assert presentation.read_lines() == ["Mass", "[Omitted image]"]
 
 
-@pytest.mark.parametrize("value", ["12.5", "2cm", "NaN", "1e308", ""])
+@pytest.mark.parametrize("value", ["12.5", "2cm", "NaN", "1e999", ""])
 def test_reads_a_shape_with_invalid_coordinates(presentation, value):
     transform = (
         f'<a:xfrm rot="{value}"><a:off x="{value}" y="{value}"/>'
@@ -126,3 +128,33 @@ def test_omits_the_text_and_image_of_a_hidden_group(presentation):
     group.element.nvGrpSpPr.cNvPr.set("hidden", "1")
 
     assert presentation.read_pages() == (SourcePage("Mass"),)
+
+
+@pytest.mark.parametrize("position", [{"left": -3}, {"left": 11}, {"top": -1}, {"top": 8}])
+def test_omits_text_beside_the_slide(presentation, position):
+    presentation.add_slide(create_text_box("Mass"), create_text_box("Old answer", **position))
+
+    assert presentation.read_lines() == ["Mass"]
+
+
+def test_omits_an_image_beside_the_slide(presentation):
+    slide = presentation.add_image_slide(create_image(), text="Mass")
+    slide.shapes[1].left = Inches(11)
+
+    assert presentation.read_pages() == (SourcePage("Mass"),)
+
+
+def test_keeps_text_that_is_partly_on_the_slide(presentation):
+    presentation.add_slide(create_text_box("Mass", left=-1))
+
+    assert presentation.read_lines() == ["Mass"]
+
+
+def test_keeps_text_beside_the_slide_that_has_a_motion_path(presentation):
+    slide = presentation.add_slide(create_text_box("Mass", left=-3))
+    target = f'<p:cBhvr><p:tgtEl><p:spTgt spid="{slide.shapes[0].shape_id}"/></p:tgtEl></p:cBhvr>'
+    slide.element.extend(
+        parse_fragment(f"<p:timing><p:animMotion>{target}</p:animMotion></p:timing>")
+    )
+
+    assert presentation.read_lines() == ["Mass"]

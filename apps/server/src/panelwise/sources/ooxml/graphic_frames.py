@@ -27,13 +27,13 @@ def read_graphic_frame(frame: Element, parent_part: Part) -> str:
         return add_label(
             ContentLabel.CHART, _read_chart_part(chart_part) or ContentLabel.UNREADABLE
         )
-    if diagram_part := find_diagram_part(frame, parent_part):
+    if diagram_part := _find_diagram_part(frame, parent_part):
         return add_label(ContentLabel.DIAGRAM, read_smartart(parse_part(diagram_part)))
     # An embedded object, such as a worksheet, is readable only as its preview image.
     return "" if find_elements(frame, ".//a:blip") else ContentLabel.UNREADABLE
 
 
-def find_diagram_part(frame: Element, parent_part: Part) -> Part | None:
+def _find_diagram_part(frame: Element, parent_part: Part) -> Part | None:
     return find_part_by_id(parent_part, find_attribute(frame, f"{GRAPHIC_PATH}/dgm:relIds", "r:dm"))
 
 

@@ -26,6 +26,14 @@ class Bounds:
     def center(self) -> complex:
         return complex(self.left + self.width / 2, self.top + self.height / 2)
 
+    def is_outside(self, other: "Bounds") -> bool:
+        return (
+            self.left > other.left + other.width
+            or self.top > other.top + other.height
+            or self.left + self.width < other.left
+            or self.top + self.height < other.top
+        )
+
 
 def read_shape_bounds(shape: Element) -> Bounds | None:
     """Returns the bounds in the parent's coordinates, or None if the shape has no transform."""

@@ -10,9 +10,11 @@ from panelwise.sources.material import ContentLabel, SourcePage, add_label
 from panelwise.sources.ooxml.elements import (
     FALSE_VALUES,
     Element,
+    find_attribute,
     find_elements,
     get_local_name,
     parse_part,
+    remove_elements,
 )
 from panelwise.sources.ooxml.graphic_frames import read_graphic_frame
 from panelwise.sources.ooxml.image_references import (
@@ -46,8 +48,9 @@ class SlideContent:
         return SourcePage(self.text).character_count
 
 
-def read_slide(slide_part: Part, layout_bounds: LayoutBounds) -> SlideContent:
+def read_slide(slide_part: Part, layout_bounds: LayoutBounds, slide_area: Bounds) -> SlideContent:
     slide = _SlideReader(slide_part, layout_bounds)
+    slide.remove_shapes_outside(slide_area)
     notes_part = find_part_by_type(slide_part, RELATIONSHIP_TYPE.NOTES_SLIDE)
     notes = _SlideReader(notes_part, layout_bounds={}).read_text() if notes_part else ""
     text = f"{slide.read_text()}\n{add_label(ContentLabel.SPEAKER_NOTES, notes)}".strip("\n")
@@ -65,6 +68,19 @@ class _SlideReader:
     @property
     def is_hidden(self) -> bool:
         return self._root.get("show") in FALSE_VALUES
+
+    def remove_shapes_outside(self, slide_area: Bounds) -> None:
+        """Keeps a shape with a motion path, which can bring it onto the slide."""
+        motion_targets = find_elements(self._root, "p:timing//p:animMotion//p:spTgt")
+        moving_ids = {target.get("spid") for target in motion_targets}
+        remove_elements(
+            [
+                shape
+                for shape in _find_content_shapes(self._root, "p:cSld/p:spTree//p:*")
+                if self._get_slide_bounds(shape).is_outside(slide_area)
+                and moving_ids.isdisjoint(_list_shape_and_group_ids(shape))
+            ]
+        )
 
     def read_text(self) -> str:
         if not find_elements(self._root, "p:cSld"):
@@ -101,7 +117,8 @@ class _SlideReader:
         bounds = read_shape_bounds(shape)
         if bounds is None and (placeholder := read_placeholder(shape)):
             bounds = find_inherited_bounds(placeholder, self._layout_bounds)
-        bounds = bounds or Bounds()
+        if bounds is None:
+            return Bounds()
         for group in shape.iterancestors("{*}grpSp"):
             bounds = apply_group_transform(bounds, group)
         return bounds
@@ -113,6 +130,11 @@ def _find_content_shapes(element: Element, path: str) -> list[Element]:
         for shape in find_elements(element, path)
         if get_local_name(shape) in SHAPE_NAMES and not _is_placeholder(shape, HEADER_FOOTER_TYPES)
     ]
+
+
+def _list_shape_and_group_ids(shape: Element) -> list[str]:
+    owners = [shape, *shape.iterancestors("{*}grpSp")]
+    return [find_attribute(owner, "*/p:cNvPr", "id") for owner in owners]
 
 
 def _is_placeholder(shape: Element, types: tuple[str, ...]) -> bool:
