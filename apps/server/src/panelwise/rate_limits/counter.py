@@ -30,7 +30,7 @@ INCREMENT_STATEMENT = (
 class WindowCounter:
     """The count of the UTC minute or day of `request_time`. Without `client_key` it is global."""
 
-    kind: Literal["text", "image"]
+    kind: Literal["text", "image", "outline"]
     request_time: datetime
     window: Literal["minute", "day"]
     limit: int

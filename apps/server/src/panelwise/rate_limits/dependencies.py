@@ -8,7 +8,7 @@ from fastapi.requests import HTTPConnection
 from panelwise.dependencies import DatabaseDependency, SettingsDependency
 from panelwise.rate_limits.client_key import UNKNOWN_ADDRESS, derive_client_key
 from panelwise.rate_limits.counter import WindowCounter
-from panelwise.rate_limits.service import RequestQuota
+from panelwise.rate_limits.service import ClientQuota, RequestQuota
 
 
 async def get_request_time() -> datetime:
@@ -60,5 +60,21 @@ async def get_image_quota(
     )
 
 
+async def get_outline_quota(
+    database: DatabaseDependency,
+    settings: SettingsDependency,
+    client_key: ClientKeyDependency,
+    request_time: RequestTimeDependency,
+) -> ClientQuota:
+    """Has the text limits but its own counters, so that choosing pages uses up no lesson."""
+    create_counter = partial(WindowCounter, "outline", request_time)
+    return ClientQuota(
+        database,
+        create_counter("minute", settings.client_text_requests_per_minute, client_key),
+        create_counter("day", settings.client_text_requests_per_day, client_key),
+    )
+
+
 TextQuotaDependency = Annotated[RequestQuota, Depends(get_text_quota)]
 ImageQuotaDependency = Annotated[RequestQuota, Depends(get_image_quota)]
+OutlineQuotaDependency = Annotated[ClientQuota, Depends(get_outline_quota)]

@@ -14,7 +14,7 @@ from panelwise.errors import (
     UnreadableFileError,
 )
 from panelwise.generation import run_generation
-from panelwise.rate_limits.dependencies import TextQuotaDependency
+from panelwise.rate_limits.dependencies import OutlineQuotaDependency
 from panelwise.sources import service
 from panelwise.sources.schemas import PdfOutlineRequest, PdfOutlineResponse
 from panelwise.uploads.route_classes import UploadRoute
@@ -38,7 +38,7 @@ router = APIRouter(route_class=UploadRoute)
     ),
 )
 async def read_pdf_outline(
-    body: PdfOutlineRequest, request: Request, quota: TextQuotaDependency
+    body: PdfOutlineRequest, request: Request, quota: OutlineQuotaDependency
 ) -> PdfOutlineResponse:
     """Returns a PDF's page count and two levels of bookmarks, without calling the provider."""
     await quota.count_client_request()

@@ -7,7 +7,7 @@ from pypdf.generic import Fit
 from panelwise.sources.limits import MAX_FILE_BYTES
 from panelwise.sources.pdf.outline import read_outline
 from tests.sources.pdfs import save_pdf
-from tests.support.api import get_error
+from tests.support.api import get_error, post_lesson
 from tests.support.factories import SOURCE_DIRECTORY
 from tests.support.servers import create_client
 
@@ -112,8 +112,15 @@ async def test_refuses_a_file_over_20_mebibytes(client):
     assert get_error(response) == (413, "source_too_large")
 
 
-async def test_counts_toward_the_request_limit_of_the_client(start_app, book):
+async def test_limits_the_requests_of_a_client(start_app, book):
     client = create_client(await start_app(client_text_requests_per_minute=1))
     await post_outline(client, save_pdf(book))
 
     assert get_error(await post_outline(client, save_pdf(book))) == (429, "rate_limited")
+
+
+async def test_does_not_count_toward_the_daily_limit_of_lessons(start_app, book):
+    client = create_client(await start_app(client_text_requests_per_day=1))
+    await post_outline(client, save_pdf(book))
+
+    assert (await post_lesson(client)).status_code == 200
