@@ -14,11 +14,14 @@ from panelwise.request_log import request_log_fields
 
 # Tab and carriage return are included: an unescaped LaTeX \times or \rho parses as one of them.
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x09\x0b-\x1f\x7f-\x9f]")
-CODE_INDENTATION_PATTERN = re.compile(r"(?<=\n) *\t+")
+# Indentation, the tabs before a comment, and a Windows line ending.
+CODE_WHITESPACE_PATTERN = re.compile(r"(?<=\n) *\t+|\t+(?=#|//)|\r(?=\n)")
 # Only unmistakable commands, because paths, escapes and regular expressions have backslashes too.
 LATEX_PATTERN = re.compile(
     r"\\(?:(?:[dt]?frac|sqrt|text|math[a-z]+|vec|begin)\{|(?:times|cdot|approx|rightarrow)\b)"
 )
+# A path with a drive letter or a file extension, such as C:\times or Fonts\times.ttf.
+WINDOWS_PATH_PATTERN = re.compile(r"\b[A-Za-z]:(?:\\[\w.-]++)++(?!\{)|\\\w+\.[A-Za-z]+")
 
 OutputT = TypeVar("OutputT", bound=BaseModel)
 
@@ -52,9 +55,9 @@ def list_plain_texts(json_value: object) -> Iterator[str]:
 def validate_plain_text(text: str) -> None:
     if text.isspace():
         raise BadOutputError("a generated text is blank")
-    if CONTROL_CHARACTER_PATTERN.search(CODE_INDENTATION_PATTERN.sub("", text)):
+    if CONTROL_CHARACTER_PATTERN.search(CODE_WHITESPACE_PATTERN.sub("", text)):
         raise BadOutputError("a generated text contains a control character")
-    if LATEX_PATTERN.search(text):
+    if LATEX_PATTERN.search(WINDOWS_PATH_PATTERN.sub("", text)):
         raise BadOutputError("a generated text contains LaTeX outside a latex field")
 
 

@@ -22,6 +22,13 @@ INVALID_FIGURES = {
     "LaTeX in a label": BAR_CHART | {"unit": r"\mathrm{g}"},
     "unknown kind": create_figure("pie_chart"),
 }
+PLAIN_TEXTS = {
+    "code": "if ok:\r\n\tprint('a\\n')\t# one line",
+    "absolute path": r"Open C:\race\times\text.txt",
+    "relative path": r"Copy Fonts\times.ttf",
+    "regular expression": r"^\d{3}\.\w+\b$",
+    "prices": "It fell from $5 to $3.",
+}
 
 
 @pytest.fixture
@@ -48,8 +55,8 @@ async def test_logs_the_count_of_each_repair(generate_lesson, log_stream):
     assert repair_counts == {"trimmed_text": 1, "dropped_source_page": 3}
 
 
-@pytest.mark.parametrize("text", ["if ok:\n\tprint('a\\n')", r"Open C:\temp\text.txt"])
-async def test_keeps_indentation_and_backslashes_in_code(generate_lesson, text):
+@pytest.mark.parametrize("text", PLAIN_TEXTS.values(), ids=PLAIN_TEXTS)
+async def test_keeps_text_that_only_resembles_latex(generate_lesson, text):
     lesson = await generate_lesson(create_lesson_output(section={"bodyText": text}))
 
     assert lesson["sections"][0]["bodyText"] == text
