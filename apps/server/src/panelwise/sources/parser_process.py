@@ -63,6 +63,8 @@ def _run_with_limits(
     logging.disable()
     # The previous presentation is a reference cycle that would count against the memory limit.
     gc.collect()
+    # What remains is the imported modules, which would take 50 ms to scan before every file.
+    gc.freeze()
     try:
         with _limit_memory(), _limit_cpu_time(max_cpu_seconds):
             value = parser(data)
