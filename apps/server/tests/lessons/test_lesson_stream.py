@@ -1,3 +1,4 @@
+import asyncio
 import gc
 import json
 import re
@@ -11,6 +12,7 @@ from tests.support.api import (
     get_error,
     parse_events,
     parse_log,
+    post_flashcards,
     post_lesson,
     stream_lesson,
 )
@@ -116,6 +118,29 @@ async def test_a_disconnect_closes_the_provider_stream(network_client, provider_
     await wait_until(lambda: "client_disconnected" in log_stream.getvalue())
 
     assert provider_stream.is_closed
+
+
+@pytest.mark.parametrize("post_request", [post_lesson, stream_lesson, post_flashcards])
+async def test_a_disconnect_before_the_first_delta_closes_the_provider_stream(
+    network_client, mock_openai, provider_stream, log_stream, post_request
+):
+    request_task = asyncio.create_task(post_request(network_client))
+    await wait_until(lambda: mock_openai.requests)
+
+    request_task.cancel()
+    await wait_until(lambda: "client_disconnected" in log_stream.getvalue())
+
+    assert provider_stream.is_closed
+
+
+async def test_a_dropped_provider_connection_is_unavailable(client, provider_stream, log_stream):
+    provider_stream.send_text(FIRST_PANEL_TEXT)
+    provider_stream.drop_connection()
+
+    response = await stream_lesson(client)
+
+    assert parse_events(response)[-1]["code"] == "unavailable"
+    assert parse_log(log_stream.getvalue())[-1]["provider_error_type"] == "APIConnectionError"
 
 
 async def test_a_failure_before_the_provider_answers_keeps_its_status(client, mock_openai):

@@ -27,11 +27,14 @@ class ProviderStream(httpx2.AsyncByteStream):
     def send_completion(self):
         self.send_event(create_final_event("completed"))
 
+    def drop_connection(self):
+        self._events.put_nowait(None)
+
     async def __aiter__(self):
-        while True:
-            event = await self._events.get()
+        while event := await self._events.get():
             await asyncio.sleep(self.event_interval_seconds)
             yield f"event: {event['type']}\ndata: {json.dumps(event)}\n\n".encode()
+        raise httpx2.ReadError("connection reset")
 
     async def aclose(self):
         self.is_closed = True

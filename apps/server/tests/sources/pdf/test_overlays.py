@@ -74,3 +74,11 @@ def test_keeps_an_overlay_whose_next_page_is_not_selected():
 def test_refuses_61_different_pages_with_one_label():
     with pytest.raises(TooManyPagesError, match="page_count=61"):
         select_pages(create_slide(*map(draw_text, range(61))), None)
+
+
+def test_reads_a_lecture_of_40_slides_in_120_pages():
+    labels = "".join(f"{index * 3}<</P({index + 1})>>" for index in range(40))
+    slide_steps = [MASS, MASS + FORCE, MASS + FORCE + draw_box()]
+    data = create_pdf(*slide_steps * 40, catalog_entries=f"/PageLabels<</Nums[{labels}]>>")
+
+    assert select_pages(data, None).page_numbers == tuple(range(3, 121, 3))
