@@ -23,10 +23,8 @@ async def test_logs_the_token_counts_of_a_failed_generation(client, mock_openai,
     assert record.items() >= {"level": "error", "code": "bad_output", **USAGE}.items()
 
 
-async def test_every_line_of_the_production_log_is_json(start_production_server):
-    server = await start_production_server()
+async def test_every_line_of_the_production_log_is_json(production_server):
+    await post_lesson(production_server.client)
 
-    await post_lesson(server.client)
-
-    logger_names = {record["logger"] for record in parse_log(server.read_log())}
+    logger_names = {record["logger"] for record in parse_log(production_server.read_log())}
     assert logger_names == {"uvicorn.error", "panelwise.request_log"}

@@ -1,36 +1,17 @@
-import subprocess
-import sys
-import zipfile
-from pathlib import Path
-
 import pytest
 
 from panelwise.images.prompt import REFERENCE_IMAGES_BY_THEME_ID
-from tests.support.api import post_flashcards, post_image, post_lesson
+from tests.support.factories import REQUEST_BODIES_BY_PATH
+from tests.support.production_server import SERVER_DIRECTORY
 
-SERVER_DIRECTORY = Path(__file__).parents[1]
 THEME_ASSET_DIRECTORY = SERVER_DIRECTORY.parent / "mobile" / "assets" / "themes"
 
 
-@pytest.fixture
-def unpacked_wheel_directory(tmp_path):
-    command = [sys.executable, "-m", "hatchling", "build", "--target=wheel", "-d", tmp_path]
-    subprocess.run(command, cwd=SERVER_DIRECTORY, check=True)
-    with zipfile.ZipFile(next(tmp_path.glob("*.whl"))) as wheel:
-        wheel.extractall(tmp_path / "site-packages")
-    return tmp_path / "site-packages"
+@pytest.mark.parametrize("path", REQUEST_BODIES_BY_PATH)
+async def test_the_wheel_serves_every_route(production_server, path):
+    response = await production_server.client.post(path, json=REQUEST_BODIES_BY_PATH[path])
 
-
-async def test_the_wheel_serves_every_route(unpacked_wheel_directory, start_production_server):
-    server = await start_production_server(PYTHONPATH=str(unpacked_wheel_directory))
-
-    responses = [
-        await post_lesson(server.client),
-        await post_image(server.client, themeId="pirates"),
-        await post_flashcards(server.client),
-    ]
-
-    assert [response.status_code for response in responses] == [200, 200, 200]
+    assert response.status_code == 200
 
 
 def test_every_theme_of_the_app_has_a_reference_image():

@@ -163,17 +163,17 @@ async def test_no_url_leaks(client, log_stream, path):
     assert find_leaks(response.text, log_stream.getvalue()) == []
 
 
-async def test_uvicorn_the_sdk_and_the_parsers_leak_nothing(start_production_server, database_url):
-    server = await start_production_server(OPENAI_LOG="debug")
-    server.client.headers["x-forwarded-for"] = CLIENT_ADDRESS
-    startup_log = server.read_log()
+async def test_uvicorn_the_sdk_and_the_parsers_leak_nothing(
+    production_server, database_url, monkeypatch
+):
+    client = production_server.client
+    monkeypatch.setitem(client.headers, "x-forwarded-for", CLIENT_ADDRESS)
+    earlier_log = production_server.read_log()
 
-    async with open_progress_socket(server.client, MARKER):
-        responses = [
-            await post_marked_lesson(server.client, source) for source in create_marked_sources()
-        ]
+    async with open_progress_socket(client, MARKER):
+        responses = [await post_marked_lesson(client, source) for source in create_marked_sources()]
 
-    log = server.read_log().removeprefix(startup_log)
+    log = production_server.read_log().removeprefix(earlier_log)
     assert find_leaks(*map(get_error_text, responses), log, dump_tables(database_url)) == []
     assert LOOPBACK_ADDRESS not in log
 

@@ -1,10 +1,8 @@
 import re
 import socket
-from pathlib import Path
 
+from tests.support.production_server import SERVER_DIRECTORY, run_production_server
 from tests.support.servers import is_healthy
-
-SERVER_DIRECTORY = Path(__file__).parents[1]
 
 
 def read_seconds(path, prefix):
@@ -18,8 +16,10 @@ def test_the_container_stops_before_compose_kills_it():
     assert shutdown_seconds < grace_seconds
 
 
-async def test_a_slow_upload_ends_at_the_shutdown_timeout(start_production_server):
-    server = await start_production_server(UVICORN_TIMEOUT_GRACEFUL_SHUTDOWN="0")
+async def test_a_slow_upload_ends_at_the_shutdown_timeout(exit_stack, database_url, tmp_path):
+    server = await exit_stack.enter_async_context(
+        run_production_server(database_url, tmp_path, UVICORN_TIMEOUT_GRACEFUL_SHUTDOWN="0")
+    )
     url = server.client.base_url
     with socket.create_connection((url.host, url.port)) as connection:
         connection.sendall(b"POST /v1/lesson HTTP/1.1\r\nHost: test\r\nContent-Length: 9\r\n\r\n{")

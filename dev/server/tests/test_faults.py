@@ -74,10 +74,10 @@ def test_fault_affects_only_matching_panels(client, panel_filter, expected_statu
     assert statuses == expected_statuses
 
 
-def test_empty_configuration_removes_faults(client):
+def test_configuration_without_faults_removes_them(client):
     put_faults(client, IMAGE_FAULT)
 
-    client.put("/dev/faults", json={})
+    client.put("/dev/faults", json={"imageDelaySeconds": 0})
 
     assert post_image(client).status_code == 200
 

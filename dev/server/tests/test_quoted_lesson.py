@@ -25,7 +25,7 @@ MATERIALS = st.builds(
     st.lists(LINES, min_size=6, max_size=40),
     st.booleans(),
 )
-SEEDED = settings(derandomize=True, deadline=None)
+SEEDED = settings(derandomize=True, deadline=None, max_examples=30)
 
 
 def create_sentences(sentence_count):

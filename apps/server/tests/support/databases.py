@@ -1,5 +1,8 @@
 """Creates test databases on the server at DATABASE_URL."""
 
+import uuid
+from contextlib import contextmanager
+
 from sqlalchemy import MetaData, NullPool, create_engine, select, text
 
 from panelwise.settings import DatabaseSettings
@@ -19,14 +22,14 @@ def execute_sql(url, statement, **parameters):
         return result.scalars().all() if result.returns_rows else None
 
 
-def create_database(name):
-    if not execute_sql(SERVER_URL, "SELECT 1 FROM pg_database WHERE datname = :name", name=name):
-        execute_sql(SERVER_URL, f"CREATE DATABASE {name}")
-    return SERVER_URL.set(database=name)
-
-
-def drop_database(url):
-    execute_sql(SERVER_URL, f"DROP DATABASE {url.database} WITH (FORCE)")
+@contextmanager
+def create_temporary_database():
+    name = f"panelwise_test_{uuid.uuid4().hex}"
+    execute_sql(SERVER_URL, f"CREATE DATABASE {name}")
+    try:
+        yield SERVER_URL.set(database=name)
+    finally:
+        execute_sql(SERVER_URL, f"DROP DATABASE {name} WITH (FORCE)")
 
 
 def stop_database(url):

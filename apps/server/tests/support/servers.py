@@ -42,6 +42,8 @@ def create_network_client(port):
         timeout=WAIT_TIMEOUT_SECONDS,
         limits=httpx2.Limits(max_connections=None, max_keepalive_connections=0),
         trust_env=False,
+        # Loading the CA certificates would take longer than most tests.
+        verify=False,
     )
 
 
