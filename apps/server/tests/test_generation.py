@@ -27,7 +27,7 @@ async def test_a_disconnect_cancels_the_provider_call(
     [
         (post_lesson, "generation.TEXT_TIMEOUT_SECONDS"),
         (post_image, "images.service.IMAGE_TIMEOUT_SECONDS"),
-        (post_flashcards, "flashcards.service.TEXT_TIMEOUT_SECONDS"),
+        (post_flashcards, "generation.TEXT_TIMEOUT_SECONDS"),
     ],
 )
 async def test_a_generation_past_its_deadline_times_out(

@@ -41,6 +41,13 @@ async def enforce_timeout(timeout_seconds: float) -> AsyncIterator[None]:
         ) from error
 
 
+async def generate_text(task: TextTask, provider: Provider, quota: RequestQuota) -> str:
+    """Counts the request and returns the whole reply, for a route that does not stream."""
+    await quota.count_client_request()
+    deltas = await open_text_stream(task, provider, quota, TEXT_TIMEOUT_SECONDS)
+    return "".join([delta async for delta in deltas])
+
+
 async def open_text_stream(
     task: TextTask, provider: Provider, quota: RequestQuota, total_timeout_seconds: float
 ) -> AsyncGenerator[str]:

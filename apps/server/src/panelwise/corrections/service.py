@@ -1,6 +1,6 @@
 from panelwise.corrections.prompt import CorrectionsOutput, CorrectionsTask, Replacement
 from panelwise.corrections.schemas import CorrectionsRequest, CorrectionsResponse, IdentifiedText
-from panelwise.generation import TEXT_TIMEOUT_SECONDS, open_text_stream
+from panelwise.generation import generate_text
 from panelwise.model_output import parse_output, record_repair
 from panelwise.provider.protocol import Provider
 from panelwise.rate_limits.service import RequestQuota
@@ -10,9 +10,8 @@ from panelwise.schemas import MAX_TEXT_LENGTH
 async def find_corrections(
     request: CorrectionsRequest, provider: Provider, quota: RequestQuota
 ) -> CorrectionsResponse:
-    await quota.count_client_request()
-    deltas = await open_text_stream(CorrectionsTask(request), provider, quota, TEXT_TIMEOUT_SECONDS)
-    output = parse_output(CorrectionsOutput, "".join([delta async for delta in deltas]))
+    output_json = await generate_text(CorrectionsTask(request), provider, quota)
+    output = parse_output(CorrectionsOutput, output_json)
     return CorrectionsResponse(texts=apply_replacements(request.texts, output.replacements))
 
 

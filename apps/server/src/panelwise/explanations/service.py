@@ -10,7 +10,7 @@ from panelwise.explanations.schemas import (
 )
 from panelwise.figures.output import GeneratedFigure
 from panelwise.figures.service import complete_figure
-from panelwise.generation import TEXT_TIMEOUT_SECONDS, open_text_stream
+from panelwise.generation import generate_text
 from panelwise.json_scanner import JsonScanner
 from panelwise.model_output import OutputT, parse_output, record_repair
 from panelwise.provider.protocol import Provider
@@ -20,9 +20,8 @@ from panelwise.rate_limits.service import RequestQuota
 async def generate_explanation(
     request: ExplanationRequest, provider: Provider, quota: RequestQuota
 ) -> ExplanationResponse:
-    await quota.count_client_request()
-    deltas = await open_text_stream(ExplanationTask(request), provider, quota, TEXT_TIMEOUT_SECONDS)
-    return await parse_explanation("".join([delta async for delta in deltas]))
+    output_json = await generate_text(ExplanationTask(request), provider, quota)
+    return await parse_explanation(output_json)
 
 
 async def parse_explanation(output_json: str) -> ExplanationResponse:

@@ -3,7 +3,7 @@ from collections.abc import Iterator
 from panelwise.errors import BadOutputError
 from panelwise.flashcards.prompt import FlashcardsTask
 from panelwise.flashcards.schemas import Flashcard, FlashcardsRequest, FlashcardsResponse
-from panelwise.generation import TEXT_TIMEOUT_SECONDS, open_text_stream
+from panelwise.generation import generate_text
 from panelwise.json_scanner import JsonScanner
 from panelwise.model_output import parse_output, record_repair
 from panelwise.provider.protocol import Provider
@@ -13,9 +13,7 @@ from panelwise.rate_limits.service import RequestQuota
 async def generate_flashcards(
     request: FlashcardsRequest, provider: Provider, quota: RequestQuota
 ) -> FlashcardsResponse:
-    await quota.count_client_request()
-    deltas = await open_text_stream(FlashcardsTask(request), provider, quota, TEXT_TIMEOUT_SECONDS)
-    deck_json = "".join([delta async for delta in deltas])
+    deck_json = await generate_text(FlashcardsTask(request), provider, quota)
     return FlashcardsResponse(cards=select_cards(parse_cards(deck_json), request))
 
 
