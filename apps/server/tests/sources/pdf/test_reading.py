@@ -1,4 +1,5 @@
 import re
+from contextlib import suppress
 from io import BytesIO
 
 import pytest
@@ -9,7 +10,7 @@ from pypdf.generic import ContentStream
 from panelwise.errors import PasswordProtectedError, TooManyPagesError, UnreadableFileError
 from panelwise.sources import service
 from panelwise.sources.schemas import FileSource
-from tests.sources.pdfs import save_pdf
+from tests.sources.pdfs import create_pdf, save_pdf
 from tests.support.factories import SOURCE_DIRECTORY, create_file_source
 
 WATER_CYCLE_DATA = (SOURCE_DIRECTORY / "water-cycle.pdf").read_bytes()
@@ -80,6 +81,14 @@ async def test_reads_a_file_with_only_an_owner_password(algorithm):
 async def test_refuses_a_file_with_a_user_password(algorithm):
     with pytest.raises(PasswordProtectedError):
         await read_file(create_encrypted_pdf("secret", algorithm))
+
+
+async def test_a_file_without_pages_is_unreadable_after_a_protected_file():
+    with suppress(PasswordProtectedError):
+        await read_file(create_encrypted_pdf("secret", "AES-128"))
+
+    with pytest.raises(UnreadableFileError):
+        await read_file(create_pdf())
 
 
 async def test_keeps_a_file_whose_blank_check_fails():
