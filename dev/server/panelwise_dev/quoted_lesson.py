@@ -5,11 +5,12 @@ from dataclasses import dataclass
 from itertools import chain, count, pairwise
 from typing import TypeVar
 
+from pypdfium2 import PdfDocument, PdfiumError
+
 from panelwise.lessons.output import GeneratedBubble, GeneratedPanel
 from panelwise.lessons.plans import MAX_PANELS_PER_SECTION, MIN_PANEL_COUNT, MIN_SECTION_COUNT
 from panelwise.schemas import MAX_PANEL_COUNT, MAX_SECTION_COUNT, MAX_TEXT_LENGTH, CharacterRole
 from panelwise.sources.material import SourceMaterial
-from panelwise.sources.pdf.document import open_pdf
 from panelwise.sources.plain_text import normalize_text
 from panelwise_dev.language import detect_language_tag
 from panelwise_dev.lesson_scripts import LessonScript, SectionScript
@@ -71,8 +72,11 @@ def split_blocks(material: SourceMaterial) -> list[list[Sentence]]:
 def list_page_texts(material: SourceMaterial) -> list[str]:
     if material.pdf_data is None:
         return [page.unlabeled_text for page in material.pages]
-    with open_pdf(material.pdf_data) as document:
-        texts = [normalize_text(page.get_textpage().get_text_bounded()) for page in document]
+    try:
+        with PdfDocument(material.pdf_data) as document:
+            texts = [normalize_text(page.get_textpage().get_text_bounded()) for page in document]
+    except PdfiumError:
+        return []
     return [WRAPPED_LINE_BREAK_PATTERN.sub(" ", text) for text in texts]
 
 
