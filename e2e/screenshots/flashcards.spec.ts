@@ -105,7 +105,7 @@ test('flashcards: resuming and listing a deck', async ({ page, device, captureSc
   await expect(page.getByText('Your card')).toBeInViewport();
   await captureScreen('flashcards-list-added');
 
-  await page.getByRole('button', { name: 'Export for Anki or Quizlet' }).tap();
+  await page.getByRole('button', { name: 'Export' }).tap();
   await captureScreen('flashcards-export');
 
   await device.setOptions({ fontScale: 2 });

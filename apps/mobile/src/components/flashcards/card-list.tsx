@@ -13,7 +13,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import type { CardText, Flashcard } from '@/data/lessons/deck-schemas';
 import { useAppData } from '@/hooks/use-app-data';
-import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { announceMessage } from '@/lib/announce';
 import { formatNumber } from '@/lib/format';
 
@@ -39,7 +39,7 @@ function filterCards(cards: Flashcard[], filter: CardFilter): Flashcard[] {
 /** The cards of one deck, filtered by their last result, with the forms that add and edit one. */
 export function CardList({ lessonId, cards }: { lessonId: string; cards: Flashcard[] }) {
   const { flashcards } = useAppData();
-  const { isLargeText } = usePageMetrics();
+  const isNarrow = useIsNarrow();
   const listRef = useRef<LegendListRef>(null);
   const [filter, setFilter] = useState<CardFilter>('all');
   const [openModal, setOpenModal] = useState<'add' | 'export' | null>(null);
@@ -49,10 +49,10 @@ export function CardList({ lessonId, cards }: { lessonId: string; cards: Flashca
   const closeModal = () => setOpenModal(null);
   const filterOptions = FILTERS.map((value) => {
     const { label } = FILTER_TEXTS[value];
-    // With large text, a segment has no room for the count.
+    // A narrow segment has no room for the count.
     return {
       value,
-      label: isLargeText ? label : `${label} ${formatNumber(filterCards(cards, value).length)}`,
+      label: isNarrow ? label : `${label} ${formatNumber(filterCards(cards, value).length)}`,
     };
   });
 
@@ -96,7 +96,7 @@ export function CardList({ lessonId, cards }: { lessonId: string; cards: Flashca
         <Button label="Add card" icon={Plus} onPress={() => setOpenModal('add')} />
         {cards.length > 0 && (
           <Button
-            label={isLargeText ? 'Export' : 'Export for Anki or Quizlet'}
+            label={isNarrow ? 'Export' : 'Export for Anki or Quizlet'}
             icon={Share}
             variant="tonal"
             onPress={() => setOpenModal('export')}
