@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { renderApp } from '@tests/support/render-app';
+import { launchWithChangedLesson, truncateContent } from '@tests/support/stored-lesson';
 import { generateLesson, getRecord, launchApp } from '@tests/support/test-app';
 import {
   flushUpdates,
@@ -64,6 +66,15 @@ describe('an unfinished lesson', () => {
     await scrollToPanel(3);
 
     expect(getPosition()).toHaveTextContent(/Panel 3$/);
+  });
+
+  it('has no total in Continue reading', async () => {
+    const { app, lessonId } = await launchWithChangedLesson(truncateContent, { status: 'interrupted' });
+    await app.data.lessons.saveReadingPosition(lessonId, 1);
+
+    await renderApp(app);
+
+    expect(await screen.findByRole('button', { name: /^Continue reading.*Panel 2$/ })).toBeOnTheScreen();
   });
 
   it('is not finished at its last panel', async () => {

@@ -201,6 +201,20 @@ describe('a slide without an image', () => {
   });
 });
 
+it.each([
+  ['drawn', []],
+  ['failed', [0]],
+])('cancels a redraw of a %s image', async (_imageStatus, failedPanelIndexes) => {
+  failImages(app.api, failedPanelIndexes);
+  const panel = await loadPanel(app, await openSlideshow(), 0);
+  deferResponses(app.api.generateImage);
+  await act(() => void app.data.generator.redrawPanel(panel));
+
+  await pressButton('Cancel redrawing panel 1');
+
+  expect(screen.queryByText(/Redrawing…|Drawing this panel…/)).toBeNull();
+});
+
 describe('a figure slide', () => {
   beforeEach(() => openChangedSlideshow(addFigureToFirstPanel, { slideIndex: 1 }));
 

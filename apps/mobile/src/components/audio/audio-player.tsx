@@ -2,9 +2,9 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useSaveOnChange } from '@/components/lesson/use-save-on-change';
 import { useIsContentGrowing } from '@/components/speech/use-is-content-growing';
 import { useMissingVoice } from '@/components/speech/use-missing-voice';
-import { useSavePlaybackField } from '@/components/speech/use-save-playback-field';
 import { FOOTER_FADE_HEIGHT } from '@/components/ui/footer';
 import { IconButton } from '@/components/ui/icon-button';
 import { KeepAwake } from '@/components/ui/keep-awake';
@@ -13,6 +13,7 @@ import { TopBar } from '@/components/ui/top-bar';
 import { SPACING } from '@/constants/layout';
 import type { LessonContent } from '@/data/lessons/lesson-schemas';
 import { createSegment, findLongestSentence } from '@/data/speech/playlist';
+import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useThemeColors } from '@/hooks/use-colors';
 import { useLayoutSize } from '@/hooks/use-layout-size';
@@ -45,6 +46,7 @@ export function AudioPlayer({ lessonId, content, initialSectionId }: AudioPlayer
   // The last section of an unfinished lesson can be without text.
   const sections = content.sections.filter((section) => section.narration !== '');
   const segments = sections.map((section) => createSegment(section.narration));
+  const { speech } = useAppData();
   const theme = useLessonTheme(lessonId);
   const { themeGradient } = useThemeColors(theme);
   const { goBack, dismissToRoute } = useAppNavigation();
@@ -71,8 +73,12 @@ export function AudioPlayer({ lessonId, content, initialSectionId }: AudioPlayer
     size && !isLargeText ? Math.max(0, size.height - textHeight - FOOTER_FADE_HEIGHT) : 0;
   const gradientHeight = Math.min(MAX_GRADIENT_HEIGHT, GRADIENT_OFFSET + coverAreaHeight);
 
-  const sectionIndex = player.hasEnded && isContentComplete ? 0 : player.segmentIndex;
-  useSavePlaybackField(lessonId, 'audioSectionIndex', sectionIndex, savedSectionIndex);
+  const audioSectionIndex = player.hasEnded && isContentComplete ? 0 : player.segmentIndex;
+  useSaveOnChange(
+    audioSectionIndex,
+    () => speech.savePlayback(lessonId, { audioSectionIndex }),
+    savedSectionIndex,
+  );
 
   useEffect(() => {
     if (initialSectionId !== undefined) startPlayback();

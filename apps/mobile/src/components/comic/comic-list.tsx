@@ -11,7 +11,9 @@ import type { PanelModal } from './panel-modals';
 import { SectionHeading } from './section-heading';
 import { SectionQuestion } from './section-question';
 
-const ESTIMATED_ROW_HEIGHT = 560;
+/** Of a short row: LegendList derives the size of its pool from it, and a lesson can grow after that. */
+const ESTIMATED_ROW_HEIGHT = 400;
+const DRAW_DISTANCE = 560;
 /** The current row is the first that covers this much of the viewport. */
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 30 };
 
@@ -79,7 +81,7 @@ export function ComicList({
       scrollState$={scrollState$}
       data={rows}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-      drawDistance={ESTIMATED_ROW_HEIGHT}
+      drawDistance={DRAW_DISTANCE}
       renderItem={({ item }) => (
         <ComicListRow
           {...item}

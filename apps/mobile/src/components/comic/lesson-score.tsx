@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Burst } from '@/components/art/burst';
 import { Cutout } from '@/components/art/cutout';
+import { SectionRow } from '@/components/lesson/section-row';
 import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
@@ -13,7 +14,6 @@ import { useLessonTheme } from '@/hooks/use-lesson';
 import { formatCount } from '@/lib/format';
 
 import { ResultBadge } from './result-badge';
-import { ReviewRow } from './review-row';
 
 function ScoreHeader({ results, theme }: { results: SectionResult[]; theme: Theme }) {
   const correctCount = results.filter(({ result }) => result === 'correct').length;
@@ -69,8 +69,18 @@ export function LessonScore({ lessonId, results, onOpenComic }: LessonScoreProps
           <Text variant="overline" role="heading" style={{ color: themeText }}>
             Worth another look
           </Text>
-          {resultsToReview.map((result) => (
-            <ReviewRow key={result.sectionId} {...result} lessonId={lessonId} onOpenComic={onOpenComic} />
+          {resultsToReview.map(({ sectionId, result, ...section }) => (
+            <SectionRow
+              key={sectionId}
+              {...section}
+              lessonId={lessonId}
+              description={
+                result === 'skipped' ? 'Skipped · Answer the question' : 'Missed · Reread this chapter'
+              }
+              onPress={() =>
+                onOpenComic({ sectionId, anchor: result === 'skipped' ? 'question' : undefined })
+              }
+            />
           ))}
         </View>
       )}

@@ -5,11 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import type { Theme } from '@/constants/themes';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useMotion } from '@/hooks/use-motion';
-import { MIRROR_TINT_OPACITY, MIRRORED_IMAGE_RATIO, type PanelFrame } from '@/lib/comic/panel-frame';
+import {
+  MIRROR_OVERLAP,
+  MIRROR_TINT_OPACITY,
+  MIRRORED_IMAGE_RATIO,
+  type PanelFrame,
+} from '@/lib/comic/panel-frame';
 import { applyAlpha } from '@/lib/theme-colors';
-
-// The mirror starts under the image, so that pixel rounding leaves no seam between them.
-const MIRROR_OVERLAP = 1;
 
 interface PanelImageProps {
   uri: string;

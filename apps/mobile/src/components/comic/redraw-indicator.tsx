@@ -57,5 +57,10 @@ const styles = StyleSheet.create({
     borderRadius: RADII.round,
     backgroundColor: FIXED_COLORS.outline,
   },
-  cancelButton: { marginTop: SPACING.sm, borderWidth: 1, borderColor: FIXED_COLORS.outline },
+  cancelButton: {
+    alignSelf: 'center',
+    marginTop: SPACING.sm,
+    borderWidth: 1,
+    borderColor: FIXED_COLORS.outline,
+  },
 });

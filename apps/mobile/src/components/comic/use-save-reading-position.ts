@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
-import { showErrorToast } from '@/components/ui/error-toast';
+import { useSaveOnChange } from '@/components/lesson/use-save-on-change';
 import { getMinSavedPanelIndex } from '@/data/lessons/continue-reading';
 import { useAppData } from '@/hooks/use-app-data';
 
@@ -14,27 +14,16 @@ export function useSaveReadingPosition(
   linkedPanelIndex: number | undefined,
 ): void {
   const { lessons } = useAppData();
-  const previousPanelIndex = useRef(panelIndex);
-  const hasReportedFailure = useRef(false);
   const [minPanelIndex] = useState(() => {
     const record = lessons.records$.peek()[lessonId];
     return record && linkedPanelIndex !== undefined ? getMinSavedPanelIndex(record, linkedPanelIndex) : 0;
   });
 
-  useEffect(() => {
-    if (panelIndex === previousPanelIndex.current) return;
-    previousPanelIndex.current = panelIndex;
-
-    function reportFailure(error: unknown): void {
-      // A full disk fails the write for every later panel too.
-      if (!hasReportedFailure.current) showErrorToast(error);
-      hasReportedFailure.current = true;
-    }
-
+  useSaveOnChange(panelIndex, async () => {
     if (minPanelIndex !== null && (panelIndex ?? Infinity) >= minPanelIndex) {
-      lessons.saveReadingPosition(lessonId, panelIndex).catch(reportFailure);
+      await lessons.saveReadingPosition(lessonId, panelIndex);
     } else if (panelIndex === null) {
-      lessons.markLessonFinished(lessonId).catch(reportFailure);
+      await lessons.markLessonFinished(lessonId);
     }
-  }, [lessons, lessonId, minPanelIndex, panelIndex]);
+  });
 }

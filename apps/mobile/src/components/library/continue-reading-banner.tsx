@@ -12,11 +12,12 @@ import { FIXED_COLORS } from '@/constants/colors';
 import { PAGE_MARGIN, RADII, SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { findLatestUnfinishedLessonId } from '@/data/lessons/continue-reading';
+import { formatPosition } from '@/data/lessons/lesson-outline';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
 import { useLayoutSize } from '@/hooks/use-layout-size';
-import { useLessonTheme, useLessonTitle, useRecordField } from '@/hooks/use-lesson';
+import { useFinalCount, useLessonTheme, useLessonTitle, useRecordField } from '@/hooks/use-lesson';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import type { Size } from '@/lib/geometry';
 import { applyAlpha } from '@/lib/theme-colors';
@@ -66,10 +67,10 @@ function LessonBanner({ lessonId }: { lessonId: string }) {
   const { size, onLayout } = useLayoutSize();
   const title = useLessonTitle(lessonId);
   const { themeColor, themeShadow } = useThemeColors(useLessonTheme(lessonId));
-  const panelNumber = (useRecordField(lessonId, 'lastPanelIndex') ?? 0) + 1;
-  const panelCount = useRecordField(lessonId, 'panelCount') ?? 1;
+  const panelIndex = useRecordField(lessonId, 'lastPanelIndex') ?? 0;
+  const panelCount = useFinalCount(lessonId, 'panelCount');
 
-  const position = `Panel ${panelNumber} of ${panelCount}`;
+  const position = `Panel ${formatPosition(panelIndex, panelCount)}`;
   const width = pageWidth - 2 * PAGE_MARGIN;
   const height = size?.height ?? MIN_HEIGHT;
   const textWidth = Math.max(width / 2, MIN_TEXT_WIDTH * Math.min(fontScale, MAX_BAR_FONT_SCALE));
@@ -99,12 +100,14 @@ function LessonBanner({ lessonId }: { lessonId: string }) {
               <Text {...textProps} variant="chipLabel">
                 {position}
               </Text>
-              <ProgressBar
-                label="Reading progress"
-                progress={panelNumber / panelCount}
-                color={FIXED_COLORS.textOnColor}
-                trackColor={applyAlpha(FIXED_COLORS.outline, 0.4)}
-              />
+              {panelCount !== null && (
+                <ProgressBar
+                  label="Reading progress"
+                  progress={(panelIndex + 1) / panelCount}
+                  color={FIXED_COLORS.textOnColor}
+                  trackColor={applyAlpha(FIXED_COLORS.outline, 0.4)}
+                />
+              )}
             </View>
           </View>
         </View>

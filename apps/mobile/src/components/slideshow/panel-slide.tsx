@@ -1,11 +1,14 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { CancelRedrawButton, RedrawIndicator } from '@/components/comic/redraw-indicator';
 import type { Theme } from '@/constants/themes';
 import type { TextVariant } from '@/constants/typography';
 import type { Panel } from '@/data/lessons/lesson-schemas';
+import { useIsPanelRequested } from '@/hooks/use-generation-progress';
 import { usePanelImageUri } from '@/hooks/use-lesson';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { findSpeakerRole } from '@/lib/comic/bubble-layout';
 
 import { CaptionedSlide } from './captioned-slide';
 import { SlideArt } from './slide-art';
@@ -34,7 +37,7 @@ export function PanelSlide({ panel, theme, isCurrent }: PanelSlideProps) {
   const { isLargeText } = usePageMetrics();
   const windowHeight = useWindowDimensions().height;
   const [unreadableUri, setUnreadableUri] = useState<string | null>(null);
-  const speaker = theme.characters.find(({ name }) => name === panel.bubbles[0]?.speaker);
+  const isRequested = useIsPanelRequested(panel.id);
 
   return (
     <CaptionedSlide
@@ -44,13 +47,21 @@ export function PanelSlide({ panel, theme, isCurrent }: PanelSlideProps) {
       isCurrent={isCurrent}
       art={
         imageUri && imageUri !== unreadableUri ? (
-          <SlideArt
-            source={imageUri}
-            shot={panel.shot}
-            speakerRole={speaker?.role}
-            isPanning={isCurrent}
-            onError={() => setUnreadableUri(imageUri)}
-          />
+          <>
+            <SlideArt
+              source={imageUri}
+              shot={panel.shot}
+              speakerRole={findSpeakerRole(panel.bubbles[0], theme.characters)}
+              isPanning={isCurrent}
+              onError={() => setUnreadableUri(imageUri)}
+            />
+            {isRequested && isCurrent && (
+              <View style={styles.redrawStatus}>
+                <RedrawIndicator lessonId={panel.lessonId} />
+                <CancelRedrawButton panel={panel} />
+              </View>
+            )}
+          </>
         ) : (
           <SlidePlaceholder panel={panel} theme={theme} isCurrent={isCurrent} />
         )
@@ -58,3 +69,7 @@ export function PanelSlide({ panel, theme, isCurrent }: PanelSlideProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  redrawStatus: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -30,6 +30,19 @@ describe('getPanningLayout', () => {
   it('pans down an image that is taller than the area', () => {
     expect(getPanningLayout('splash', AREA)).toMatchObject({ start: { x: 0, y: 0 }, end: { x: 0, y: -120 } });
   });
+
+  it('shrinks a square image to the width of a short area', () => {
+    expect(getPanningLayout('two_shot', { width: 320, height: 240 }).width).toBe(320);
+  });
+
+  it('centers a tall image in a short area', () => {
+    expect(getPanningLayout('splash', { width: 320, height: 240 })).toEqual({
+      width: 200,
+      height: 300,
+      start: { x: 60, y: 0 },
+      end: { x: 60, y: -60 },
+    });
+  });
 });
 
 describe('getStillLayout', () => {

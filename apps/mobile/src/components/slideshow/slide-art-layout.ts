@@ -1,6 +1,6 @@
 import type { CharacterRole } from '@/constants/themes';
 import { type Shot, SHOT_LAYOUTS } from '@/lib/comic/shots';
-import type { Point, Size } from '@/lib/geometry';
+import { clampValue, type Point, type Size } from '@/lib/geometry';
 
 /** Of the image's width to the page's. */
 const WIDTH_RATIOS: Record<Shot, number> = {
@@ -11,25 +11,37 @@ const WIDTH_RATIOS: Record<Shot, number> = {
   splash: 1,
 };
 
+/** In a short area, the image shrinks until this much of its height is visible. */
+const MIN_VISIBLE_HEIGHT_RATIO = 0.8;
+/** An image that would cover this much of the area's width covers all of it. */
+const FULL_WIDTH_THRESHOLD = 0.75;
+
 export interface SlideArtLayout extends Size {
   /** The image's top left corner in the area, at each end of the pan. */
   start: Point;
   end: Point;
 }
 
+function getImageWidth(shot: Shot, area: Size): number {
+  const fittedWidth = (area.height / MIN_VISIBLE_HEIGHT_RATIO) * SHOT_LAYOUTS[shot].aspectRatio;
+  if (fittedWidth < FULL_WIDTH_THRESHOLD * area.width) return fittedWidth;
+  return clampValue(fittedWidth, area.width, area.width * WIDTH_RATIOS[shot]);
+}
+
 /** The image rests on the bottom of `area`, and the view pans rightward and down over its overflow. */
-export function getPanningLayout(shot: Shot, area: Size, speakerRole?: CharacterRole): SlideArtLayout {
-  const width = Math.round(area.width * WIDTH_RATIOS[shot]);
+export function getPanningLayout(shot: Shot, area: Size, speakerRole?: CharacterRole | null): SlideArtLayout {
+  const width = Math.round(getImageWidth(shot, area));
   const height = Math.round(width / SHOT_LAYOUTS[shot].aspectRatio);
-  const rightAlignedX = area.width - width;
+  const leftAlignedX = Math.max(0, (area.width - width) / 2);
+  const rightAlignedX = area.width - width - leftAlignedX;
   const bottomAlignedY = area.height - height;
   // The guide is at the left of an image.
   const isLeftward = shot === 'close_up' && speakerRole === 'guide';
   return {
     width,
     height,
-    start: { x: isLeftward ? rightAlignedX : 0, y: Math.max(0, bottomAlignedY) },
-    end: { x: isLeftward ? 0 : rightAlignedX, y: bottomAlignedY },
+    start: { x: isLeftward ? rightAlignedX : leftAlignedX, y: Math.max(0, bottomAlignedY) },
+    end: { x: isLeftward ? leftAlignedX : rightAlignedX, y: bottomAlignedY },
   };
 }
 

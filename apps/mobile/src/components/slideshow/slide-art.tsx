@@ -12,14 +12,12 @@ import Animated, {
 import type { CharacterRole } from '@/constants/themes';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useMotion } from '@/hooks/use-motion';
-import { MIRRORED_IMAGE_RATIO } from '@/lib/comic/panel-frame';
+import { MIRROR_OVERLAP, MIRRORED_IMAGE_RATIO } from '@/lib/comic/panel-frame';
 import type { Shot } from '@/lib/comic/shots';
 
 import { getPanningLayout, getStillLayout, type SlideArtLayout } from './slide-art-layout';
 
 const PAN_DURATION_MS = 6_000;
-// The mirror starts under the image, so that pixel rounding leaves no seam between them.
-const MIRROR_OVERLAP = 1;
 
 interface PanningImageProps {
   /** An image URI or bundled art. */
@@ -68,7 +66,7 @@ function PanningImage({ source, layout, isPanning, onError }: PanningImageProps)
 
 interface SlideArtProps extends Omit<PanningImageProps, 'layout'> {
   shot: Shot;
-  speakerRole?: CharacterRole;
+  speakerRole?: CharacterRole | null;
 }
 
 /** Fills its parent: the image at the bottom, and its stretched mirror image above. */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Halftone } from '@/components/art/halftone';
 import { FailedArt } from '@/components/comic/failed-art';
 import { PendingArt } from '@/components/comic/pending-art';
+import { CancelRedrawButton } from '@/components/comic/redraw-indicator';
 import { Transition } from '@/components/ui/transition';
 import { SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
@@ -35,6 +36,7 @@ export function SlidePlaceholder({ panel, theme, isCurrent }: SlidePlaceholderPr
           ) : (
             <PendingArt lessonId={panel.lessonId} isRequested={isRequested} />
           )}
+          {isRequested && panel.imageStatus !== 'pending' && <CancelRedrawButton panel={panel} />}
         </Transition>
       )}
     </View>

@@ -20,7 +20,7 @@ import { SlideshowHeader } from './slideshow-header';
 import { useSlideshowPlayer } from './use-slideshow-player';
 
 /** An unfinished lesson has neither a total nor an end. */
-function formatPosition(slideIndex: number, slideCount: number, isContentComplete: boolean): string {
+function describePosition(slideIndex: number, slideCount: number, isContentComplete: boolean): string {
   if (slideIndex >= slideCount) return isContentComplete ? 'Finished' : 'More to come';
   return isContentComplete ? `${slideIndex + 1} of ${slideCount}` : `Slide ${slideIndex + 1}`;
 }
@@ -37,7 +37,7 @@ export function Slideshow({ lessonId, content }: { lessonId: string; content: Le
 
   const slide = slides[player.segmentIndex];
   const heading = sections.find((section) => section.id === slide?.panel.sectionId)?.heading;
-  const positionLabel = formatPosition(player.segmentIndex, slides.length, isContentComplete);
+  const positionLabel = describePosition(player.segmentIndex, slides.length, isContentComplete);
   const slideText = slide?.figure?.title ?? slide?.panel.slideCaption ?? '';
   useAnnouncement(player.isPlaying && player.isNarrated ? null : `${positionLabel}. ${slideText}`);
 

@@ -1,5 +1,6 @@
+import { useSaveOnChange } from '@/components/lesson/use-save-on-change';
 import { useIsContentGrowing } from '@/components/speech/use-is-content-growing';
-import { useSavePlaybackField } from '@/components/speech/use-save-playback-field';
+import { useAppData } from '@/hooks/use-app-data';
 import { useRecordField } from '@/hooks/use-lesson';
 import { type PlayerHandle, usePlayer } from '@/hooks/use-player';
 
@@ -7,6 +8,7 @@ import type { Slide } from './slides';
 
 /** Resumes at the saved slide. A slideshow that was never advanced starts at the reading position. */
 export function useSlideshowPlayer(lessonId: string, slides: Slide[], languageTag: string): PlayerHandle {
+  const { speech } = useAppData();
   const panelIndex = useRecordField(lessonId, 'lastPanelIndex') ?? 0;
   const readingSlideIndex = slides.findIndex(({ panel }) => panel.order === panelIndex);
   const savedSlideIndex = useRecordField(lessonId, 'slideIndex') ?? readingSlideIndex;
@@ -21,7 +23,9 @@ export function useSlideshowPlayer(lessonId: string, slides: Slide[], languageTa
   });
 
   const slideIndex = player.hasEnded && isContentComplete ? 0 : player.segmentIndex;
-  useSavePlaybackField(lessonId, 'slideIndex', slideIndex, savedSlideIndex);
-  useSavePlaybackField(lessonId, 'isSlideshowNarrated', player.isNarrated, wasNarrated);
+  useSaveOnChange(slideIndex, () => speech.savePlayback(lessonId, { slideIndex }), savedSlideIndex);
+  useSaveOnChange(player.isNarrated, () =>
+    speech.savePlayback(lessonId, { isSlideshowNarrated: player.isNarrated }),
+  );
   return player;
 }

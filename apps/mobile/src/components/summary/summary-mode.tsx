@@ -6,7 +6,6 @@ import { FigureView } from '@/components/figures/figure-view';
 import { ComicContinuation } from '@/components/generation/comic-continuation';
 import { ModeList, type ModeProps } from '@/components/lesson/mode-list';
 import { SPACING } from '@/constants/layout';
-import { getOutline } from '@/data/lessons/lesson-outline';
 import { MAX_TEXT_LENGTH } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { useLessonContent, useLessonTheme } from '@/hooks/use-lesson';
@@ -14,7 +13,7 @@ import { useLessonContent, useLessonTheme } from '@/hooks/use-lesson';
 import { KeyTermList } from './key-term-list';
 import { OmittedTopics } from './omitted-topics';
 import { PartHeading } from './part-heading';
-import { SectionRow } from './section-row';
+import { SectionList } from './section-list';
 import { SourceErrors } from './source-errors';
 import { SummaryCard } from './summary-card';
 import { listSummaryParts, type SummaryPart } from './summary-parts';
@@ -52,20 +51,7 @@ function SummaryPartView({ lessonId, part, onEditSummary, onOpenSection }: Summa
         </View>
       );
     case 'sections':
-      return (
-        <View>
-          <PartHeading title="Chapters" />
-          {getOutline(content.sections, content.panels)
-            .filter((entry) => entry.panelIndexes.length > 0)
-            .map((entry) => (
-              <SectionRow
-                key={entry.section.id}
-                entry={entry}
-                onPress={() => onOpenSection(entry.section.id)}
-              />
-            ))}
-        </View>
-      );
+      return <SectionList lessonId={lessonId} onOpenSection={onOpenSection} />;
     case 'omittedTopics':
       return <OmittedTopics lessonId={lessonId} omittedTopics={content.omittedTopics} />;
   }

@@ -1,7 +1,12 @@
 import type { Theme } from '@/constants/themes';
 import { FONT_FAMILIES } from '@/constants/typography';
 import { findKeyTermUses } from '@/data/lessons/key-term-uses';
-import { MIRROR_TINT_OPACITY, MIRRORED_IMAGE_RATIO, type PanelFrame } from '@/lib/comic/panel-frame';
+import {
+  MIRROR_OVERLAP,
+  MIRROR_TINT_OPACITY,
+  MIRRORED_IMAGE_RATIO,
+  type PanelFrame,
+} from '@/lib/comic/panel-frame';
 import { getPanelLayout } from '@/lib/comic/panel-layout';
 import { SHOT_LAYOUTS } from '@/lib/comic/shots';
 import { getLanguageDirection } from '@/lib/text';
@@ -22,8 +27,6 @@ import { renderLettering } from './svg-text';
 export const COLUMN_WIDTH = 400;
 
 const HALFTONE_PITCH = 22;
-/** Hides the antialiased seam between the art and its mirror image. */
-const MIRROR_OVERLAP = 1;
 const MISSING_ART_STYLE = { fontFamily: FONT_FAMILIES.headingExtraBold, fontSize: 28 };
 
 /** The image, and above it a mirror image of its top edge. The image's corner is the origin. */

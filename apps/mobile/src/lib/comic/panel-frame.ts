@@ -10,6 +10,8 @@ export const FRAME_OUTER_STROKE_WIDTH = 2;
 export const MIRRORED_IMAGE_RATIO = 0.04;
 /** The opacity of the theme's color over the mirrored image, at the top of the frame. */
 export const MIRROR_TINT_OPACITY = 0.8;
+/** The mirrored image starts under the art, so that pixel rounding leaves no seam between them. */
+export const MIRROR_OVERLAP = 1;
 
 const PAGE_INSET = 16;
 const NARROW_PANEL_INSET = 44;
