@@ -4,6 +4,8 @@ export const RADII = { thumbnail: 10, banner: 16, card: 22, modal: 30, round: 99
 
 export const PAGE_MARGIN = SPACING.lg;
 export const MAX_CONTENT_WIDTH = 520;
+/** A narrower page gets compact layouts. */
+export const MIN_REGULAR_PAGE_WIDTH = 360;
 export const MIN_TOUCH_TARGET = 44;
 export const TOP_BAR_HEIGHT = 56;
 export const DISABLED_OPACITY = 0.45;

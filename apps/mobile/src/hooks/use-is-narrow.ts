@@ -1,9 +1,9 @@
-import { usePageMetrics } from './use-page-metrics';
+import { MIN_REGULAR_PAGE_WIDTH } from '@/constants/layout';
 
-const MIN_WIDE_PAGE_WIDTH = 360;
+import { usePageMetrics } from './use-page-metrics';
 
 /** True if a row of three parts does not fit, on a small phone or with large text. */
 export function useIsNarrow(): boolean {
   const { pageWidth, isLargeText } = usePageMetrics();
-  return isLargeText || pageWidth < MIN_WIDE_PAGE_WIDTH;
+  return isLargeText || pageWidth < MIN_REGULAR_PAGE_WIDTH;
 }

@@ -5,7 +5,7 @@ function markTerms(texts: string[], terms: string[]) {
   return texts.map((text, textIndex) => {
     const ownRanges = ranges.filter((range) => range.textIndex === textIndex);
     return splitTextRuns(text, ownRanges)
-      .map((run) => (run.isTerm ? `[${run.text}]` : run.text))
+      .map((run) => (run.isInRange ? `[${run.text}]` : run.text))
       .join('');
   });
 }

@@ -1,17 +1,15 @@
-import { escapeRegExp } from './text';
+import { escapeRegExp, type TextRange } from './text';
 
-export interface TermRange {
+export interface TermRange extends TextRange {
   /** The index in `terms`. */
   termIndex: number;
   /** The index in `texts`. */
   textIndex: number;
-  start: number;
-  end: number;
 }
 
 export interface TextRun {
   text: string;
-  isTerm: boolean;
+  isInRange: boolean;
 }
 
 const WORD_CHARACTER_PATTERN = /[\p{Letter}\p{Number}]/u;
@@ -55,9 +53,9 @@ export function findTermRanges(texts: string[], terms: string[]): TermRange[] {
 }
 
 /** Splits `text` at `ranges`, which are its own and in order. */
-export function splitTextRuns(text: string, ranges: Pick<TermRange, 'start' | 'end'>[]): TextRun[] {
+export function splitTextRuns(text: string, ranges: TextRange[]): TextRun[] {
   const offsets = [0, ...ranges.flatMap(({ start, end }) => [start, end])];
   return offsets
-    .map((offset, index) => ({ text: text.slice(offset, offsets[index + 1]), isTerm: index % 2 === 1 }))
+    .map((offset, index) => ({ text: text.slice(offset, offsets[index + 1]), isInRange: index % 2 === 1 }))
     .filter((run) => run.text !== '');
 }

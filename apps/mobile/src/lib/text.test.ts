@@ -3,6 +3,7 @@ import {
   getLanguageDirection,
   getTextDirection,
   hasNonLatinLetters,
+  preventLineBreaks,
   truncateText,
 } from './text';
 
@@ -49,4 +50,11 @@ it.each([
 
 it('truncates without splitting a surrogate pair', () => {
   expect(truncateText('🌱🌱🌱🌱', 3)).toBe('🌱🌱…');
+});
+
+it.each([
+  ['9 m/s', '9\u00A0m/\u2060s'],
+  ['x - y', 'x\u00A0-\u2060\u00A0y'],
+])('preventLineBreaks leaves no break opportunity in "%s"', (text, expected) => {
+  expect(preventLineBreaks(text)).toBe(expected);
 });

@@ -7,7 +7,15 @@ const RIGHT_TO_LEFT_TAG_PATTERN =
   /^(?:ar|ckb|dv|fa|he|iw|ps|sd|syr|ug|ur|yi)\b(?!-[a-z]{4}\b)|-(?:arab|hebr)\b/i;
 const DIRECTION_MARKS = { ltr: '\u200E', rtl: '\u200F' };
 
+export const NO_BREAK_SPACE = '\u00A0';
+
 export type TextDirection = 'ltr' | 'rtl';
+
+/** UTF-16 indexes. `end` is exclusive. */
+export interface TextRange {
+  start: number;
+  end: number;
+}
 
 /** The side on which a line starts. */
 export const START_SIDES = { ltr: 'left', rtl: 'right' } as const;
@@ -44,8 +52,9 @@ export function getDirectionMark(text: string, direction: TextDirection): string
   return getTextDirection(firstLetter) === direction ? null : DIRECTION_MARKS[direction];
 }
 
+/** Uses no-break spaces, and a word joiner where a phone would still break: in "m/s" and after the hyphen of "x - y". */
 export function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00A0');
+  return text.replace(/\/(?=[a-z(])|-(?= )/gi, '$&\u2060').replaceAll(' ', NO_BREAK_SPACE);
 }
 
 /** Returns at most `maxCharacterCount` code points, the last being an ellipsis if `text` was longer. */

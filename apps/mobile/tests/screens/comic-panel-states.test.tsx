@@ -109,3 +109,14 @@ it('replaces an image that cannot be decoded through Redraw', async () => {
 
   expect(getPanelImage(1)).toBeOnTheScreen();
 });
+
+it('shows the theme’s placeholder on a cover whose image cannot be decoded', async () => {
+  await openLesson();
+  const queryOptions = { includeHiddenElements: true };
+
+  await fireEvent(screen.getAllByTestId('thumbnail-image', queryOptions)[0]!, 'error', {
+    nativeEvent: { error: 'ENOENT' },
+  });
+
+  expect(screen.getByTestId('thumbnail-placeholder', queryOptions)).toBeOnTheScreen();
+});

@@ -1,5 +1,11 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import {
+  addFigureToFirstPanel,
+  launchWithChangedLesson,
+  TIMELINE_FIGURE,
+  truncateContent,
+} from '@tests/support/stored-lesson';
 import { launchWithTeachingLesson } from '@tests/support/teaching-lesson';
 import { getPanel, getQuestion, openLesson, pressControl, renderViewer } from '@tests/support/viewer-screen';
 
@@ -123,5 +129,68 @@ describe('score', () => {
     await pressControl('button', 'Read again');
 
     expect(getScore().getByText('4 questions to try')).toBeOnTheScreen();
+  });
+});
+
+describe('a formula in a caption', () => {
+  async function openCaption(query = '') {
+    const { app, lessonId } = await launchWithChangedLesson((content) => ({
+      ...content,
+      panels: content.panels.with(0, { ...content.panels[0]!, caption: 'Solve 2x + 1 = 7 first.' }),
+    }));
+    await renderViewer(app, lessonId, query);
+  }
+
+  it('has no-break spaces', async () => {
+    await openCaption();
+
+    expect(screen.getByText(/^Solve/, INCLUDE_HIDDEN).children.join('')).toBe(
+      'Solve 2x\u00A0+\u00A01\u00A0=\u00A07 first.',
+    );
+  });
+
+  it('is marked by a search with plain spaces', async () => {
+    await openCaption(`?query=${encodeURIComponent('1 = 7')}`);
+
+    expect(screen.getByTestId('marked-text', INCLUDE_HIDDEN)).toHaveTextContent('1 = 7');
+  });
+});
+
+async function openSummary(...changes: Parameters<typeof launchWithChangedLesson>) {
+  const { app, lessonId } = await launchWithChangedLesson(...changes);
+  await renderViewer(app, lessonId, '?mode=summary');
+}
+
+describe('Summary', () => {
+  it('omits the parts that a lesson lacks', async () => {
+    await openSummary((content) => content);
+
+    expect(screen.getByRole('heading', { name: 'Chapters' })).toBeOnTheScreen();
+    expect(screen.queryByText(/Check your notes|Key terms|Figures|Not covered/)).toBeNull();
+  });
+
+  it('reads a figure as its title and narration, without the guide’s comment', async () => {
+    await openSummary(addFigureToFirstPanel);
+
+    expect(screen.getByLabelText('Who found it Priestley came first.')).toBeOnTheScreen();
+    expect(screen.queryByText(TIMELINE_FIGURE.guideComment)).toBeNull();
+  });
+
+  it('cites the slides of a topic that is not covered', async () => {
+    const omittedTopics = [{ topic: 'Limiting factors', sourcePages: [12, 13] }];
+
+    await openSummary((content) => ({ ...content, omittedTopics }), {
+      sourceName: 'Plants.pptx',
+      sourceFormat: 'pptx',
+    });
+
+    expect(screen.getByText('Slides 12–13')).toBeOnTheScreen();
+  });
+
+  it('shows the continuation instead of a summary that is not written', async () => {
+    await openSummary(truncateContent, { status: 'interrupted' });
+
+    expect(screen.getByTestId('comic-continuation')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Edit summary' })).toBeNull();
   });
 });

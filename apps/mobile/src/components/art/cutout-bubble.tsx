@@ -5,7 +5,12 @@ import type { CutoutPose } from '@/constants/theme-art';
 import type { Theme } from '@/constants/themes';
 import { useLessonDirection } from '@/hooks/use-lesson-direction';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
-import { CUTOUT_BUBBLE_METRICS } from '@/lib/comic/bubble-metrics';
+import {
+  BUBBLE_AVATAR_OVERLAP,
+  BUBBLE_AVATAR_SIZE,
+  getCutoutBubbleMetrics,
+  getCutoutSize,
+} from '@/lib/comic/bubble-metrics';
 import { getSideTail, SIDE_TAIL_LENGTH } from '@/lib/comic/bubble-tail';
 
 import { AvatarBubble } from './avatar-bubble';
@@ -21,24 +26,23 @@ interface CutoutBubbleProps extends Pick<ViewProps, 'style'> {
   theme: Theme;
   pose: CutoutPose;
   text: string;
+  /** Of the row. */
+  width: number;
   /** Drawn behind the cutout. */
   backdrop?: ReactNode;
 }
 
 /** A cutout with a bubble that fills the rest of the row. Large text needs the width, so it gets an avatar. */
-export function CutoutBubble({ theme, pose, text, backdrop, style }: CutoutBubbleProps) {
-  const { isLargeText, fontScale } = usePageMetrics();
+export function CutoutBubble({ theme, pose, text, width, backdrop, style }: CutoutBubbleProps) {
+  const { pageWidth, isLargeText, fontScale } = usePageMetrics();
   const characterRole = pose === 'guideExplaining' ? 'guide' : 'learner';
   const side = CHARACTER_SIDES[useLessonDirection()][characterRole];
 
   if (isLargeText) {
-    const metrics = {
-      ...CUTOUT_BUBBLE_METRICS,
-      paddingVertical: CUTOUT_BUBBLE_METRICS.paddingVertical * fontScale,
-    };
+    const metrics = getCutoutBubbleMetrics(width - BUBBLE_AVATAR_SIZE + BUBBLE_AVATAR_OVERLAP);
     return (
       <AvatarBubble
-        fixedMetrics={metrics}
+        fixedMetrics={{ ...metrics, paddingVertical: metrics.paddingVertical * fontScale }}
         theme={theme}
         characterRole={characterRole}
         side={side}
@@ -54,7 +58,7 @@ export function CutoutBubble({ theme, pose, text, backdrop, style }: CutoutBubbl
       </Cutout>
       <SpeechBubble
         text={text}
-        fixedMetrics={CUTOUT_BUBBLE_METRICS}
+        fixedMetrics={getCutoutBubbleMetrics(width - getCutoutSize(pageWidth).width - SIDE_TAIL_LENGTH)}
         getTail={(size) => getSideTail(side, size)}
         style={styles.bubble}
       />

@@ -5,10 +5,7 @@ import { type CutoutPose, getThemeArt } from '@/constants/theme-art';
 import type { Theme } from '@/constants/themes';
 import { useLessonDirection } from '@/hooks/use-lesson-direction';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
-import { CUTOUT_SIZE } from '@/lib/comic/bubble-metrics';
-
-const COMPACT_SIZE = { width: 80, height: 112 };
-const MIN_REGULAR_PAGE_WIDTH = 360;
+import { getCutoutSize } from '@/lib/comic/bubble-metrics';
 
 interface CutoutProps extends Pick<ViewProps, 'style' | 'children'> {
   theme: Theme;
@@ -17,7 +14,7 @@ interface CutoutProps extends Pick<ViewProps, 'style' | 'children'> {
 
 /** A decorative full-length character, mirrored in a right-to-left lesson. `children` are drawn behind it. */
 export function Cutout({ theme, pose, style, children }: CutoutProps) {
-  const size = usePageMetrics().pageWidth < MIN_REGULAR_PAGE_WIDTH ? COMPACT_SIZE : CUTOUT_SIZE;
+  const size = getCutoutSize(usePageMetrics().pageWidth);
   const direction = useLessonDirection();
 
   return (

@@ -11,6 +11,8 @@ import { BUBBLE_OVERFLOW, BUBBLE_STROKE_WIDTH, createBubblePath } from '@/lib/co
 import type { BubbleTail } from '@/lib/comic/bubble-tail';
 import type { Size } from '@/lib/geometry';
 
+import { ComicText } from './comic-text';
+
 // A native Svg clips to its bounds, so the canvas is larger than the bubble on every side.
 function BubbleShape({ size, path }: { size: Size; path: string }) {
   const width = size.width + 2 * BUBBLE_OVERFLOW;
@@ -68,15 +70,15 @@ export function SpeechBubble({
             {overline.text}
           </Text>
         )}
-        <Text
+        <ComicText
           variant={variant}
-          color="outline"
+          lineWidth={maxTextWidth}
           align="center"
           textBreakStrategy="balanced"
           lineBreakStrategyIOS="standard"
         >
           {children}
-        </Text>
+        </ComicText>
       </View>
     </View>
   );

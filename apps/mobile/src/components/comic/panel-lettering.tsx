@@ -16,8 +16,8 @@ import {
   getMinSlotWidth,
 } from '@/lib/comic/bubble-layout';
 import { type CaptionLayout, FRAME_STROKE_WIDTH, type PanelFrame } from '@/lib/comic/panel-frame';
-import { splitTextRuns } from '@/lib/term-ranges';
 import { hasNonLatinLetters } from '@/lib/text';
+import { replaceTextRanges } from '@/lib/text-children';
 import { getThemeColors } from '@/lib/theme-colors';
 
 // Lettering is hidden from screen readers, which read the panel's label and actions instead.
@@ -36,18 +36,11 @@ interface LetteringProps {
 /** Returns spans rather than a component, because Text reads its direction from its children. */
 function renderKeyTermSpans(text: string, keyTermUses: KeyTermUse[], theme: Theme): ReactNode {
   const color = getThemeColors(theme, 'light').themeTextOnLight;
-  return splitTextRuns(text, keyTermUses).map((run, runIndex) =>
-    run.isTerm ? (
-      <TextSpan
-        key={runIndex}
-        style={[styles.keyTerm, hasNonLatinLetters(run.text) && styles.systemKeyTerm, { color }]}
-      >
-        {run.text}
-      </TextSpan>
-    ) : (
-      run.text
-    ),
-  );
+  return replaceTextRanges(text, keyTermUses, (term, key) => (
+    <TextSpan key={key} style={[styles.keyTerm, hasNonLatinLetters(term) && styles.systemKeyTerm, { color }]}>
+      {term}
+    </TextSpan>
+  ));
 }
 
 /** Without a key term it passes touches to the panel, but stays mounted: terms are streamed after their panel. */
@@ -93,6 +86,7 @@ export function PanelCaption({ text, layout, theme, keyTermUses, keyTermHandlers
       <KeyTermTarget keyTermUses={ownUses} keyTermHandlers={keyTermHandlers}>
         <CaptionBox
           text={renderKeyTermSpans(text, ownUses, theme)}
+          maxWidth={maxWidth}
           style={rotationDegrees === 0 ? flushStyle : { transform: [{ rotate: `${rotationDegrees}deg` }] }}
         />
       </KeyTermTarget>

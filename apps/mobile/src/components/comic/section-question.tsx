@@ -14,10 +14,13 @@ import { getSectionResults, isQuestionSolved } from '@/data/lessons/questions';
 import { useAppData } from '@/hooks/use-app-data';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
 import { useContentValue, useFinalCount, useLessonTheme, useSectionField } from '@/hooks/use-lesson';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { announceMessage } from '@/lib/announce';
 import { playHaptic } from '@/lib/haptics';
 
 import { getVerdict, QuestionChoice } from './question-choice';
+
+const PROMPT_OVERHANG = SPACING.xs;
 
 function announceAnswer(question: Question, choiceIndex: number): void {
   playHaptic(choiceIndex === question.correctChoiceIndex ? 'success' : 'light');
@@ -33,6 +36,7 @@ interface SectionQuestionProps {
 export function SectionQuestion({ lessonId, sectionId, onReread }: SectionQuestionProps) {
   const { lessons } = useAppData();
   const { surfaceElevated } = useColors();
+  const { pageWidth } = usePageMetrics();
   const theme = useLessonTheme(lessonId);
   const { themeSurface, themeText } = useThemeColors(theme);
   const question = useSectionField(lessonId, sectionId, 'question');
@@ -66,6 +70,7 @@ export function SectionQuestion({ lessonId, sectionId, onReread }: SectionQuesti
         theme={theme}
         pose={isSolved ? 'learnerCheering' : 'learnerThinking'}
         text={question.text}
+        width={pageWidth - 2 * (PAGE_MARGIN - PROMPT_OVERHANG)}
         backdrop={
           isSolved ? <Burst /> : <Halftone color={themeText} direction="center" pitch={7} opacity={0.3} />
         }
@@ -112,6 +117,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  prompt: { marginHorizontal: -SPACING.xs, marginVertical: SPACING.xs },
+  prompt: { marginHorizontal: -PROMPT_OVERHANG, marginVertical: SPACING.xs },
   rereadButton: { flexShrink: 1, marginTop: SPACING.md },
 });

@@ -15,13 +15,17 @@ export function BarChartBody({ figure: { unit, bars }, layout }: FigureBodyProps
     <>
       {unit ? (
         <CornerTab backgroundColor={FIXED_COLORS.captionFill}>
-          <FigureText style={figureStyles.semiBold}>{unit}</FigureText>
+          <FigureText lineWidth={layout.contentWidth} style={figureStyles.semiBold}>
+            {unit}
+          </FigureText>
         </CornerTab>
       ) : null}
       <View style={styles.bars}>
         {drawBars(bars, layout).map(({ label, drawing }, barIndex) => (
           <View key={barIndex}>
-            <FigureText style={figureStyles.semiBold}>{label}</FigureText>
+            <FigureText lineWidth={layout.contentWidth} style={figureStyles.semiBold}>
+              {label}
+            </FigureText>
             <DrawingView drawing={drawing} />
           </View>
         ))}

@@ -14,7 +14,7 @@ import { FigureText } from './figure-text';
 function RowLabel({ label, layout }: { label: string; layout: FigureLayout }) {
   return (
     <CornerTab backgroundColor={layout.colors.themeColor}>
-      <FigureText variant="figureLabelSmall" color="textOnColor">
+      <FigureText lineWidth={layout.contentWidth} variant="figureLabelSmall" color="textOnColor">
         {label}
       </FigureText>
     </CornerTab>
@@ -35,12 +35,17 @@ function ColumnFills({ fills }: { fills: string[] }) {
   );
 }
 
-function CellRow({ cells, variant }: { cells: string[]; variant: TextVariant }) {
+function CellRow({ cells, variant, width }: { cells: string[]; variant: TextVariant; width: number }) {
   return (
     <View style={styles.cells}>
       {cells.map((cell, columnIndex) => (
         <View key={columnIndex} style={styles.cell}>
-          <FigureText variant={variant} align="center" textBreakStrategy="balanced">
+          <FigureText
+            lineWidth={width / cells.length - 2 * CELL_PADDING}
+            variant={variant}
+            align="center"
+            textBreakStrategy="balanced"
+          >
             {cell}
           </FigureText>
         </View>
@@ -59,13 +64,13 @@ function ComparisonTable({ figure: { columns, rows }, layout }: FigureBodyProps<
     <>
       <View style={styles.header}>
         <ColumnFills fills={columns.map(() => FIXED_COLORS.captionFill)} />
-        <CellRow cells={orderColumns(columns)} variant="figureLabelSmall" />
+        <CellRow width={layout.width} cells={orderColumns(columns)} variant="figureLabelSmall" />
       </View>
       {rows.map(({ label, cells }, rowIndex) => (
         <View key={rowIndex} style={[styles.row, figureStyles.partDivider]}>
           <ColumnFills fills={orderColumns(fills)} />
           <RowLabel label={label} layout={layout} />
-          <CellRow cells={orderColumns(cells)} variant="caption" />
+          <CellRow width={layout.width} cells={orderColumns(cells)} variant="caption" />
         </View>
       ))}
     </>
@@ -76,6 +81,8 @@ export function ComparisonBody({ figure, layout }: FigureBodyProps<'comparison'>
   const arrangement = getComparisonArrangement(figure, layout);
   if (arrangement === 'table') return <ComparisonTable figure={figure} layout={layout} />;
   const isList = arrangement === 'list';
+  const nameWidth = layout.contentWidth * (isList ? COLUMN_NAME_RATIO : 1);
+  const cellWidth = layout.contentWidth - (isList ? nameWidth : 0);
 
   return figure.rows.map(({ label, cells }, rowIndex) => (
     <View key={rowIndex} style={[styles.row, rowIndex > 0 && figureStyles.partDivider]}>
@@ -89,10 +96,12 @@ export function ComparisonBody({ figure, layout }: FigureBodyProps<'comparison'>
             columnIndex > 0 && figureStyles.rowDivider,
           ]}
         >
-          <FigureText variant="figureLabelSmall" style={isList && styles.columnName}>
+          <FigureText lineWidth={nameWidth} variant="figureLabelSmall" style={isList && styles.columnName}>
             {figure.columns[columnIndex]}
           </FigureText>
-          <FigureText style={isList && figureStyles.flexible}>{cell}</FigureText>
+          <FigureText lineWidth={cellWidth} style={isList && figureStyles.flexible}>
+            {cell}
+          </FigureText>
         </View>
       ))}
     </View>

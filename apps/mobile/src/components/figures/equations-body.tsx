@@ -28,6 +28,10 @@ import { ScrollingEquation } from './scrolling-equation';
 /** With less room than this beside its symbol, a meaning goes under it. */
 const MIN_MEANING_WIDTH = 100;
 
+function getNoteWidth({ contentWidth }: FigureLayout): number {
+  return contentWidth - STEP_NUMBER_SIZE - STEP_NUMBER_GAP;
+}
+
 interface EquationProps {
   line: FigureOfKind<'equations'>['lines'][number];
   isCentered: boolean;
@@ -37,7 +41,11 @@ interface EquationProps {
 function Equation({ line: { typeset, plainText }, isCentered, layout }: EquationProps) {
   if (!typeset) {
     return (
-      <FigureText variant="slideCaptionLong" align={isCentered ? 'center' : 'left'}>
+      <FigureText
+        lineWidth={getNoteWidth(layout)}
+        variant="slideCaptionLong"
+        align={isCentered ? 'center' : 'left'}
+      >
         {plainText}
       </FigureText>
     );
@@ -52,17 +60,25 @@ function Equation({ line: { typeset, plainText }, isCentered, layout }: Equation
 function SymbolList({ figure: { symbols }, layout }: FigureBodyProps<'equations'>) {
   const { colors, direction } = layout;
   const boxWidth = getSymbolBoxWidth(symbols, layout);
+  const minWidth = MIN_MEANING_WIDTH * layout.fontScale;
+  const remainingWidth = layout.contentWidth - boxWidth - STEP_NUMBER_GAP;
+  const meaningWidth = remainingWidth < minWidth ? layout.contentWidth : remainingWidth;
 
   return (
     <View style={[styles.symbols, figureStyles.partDivider, { backgroundColor: colors.themeTint }]}>
       {symbols.map(({ symbol, meaning }, symbolIndex) => (
         <View key={symbolIndex} style={[styles.row, styles.symbolRow, getRowDirectionStyle(direction)]}>
           <View style={[styles.symbolBox, figureStyles.outlined, { minWidth: boxWidth }]}>
-            <FigureText variant="figureLabel" align="center" style={{ color: colors.themeTextOnLight }}>
+            <FigureText
+              lineWidth={layout.contentWidth}
+              variant="figureLabel"
+              align="center"
+              style={{ color: colors.themeTextOnLight }}
+            >
               {symbol}
             </FigureText>
           </View>
-          <FigureText style={[styles.rowText, { minWidth: MIN_MEANING_WIDTH * layout.fontScale }]}>
+          <FigureText lineWidth={meaningWidth} style={[styles.rowText, { minWidth }]}>
             {meaning}
           </FigureText>
         </View>
@@ -86,6 +102,7 @@ export function EquationsBody({ figure, layout }: FigureBodyProps<'equations'>) 
                 <NumberBox value={lineIndex + 1} size={STEP_NUMBER_SIZE} fill={FIXED_COLORS.captionFill} />
               )}
               <FigureText
+                lineWidth={getNoteWidth(layout)}
                 align={isSingleLine ? 'center' : START_SIDES[direction]}
                 style={[styles.rowText, figureStyles.semiBold, { color: colors.themeTextOnLight }]}
               >

@@ -3,8 +3,9 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { CutoutBubble } from '@/components/art/cutout-bubble';
 import { Halftone } from '@/components/art/halftone';
+import { Text } from '@/components/ui/text';
 import { FIXED_COLORS } from '@/constants/colors';
-import { PAGE_MARGIN, SPACING } from '@/constants/layout';
+import { MIN_REGULAR_PAGE_WIDTH, PAGE_MARGIN, SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
 import type { Figure } from '@/data/lessons/figure-schemas';
 import { useColors } from '@/hooks/use-colors';
@@ -19,17 +20,17 @@ import {
   type FigureLayout,
 } from '@/lib/figures/figure-layout';
 import { PLOT_ASPECT_RATIOS } from '@/lib/figures/line-chart';
+import { START_SIDES } from '@/lib/text';
 
 import { BarChartBody } from './bar-chart-body';
 import { ComparisonBody } from './comparison-body';
 import { EquationsBody } from './equations-body';
 import { figureStyles } from './figure-styles';
-import { FigureText } from './figure-text';
 import { LineChartBody } from './line-chart-body';
 import { ProcessBody } from './process-body';
 import { TimelineBody } from './timeline-body';
 
-const MIN_REGULAR_PAGE_WIDTH = 360;
+const COMMENT_PADDING = SPACING.sm;
 
 function FigureBody({ figure, layout, isSlide }: { figure: Figure; layout: FigureLayout; isSlide: boolean }) {
   switch (figure.kind) {
@@ -88,9 +89,9 @@ export function FigureView({ figure, theme, variant, width, style }: FigureViewP
     >
       <View style={[styles.title, isSlide && styles.slideTitle, { backgroundColor: theme.primaryColor }]}>
         {!isSlide && <Halftone pitch={7} />}
-        <FigureText
+        <Text
           variant="lettering"
-          color="textOnColor"
+          align={START_SIDES[layout.direction]}
           maxFontSizeMultiplier={getMaxHeadingScale(
             figure.title,
             FIGURE_TITLE_STYLE.fontSize,
@@ -99,13 +100,18 @@ export function FigureView({ figure, theme, variant, width, style }: FigureViewP
           style={FIGURE_TITLE_STYLE}
         >
           {figure.title}
-        </FigureText>
+        </Text>
       </View>
       <FigureBody figure={figure} layout={layout} isSlide={isSlide} />
       {guideComment ? (
         <View style={[styles.comment, figureStyles.partDivider, { backgroundColor: theme.tintColor }]}>
           <Halftone color={theme.primaryColor} direction="bottom" pitch={7} opacity={0.25} />
-          <CutoutBubble theme={theme} pose="guideExplaining" text={guideComment} />
+          <CutoutBubble
+            theme={theme}
+            pose="guideExplaining"
+            text={guideComment}
+            width={layout.width - 2 * COMMENT_PADDING}
+          />
         </View>
       ) : null}
     </View>
@@ -127,5 +133,5 @@ const styles = StyleSheet.create({
     borderColor: FIXED_COLORS.outline,
   },
   slideTitle: { paddingHorizontal: PAGE_MARGIN },
-  comment: { paddingHorizontal: SPACING.sm, paddingTop: 10, paddingBottom: 6 },
+  comment: { paddingHorizontal: COMMENT_PADDING, paddingTop: 10, paddingBottom: 6 },
 });

@@ -14,6 +14,9 @@ import type { FigureBodyProps } from './figure-props';
 import { figureStyles } from './figure-styles';
 import { FigureText } from './figure-text';
 
+/** A swatch or a letter badge, and its gap. */
+const LEGEND_TEXT_INSET = 29;
+
 function LegendEntry({ symbol, children }: PropsWithChildren<{ symbol: Drawing }>) {
   return (
     <View style={[styles.entry, getRowDirectionStyle(useLessonDirection())]}>
@@ -28,6 +31,7 @@ interface LineChartBodyProps extends FigureBodyProps<'line_chart'> {
 }
 
 export function LineChartBody({ figure, layout, aspectRatio }: LineChartBodyProps) {
+  const legendTextWidth = layout.contentWidth - LEGEND_TEXT_INSET;
   const legendStyle = [styles.legend, getRowDirectionStyle(layout.direction)];
 
   return (
@@ -35,22 +39,30 @@ export function LineChartBody({ figure, layout, aspectRatio }: LineChartBodyProp
       <View style={legendStyle}>
         {figure.series.map(({ name }, seriesIndex) => (
           <LegendEntry key={seriesIndex} symbol={drawSeriesSwatch(seriesIndex, layout)}>
-            <FigureText variant="figureLabelSmall" style={{ color: getSeriesTextColor(seriesIndex, layout) }}>
+            <FigureText
+              lineWidth={legendTextWidth}
+              variant="figureLabelSmall"
+              style={{ color: getSeriesTextColor(seriesIndex, layout) }}
+            >
               {name}
             </FigureText>
           </LegendEntry>
         ))}
       </View>
       <View style={[styles.plot, figureStyles.rowDivider]}>
-        <FigureText align="left">{figure.yLabel}</FigureText>
+        <FigureText lineWidth={layout.contentWidth} align="left">
+          {figure.yLabel}
+        </FigureText>
         <DrawingView drawing={drawPlot(figure, layout, aspectRatio)} />
-        <FigureText align="right">{figure.xLabel}</FigureText>
+        <FigureText lineWidth={layout.contentWidth} align="right">
+          {figure.xLabel}
+        </FigureText>
       </View>
       {figure.markers.length > 0 && (
         <View style={[legendStyle, styles.markerLegend, figureStyles.rowDivider]}>
           {figure.markers.map(({ label }, markerIndex) => (
             <LegendEntry key={markerIndex} symbol={drawLetterBadge(markerIndex)}>
-              <FigureText>{label}</FigureText>
+              <FigureText lineWidth={legendTextWidth}>{label}</FigureText>
             </LegendEntry>
           ))}
         </View>

@@ -10,7 +10,7 @@ import {
   STEP_NUMBER_GAP,
   STEP_NUMBER_SIZE,
 } from '@/lib/figures/figure-layout';
-import { STEP_GAP, STEP_PADDING, STEP_SHADOW_OFFSET } from '@/lib/figures/process';
+import { getStepTextWidth, STEP_GAP, STEP_PADDING, STEP_SHADOW_OFFSET } from '@/lib/figures/process';
 import { getRowDirectionStyle } from '@/lib/text-style';
 
 import { DrawingView } from './drawing-view';
@@ -29,6 +29,7 @@ export function ProcessBody({ figure: { steps, isCycle }, layout }: FigureBodyPr
   const rowStyle = getRowDirectionStyle(direction);
   // Large text needs the box's whole width, so the number goes above it.
   const boxStyle = layout.isLargeText ? styles.stackedBox : [styles.inlineBox, rowStyle];
+  const textWidth = getStepTextWidth(isCycle, layout) - 2 * PART_STROKE_WIDTH;
 
   return (
     <View style={[styles.steps, { backgroundColor: colors.themeTint }]}>
@@ -40,10 +41,14 @@ export function ProcessBody({ figure: { steps, isCycle }, layout }: FigureBodyPr
                 <NumberBox value={stepIndex + 1} size={STEP_NUMBER_SIZE} fill={FIXED_COLORS.captionFill} />
               </View>
               <View style={styles.text}>
-                <FigureText variant="figureLabel" style={{ color: colors.themeTextOnLight }}>
+                <FigureText
+                  lineWidth={textWidth}
+                  variant="figureLabel"
+                  style={{ color: colors.themeTextOnLight }}
+                >
                   {label}
                 </FigureText>
-                <FigureText>{detail}</FigureText>
+                <FigureText lineWidth={textWidth}>{detail}</FigureText>
               </View>
             </View>
             {stepIndex > 0 && (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { FIXED_COLORS } from '@/constants/colors';
 import { getHardShadow } from '@/constants/shadows';
 import { drawArrow, TIMELINE_AXIS_WIDTH } from '@/lib/figures/arrows';
-import { FIGURE_PADDING, PART_STROKE_WIDTH } from '@/lib/figures/figure-layout';
+import { FIGURE_PADDING, type FigureLayout, PART_STROKE_WIDTH } from '@/lib/figures/figure-layout';
 import { DATE_PADDING, getTimelineLayout, MIN_DATE_WIDTH } from '@/lib/figures/timeline';
 import { START_SIDES } from '@/lib/text';
 import { getRowDirectionStyle } from '@/lib/text-style';
@@ -13,10 +13,10 @@ import type { FigureBodyProps } from './figure-props';
 import { figureStyles } from './figure-styles';
 import { FigureText } from './figure-text';
 
-function DateBox({ date }: { date: string }) {
+function DateBox({ date, layout }: { date: string; layout: FigureLayout }) {
   return (
     <View style={[styles.date, figureStyles.outlined]}>
-      <FigureText variant="figureNumber" align="center">
+      <FigureText lineWidth={layout.contentWidth - 2 * DATE_PADDING.x} variant="figureNumber" align="center">
         {date}
       </FigureText>
     </View>
@@ -41,14 +41,16 @@ export function TimelineBody({ figure: { events }, layout }: FigureBodyProps<'ti
         <View key={eventIndex} style={styles.event}>
           {isStacked && (
             <View style={rowStyle}>
-              <DateBox date={date} />
+              <DateBox date={date} layout={layout} />
             </View>
           )}
           <View style={[styles.centered, rowStyle, { gap: labelOffset - 2 * axisOffset }]}>
             <View style={[styles.centered, { minWidth: 2 * axisOffset }]}>
-              {!isStacked && <DateBox date={date} />}
+              {!isStacked && <DateBox date={date} layout={layout} />}
             </View>
-            <FigureText style={figureStyles.flexible}>{label}</FigureText>
+            <FigureText lineWidth={layout.contentWidth - labelOffset} style={figureStyles.flexible}>
+              {label}
+            </FigureText>
           </View>
         </View>
       ))}

@@ -7,7 +7,8 @@ import { PAGE_MARGIN, RADII, SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
 import type { Section } from '@/data/lessons/lesson-schemas';
 import { useThemeColors } from '@/hooks/use-colors';
-import { findTermRanges, splitTextRuns } from '@/lib/term-ranges';
+import { findTermRanges } from '@/lib/term-ranges';
+import { replaceTextRanges } from '@/lib/text-children';
 
 interface SummaryCardProps {
   theme: Theme;
@@ -19,7 +20,6 @@ interface SummaryCardProps {
 export function SummaryCard({ theme, summary, keyTerms, onEdit }: SummaryCardProps) {
   const { themeSurface } = useThemeColors(theme);
   const terms = keyTerms.map((keyTerm) => keyTerm.term);
-  const runs = splitTextRuns(summary, findTermRanges([summary], terms));
 
   return (
     <View style={[styles.card, { backgroundColor: themeSurface }]}>
@@ -31,15 +31,11 @@ export function SummaryCard({ theme, summary, keyTerms, onEdit }: SummaryCardPro
         <EditButton label="Edit summary" onPress={onEdit} />
       </View>
       <Text selectable>
-        {runs.map((run, runIndex) =>
-          run.isTerm ? (
-            <TextSpan key={runIndex} style={styles.term}>
-              {run.text}
-            </TextSpan>
-          ) : (
-            run.text
-          ),
-        )}
+        {replaceTextRanges(summary, findTermRanges([summary], terms), (term, key) => (
+          <TextSpan key={key} style={styles.term}>
+            {term}
+          </TextSpan>
+        ))}
       </Text>
     </View>
   );

@@ -1,11 +1,18 @@
-import { Children, isValidElement, type PropsWithChildren, type ReactNode, use } from 'react';
+import { use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
 import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 import { LanguageTagContext } from '@/hooks/use-lesson-direction';
-import { getDirectionMark, getTextDirection, hasNonLatinLetters } from '@/lib/text';
+import {
+  getDirectionMark,
+  getTextDirection,
+  hasNonLatinLetters,
+  preventLineBreaks,
+  type TextRange,
+} from '@/lib/text';
+import { getPlainText, replaceTextRanges } from '@/lib/text-children';
 import {
   getAccentPaddingStyle,
   getDirectionStyle,
@@ -29,26 +36,31 @@ interface TextSpanProps extends NativeTextProps {
   color?: ColorToken;
 }
 
-interface TextProps extends TextSpanProps {
+export interface TextProps extends TextSpanProps {
   variant?: TextVariant;
   /** Defaults to the side on which the text's script starts. */
   align?: 'left' | 'center' | 'right';
+  /** Ranges of the plain text that stay on one line. */
+  unbreakableRanges?: TextRange[];
 }
 
-function getPlainText(children: ReactNode): string {
-  return Children.toArray(children)
-    .map((child) => (isValidElement<PropsWithChildren>(child) ? getPlainText(child.props.children) : child))
-    .join('');
-}
-
-export function Text({ variant = 'body', color, align, style, children, ...textProps }: TextProps) {
+export function Text({
+  variant = 'body',
+  color,
+  align,
+  unbreakableRanges = [],
+  style,
+  children,
+  ...textProps
+}: TextProps) {
   const colors = useColors();
   const plainText = getPlainText(children);
   const languageTag = use(LanguageTagContext);
   const directionMark = getDirectionMark(plainText, getTextDirection(plainText, languageTag));
   const mark = use(TextMarkContext);
   const isMarked = mark?.text === plainText;
-  const content = isMarked ? markChildren(children, mark.ranges) : children;
+  const markedChildren = isMarked ? markChildren(children, mark.ranges) : children;
+  const content = replaceTextRanges(markedChildren, unbreakableRanges, preventLineBreaks);
   const isLettering = variant === 'lettering';
   const fontSize = StyleSheet.flatten(style)?.fontSize ?? TEXT_STYLES[variant].fontSize;
   const needsSystemFont = HEADING_VARIANTS.includes(variant) && hasNonLatinLetters(plainText);

@@ -2,13 +2,15 @@ import { FIXED_COLORS } from '@/constants/colors';
 import { TEXT_STYLES } from '@/constants/typography';
 import type { FigureOfKind } from '@/data/lessons/figure-schemas';
 import { drawArrow } from '@/lib/figures/arrows';
+import { FIGURE_PADDING, type FigureLayout, STEP_NUMBER_GAP } from '@/lib/figures/figure-layout';
 import {
-  FIGURE_PADDING,
-  type FigureLayout,
-  STEP_NUMBER_GAP,
-  STEP_NUMBER_SIZE,
-} from '@/lib/figures/figure-layout';
-import { CYCLE_BADGE, RETURN_PATH, STEP_GAP, STEP_PADDING, STEP_SHADOW_OFFSET } from '@/lib/figures/process';
+  CYCLE_BADGE,
+  getStepTextWidth,
+  RETURN_PATH,
+  STEP_GAP,
+  STEP_PADDING,
+  STEP_SHADOW_OFFSET,
+} from '@/lib/figures/process';
 
 import { getTextOptions, renderStepNumber } from './figure-parts';
 import { renderDrawing } from './svg-drawing';
@@ -41,9 +43,8 @@ function renderReturnPath(boxes: Graphic[], height: number, { colors, direction 
 }
 
 export function renderProcess({ steps, isCycle }: FigureOfKind<'process'>, layout: FigureLayout): Graphic {
-  const { contentWidth, direction, colors } = layout;
-  const boxWidth = contentWidth - (isCycle ? RETURN_PATH.margin : 0);
-  const textWidth = boxWidth - 2 * STEP_PADDING.x - STEP_NUMBER_SIZE - STEP_NUMBER_GAP;
+  const { direction, colors } = layout;
+  const textWidth = getStepTextWidth(isCycle, layout);
   const arrow = renderDrawing(drawArrow('down', colors.themeColor));
 
   const boxes = steps.map(({ label, detail }, stepIndex) => {
@@ -63,7 +64,7 @@ export function renderProcess({ steps, isCycle }: FigureOfKind<'process'>, layou
     });
     return stepIndex === 0
       ? box
-      : overlayGraphic(box, arrow, { x: boxWidth / 2, y: arrow.height / 2 - STEP_GAP });
+      : overlayGraphic(box, arrow, { x: box.width / 2, y: arrow.height / 2 - STEP_GAP });
   });
   const column = stackGraphics(boxes, STEP_GAP);
   const content = isCycle

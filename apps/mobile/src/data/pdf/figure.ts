@@ -2,7 +2,7 @@ import { FIXED_COLORS } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
 import type { Figure } from '@/data/lessons/figure-schemas';
-import { CUTOUT_BUBBLE_METRICS, CUTOUT_SIZE } from '@/lib/comic/bubble-metrics';
+import { CUTOUT_SIZE, getCutoutBubbleMetrics } from '@/lib/comic/bubble-metrics';
 import { createBubblePath } from '@/lib/comic/bubble-path';
 import { getSideTail, SIDE_TAIL_LENGTH } from '@/lib/comic/bubble-tail';
 import { FRAME_STROKE_WIDTH } from '@/lib/comic/panel-frame';
@@ -62,16 +62,16 @@ function renderGuideComment(
   guideComment: string,
   { width, direction, languageTag, colors }: FigureLayout,
 ): Graphic {
-  const padding = { x: CUTOUT_BUBBLE_METRICS.paddingHorizontal, y: CUTOUT_BUBBLE_METRICS.paddingVertical };
-  const bubbleWidth = width - 2 * SPACING.sm - CUTOUT_SIZE.width - SIDE_TAIL_LENGTH;
+  const metrics = getCutoutBubbleMetrics(width - 2 * SPACING.sm - CUTOUT_SIZE.width - SIDE_TAIL_LENGTH);
+  const padding = { x: metrics.paddingHorizontal, y: metrics.paddingVertical };
   const text = padGraphic(
-    renderParagraph(guideComment, TEXT_STYLES.bubble, bubbleWidth - 2 * padding.x, {
+    renderParagraph(guideComment, TEXT_STYLES.bubble, metrics.maxTextWidth, {
       languageTag,
       align: 'center',
     }),
     padding,
   );
-  const path = createBubblePath(text, CUTOUT_BUBBLE_METRICS, getSideTail(START_SIDES[direction], text));
+  const path = createBubblePath(text, metrics, getSideTail(START_SIDES[direction], text));
   const bubble = { ...text, elements: markup`${renderBubbleShape(path)}${text.elements}` };
   const cutout = orientGraphic(renderCharacterImage('guideExplaining', CUTOUT_SIZE), direction);
 

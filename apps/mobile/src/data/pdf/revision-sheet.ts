@@ -1,6 +1,7 @@
 import { SPACING } from '@/constants/layout';
 import type { Figure } from '@/data/lessons/figure-schemas';
 import { formatSourcePages } from '@/data/lessons/lesson-outline';
+import { splitIntoBatches } from '@/lib/batches';
 import { findTermRanges, splitTextRuns } from '@/lib/term-ranges';
 import { getLanguageDirection } from '@/lib/text';
 
@@ -14,7 +15,7 @@ function renderSummary({ summary, sections, languageTag }: PrintableLesson): Mar
   if (!summary) return markup`<p>This lesson isn’t finished, so it has no summary yet.</p>`;
   const terms = sections.flatMap((section) => section.keyTerms.map((keyTerm) => keyTerm.term));
   const runs = splitTextRuns(summary, findTermRanges([summary], terms));
-  const text = runs.map((run) => (run.isTerm ? markup`<b>${run.text}</b>` : run.text));
+  const text = runs.map((run) => (run.isInRange ? markup`<b>${run.text}</b>` : run.text));
   return markup`<p class="summary" ${renderDirection(summary, languageTag)}>${text}</p>`;
 }
 
@@ -28,10 +29,9 @@ function renderInlineFigure(figure: Figure, lesson: PrintableLesson): Markup {
 
 function renderPairs(items: Markup[], languageTag: string): Markup[] {
   const direction = getLanguageDirection(languageTag);
-  return items.flatMap((item, index) =>
-    index % 2 === 0
-      ? markup`<div class="pair" dir="${direction}"><div>${item}</div><div>${items[index + 1] ?? null}</div></div>`
-      : [],
+  return splitIntoBatches(items, 2).map(
+    ([first = null, second = null]) =>
+      markup`<div class="pair" dir="${direction}"><div>${first}</div><div>${second}</div></div>`,
   );
 }
 

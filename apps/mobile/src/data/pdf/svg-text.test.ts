@@ -10,6 +10,10 @@ describe('layOutText', () => {
     expect(layOutText('Plants make sugar', STYLE, 120).lines).toEqual(['Plants make', 'sugar']);
   });
 
+  it('keeps a formula on one line, with plain spaces', () => {
+    expect(layOutText('Plants need x = 5', STYLE, 130).lines).toEqual(['Plants need', 'x = 5']);
+  });
+
   it('keeps a line break', () => {
     expect(layOutText('Light\r\nWater', STYLE, 300).lines).toEqual(['Light', 'Water']);
   });

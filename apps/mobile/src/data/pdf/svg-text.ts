@@ -1,9 +1,10 @@
 import { FIXED_COLORS } from '@/constants/colors';
 import { FONT_FAMILIES, type FontFamily, LETTERING_SHADOW_RATIO } from '@/constants/typography';
-import { createTextWrapper } from '@/lib/comic/text-wrap';
+import { findFormulaRanges } from '@/lib/comic/formula-ranges';
+import { createTextWrapper, type TextLine, type Typeface } from '@/lib/comic/text-wrap';
 import { clampValue, type Size } from '@/lib/geometry';
 import { findTermRanges, splitTextRuns } from '@/lib/term-ranges';
-import { getTextDirection, START_SIDES } from '@/lib/text';
+import { getTextDirection, NO_BREAK_SPACE, START_SIDES } from '@/lib/text';
 
 import { type Markup, markup } from './markup';
 import { type Graphic, translateElements } from './svg-elements';
@@ -33,12 +34,22 @@ export interface TextOptions {
   keyTerms?: { terms: string[]; text: string };
 }
 
+/** No-break spaces keep each formula on one line. The lines get plain spaces, which a PDF search matches. */
+function wrapParagraph(paragraph: string, typeface: Typeface, maxWidthEm: number): TextLine[] {
+  const text = paragraph.replace(/\s+/g, ' ');
+  const joinedText = splitTextRuns(text, findFormulaRanges(text, maxWidthEm))
+    .map((run) => (run.isInRange ? run.text.replaceAll(' ', NO_BREAK_SPACE) : run.text))
+    .join('');
+  const lines = createTextWrapper(joinedText, typeface)(maxWidthEm);
+  return lines.map((line) => ({ ...line, text: line.text.replaceAll(NO_BREAK_SPACE, ' ') }));
+}
+
 /** SVG text does not wrap, and the document has no script to measure it, so its widths are estimated. */
 export function layOutText(text: string, style: SvgTextStyle, maxWidth: number): TextBlock {
   const typeface = style.fontFamily === FONT_FAMILIES.headingExtraBold ? 'heading' : 'comic';
   const lines = text
     .split('\n')
-    .flatMap((paragraph) => createTextWrapper(paragraph, typeface)(maxWidth / style.fontSize));
+    .flatMap((paragraph) => wrapParagraph(paragraph, typeface, maxWidth / style.fontSize));
   const widthEm = Math.max(0, ...lines.map((line) => line.widthEm));
   // Only a word that is wider than maxWidth reduces the size.
   const fontSize = Math.min(style.fontSize, maxWidth / widthEm);
@@ -64,7 +75,7 @@ function markKeyTerms(lines: string[], { terms, text }: NonNullable<TextOptions[
       end: getLineOffset(end),
     }));
     const runs = splitTextRuns(line, lineRanges);
-    return markup`${runs.map((run) => (run.isTerm ? markup`<tspan class="term">${run.text}</tspan>` : run.text))}`;
+    return markup`${runs.map((run) => (run.isInRange ? markup`<tspan class="term">${run.text}</tspan>` : run.text))}`;
   });
 }
 

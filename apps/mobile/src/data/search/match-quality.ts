@@ -1,3 +1,5 @@
+import type { TextRange } from '@/lib/text';
+
 import type { SearchQuery } from './search-query';
 
 /** Scripts without spaces are excluded: any of their characters can start or end a word. */
@@ -6,18 +8,13 @@ const WORD_CHARACTER_PATTERN =
 
 const MATCH_QUALITIES = { none: 0, insideWord: 1, wordStart: 2, wholeWord: 3 };
 
-export interface MatchRange {
-  start: number;
-  end: number;
-}
-
-function getRangeQuality(foldedText: string, { start, end }: MatchRange): number {
+function getRangeQuality(foldedText: string, { start, end }: TextRange): number {
   if (WORD_CHARACTER_PATTERN.test(foldedText.charAt(start - 1))) return MATCH_QUALITIES.insideWord;
   if (WORD_CHARACTER_PATTERN.test(foldedText.charAt(end))) return MATCH_QUALITIES.wordStart;
   return MATCH_QUALITIES.wholeWord;
 }
 
-function* findTermRanges(foldedText: string, term: string): Generator<MatchRange> {
+function* findOccurrences(foldedText: string, term: string): Generator<TextRange> {
   let start = foldedText.indexOf(term);
   while (start !== -1) {
     const end = start + term.length;
@@ -29,7 +26,7 @@ function* findTermRanges(foldedText: string, term: string): Generator<MatchRange
 /** Returns 0 without `term`, and more for a whole word than for the start or the inside of one. */
 export function getTermQuality(foldedText: string, term: string): number {
   let quality = MATCH_QUALITIES.none;
-  for (const range of findTermRanges(foldedText, term)) {
+  for (const range of findOccurrences(foldedText, term)) {
     quality = Math.max(quality, getRangeQuality(foldedText, range));
     if (quality === MATCH_QUALITIES.wholeWord) break;
   }
@@ -41,7 +38,7 @@ export function hasPhrase(foldedText: string, { phrasePattern }: SearchQuery): b
 }
 
 /** Returns the occurrences of the phrase or, without one, the best occurrences of each term. */
-export function findMatchRanges(foldedText: string, { terms, phrasePattern }: SearchQuery): MatchRange[] {
+export function findMatchRanges(foldedText: string, { terms, phrasePattern }: SearchQuery): TextRange[] {
   const phraseMatches = phrasePattern ? [...foldedText.matchAll(phrasePattern)] : [];
   if (phraseMatches.length > 0) {
     return phraseMatches.map((match) => ({
@@ -51,7 +48,7 @@ export function findMatchRanges(foldedText: string, { terms, phrasePattern }: Se
   }
   return terms.flatMap((term) => {
     const bestQuality = getTermQuality(foldedText, term);
-    return [...findTermRanges(foldedText, term)].filter(
+    return [...findOccurrences(foldedText, term)].filter(
       (range) => getRangeQuality(foldedText, range) === bestQuality,
     );
   });

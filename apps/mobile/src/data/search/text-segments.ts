@@ -1,5 +1,7 @@
+import type { TextRange } from '@/lib/text';
+
 import { foldText } from './fold-text';
-import { findMatchRanges, type MatchRange } from './match-quality';
+import { findMatchRanges } from './match-quality';
 import type { SearchQuery } from './search-query';
 
 /** A character with all that composes with it: marks, Hangul jamo and half-width voicing marks. */
@@ -41,8 +43,8 @@ export function splitByMatches(text: string, query: SearchQuery): TextSegment[] 
 }
 
 /** Returns the indexes in `text` of each matching run. */
-export function findTextRanges(text: string, query: SearchQuery): MatchRange[] {
-  const ranges: MatchRange[] = [];
+export function findTextRanges(text: string, query: SearchQuery): TextRange[] {
+  const ranges: TextRange[] = [];
   let start = 0;
   for (const segment of splitByMatches(text, query)) {
     const end = start + segment.text.length;

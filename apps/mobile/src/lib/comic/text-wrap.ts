@@ -1,4 +1,7 @@
+import { clampValue } from '@/lib/geometry';
+
 const DEFAULT_CHARACTER_WIDTH_EM = 1.02;
+const MIN_FITTED_FONT_SIZE = 12;
 
 /** Upper bounds of advance widths. The first match wins. */
 type CharacterWidths = [pattern: RegExp, widthEm: number][];
@@ -46,6 +49,13 @@ const TYPEFACE_WIDTHS: Record<Typeface, CharacterWidths> = {
 const SEGMENT_PATTERN =
   /(?:(?:[\u0E00-\u109F\u1780-\u17FF]{1,24}|[^ \u2E80-\u9FFF]{1,64})\p{Mark}*|[「『]?\S[、。，：！？」』）ーっゃゅょッャュョ]{0,2}) ?/gu;
 
+/** Chinese, Japanese and Southeast Asian scripts break without spaces, so they form no long words. */
+const WORD_PATTERN = /[^\s\u0E00-\u109F\u1780-\u17FF\u2E80-\u9FFF—-]+/g;
+
+export function listWords(text: string): string[] {
+  return text.match(WORD_PATTERN) ?? [];
+}
+
 export interface TextLine {
   text: string;
   widthEm: number;
@@ -58,13 +68,19 @@ export function estimateWidthEm(text: string, typeface: Typeface): number {
   }, 0);
 }
 
+/** Returns the largest size, from MIN_FITTED_FONT_SIZE to `maxFontSize`, at which each word fits `lineWidth`. */
+export function fitFontSize(text: string, maxFontSize: number, lineWidth: number): number {
+  const wordWidthEm = Math.max(1, ...listWords(text).map((word) => estimateWidthEm(word, 'comic')));
+  return clampValue(lineWidth / wordWidthEm, MIN_FITTED_FONT_SIZE, maxFontSize);
+}
+
 /**
  * Estimates the widths in `text` once, and returns a function that wraps it at `maxWidthEm`.
  * A line exceeds `maxWidthEm` only if it has no break opportunity.
  */
 export function createTextWrapper(text: string, typeface: Typeface): (maxWidthEm: number) => TextLine[] {
   const spaceWidthEm = estimateWidthEm(' ', typeface);
-  const segments = (text.replace(/\s+/g, ' ').match(SEGMENT_PATTERN) ?? []).map((segment) => ({
+  const segments = (text.replace(/[^\S\u00A0]+/g, ' ').match(SEGMENT_PATTERN) ?? []).map((segment) => ({
     text: segment,
     widthEm: estimateWidthEm(segment.trimEnd(), typeface),
   }));

@@ -1,3 +1,4 @@
+import { listWords } from '@/lib/comic/text-wrap';
 import { countCharacters } from '@/lib/text';
 
 import type { FigureLayout } from './figure-layout';
@@ -8,8 +9,6 @@ export const COLUMN_NAME_RATIO = 0.37;
 const LETTER_WIDTH = 9;
 /** A narrower column is hard to read even if it splits no word. */
 const MIN_LETTER_COUNT = 6;
-/** Chinese, Japanese and Thai break without spaces, so they form no long words. */
-const WORD_PATTERN = /[^\s\u2E80-\u9FFF\p{Script=Thai}-]+/gu;
 
 interface Comparison {
   columns: string[];
@@ -23,7 +22,7 @@ interface Comparison {
 export type ComparisonArrangement = 'table' | 'list' | 'stack';
 
 function getLongestWordWidth(texts: string[], fontScale: number): number {
-  const words = texts.join(' ').match(WORD_PATTERN) ?? [];
+  const words = listWords(texts.join(' '));
   return Math.max(MIN_LETTER_COUNT, ...words.map(countCharacters)) * LETTER_WIDTH * fontScale;
 }
 

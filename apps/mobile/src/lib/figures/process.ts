@@ -1,6 +1,7 @@
 import { FIXED_COLORS } from '@/constants/colors';
 
 import { createCirclePath, createOutlinedShape, type Drawing } from './drawing';
+import { type FigureLayout, STEP_NUMBER_GAP, STEP_NUMBER_SIZE } from './figure-layout';
 
 export const STEP_GAP = 17;
 export const STEP_SHADOW_OFFSET = 3;
@@ -25,3 +26,9 @@ export const CYCLE_BADGE: Drawing = {
   ],
   labels: [],
 };
+
+/** Large text has the step's number above it instead of beside it. */
+export function getStepTextWidth(isCycle: boolean, { contentWidth, isLargeText }: FigureLayout): number {
+  const numberWidth = isLargeText ? 0 : STEP_NUMBER_SIZE + STEP_NUMBER_GAP;
+  return contentWidth - (isCycle ? RETURN_PATH.margin : 0) - 2 * STEP_PADDING.x - numberWidth;
+}
