@@ -1,6 +1,7 @@
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import type { Figure } from '@/data/lessons/figure-schemas';
 import type { Question, Section } from '@/data/lessons/lesson-schemas';
+import { splitIntoBatches } from '@/lib/batches';
 import { getLanguageDirection } from '@/lib/text';
 
 import { COLUMN_WIDTH, renderPanel } from './comic-panel';
@@ -20,8 +21,8 @@ const ROW_GAP = SPACING.xxl;
 const HALFTONE_PITCH = 22;
 /** Keeps the outer half of a stroke, and the corner of a tilted caption, on the page. */
 const PAGE_PADDING = { x: SPACING.xs, y: SPACING.sm };
-/** A page shrinks this far to hold another row. Bubble text is then about 7 points. */
-const MIN_PAGE_SCALE = 0.68;
+/** A page shrinks this far to hold another row. Bubble text is then about 8.5 points. */
+const MIN_PAGE_SCALE = 0.83;
 const MAX_PAGE_HEIGHT = (ROW_WIDTH * PAGE_HEIGHT_RATIO) / MIN_PAGE_SCALE;
 
 type Cell = { panel: PrintablePanel } | { figure: Figure } | { question: Question };
@@ -55,22 +56,17 @@ function renderRow(cells: Cell[], lesson: PrintableLesson): Graphic {
   return overlayGraphic(backdrop, row, { x: ROW_WIDTH / 2, y: row.height / 2 });
 }
 
-/** A page breaks only between the returned rows, so never after the band or before a lone question. */
+/** A page breaks only between the returned rows, so never after the band. */
 function renderSectionRows(section: Section, lesson: PrintableLesson): Graphic[] {
   const cells = lesson.panels
     .filter((panel) => panel.sectionId === section.id)
     .flatMap((panel): Cell[] => (panel.figure ? [{ panel }, { figure: panel.figure }] : [{ panel }]));
   if (section.question) cells.push({ question: section.question });
 
-  const rows: Graphic[] = [];
-  for (let startIndex = 0; startIndex < cells.length; startIndex += CELLS_PER_ROW) {
-    const rowCells = cells.slice(startIndex, startIndex + CELLS_PER_ROW);
-    if (startIndex === 0) rows.push(renderSectionBand(section, lesson, ROW_WIDTH));
-    const isAttached = startIndex === 0 || rowCells.every((cell) => 'question' in cell);
-    const precedingRows = isAttached ? rows.splice(-1) : [];
-    rows.push(stackGraphics([...precedingRows, renderRow(rowCells, lesson)], ROW_GAP));
-  }
-  return rows;
+  const band = renderSectionBand(section, lesson, ROW_WIDTH);
+  return splitIntoBatches(cells, CELLS_PER_ROW)
+    .map((rowCells) => renderRow(rowCells, lesson))
+    .map((row, rowIndex) => (rowIndex === 0 ? stackGraphics([band, row], ROW_GAP) : row));
 }
 
 function paginateRows(rows: Graphic[]): Graphic[] {
@@ -94,7 +90,8 @@ function renderComicPage(content: Graphic): Markup {
 }
 
 export function renderComicPages(lesson: PrintableLesson): Markup[] {
-  const pages = paginateRows(lesson.sections.flatMap((section) => renderSectionRows(section, lesson)));
   const endMark = renderEndMark(lesson, ROW_WIDTH);
-  return pages.map((page) => renderComicPage(page === pages.at(-1) ? stackGraphics([page, endMark]) : page));
+  const rows = lesson.sections.flatMap((section) => renderSectionRows(section, lesson));
+  const rowsWithEndMark = rows.map((row) => (row === rows.at(-1) ? stackGraphics([row, endMark]) : row));
+  return paginateRows(rowsWithEndMark).map(renderComicPage);
 }
