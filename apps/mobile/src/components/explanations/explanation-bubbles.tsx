@@ -7,13 +7,18 @@ import { SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
 import { useLessonDirection } from '@/hooks/use-lesson-direction';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { getBubbleMetrics } from '@/lib/comic/bubble-metrics';
 import { START_SIDES } from '@/lib/text';
 import { getRowDirectionStyle } from '@/lib/text-style';
 
+/** The sheet's margins and padding. */
+const SHEET_INSET = 2 * (SPACING.sm + SPACING.lg);
 const FADE_INTERVAL_MS = 150;
 
 /** The bubbles overlap and alternate sides. Large text needs the width, so it has no avatar. */
 export function ExplanationBubbles({ theme, bubbles }: { theme: Theme; bubbles: string[] }) {
+  const { pageWidth, fontScale } = usePageMetrics();
+  const getMetrics = (text: string) => getBubbleMetrics(text, pageWidth - SHEET_INSET, fontScale);
   const direction = useLessonDirection();
   const { isLargeText } = usePageMetrics();
 
@@ -30,9 +35,15 @@ export function ExplanationBubbles({ theme, bubbles }: { theme: Theme; bubbles: 
           ]}
         >
           {index === 0 && !isLargeText ? (
-            <AvatarBubble theme={theme} characterRole="guide" side={START_SIDES[direction]} text={text} />
+            <AvatarBubble
+              theme={theme}
+              characterRole="guide"
+              side={START_SIDES[direction]}
+              text={text}
+              fixedMetrics={getMetrics(text)}
+            />
           ) : (
-            <SpeechBubble text={text} style={styles.bubble} />
+            <SpeechBubble text={text} fixedMetrics={getMetrics(text)} style={styles.bubble} />
           )}
         </Animated.View>
       ))}

@@ -5,7 +5,7 @@ import { AvatarBubble } from '@/components/art/avatar-bubble';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Spinner } from '@/components/ui/progress-ring';
-import { SPACING } from '@/constants/layout';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
 import type { ExplanationGeneration } from '@/data/explanations/explanation-store';
 import type { ExplanationQuery, ExplanationSubject } from '@/data/explanations/explanation-subject';
@@ -14,7 +14,7 @@ import { useAppData } from '@/hooks/use-app-data';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLessonTheme } from '@/hooks/use-lesson';
-import { CUTOUT_BUBBLE_METRICS } from '@/lib/comic/bubble-metrics';
+import { getCutoutBubbleMetrics } from '@/lib/comic/bubble-metrics';
 
 import { ExplanationFrame, ExplanationHeader } from './explanation-frame';
 
@@ -43,7 +43,7 @@ function PendingExplanation({ subject, query }: { subject: ExplanationSubject; q
           characterRole="guide"
           side="left"
           text={message}
-          fixedMetrics={CUTOUT_BUBBLE_METRICS}
+          fixedMetrics={getCutoutBubbleMetrics(MAX_CONTENT_WIDTH)}
           style={styles.bubble}
         />
         <Spinner size={22} color={themeText} />
