@@ -148,12 +148,9 @@ export function createLessonRepository(storage: Storage, tasks: TaskRegistry) {
       const now = new Date();
       const previousRecord = getRecord(lessonId);
       const changedRecord = { ...previousRecord, ...changes.record, updatedAt: now.toISOString() };
-      const record = deriveRecord({ record: changedRecord, content, deck });
-      const values = {
-        record: deck ? trackDeckActivity(previousRecord, record, now) : record,
-        content,
-        deck,
-      };
+      const derivedRecord = deriveRecord({ record: changedRecord, content, deck });
+      const record = deck ? trackDeckActivity(previousRecord, derivedRecord, now) : derivedRecord;
+      const values = { record, content, deck };
       await lessonStorage.writeUpdate(values, images, () => publishLesson(values));
     });
   }
@@ -162,10 +159,7 @@ export function createLessonRepository(storage: Storage, tasks: TaskRegistry) {
     return updateLesson(lessonId, () => ({ record }));
   }
 
-  function updateContent(
-    lessonId: string,
-    transform: (content: LessonContent) => LessonContent,
-  ): Promise<void> {
+  function updateContent(lessonId: string, transform: (content: LessonContent) => LessonContent) {
     return updateLesson(lessonId, async () => ({ content: transform(await loadContent(lessonId)) }));
   }
 

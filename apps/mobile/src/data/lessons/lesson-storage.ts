@@ -57,9 +57,8 @@ export function createLessonStorage(storage: Storage) {
   /** Deletes finished sources and, if `content` is given, replaced or partially written images. */
   async function deleteUnreferencedFiles({ record, content }: LessonValues): Promise<void> {
     const imageNames = content?.panels.flatMap((panel) => panel.imageName ?? []) ?? [];
-    const paths = [...record.sourceFileNames, ...imageNames].map((name) =>
-      getLessonFilePath(record.id, name),
-    );
+    const fileNames = [...record.sourceFileNames, ...imageNames];
+    const paths = fileNames.map((fileName) => getLessonFilePath(record.id, fileName));
     for (const { path } of await storage.listFiles(getLessonDirectory(record.id))) {
       const isReferenced = paths.includes(path) || (!content && path.endsWith(IMAGE_EXTENSION));
       if (!isReferenced) await storage.deletePath(path);
