@@ -15,6 +15,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useColors } from '@/hooks/use-colors';
 import { useCourseSummary, useDailyPlan } from '@/hooks/use-courses';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { isPastDate } from '@/lib/calendar-date';
 import { formatCount, formatWeekdayDate } from '@/lib/format';
 
@@ -29,6 +30,7 @@ import { PlanCard } from './plan-card';
 export function CourseView({ course }: { course: Course }) {
   const { goBack, pushRoute } = useAppNavigation();
   const { surface } = useColors();
+  const isNarrow = useIsNarrow();
   const now = useCurrentTime();
   const summary = useCourseSummary(course.id);
   const plan = useDailyPlan(course, now);
@@ -80,7 +82,7 @@ export function CourseView({ course }: { course: Course }) {
             {cardCount > 0 && (
               <Button
                 label="Practice everything"
-                suffix={formatCount(cardCount, 'card')}
+                suffix={isNarrow ? undefined : formatCount(cardCount, 'card')}
                 icon={Shuffle}
                 variant="tonal"
                 onPress={() => pushRoute(`/course/${course.id}/practice?scope=all`)}

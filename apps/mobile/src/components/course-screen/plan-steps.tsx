@@ -16,6 +16,7 @@ import { useColors } from '@/hooks/use-colors';
 import { useLessonTitle, useRecordField } from '@/hooks/use-lesson';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { formatCount, formatNumber } from '@/lib/format';
+import { preventLineBreaks } from '@/lib/text';
 
 const ICON_SIZE = 20;
 
@@ -46,7 +47,7 @@ function StepLine({ icon: Icon, label, detail, isDone }: StepLineProps) {
         </Text>
         {detail !== null && (
           <Text variant="footnote" color="textSecondary">
-            {detail}
+            {preventLineBreaks(detail)}
           </Text>
         )}
       </View>
