@@ -25,5 +25,6 @@ test('an answer is turned into a card', { tag: '@explain' }, async ({ page, devi
 
   await expect(sheet.getByText('Added to your flashcards')).toBeVisible();
   await page.goto(`/lesson/${id}/flashcards`);
+  await page.getByRole('button', { name: 'Practice your 1 card' }).tap();
   await expect(page.getByText('What are the roots of x² − 25?', { exact: true })).toBeVisible();
 });

@@ -87,7 +87,7 @@ export function ExplainSheet({ subject, onClose }: { subject: ExplanationSubject
     <View style={styles.footer}>
       {!isKeyboardVisible && !isLargeText && options}
       <QuestionField subject={subject} />
-      {!hasAnswer && <PrivacyNote subject={subject} />}
+      {!hasAnswer && !isKeyboardVisible && <PrivacyNote subject={subject} />}
     </View>
   );
   return (
@@ -101,7 +101,6 @@ export function ExplainSheet({ subject, onClose }: { subject: ExplanationSubject
             message="New answers need a connection."
           />
         )}
-        {isOnline && !hasAnswer && !generation && <GuideGreeting theme={theme} />}
         {savedExplanations.map((explanation) => (
           <View key={explanation.id} onLayout={(event) => handleItemLayout(explanation.id, event)}>
             <ExplanationCard
@@ -119,6 +118,7 @@ export function ExplainSheet({ subject, onClose }: { subject: ExplanationSubject
           </View>
         )}
         {!isKeyboardVisible && isLargeText && options}
+        {isOnline && !hasAnswer && !generation && <GuideGreeting theme={theme} />}
       </Sheet>
     </LanguageTagContext>
   );

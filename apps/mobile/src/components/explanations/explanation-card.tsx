@@ -14,6 +14,7 @@ import type { Panel } from '@/data/lessons/lesson-schemas';
 import { useColors } from '@/hooks/use-colors';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useLessonTheme } from '@/hooks/use-lesson';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
 
 import { ExplanationActions } from './explanation-actions';
 import { ExplanationBubbles } from './explanation-bubbles';
@@ -54,6 +55,7 @@ interface ExplanationCardProps {
 export function ExplanationCard({ panel, explanation, isExpanded, isNew, onToggle }: ExplanationCardProps) {
   const theme = useLessonTheme(panel.lessonId);
   const { textSecondary } = useColors();
+  const { isLargeText } = usePageMetrics();
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
 
   return (
@@ -64,7 +66,7 @@ export function ExplanationCard({ panel, explanation, isExpanded, isNew, onToggl
           query={explanation}
           previewText={isExpanded ? undefined : explanation.bubbles[0]}
         >
-          {isNew && isExpanded ? (
+          {isNew && isExpanded && !isLargeText ? (
             <View style={styles.savedLabel}>
               <Check size={16} color={textSecondary} />
               <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>

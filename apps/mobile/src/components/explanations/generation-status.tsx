@@ -14,6 +14,7 @@ import { useAppData } from '@/hooks/use-app-data';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLessonTheme } from '@/hooks/use-lesson';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { getCutoutBubbleMetrics } from '@/lib/comic/bubble-metrics';
 
 import { ExplanationFrame, ExplanationHeader } from './explanation-frame';
@@ -24,18 +25,22 @@ function PendingExplanation({ subject, query }: { subject: ExplanationSubject; q
   const { themeText } = useThemeColors(theme);
   const { surfaceSelected } = useColors();
   const message = useIsOnline() ? 'Let me think…' : 'I’ll answer when you’re back online.';
+  const { isLargeText } = usePageMetrics();
   useAnnouncement(message);
 
+  const cancelButton = (
+    <Button
+      label="Cancel"
+      variant="tonal"
+      size="small"
+      onPress={() => void explanations.cancelGeneration(subject)}
+      style={{ backgroundColor: surfaceSelected }}
+    />
+  );
   return (
     <ExplanationFrame theme={theme}>
       <ExplanationHeader theme={theme} query={query}>
-        <Button
-          label="Cancel"
-          variant="tonal"
-          size="small"
-          onPress={() => void explanations.cancelGeneration(subject)}
-          style={{ backgroundColor: surfaceSelected }}
-        />
+        {!isLargeText && cancelButton}
       </ExplanationHeader>
       <View style={styles.message}>
         <AvatarBubble
@@ -48,6 +53,7 @@ function PendingExplanation({ subject, query }: { subject: ExplanationSubject; q
         />
         <Spinner size={22} color={themeText} />
       </View>
+      {isLargeText && <View style={styles.footer}>{cancelButton}</View>}
     </ExplanationFrame>
   );
 }
@@ -81,5 +87,6 @@ export function GenerationStatus({ subject, generation }: GenerationStatusProps)
 
 const styles = StyleSheet.create({
   message: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingBottom: SPACING.lg },
+  footer: { paddingBottom: SPACING.md },
   bubble: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import { MAX_QUESTION_LENGTH } from '@/data/lessons/explanation-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { useColors } from '@/hooks/use-colors';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { countCharacters } from '@/lib/text';
 
 import { useExplanationGeneration } from './use-explanation-generation';
@@ -18,6 +19,7 @@ const MIN_LENGTH_WITH_COUNTER = MAX_QUESTION_LENGTH - 50;
 export function QuestionField({ subject }: { subject: ExplanationSubject }) {
   const { explanations } = useAppData();
   const { surfaceInset } = useColors();
+  const { isLargeText } = usePageMetrics();
   const isOnline = useIsOnline();
   const generation = useExplanationGeneration(subject);
   const text = useValue(() => explanations.typedQuestions$[getSubjectKey(subject)]?.get()) ?? '';
@@ -36,7 +38,7 @@ export function QuestionField({ subject }: { subject: ExplanationSubject }) {
     <TextField
       label="Your question"
       isLabelHidden
-      placeholder="Ask anything about it"
+      placeholder={isLargeText ? 'Ask anything' : 'Ask anything about it'}
       // The pending card shows a sent question. It returns here after an error or Cancel.
       value={isRunning && generation.query.question === question ? '' : text}
       readOnly={isRunning}
