@@ -22,7 +22,15 @@ export function GenerationActions({ state }: { state: GenerationState }) {
   if (phase !== 'failed' && phase !== 'interrupted') {
     return <Button {...readButtonProps} icon={BookOpen} disabled={!hasContent(record)} />;
   }
-  if (isRequestRejected(state)) return <EditRequestButton lessonId={record.id} />;
+  if (isRequestRejected(state)) {
+    if (!hasContent(record)) return <EditRequestButton lessonId={record.id} />;
+    return (
+      <ButtonRow>
+        <Button {...readButtonProps} variant="tonal" style={styles.pairedButton} />
+        <EditRequestButton lessonId={record.id} style={styles.pairedButton} />
+      </ButtonRow>
+    );
+  }
   return (
     <>
       {!isOnline && (

@@ -4,10 +4,12 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
+import { isRequestRejected } from '@/data/generation/generation-state';
 import type { LessonRecord } from '@/data/lessons/lesson-schemas';
 import { useGenerationState } from '@/hooks/use-generation-progress';
 import { useIsOnline } from '@/hooks/use-is-online';
 
+import { EditRequestButton } from './edit-request-button';
 import { ResumeButton } from './resume-button';
 import { SupportMessage } from './support-message';
 
@@ -17,7 +19,7 @@ function describeSavedParts({ isContentComplete, panelCount, drawnPanelCount }: 
   return `The first ${panelCount === 1 ? 'panel is' : `${panelCount} panels are`} saved and ready to read.`;
 }
 
-/** Says why a readable lesson stopped, with Resume or Retry. Renders nothing for any other lesson. */
+/** Says why a readable lesson stopped, with the action that can finish it. Renders nothing for any other lesson. */
 export function StoppedLessonBanner({ lessonId }: { lessonId: string }) {
   const state = useGenerationState(lessonId);
   const isOnline = useIsOnline();
@@ -33,7 +35,11 @@ export function StoppedLessonBanner({ lessonId }: { lessonId: string }) {
 
   return (
     <Banner {...bannerProps} message={message} style={styles.banner}>
-      <ResumeButton state={state} size="small" />
+      {isRequestRejected(state) ? (
+        <EditRequestButton lessonId={lessonId} size="small" />
+      ) : (
+        <ResumeButton state={state} size="small" />
+      )}
     </Banner>
   );
 }

@@ -47,7 +47,7 @@ export function isJobActive({ phase }: GenerationState): boolean {
   return phase === 'running' || phase === 'paused';
 }
 
-/** True if nothing is saved and only an edited request can succeed. */
+/** True if the content is unfinished and only an edited request can succeed. */
 export function isRequestRejected({ phase, record }: GenerationState): boolean {
-  return phase === 'failed' && !hasContent(record) && !describeErrorCode(record.errorCode).isRetryable;
+  return phase === 'failed' && !record.isContentComplete && !describeErrorCode(record.errorCode).isRetryable;
 }

@@ -38,6 +38,16 @@ describe('observeConnection', () => {
     expect(values).toEqual([expected]);
   });
 
+  it('reports a drop when the network type changes', async () => {
+    jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: true, type: 'WIFI' } as NetworkState);
+    const values = recordValues(deviceSystemMonitor.observeConnection);
+    await setImmediate();
+
+    emitNetworkState({ isConnected: true, type: 'CELLULAR' } as NetworkState);
+
+    expect(values).toEqual([true, false, true]);
+  });
+
   it('reports online when the initial query fails', async () => {
     jest.mocked(getNetworkStateAsync).mockRejectedValue(new Error('Network access failed'));
 

@@ -32,12 +32,17 @@ export const deviceSystemMonitor: SystemMonitor = {
     let latestState: NetworkState | undefined;
 
     addNetworkStateListener((state) => {
+      // A switch between Wi-Fi and mobile data leaves open sockets silent, as a drop does.
+      if (latestState && latestState.type !== state.type) notifyListener(false);
       latestState = state;
       notifyListener(isOnline(state));
     });
     void getNetworkStateAsync()
       .catch(() => UNKNOWN_NETWORK_STATE)
-      .then((initialState) => notifyListener(isOnline(latestState ?? initialState)));
+      .then((initialState) => {
+        latestState ??= initialState;
+        notifyListener(isOnline(latestState));
+      });
   },
 
   observeForeground(listener) {
