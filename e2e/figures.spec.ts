@@ -27,7 +27,7 @@ test(
 
     const timeline = page.getByRole('figure', { name: figure!.title });
     await expect(timeline).toBeInViewport({ ratio: 0.9 });
-    await expect(timeline).toContainText(/117 CE.*410.*Goths sack the city of Rome.*476/);
+    await expect(timeline).toContainText(/117\sCE.*410.*Goths sack the city of Rome.*476/);
     await expect(timeline).toContainText(figure!.guideComment);
   },
 );

@@ -11,9 +11,7 @@ import type { PanelModal } from './panel-modals';
 import { SectionHeading } from './section-heading';
 import { SectionQuestion } from './section-question';
 
-/** Of a short row: LegendList derives the size of its pool from it, and a lesson can grow after that. */
-const ESTIMATED_ROW_HEIGHT = 400;
-const DRAW_DISTANCE = 560;
+const ESTIMATED_ROW_HEIGHT = 560;
 /** The current row is the first that covers this much of the viewport. */
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 30 };
 
@@ -81,7 +79,7 @@ export function ComicList({
       scrollState$={scrollState$}
       data={rows}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={ESTIMATED_ROW_HEIGHT}
       renderItem={({ item }) => (
         <ComicListRow
           {...item}

@@ -28,7 +28,10 @@ describe('getPanningLayout', () => {
   });
 
   it('pans down an image that is taller than the area', () => {
-    expect(getPanningLayout('splash', AREA)).toMatchObject({ start: { x: 0, y: 0 }, end: { x: 0, y: -120 } });
+    expect(getPanningLayout('splash', AREA)).toMatchObject({
+      start: { x: 0, y: -40 },
+      end: { x: 0, y: -120 },
+    });
   });
 
   it('shrinks a square image to the width of a short area', () => {
@@ -39,7 +42,7 @@ describe('getPanningLayout', () => {
     expect(getPanningLayout('splash', { width: 320, height: 240 })).toEqual({
       width: 200,
       height: 300,
-      start: { x: 60, y: 0 },
+      start: { x: 60, y: -20 },
       end: { x: 60, y: -60 },
     });
   });

@@ -15,6 +15,8 @@ const WIDTH_RATIOS: Record<Shot, number> = {
 const MIN_VISIBLE_HEIGHT_RATIO = 0.8;
 /** An image that would cover this much of the area's width covers all of it. */
 const FULL_WIDTH_THRESHOLD = 0.75;
+/** Of the image's width. A downward pan starts this far into the top, which is only background. */
+const SKIPPED_TOP_RATIO = 0.1;
 
 export interface SlideArtLayout extends Size {
   /** The image's top left corner in the area, at each end of the pan. */
@@ -40,7 +42,10 @@ export function getPanningLayout(shot: Shot, area: Size, speakerRole?: Character
   return {
     width,
     height,
-    start: { x: isLeftward ? rightAlignedX : leftAlignedX, y: Math.max(0, bottomAlignedY) },
+    start: {
+      x: isLeftward ? rightAlignedX : leftAlignedX,
+      y: Math.max(-SKIPPED_TOP_RATIO * width, bottomAlignedY),
+    },
     end: { x: isLeftward ? leftAlignedX : rightAlignedX, y: bottomAlignedY },
   };
 }

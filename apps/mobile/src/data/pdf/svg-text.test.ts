@@ -14,6 +14,10 @@ describe('layOutText', () => {
     expect(layOutText('Plants need x = 5', STYLE, 130).lines).toEqual(['Plants need', 'x = 5']);
   });
 
+  it('keeps fontSize for a formula that just fits', () => {
+    expect(layOutText('x = 5', STYLE, 45).style.fontSize).toBe(STYLE.fontSize);
+  });
+
   it('keeps a line break', () => {
     expect(layOutText('Light\r\nWater', STYLE, 300).lines).toEqual(['Light', 'Water']);
   });

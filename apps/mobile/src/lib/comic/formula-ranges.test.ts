@@ -7,6 +7,7 @@ function listFormulas(text: string, maxWidthEm = Infinity) {
 it.each([
   ['Does x² − 6x + 9 = 0 have roots?', ['x² − 6x + 9 = 0']],
   ['x = −1 and x = 5', ['x = −1', 'x = 5']],
+  ['Through (−1, 0), (0, 5) and more', ['(−1, 0),', '(0, 5)']],
   ['So 2x - y = 1.', ['2x - y = 1.']],
   ['Plants do 6CO₂ + 6H₂O → C₆H₁₂O₆ + 6O₂ daily', ['6CO₂ + 6H₂O → C₆H₁₂O₆ + 6O₂']],
   ['解はx = 5です。', ['x = 5']],

@@ -6,7 +6,9 @@ import { estimateWidthEm } from './text-wrap';
 const TOKEN_CHARACTER = '[^\\s\\u2E80-\\u9FFF]';
 const UNIT = '(?:\\p{Letter}{1,2}|[kMG][A-Z][a-z]|m?mol|k?cal|min|mph|atm|BCE|°[CF]?|[%€])(?!\\p{Letter})';
 const QUANTITY = `${TOKEN_CHARACTER}*\\p{Number} ${UNIT}${TOKEN_CHARACTER}*`;
-const OPERAND = `(?:${QUANTITY}|${TOKEN_CHARACTER}+)`;
+/** A point or a function's arguments, as in "(−1, 0)" and "f(x, y)". */
+const TUPLE = `${TOKEN_CHARACTER}*\\((?:[^\\s(),]{1,4}, )+[^\\s(),]{1,4}\\)${TOKEN_CHARACTER}*`;
+const OPERAND = `(?:${TUPLE}|${QUANTITY}|${TOKEN_CHARACTER}+)`;
 const RELATIONS = '=≠≈<>≤≥∝→⇌';
 const SUM_OPERATORS = '+−±\\-';
 const PRODUCT_OPERATORS = '×÷⋅*/';

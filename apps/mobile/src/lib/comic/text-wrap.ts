@@ -20,7 +20,7 @@ export type Typeface = 'heading' | 'comic';
 
 const TYPEFACE_WIDTHS: Record<Typeface, CharacterWidths> = {
   heading: [
-    [/[ ',.:;’]/, 0.23],
+    [/[\s',.:;’]/, 0.23],
     [/[Iijl!]/, 0.27],
     [/[Jfrt1()/?-]/, 0.41],
     [/[Laceszvx]/, 0.56],
@@ -31,7 +31,7 @@ const TYPEFACE_WIDTHS: Record<Typeface, CharacterWidths> = {
   ],
   comic: [
     [/[',.:;’!ij]/, 0.3],
-    [/[ l]/, 0.35],
+    [/[\sl]/, 0.35],
     [/[cfrst1()/?"“”-]/, 0.53],
     [/[FILSepvxy]/, 0.6],
     [/[MWmw]/, 1.01],
