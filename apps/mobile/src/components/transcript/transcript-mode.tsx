@@ -19,7 +19,7 @@ function SectionForm({ section, onClose }: { section: Section; onClose: () => vo
     <LessonTextForm
       lessonId={section.lessonId}
       subject={`chapter ${section.order + 1}`}
-      title={`Edit section ${section.order + 1}`}
+      title={`Edit chapter ${section.order + 1}`}
       fields={[
         {
           name: 'heading',
