@@ -88,8 +88,9 @@ test.describe('correct one part', { tag: '@study' }, () => {
     const [firstSection, secondSection] = content.sections;
     await page.getByRole('tab', { name: 'Transcript' }).tap();
     await page.getByRole('button', { name: 'Edit section 1' }).tap();
-    await page.getByRole('textbox', { name: 'Read aloud as' }).fill(CORRECTED_TEXT);
+    await page.getByRole('textbox', { name: 'Text' }).fill(CORRECTED_TEXT);
     await page.getByRole('button', { name: 'Save' }).tap();
+    await page.getByRole('button', { name: 'Fix 1 place' }).tap();
     await device.setOptions({ utteranceDurationMs: null });
 
     await page.getByRole('button', { name: 'Listen from here' }).first().tap();

@@ -47,7 +47,7 @@ test('corrections: a figure without exact matches', async ({ page, device, api, 
   await captureScreen('correction-figure-form');
 
   await api.setFaults({ faults: [{ route: 'corrections', kind: 'slow_reply', delaySeconds: 4 }] });
-  await saveReplacement(page, 'Title', figure!.title, 'My worked example');
+  await saveReplacement(page, 'The guide’s comment', figure!.guideComment, 'Splendid');
   await page.getByRole('button', { name: 'Check other places' }).tap();
   await expect(page.getByText('Looking for more…')).toBeVisible();
   await captureScreen('correction-searching');
@@ -55,11 +55,10 @@ test('corrections: a figure without exact matches', async ({ page, device, api, 
   await expect(page.getByText('No more found')).toBeVisible();
   await captureScreen('correction-none-found');
 
-  await page.getByRole('button', { name: 'Skip' }).tap();
-  await page.getByRole('button', { name: 'Options for the figure “My worked example”' }).tap();
+  await getCorrectionSheet(page).getByRole('button', { name: 'Skip' }).tap();
+  await page.getByRole('button', { name: `Options for the figure “${figure!.title}”` }).tap();
   await page.getByRole('button', { name: 'Edit text' }).tap();
-  await page.getByRole('textbox', { name: 'Equation 2', exact: true }).fill('7y² − 3 = 25');
-  await page.getByRole('button', { name: 'Save' }).tap();
+  await saveReplacement(page, 'The guide’s comment', 'Splendid', 'Marvelous');
   await expect(page.getByRole('button', { name: 'Check other places' })).toBeVisible();
   await captureScreen('correction-saved');
 });

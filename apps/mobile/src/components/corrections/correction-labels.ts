@@ -2,6 +2,9 @@ import { listChangedPhrases } from '@/data/corrections/diff-excerpt';
 import type { TextEdit } from '@/data/corrections/text-diff';
 import type { LessonContent } from '@/data/lessons/lesson-schemas';
 import type { LessonText } from '@/data/lessons/lesson-texts';
+import { getValueAtPath } from '@/lib/property-path';
+
+const LABELED_VALUE_PATTERN = /\.(?:cells\.\d+|date|value)$/;
 
 function describeCardField(id: string): string {
   const [, , cardIndex, field = ''] = id.split('.');
@@ -38,6 +41,12 @@ export function describeLocation(
     card: describeCardField(id),
   };
   return locations[kind];
+}
+
+/** Returns the label beside a table cell, date or bar value, which says little alone. */
+export function findValueLabel({ id }: LessonText, content: LessonContent): string | undefined {
+  if (!LABELED_VALUE_PATTERN.test(id)) return undefined;
+  return getValueAtPath({ content }, id.replace(LABELED_VALUE_PATTERN, '.label')) as string | undefined;
 }
 
 /** The diff for a screen reader, such as "change 467 to 476". */

@@ -11,7 +11,7 @@ import { createDiffExcerpt } from '@/data/corrections/diff-excerpt';
 import { useLessonContent } from '@/hooks/use-lesson';
 import { LanguageTagContext } from '@/hooks/use-lesson-direction';
 
-import { describeEdit, describeLocation } from './correction-labels';
+import { describeEdit, describeLocation, findValueLabel } from './correction-labels';
 import { renderDiffRuns } from './diff-runs';
 
 const DIVIDER_INSET = SPACING.lg + CHECKBOX_LABEL_INSET;
@@ -31,6 +31,7 @@ function CorrectionRow({
   const content = useLessonContent(lessonId);
   if (!content) return null;
   const location = describeLocation(correction.target, content);
+  const valueLabel = findValueLabel(correction.target, content);
   const edit = { oldText: correction.target.text, newText: correction.newText };
   const checked = selection.includes(correction);
 
@@ -50,7 +51,10 @@ function CorrectionRow({
           {location}
         </Text>
         <LanguageTagContext value={content.languageTag}>
-          <Text variant="callout">{renderDiffRuns(createDiffExcerpt(edit))}</Text>
+          <Text variant="callout">
+            {valueLabel ? `${valueLabel}: ` : null}
+            {renderDiffRuns(createDiffExcerpt(edit))}
+          </Text>
         </LanguageTagContext>
       </View>
     </PressableScale>

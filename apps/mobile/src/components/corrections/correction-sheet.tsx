@@ -103,7 +103,9 @@ function CorrectionSheet({ offer, onClose }: { offer: CorrectionOffer; onClose: 
       onRequestClose={requestClose}
     >
       {hasExactCorrections && <CorrectionList corrections={exactCorrections} {...selectionProps} />}
-      <RewordingResults search={search} onSearch={startSearch} {...selectionProps} />
+      <View style={styles.rewordings}>
+        <RewordingResults search={search} onSearch={startSearch} {...selectionProps} />
+      </View>
     </Sheet>
   );
 }
@@ -117,5 +119,7 @@ export function CorrectionSheetHost() {
 
 const styles = StyleSheet.create({
   header: { gap: 6 },
+  // At the end of a long list, this keeps the first result or the Retry button in view.
+  rewordings: { minHeight: 136, gap: SPACING.md },
   footer: { gap: SPACING.md },
 });
