@@ -1,10 +1,5 @@
 import type { ExplanationSubject } from '@/data/explanations/explanation-subject';
-import {
-  createApiError,
-  deferResponses,
-  SAMPLE_EXPLANATION,
-  sendParts,
-} from '@tests/support/fake-api-client';
+import { deferResponses, SAMPLE_EXPLANATION, sendParts } from '@tests/support/fake-api-client';
 import { createSampleResponse } from '@tests/support/sample-response';
 import { addFigureToFirstPanel, launchWithChangedLesson } from '@tests/support/stored-lesson';
 import {
