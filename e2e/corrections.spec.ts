@@ -87,7 +87,7 @@ test.describe('correct one part', { tag: '@study' }, () => {
     const { content } = await openSeededLesson(page, device);
     const [firstSection, secondSection] = content.sections;
     await page.getByRole('tab', { name: 'Transcript' }).tap();
-    await page.getByRole('button', { name: 'Edit section 1' }).tap();
+    await page.getByRole('button', { name: 'Edit chapter 1' }).tap();
     await page.getByRole('textbox', { name: 'Text' }).fill(CORRECTED_TEXT);
     await page.getByRole('button', { name: 'Save' }).tap();
     await page.getByRole('button', { name: 'Fix 1 place' }).tap();

@@ -92,7 +92,7 @@ test('summary and transcript', async ({ page, device, captureScreen }) => {
 
   await page.getByRole('tab', { name: 'Transcript' }).tap();
   await captureScreen('transcript');
-  await page.getByRole('button', { name: 'Edit section 1' }).tap();
+  await page.getByRole('button', { name: 'Edit chapter 1' }).tap();
   await captureScreen('transcript-edit');
 });
 

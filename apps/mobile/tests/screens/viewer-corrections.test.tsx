@@ -71,7 +71,7 @@ describe('editing', () => {
 
   it('shows the corrected section of the transcript', async () => {
     await openLesson('?mode=transcript');
-    await pressControl('button', 'Edit section 1');
+    await pressControl('button', 'Edit chapter 1');
 
     await saveField('Text', 'A leaf needs three things.');
 

@@ -51,7 +51,7 @@ export function TranscriptSection({ section, hasDivider, onEdit }: TranscriptSec
         >
           {heading}
         </Text>
-        {isWritten && <EditButton label={`Edit section ${order + 1}`} onPress={() => onEdit(section)} />}
+        {isWritten && <EditButton label={`Edit chapter ${order + 1}`} onPress={() => onEdit(section)} />}
       </View>
       {isWritten ? (
         <Text selectable>{bodyText}</Text>
