@@ -46,7 +46,7 @@ test('corrections: a figure without exact matches', async ({ page, device, api, 
   await expect(page.getByRole('dialog', { name: 'Edit figure' })).toBeVisible();
   await captureScreen('correction-figure-form');
 
-  await api.setFaults({ faults: [{ route: 'corrections', kind: 'slow_reply', delaySeconds: 4 }] });
+  await api.setFaults({ faults: [{ route: 'corrections', kind: 'slow_reply', delaySeconds: 8 }] });
   await saveReplacement(page, 'The guide’s comment', figure!.guideComment, 'Splendid');
   await page.getByRole('button', { name: 'Check other places' }).tap();
   await expect(page.getByText('Looking for more…')).toBeVisible();

@@ -19,6 +19,7 @@ import { useModal } from '@/hooks/use-modal';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { formatCount } from '@/lib/format';
 import { playHaptic } from '@/lib/haptics';
+import { truncateText } from '@/lib/text';
 
 import { CorrectionList } from './correction-list';
 import { renderDiffRuns } from './diff-runs';
@@ -28,10 +29,16 @@ import { useRewordingSearch } from './use-rewording-search';
 
 const TITLE = 'Fix it in other places too?';
 /** Fixed, so that no row moves under a finger when the search ends. */
-const SHEET_HEIGHT = 594;
+const SHEET_HEIGHTS = { withExactCorrections: 594, searchOnly: 440 };
+const MAX_HEADER_PHRASE_LENGTH = 24;
 
 function CorrectionHeader({ offer }: { offer: CorrectionOffer }) {
-  const [firstPhrase, ...otherPhrases] = offer.edits.flatMap(listChangedPhrases);
+  const [firstPhrase, ...otherPhrases] = offer.edits
+    .flatMap(listChangedPhrases)
+    .map(({ oldText, newText }) => ({
+      oldText: truncateText(oldText, MAX_HEADER_PHRASE_LENGTH),
+      newText: truncateText(newText, MAX_HEADER_PHRASE_LENGTH),
+    }));
   return (
     <View style={styles.header}>
       <Text variant="title2" role="heading" align="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
@@ -97,7 +104,7 @@ function CorrectionSheet({ offer, onClose }: { offer: CorrectionOffer; onClose: 
     <Sheet
       modal={modal}
       title={TITLE}
-      height={SHEET_HEIGHT * fontScale}
+      height={SHEET_HEIGHTS[hasExactCorrections ? 'withExactCorrections' : 'searchOnly'] * fontScale}
       header={<CorrectionHeader offer={offer} />}
       footer={footer}
       onRequestClose={requestClose}
