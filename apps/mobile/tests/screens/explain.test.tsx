@@ -74,7 +74,7 @@ it('shows an answer that arrives after the sheet is closed under its panel', asy
 it('offline, enables only the option that has a saved answer, and opens that answer', async () => {
   const app = await openSheet();
   await pressControl('button', 'Simpler');
-  await pressControl('button', /Saved/);
+  await fireEvent.press(screen.getByRole('button', { expanded: true }));
   await act(async () => app.services.systemMonitor.setOnline(false));
   expect(screen.getByRole('button', { name: 'An example' })).toBeDisabled();
 
