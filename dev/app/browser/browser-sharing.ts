@@ -1,7 +1,7 @@
 import { deviceSharing } from '@/services/device/device-sharing';
 import { ARCHIVE_EXTENSION, createSafeFileName } from '@/services/file-name';
 import type { FileStore } from '@/services/file-store';
-import type { Sharing } from '@/services/sharing';
+import type { ExportArchive, Sharing } from '@/services/sharing';
 
 function downloadFile(fileName: string, blob: Blob): void {
   const link = document.createElement('a');
@@ -12,6 +12,14 @@ function downloadFile(fileName: string, blob: Blob): void {
 }
 
 export function createBrowserSharing(fileStore: FileStore): Sharing {
+  const downloadArchive: ExportArchive = async ({ fileName, path }) => {
+    const blob = new Blob([new Uint8Array(await fileStore.readBytes(path))], {
+      type: 'application/octet-stream',
+    });
+    await fileStore.deletePath(path);
+    downloadFile(createSafeFileName(fileName, ARCHIVE_EXTENSION), blob);
+  };
+
   return {
     /** Opens the browser's print dialog, which can save a PDF. */
     async sharePdf({ html }) {
@@ -30,13 +38,8 @@ export function createBrowserSharing(fileStore: FileStore): Sharing {
       downloadFile(createSafeFileName(fileName, '.txt'), new Blob([text], { type: 'text/plain' }));
     },
 
-    async shareArchive({ fileName, path }) {
-      const blob = new Blob([new Uint8Array(await fileStore.readBytes(path))], {
-        type: 'application/octet-stream',
-      });
-      await fileStore.deletePath(path);
-      downloadFile(createSafeFileName(fileName, ARCHIVE_EXTENSION), blob);
-    },
+    shareArchive: downloadArchive,
+    pickDirectory: async () => downloadArchive,
 
     // The preview keeps no copy of an export.
     clearCache: () => Promise.resolve(),

@@ -8,9 +8,11 @@ import {
   launchWithLessons,
   openFile,
 } from '@tests/support/archive-files';
+import { EXPLANATION } from '@tests/support/study-lesson';
 import { launchApp, pickFile } from '@tests/support/test-app';
 
 const DAMAGED_FILE = { type: 'unusable', errorCode: 'data_corrupt' };
+const LONG_EXPLANATION_JSON = JSON.stringify({ ...EXPLANATION, bubbles: Array(51).fill('a') });
 
 let lessonId: string;
 let lessonFile: Uint8Array;
@@ -76,7 +78,13 @@ describe('opening a file', () => {
     ['too many bubbles', /"bubbles":\[\{/, `"bubbles":[${'{"speaker":"a","text":"b"},'.repeat(50)}{`],
     ['unfinished content', /"summary":"[^"]*"/, '"summary":""'],
     ['a title that no record can hold', /"generatedTitle":"/, `"generatedTitle":"${'a'.repeat(80)}`],
-    ['a sequence number without a successor', /"sequenceNumber":1/, '"sequenceNumber":9007199254740991'],
+    ['a card ID that is an inherited property', /"[^"]*-card-0"/, '"constructor"'],
+    ['a language tag that is an inherited property', /"languageTag":"[^"]*"/, '"languageTag":"constructor"'],
+    [
+      'an explanation with too many bubbles',
+      /"explanations":\[\]/,
+      `"explanations":[${LONG_EXPLANATION_JSON}]`,
+    ],
     ['a value that is too large to store', /"summary":"/, `"summary":"${'a'.repeat(2_000_000)}`],
   ])('refuses %s', async (_description, pattern, replacement) => {
     const file = await editJsonEntries(backupFile, (text) => text.replace(pattern, replacement));

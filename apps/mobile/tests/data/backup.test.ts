@@ -1,10 +1,17 @@
 import { createInstallIdLoader } from '@/data/api/install-id';
 import { createStorage } from '@/data/storage/storage';
 import { readJsonEntry } from '@tests/support/archive-bytes';
-import { createBackupFile, launchWithLessons } from '@tests/support/archive-files';
+import { createBackupFile, launchWithLessons, restoreBackup } from '@tests/support/archive-files';
 import { deferResponses } from '@tests/support/fake-api-client';
 import { launchWithChangedLesson, truncateContent } from '@tests/support/stored-lesson';
-import { generateLesson, launchApp, listNonImagePaths, PDF_FILE, relaunchApp } from '@tests/support/test-app';
+import {
+  generateLesson,
+  getRecord,
+  launchApp,
+  listNonImagePaths,
+  PDF_FILE,
+  relaunchApp,
+} from '@tests/support/test-app';
 
 describe('backUpLibrary', () => {
   it('reports each lesson that it has written', async () => {
@@ -34,20 +41,34 @@ describe('backUpLibrary', () => {
 
     await app.data.exporter.backUpLibrary();
 
-    expect(app.data.exporter.backup$.peek()).toEqual({ status: 'done', lessonCount: 1, omittedCount: 1 });
+    expect(app.data.exporter.backup$.peek()).toMatchObject({
+      status: 'done',
+      lessonCount: 1,
+      omittedCount: 1,
+    });
   });
 
   it.each([
-    { keyType: 'content', omittedCount: 1 },
-    { keyType: 'cards', omittedCount: 0 },
-  ])('omits $omittedCount lessons for a corrupt $keyType value', async ({ keyType, omittedCount }) => {
+    { keyType: 'content', expectedCounts: { lessonCount: 1, omittedCount: 1, corruptDeckCount: 0 } },
+    { keyType: 'cards', expectedCounts: { lessonCount: 2, omittedCount: 0, corruptDeckCount: 1 } },
+  ])('omits and counts a corrupt $keyType value', async ({ keyType, expectedCounts }) => {
     const { app: firstApp, lessonIds } = await launchWithLessons(2);
     firstApp.disk.values.set(`lesson:${lessonIds[0]}:${keyType}`, '{');
     const app = await relaunchApp(firstApp);
 
     await app.data.exporter.backUpLibrary();
 
-    expect(app.data.exporter.backup$.peek()).toMatchObject({ status: 'done', omittedCount });
+    expect(app.data.exporter.backup$.peek()).toEqual({ status: 'done', ...expectedCounts });
+  });
+
+  it('includes a lesson whose image files are missing', async () => {
+    const { app: originalApp, lessonIds } = await launchWithLessons(1);
+    originalApp.disk.files.clear();
+    const app = await launchApp();
+
+    await restoreBackup(app, await createBackupFile(originalApp));
+
+    expect(getRecord(app, lessonIds[0]!)).toMatchObject({ panelCount: 12, drawnPanelCount: 0 });
   });
 
   it('omits the source of a lesson that is still being drawn', async () => {
@@ -108,5 +129,37 @@ describe('backUpLibrary', () => {
 
     expect(app.data.exporter.backup$.peek()).toEqual({ status: 'failed', errorCode: 'storage_read_failed' });
     expect(app.data.settings.settings$.peek().lastBackupAt).toBeNull();
+  });
+});
+
+describe('backUpToDirectory', () => {
+  async function launchWithDirectory(saveArchive: jest.Mock | null) {
+    const { app } = await launchWithLessons(1);
+    app.services.sharing.pickDirectory = async () => saveArchive;
+    return app.data.exporter;
+  }
+
+  it('saves the file under its date and time', async () => {
+    const saveArchive = jest.fn().mockResolvedValue(undefined);
+    const exporter = await launchWithDirectory(saveArchive);
+
+    expect(await exporter.backUpToDirectory()).toBe(true);
+    expect(saveArchive.mock.lastCall[0].fileName).toMatch(
+      /^Panelwise backup \d{4}-\d\d-\d\d \d\d\.\d\d\.\d\d$/,
+    );
+  });
+
+  it('starts no backup if the picker is cancelled', async () => {
+    const exporter = await launchWithDirectory(null);
+
+    expect(await exporter.backUpToDirectory()).toBe(false);
+    expect(exporter.backup$.peek()).toBeNull();
+  });
+
+  it('fails if the directory is full', async () => {
+    const exporter = await launchWithDirectory(jest.fn().mockRejectedValue(new Error('ENOSPC')));
+
+    expect(await exporter.backUpToDirectory()).toBe(false);
+    expect(exporter.backup$.peek()).toEqual({ status: 'failed', errorCode: 'storage_write_failed' });
   });
 });

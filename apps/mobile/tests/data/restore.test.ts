@@ -1,4 +1,5 @@
-import { corruptEntry } from '@tests/support/archive-bytes';
+import { describeDamage, getPreviewTitle } from '@/components/backup/restore-descriptions';
+import { corruptEntry, editJsonEntries } from '@tests/support/archive-bytes';
 import {
   createBackupFile,
   getLessonData,
@@ -85,6 +86,40 @@ describe('restoreBackup', () => {
       expect(app.data.lessons.lessonIds$.peek()).toEqual([lessonIds[2], lessonIds[0]]);
     },
   );
+
+  it.each([
+    [[/courses/], 'The backup’s courses were damaged'],
+    [[/settings/], 'The backup’s settings were damaged'],
+    [[/1\/record/], '1 lesson was damaged'],
+    [[/1\/record/, /courses/, /settings/], '1 lesson and the backup’s courses and settings were damaged'],
+  ])('reports the damaged entries %p as %j', async (patterns, expectedTitle) => {
+    const { backup } = await createBackupOfLessons(2);
+
+    const { restore } = await openBackup(await launchApp(), patterns.reduce(corruptEntry, backup));
+
+    expect(describeDamage(restore.preview, restore.preview.damagedCount)).toBe(expectedTitle);
+  });
+
+  it('does not say that everything is here if the courses are damaged', async () => {
+    const { originalApp, backup } = await createBackupOfLessons(1);
+
+    const { restore } = await openBackup(originalApp, corruptEntry(backup, /courses/));
+
+    expect(getPreviewTitle(restore.preview)).toBe('Nothing to add');
+  });
+
+  it('restores a lesson that was numbered after an imported maximum sequenceNumber', async () => {
+    const { backup } = await createBackupOfLessons(1);
+    const app = await launchApp();
+    const setMaxNumber = (text: string) =>
+      text.replace('"sequenceNumber":1', `"sequenceNumber":${Number.MAX_SAFE_INTEGER}`);
+    await restoreBackup(app, await editJsonEntries(backup, setMaxNumber));
+    await generateLesson(app);
+
+    const { addedCount } = await restoreBackup(await launchApp(), await createBackupFile(app));
+
+    expect(addedCount).toBe(2);
+  });
 
   it('lets a lesson that was being drawn resume without its source', async () => {
     const originalApp = await launchApp();

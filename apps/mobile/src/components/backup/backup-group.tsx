@@ -2,6 +2,7 @@ import { useValue } from '@legendapp/state/react';
 import { useRouter } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FolderDown from 'lucide-react-native/icons/folder-down';
 import { useState } from 'react';
 
 import { Banner } from '@/components/ui/banner';
@@ -9,6 +10,7 @@ import { showErrorToast } from '@/components/ui/error-toast';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Spinner } from '@/components/ui/progress-ring';
+import { showToast } from '@/components/ui/toast';
 import type { BackupState } from '@/data/archive/archive-exporter';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -22,13 +24,10 @@ import { getOpenedFileHref } from './opened-file-href';
 import { ProgressRow } from './progress-row';
 import { RestoreSheet } from './restore-sheet';
 
-function BackupRow() {
-  const { exporter, lessons } = useAppData();
+function BackupRow({ disabled }: { disabled: boolean }) {
+  const { exporter } = useAppData();
   const { lastBackupAt } = useSettings();
   const currentTime = useCurrentTime();
-  const hasCompleteLesson = useValue(() =>
-    Object.values(lessons.records$.get()).some((record) => record.isContentComplete),
-  );
 
   return (
     <ListRow
@@ -39,8 +38,30 @@ function BackupRow() {
           ? `Last backup file made ${formatDate(new Date(lastBackupAt), currentTime, 'long')}`
           : 'Not backed up yet'
       }
-      disabled={!hasCompleteLesson}
+      disabled={disabled}
       onPress={() => void exporter.backUpLibrary()}
+    />
+  );
+}
+
+function DirectoryBackupRow({ disabled }: { disabled: boolean }) {
+  const { exporter } = useAppData();
+  const [isSaving, setIsSaving] = useState(false);
+
+  function saveBackup(): void {
+    setIsSaving(true);
+    void exporter
+      .backUpToDirectory()
+      .then((isSaved) => isSaved && showToast('Backup saved to your folder'), showErrorToast)
+      .finally(() => setIsSaving(false));
+  }
+
+  return (
+    <ListRow
+      label="Back up to a folder"
+      icon={FolderDown}
+      disabled={disabled || isSaving}
+      onPress={saveBackup}
     />
   );
 }
@@ -79,20 +100,35 @@ function BackupOutcome({ backup }: { backup: BackupState }) {
     const { advice } = describeErrorCode(backup.errorCode);
     return <Banner tone="danger" title="The backup file wasn’t made" message={advice} />;
   }
-  if (backup.status === 'running' || backup.omittedCount <= 0) return null;
+  if (backup.status === 'running') return null;
   return (
-    <Banner
-      tone="warning"
-      title={`${formatCount(backup.omittedCount, 'lesson isn’t', 'lessons aren’t')} in that backup`}
-      message="A lesson is left out if its story is unfinished or it can’t be opened."
-    />
+    <>
+      {backup.omittedCount > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatCount(backup.omittedCount, 'lesson isn’t', 'lessons aren’t')} in that backup`}
+          message="A lesson is left out if its story is unfinished or it can’t be opened."
+        />
+      )}
+      {backup.corruptDeckCount > 0 && (
+        <Banner
+          tone="warning"
+          title={`The cards of ${formatCount(backup.corruptDeckCount, 'lesson')} aren’t in that backup`}
+          message="They’re damaged on this phone. Make new cards, then back up again."
+        />
+      )}
+    </>
   );
 }
 
 export function BackupGroup() {
-  const { exporter, importer } = useAppData();
+  const { exporter, importer, lessons } = useAppData();
   const backup = useValue(exporter.backup$);
   const file = useValue(importer.openedFile$);
+  const hasCompleteLesson = useValue(() =>
+    Object.values(lessons.records$.get()).some((record) => record.isContentComplete),
+  );
+  const isRunning = backup?.status === 'running';
 
   return (
     <>
@@ -100,12 +136,13 @@ export function BackupGroup() {
         title="Backup"
         footnote="One file with your lessons, cards, courses and progress. Save it somewhere other than this phone."
       >
-        {backup?.status === 'running' ? (
+        {isRunning ? (
           <ProgressRow {...backup} label="Backing up…" icon={Archive} onCancel={exporter.cancelBackup} />
         ) : (
-          <BackupRow />
+          <BackupRow disabled={!hasCompleteLesson} />
         )}
-        <RestoreRow disabled={backup?.status === 'running'} />
+        {exporter.canPickDirectory && <DirectoryBackupRow disabled={isRunning || !hasCompleteLesson} />}
+        <RestoreRow disabled={isRunning} />
       </ListGroup>
       {backup && <BackupOutcome backup={backup} />}
       {file?.type === 'backup' && <RestoreSheet key={file.path} file={file} />}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LessonCover } from '@/components/art/lesson-cover';
 import { getTheme } from '@/constants/themes';
-import type { CoverPreview } from '@/data/archive/cover-preview';
+import type { CoverPreview } from '@/data/archive/archive-reader';
 
 /** Up to three overlapping covers, with the first in front. */
 export function CoverStack({ covers }: { covers: CoverPreview[] }) {

@@ -1,8 +1,7 @@
-import { sum } from 'd3-array';
-
 import type { BackupPreview } from '@/data/archive/backup-preview';
 import type { RestoreProgress } from '@/data/archive/backup-restore';
 import { formatCount } from '@/lib/format';
+import { sumValues } from '@/lib/sum';
 
 const UNCHANGED_MESSAGE = 'Your lessons haven’t changed.';
 
@@ -20,8 +19,9 @@ export function hasAdditions({ newLessons, newCourses }: BackupPreview): boolean
 }
 
 export function getPreviewTitle(preview: BackupPreview): string {
-  const { newLessons, newCourses, storedCount, damagedCount } = preview;
-  if (!hasAdditions(preview)) return damagedCount > 0 ? 'Nothing to add' : 'Everything is already here';
+  const { newLessons, newCourses, storedCount, damagedCount, hasDamagedCourses } = preview;
+  const hasDamage = damagedCount > 0 || hasDamagedCourses;
+  if (!hasAdditions(preview)) return hasDamage ? 'Nothing to add' : 'Everything is already here';
   if (newLessons.length === 0) return formatCount(newCourses.length, 'new course');
   if (storedCount === 0) return formatCount(newLessons.length, 'new lesson');
   return `${newLessons.length} new, ${storedCount} already here`;
@@ -29,11 +29,21 @@ export function getPreviewTitle(preview: BackupPreview): string {
 
 export function describeAdditions({ newLessons, newCourses }: BackupPreview) {
   if (newLessons.length === 0) return { label: `${formatCount(newCourses.length, 'course')} will be added` };
-  const cardCount = sum(newLessons, (lesson) => lesson.cardCount);
+  const cardCount = sumValues(newLessons, (lesson) => lesson.cardCount);
   return {
     label: `${formatCount(newLessons.length, 'lesson')} will be added`,
     description: describeExtras(cardCount, newCourses.length),
   };
+}
+
+/** `lessonCount` counts the damaged lessons found so far. Returns `null` if nothing is damaged. */
+export function describeDamage(preview: BackupPreview, lessonCount: number): string | null {
+  const otherParts = [preview.hasDamagedCourses && 'courses', preview.hasDamagedSettings && 'settings']
+    .filter(Boolean)
+    .join(' and ');
+  if (lessonCount === 0) return otherParts ? `The backup’s ${otherParts} were damaged` : null;
+  if (!otherParts) return `${formatCount(lessonCount, 'lesson was', 'lessons were')} damaged`;
+  return `${formatCount(lessonCount, 'lesson')} and the backup’s ${otherParts} were damaged`;
 }
 
 export function describeResult(

@@ -1,3 +1,5 @@
+import { useValue } from '@legendapp/state/react';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import { useEffect } from 'react';
@@ -12,22 +14,41 @@ import { SPACING } from '@/constants/layout';
 import type { BackupPreview } from '@/data/archive/backup-preview';
 import type { RestoreProgress } from '@/data/archive/backup-restore';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAppData } from '@/hooks/use-app-data';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useSettings } from '@/hooks/use-settings';
 import { formatByteSize, formatCount, formatDate } from '@/lib/format';
 import { playHaptic } from '@/lib/haptics';
 import { preventLineBreaks } from '@/lib/text';
 
 import { CoverStack } from './cover-stack';
 import { FileIllustration } from './file-illustration';
-import { describeAdditions, describeResult, getPreviewTitle, hasAdditions } from './restore-descriptions';
+import {
+  describeAdditions,
+  describeDamage,
+  describeResult,
+  getPreviewTitle,
+  hasAdditions,
+} from './restore-descriptions';
 
-function DamageBanner({ damagedCount }: { damagedCount: number }) {
-  if (damagedCount === 0) return null;
+function DamageBanner({ preview, lessonCount }: { preview: BackupPreview; lessonCount: number }) {
+  const title = describeDamage(preview, lessonCount);
+  if (title === null) return null;
+  return <Banner tone="warning" title={title} message="Download the file again, or try another backup." />;
+}
+
+/** A backup restores the reminder's setting, but not the phone's permission. */
+function ReminderBanner() {
+  const { reminders } = useAppData();
+  const { isReminderEnabled } = useSettings();
+  const permission = useValue(reminders.permission$);
+  if (!isReminderEnabled || permission === 'granted') return null;
   return (
     <Banner
       tone="warning"
-      title={`${formatCount(damagedCount, 'lesson was', 'lessons were')} damaged`}
-      message="Download the file again, or try another backup."
+      icon={BellOff}
+      title="Your daily reminder is off on this phone"
+      message="Switch it on again in Settings."
     />
   );
 }
@@ -62,14 +83,15 @@ export function RestorePreview({ preview }: { preview: BackupPreview }) {
           />
         )}
       </ListGroup>
-      <DamageBanner damagedCount={damagedCount} />
+      <DamageBanner preview={preview} lessonCount={damagedCount} />
     </>
   );
 }
 
 export function RestoreResult({ preview, progress }: { preview: BackupPreview; progress: RestoreProgress }) {
   const { title, message } = describeResult(preview, progress);
-  const isSuccess = progress.addedCount > 0;
+  const hasOnlyCourses = preview.newLessons.length === 0;
+  const isSuccess = hasOnlyCourses || progress.addedCount > 0;
   useAnnouncement(`${title}. ${message}`);
   useEffect(() => playHaptic(isSuccess ? 'success' : 'error'), [isSuccess]);
 
@@ -84,7 +106,11 @@ export function RestoreResult({ preview, progress }: { preview: BackupPreview; p
           style={styles.message}
         />
       </Transition>
-      <DamageBanner damagedCount={preview.damagedCount + progress.doneCount - progress.addedCount} />
+      <DamageBanner
+        preview={preview}
+        lessonCount={preview.damagedCount + progress.doneCount - progress.addedCount}
+      />
+      <ReminderBanner />
     </>
   );
 }

@@ -36,6 +36,9 @@ interface DeleteAllRowProps {
 export function DeleteAllRow({ usage, isDeleting, onConfirm }: DeleteAllRowProps) {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const deletionText = useDeletionText(usage);
+  const { backup$ } = useAppData().exporter;
+  // A running backup would lose the lessons that it has not written yet.
+  const isBackingUp = useValue(() => backup$.get()?.status === 'running');
 
   return (
     <>
@@ -43,7 +46,7 @@ export function DeleteAllRow({ usage, isDeleting, onConfirm }: DeleteAllRowProps
         label="Delete all lessons"
         icon={Trash2}
         isDestructive
-        disabled={usage.lessonCount === 0 || isDeleting}
+        disabled={usage.lessonCount === 0 || isDeleting || isBackingUp}
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (

@@ -7,6 +7,7 @@ import { AppError, type AppErrorCode, getErrorCode, ignoreErrorCodes } from '@/d
 import { SETTINGS_FORMAT } from '@/data/settings/settings-store';
 import { runWrite } from '@/data/storage/storage';
 import type { Services } from '@/services/services';
+import type { ExportArchive } from '@/services/sharing';
 
 import { COURSES_ENTRY, SETTINGS_ENTRY } from './archive-format';
 import { getTemporaryPath } from './archive-paths';
@@ -14,13 +15,25 @@ import { type ArchiveWriter, startArchive } from './archive-writer';
 import type { BackupStores } from './backup-restore';
 import { createSentLesson } from './sent-lesson';
 
+interface BackupCounts {
+  lessonCount: number;
+  /** The lessons that are unfinished or unreadable. */
+  omittedCount: number;
+  /** The lessons that were written without their deck. */
+  corruptDeckCount: number;
+}
+
 export type BackupState =
   | { status: 'running'; doneCount: number; lessonCount: number }
-  /** `omittedCount` counts the lessons that are unfinished or unreadable. */
-  | { status: 'done'; lessonCount: number; omittedCount: number }
+  | ({ status: 'done' } & BackupCounts)
   | { status: 'failed'; errorCode: AppErrorCode };
 
-/** Back up and Send lesson. Both end in the share sheet. */
+/** Returns, for example, "Panelwise backup 2027-04-02 19.05.33". The time keeps it unique in a directory. */
+function getBackupFileName(createdAt: string): string {
+  return formatISO(createdAt).replace(/^(.+)T(\d+):(\d+):(\d+).*/, 'Panelwise backup $1 $2.$3.$4');
+}
+
+/** Back up and Send lesson. */
 export function createArchiveExporter(
   { repository, storage, createUuid }: DataContext,
   { fileStore, sharing, computeSha256 }: Services,
@@ -31,14 +44,21 @@ export function createArchiveExporter(
   const isSending$ = observable(false);
   let backupController: AbortController | undefined;
 
-  async function shareArchive(fileName: string, writeEntries: (writer: ArchiveWriter) => Promise<void>) {
+  async function writeArchive<Result>(
+    fileName: string,
+    exportArchive: ExportArchive,
+    writeEntries: (writer: ArchiveWriter) => Promise<Result>,
+  ): Promise<Result> {
     const path = getTemporaryPath(createUuid());
     try {
       const file = await runWrite(`create path=${path}`, () => fileStore.createWriter(path));
       const appendBytes = (bytes: Uint8Array) =>
         runWrite(`write path=${path}`, () => file.appendBytes(bytes));
-      await startArchive(appendBytes, computeSha256).then(writeEntries).finally(file.closeFile);
-      await sharing.shareArchive({ fileName, path });
+      const result = await startArchive(appendBytes, computeSha256)
+        .then(writeEntries)
+        .finally(file.closeFile);
+      await exportArchive({ fileName, path });
+      return result;
     } finally {
       await storage.deletePath(path);
     }
@@ -48,7 +68,7 @@ export function createArchiveExporter(
     isSending$.set(true);
     try {
       const lesson = createSentLesson(await repository.readSnapshot(lessonId));
-      await shareArchive(lesson.record.title, async (writer) => {
+      await writeArchive(lesson.record.title, sharing.shareArchive, async (writer) => {
         await writer.writeLesson(lesson);
         await writer.finishArchive({ kind: 'lesson', createdAt: lesson.record.createdAt });
       });
@@ -57,12 +77,14 @@ export function createArchiveExporter(
     }
   }
 
-  /** Writes each readable lesson whose content is complete, oldest first, and returns their count. */
-  async function writeLessons(writer: ArchiveWriter, signal: AbortSignal): Promise<number> {
+  /** Writes each readable lesson whose content is complete, oldest first. */
+  async function writeLessons(writer: ArchiveWriter, signal: AbortSignal): Promise<BackupCounts> {
+    const storedCount = repository.countStoredLessons();
     const lessonIds = repository.lessonIds$.peek().filter((id) => repository.getRecord(id).isContentComplete);
     const reportProgress = (doneCount: number) =>
       backup$.set({ status: 'running', doneCount, lessonCount: lessonIds.length });
     let writtenCount = 0;
+    let corruptDeckCount = 0;
     for (const [lessonIndex, lessonId] of lessonIds.toReversed().entries()) {
       reportProgress(lessonIndex);
       const lesson = await repository
@@ -71,33 +93,32 @@ export function createArchiveExporter(
       if (lesson) {
         await writer.writeLesson(lesson);
         writtenCount += 1;
+        if (lesson.isDeckCorrupt) corruptDeckCount += 1;
       }
       signal.throwIfAborted();
     }
     if (writtenCount === 0) throw new AppError('storage_read_failed', 'no complete lesson is readable');
     reportProgress(lessonIds.length);
-    return writtenCount;
+    return { lessonCount: writtenCount, omittedCount: storedCount - writtenCount, corruptDeckCount };
   }
 
   /** Reports its progress and outcome in `backup$`. */
-  async function backUpLibrary(): Promise<void> {
+  async function runBackup(exportArchive: ExportArchive): Promise<void> {
     if (backupController) return;
     backupController = new AbortController();
     const { signal } = backupController;
     const createdAt = new Date().toISOString();
-    const fileName = `Panelwise backup ${formatISO(createdAt, { representation: 'date' })}`;
-    const storedCount = repository.countStoredLessons();
-    let lessonCount = 0;
     try {
-      await shareArchive(fileName, async (writer) => {
-        lessonCount = await writeLessons(writer, signal);
+      const counts = await writeArchive(getBackupFileName(createdAt), exportArchive, async (writer) => {
+        const lessonCounts = await writeLessons(writer, signal);
         await writer.writeValue(SETTINGS_ENTRY, SETTINGS_FORMAT, settings.settings$.peek());
         await writer.writeValue(COURSES_ENTRY, COURSES_FORMAT, await courseRepository.readCourses());
         await writer.finishArchive({ kind: 'backup', createdAt });
         signal.throwIfAborted();
+        return lessonCounts;
       });
-      backup$.set({ status: 'done', lessonCount, omittedCount: storedCount - lessonCount });
-      // The file has been shared, so a failure to save its date is not a failed backup.
+      backup$.set({ status: 'done', ...counts });
+      // The file has been exported, so a failure to save its date is not a failed backup.
       await Promise.allSettled([settings.updateSettings({ lastBackupAt: createdAt })]);
     } catch (error) {
       backup$.set(signal.aborted ? null : { status: 'failed', errorCode: getErrorCode(error) });
@@ -106,5 +127,21 @@ export function createArchiveExporter(
     }
   }
 
-  return { backup$, isSending$, backUpLibrary, cancelBackup: () => backupController?.abort(), sendLesson };
+  /** Resolves with true if the file was saved. Rejects only if the picker fails. */
+  async function backUpToDirectory(): Promise<boolean> {
+    const saveArchive = await sharing.pickDirectory?.();
+    if (!saveArchive) return false;
+    await runBackup((archive) => runWrite('copy to the picked directory', () => saveArchive(archive)));
+    return backup$.peek()?.status === 'done';
+  }
+
+  return {
+    backup$,
+    isSending$,
+    canPickDirectory: sharing.pickDirectory !== undefined,
+    backUpLibrary: () => runBackup(sharing.shareArchive),
+    backUpToDirectory,
+    cancelBackup: () => backupController?.abort(),
+    sendLesson,
+  };
 }

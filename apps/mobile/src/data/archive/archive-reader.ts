@@ -1,4 +1,6 @@
-import { AppError } from '@/data/errors/app-error';
+import { toBase64 } from '@exodus/bytes/base64.js';
+
+import { AppError, ignoreErrorCodes } from '@/data/errors/app-error';
 import { CONTENT_FORMAT, DECK_FORMAT, RECORD_FORMAT } from '@/data/lessons/lesson-formats';
 import { type LessonSnapshot, readImages } from '@/data/lessons/lesson-snapshot';
 import { parseStoredValue, type StoredFormat } from '@/data/storage/stored-value';
@@ -15,6 +17,13 @@ import {
 } from './archive-format';
 import { validateLesson } from './lesson-validation';
 import { type ByteSource, openZipReader, validateLimit } from './zip-file';
+
+/** The cover of a lesson that is not stored yet. */
+export interface CoverPreview {
+  title: string;
+  themeId: string;
+  imageUri: string | undefined;
+}
 
 /** Reads an untrusted .panelwise file. Unusable data rejects with `data_corrupt` or `data_newer`. */
 export async function openArchive(source: ByteSource, computeSha256: ComputeSha256) {
@@ -51,7 +60,15 @@ export async function openArchive(source: ByteSource, computeSha256: ComputeSha2
     return { ...values, images };
   }
 
-  return { manifest, sizeBytes: source.sizeBytes, readValue, readLessonValues, readImage, readLesson };
+  async function readCover(lessonIndex: number): Promise<CoverPreview> {
+    const { title, themeId, coverImageName } = (await readLessonValues(lessonIndex)).record;
+    const bytes = coverImageName
+      ? await readImage(lessonIndex, coverImageName).catch(ignoreErrorCodes('data_corrupt'))
+      : undefined;
+    return { title, themeId, imageUri: bytes && `data:image/webp;base64,${toBase64(bytes)}` };
+  }
+
+  return { manifest, sizeBytes: source.sizeBytes, readValue, readLessonValues, readLesson, readCover };
 }
 
 export type ArchiveReader = Awaited<ReturnType<typeof openArchive>>;

@@ -3,9 +3,8 @@ import { observable } from '@legendapp/state';
 import type { DataContext } from '@/data/context/data-context';
 import type { CourseRepository } from '@/data/courses/course-repository';
 import { type AppErrorCode, getErrorCode, ignoreErrorCodes } from '@/data/errors/app-error';
-import { SETTINGS_FORMAT, type SettingsStore } from '@/data/settings/settings-store';
+import type { SettingsStore } from '@/data/settings/settings-store';
 
-import { SETTINGS_ENTRY } from './archive-format';
 import type { ArchiveReader } from './archive-reader';
 import { readBackupPreview } from './backup-preview';
 import { importLesson } from './lesson-import';
@@ -32,9 +31,7 @@ export async function prepareRestore(
   archive: ArchiveReader,
 ) {
   const { repository } = context;
-  const skipDamagedData = ignoreErrorCodes('data_corrupt');
   const preview = await readBackupPreview(archive, repository, courseRepository);
-  const savedSettings = await archive.readValue(SETTINGS_ENTRY, SETTINGS_FORMAT).catch(skipDamagedData);
   const progress$ = observable<RestoreProgress>({
     status: 'pending',
     doneCount: 0,
@@ -45,14 +42,14 @@ export async function prepareRestore(
   let isCancelled = false;
 
   async function restoreSettings(): Promise<void> {
-    if (!savedSettings || repository.countStoredLessons() > 0) return;
-    await settings.updateSettings({ ...savedSettings, lastBackupAt: preview.createdAt });
+    if (!preview.settings || repository.countStoredLessons() > 0) return;
+    await settings.updateSettings({ ...preview.settings, lastBackupAt: preview.createdAt });
   }
 
   async function restoreLessons(): Promise<void> {
     for (const { lessonIndex, cardCount } of preview.newLessons.slice(progress$.doneCount.peek())) {
       if (isCancelled) return;
-      const lesson = await archive.readLesson(lessonIndex).catch(skipDamagedData);
+      const lesson = await archive.readLesson(lessonIndex).catch(ignoreErrorCodes('data_corrupt'));
       if (lesson) {
         // Before the first lesson, because the Library is no longer empty when a killed restore is repeated.
         await restoreSettings();

@@ -12,9 +12,8 @@ import type { Services } from '@/services/services';
 
 import { hasArchiveSignature } from './archive-format';
 import { getTemporaryPath } from './archive-paths';
-import { openArchive } from './archive-reader';
+import { type CoverPreview, openArchive } from './archive-reader';
 import { type BackupStores, prepareRestore, type Restore } from './backup-restore';
-import { type CoverPreview, readCoverPreview } from './cover-preview';
 import { importLesson } from './lesson-import';
 import { createSentLesson } from './sent-lesson';
 
@@ -50,7 +49,7 @@ export function createFileImporter(
       return { type: 'backup', restore: await prepareRestore(context, stores, archive) };
     }
     const lesson = createSentLesson(await archive.readLesson(0));
-    return { type: 'lesson', lesson, cover: await readCoverPreview(archive, 0) };
+    return { type: 'lesson', lesson, cover: await archive.readCover(0) };
   }
 
   async function openFile(getDocument: () => Promise<PickedDocument | null>): Promise<OpenedFile | null> {

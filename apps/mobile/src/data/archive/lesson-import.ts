@@ -4,6 +4,9 @@ import type { LessonRecord } from '@/data/lessons/lesson-schemas';
 import type { LessonSnapshot } from '@/data/lessons/lesson-snapshot';
 import { summarizeDeck } from '@/data/lessons/lesson-summary';
 
+/** Later lessons count up from an imported number, and must stay safe integers. */
+const MAX_SEQUENCE_NUMBER = 1_000_000;
+
 /** Adds a sample, a sent lesson or a lesson of a backup, whole or not at all. It never replaces a lesson. */
 export async function importLesson(
   { repository, storage }: DataContext,
@@ -12,6 +15,7 @@ export async function importLesson(
   if (repository.isLessonStored(values.record.id)) return;
   const record: LessonRecord = {
     ...values.record,
+    sequenceNumber: Math.min(values.record.sequenceNumber, MAX_SEQUENCE_NUMBER),
     // Neither the job nor the source comes with a lesson. Resume draws the missing images without them.
     status: values.record.status === 'generating' ? 'interrupted' : values.record.status,
     sourceFileNames: [],

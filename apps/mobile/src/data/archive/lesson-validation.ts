@@ -6,12 +6,12 @@ import { lessonRecordSchema, type Panel, type Question } from '@/data/lessons/le
 import type { LessonSnapshot } from '@/data/lessons/lesson-snapshot';
 
 /**
- * The ID of a lesson or course can become a property name, or part of a path, storage key or route.
+ * An ID can become a property name, or part of a path, storage key or route.
  * The required hyphen excludes inherited names such as "constructor".
  */
 const ID_PATTERN = /^[a-z\d]{1,32}-[a-z\d-]{1,64}$/;
-/** Later lessons count up from it, and must stay safe integers. */
-const MAX_SEQUENCE_NUMBER = 1_000_000;
+/** The language code becomes a property name too. */
+const LANGUAGE_TAG_PATTERN = /^[a-z]{2,3}(-|$)/i;
 const MAX_CARD_COUNT = 2_000;
 const MAX_COURSE_COUNT = 500;
 /** Of bubbles, choices, key terms and the parts of a figure, which are all rendered at once. */
@@ -23,8 +23,9 @@ function hasShortLists(value: unknown): boolean {
   return children.length <= MAX_LIST_LENGTH && children.every(hasShortLists);
 }
 
-function hasUniqueIds(items: { id: string }[]): boolean {
-  return new Set(items.map(({ id }) => id)).size === items.length;
+function hasValidIds(items: { id: string }[]): boolean {
+  const ids = items.map(({ id }) => id);
+  return new Set(ids).size === ids.length && ids.every((id) => ID_PATTERN.test(id));
 }
 
 function isOrdered(items: { order: number }[]): boolean {
@@ -42,19 +43,22 @@ function hasValidChoiceIndexes({ choices, correctChoiceIndex, selectedChoiceInde
 /** Checks what the stored schemas cannot: the rules between values, which the app's own writes keep. */
 export function validateLesson({ record, content, deck }: Omit<LessonSnapshot, 'images'>): void {
   const { summary, sections, panels } = content;
+  const explanations = panels.flatMap((panel) => panel.explanations);
   const cards = deck?.cards ?? [];
   const sectionCards = cards.filter((card) => !card.isCustom || card.sectionId !== null);
   const sectionIds = new Set<string | null>(sections.map(({ id }) => id));
   const resultsByRule = {
-    lessonId: ID_PATTERN.test(record.id),
-    sequenceNumber: record.sequenceNumber <= MAX_SEQUENCE_NUMBER,
+    ids: [[record], deck ? [deck] : [], sections, panels, cards].every(hasValidIds),
+    languageTags: [content.languageTag, record.requestedLanguageTag].every(
+      (tag) => tag === null || LANGUAGE_TAG_PATTERN.test(tag),
+    ),
     completeContent: summary !== '' && panels.length > 0,
     counts: Math.max(sections.length, panels.length) <= MAX_PANEL_COUNT && cards.length <= MAX_CARD_COUNT,
     listLengths: hasShortLists([
       panels.map(({ bubbles, figure }) => [bubbles, figure]),
       sections.map(({ keyTerms, question }) => [keyTerms, question]),
     ]),
-    uniqueIds: [sections, panels, cards].every(hasUniqueIds),
+    explanationLengths: explanations.every(hasShortLists),
     order: [sections, panels].every(isOrdered),
     lessonReferences: [...sections, ...panels, ...cards].every(({ lessonId }) => lessonId === record.id),
     sectionReferences: [...panels, ...sectionCards].every(({ sectionId }) => sectionIds.has(sectionId)),
@@ -69,11 +73,7 @@ export function validateLesson({ record, content, deck }: Omit<LessonSnapshot, '
 }
 
 export function validateCourses(courses: Course[]): Course[] {
-  if (
-    courses.length > MAX_COURSE_COUNT ||
-    !hasUniqueIds(courses) ||
-    !courses.every(({ id }) => ID_PATTERN.test(id))
-  ) {
+  if (courses.length > MAX_COURSE_COUNT || !hasValidIds(courses)) {
     throw new AppError(
       'data_corrupt',
       `courseCount=${courses.length} is too high, or a course ID is invalid`,

@@ -9,7 +9,7 @@ import { trackDeckActivity } from './deck-activity';
 import type { DeckState, DeckStates } from './deck-schemas';
 import { findLessonIds, LESSONS_DIRECTORY } from './lesson-paths';
 import type { LessonContent, LessonRecord } from './lesson-schemas';
-import type { LessonSnapshot } from './lesson-snapshot';
+import type { StoredSnapshot } from './lesson-snapshot';
 import { createLessonStorage } from './lesson-storage';
 import { deriveRecord, type LessonValues } from './lesson-summary';
 import type { TaskRegistry } from './task-registry';
@@ -107,7 +107,7 @@ export function createLessonRepository(storage: Storage, tasks: TaskRegistry) {
   }
 
   /** Reads a whole lesson between two writes, and keeps none of it in memory. */
-  function readSnapshot(lessonId: string): Promise<LessonSnapshot> {
+  function readSnapshot(lessonId: string): Promise<StoredSnapshot> {
     return writeQueue(() => lessonStorage.readSnapshot(getRecord(lessonId)));
   }
 

@@ -8,6 +8,12 @@ export interface LessonSnapshot extends LessonValues {
   images: Map<string, Uint8Array>;
 }
 
+/** What is readable of a stored lesson. */
+export interface StoredSnapshot extends LessonSnapshot {
+  /** A corrupt deck is omitted, because the rest of the lesson is still usable. */
+  isDeckCorrupt: boolean;
+}
+
 export async function readImages(
   { panels }: LessonContent,
   readImage: (imageName: string) => Promise<Uint8Array>,

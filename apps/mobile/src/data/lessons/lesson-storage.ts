@@ -21,7 +21,7 @@ import {
   type LessonRecord,
   type Panel,
 } from './lesson-schemas';
-import { type LessonSnapshot, readImages } from './lesson-snapshot';
+import { readImages, type StoredSnapshot } from './lesson-snapshot';
 import type { LessonValues } from './lesson-summary';
 
 /** The IDs of the lessons that launch deletes. Format 1 stored `null`, for the key's own lesson. */
@@ -179,12 +179,11 @@ export function createLessonStorage(storage: Storage) {
     return { ...content, panels };
   }
 
-  /** A corrupt deck is omitted, because the rest of the lesson is still usable. */
-  async function readSnapshot(record: LessonRecord): Promise<LessonSnapshot> {
+  async function readSnapshot(record: LessonRecord): Promise<StoredSnapshot> {
     const content = await readContent(record);
     const deck = await readDeck(record.id).catch(ignoreErrorCodes('data_corrupt'));
     const images = await readImages(content, (name) => storage.readBytes(getLessonFilePath(record.id, name)));
-    return { record, content, deck: deck ?? undefined, images };
+    return { record, content, deck: deck ?? undefined, images, isDeckCorrupt: deck === undefined };
   }
 
   return { readLibrary, readContent, readDeck, readSnapshot, writeNewLesson, writeUpdate, deleteLessons };

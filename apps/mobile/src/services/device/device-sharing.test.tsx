@@ -1,7 +1,7 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { clearMockFileSystem, listFileNamesRecursively } from '@tests/support/mock-file-system';
 
@@ -112,3 +112,34 @@ describe('deviceSharing', () => {
     );
   });
 });
+
+if (Platform.OS === 'android') {
+  describe('deviceSharing.pickDirectory', () => {
+    beforeEach(clearMockFileSystem);
+
+    it('moves an archive to the picked directory under its name', async () => {
+      const directory = new Directory(Paths.document, 'picked');
+      directory.create();
+      jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(directory);
+      await new File(Paths.document, 'archive').write('PK');
+
+      const saveArchive = await deviceSharing.pickDirectory!();
+      await saveArchive!({ fileName: 'Backup', path: 'archive' });
+
+      expect(new File(directory, 'Backup.panelwise').textSync()).toBe('PK');
+      expect(listFileNamesRecursively(Paths.cache)).toEqual([]);
+    });
+
+    it('resolves with null after Cancel', async () => {
+      jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue({ code: 'ERR_PICKER_CANCELLED' });
+
+      expect(await deviceSharing.pickDirectory!()).toBeNull();
+    });
+
+    it('rejects with any other failure', async () => {
+      jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue(new Error('no activity'));
+
+      await expect(deviceSharing.pickDirectory!()).rejects.toThrow('no activity');
+    });
+  });
+}

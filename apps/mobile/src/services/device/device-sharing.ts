@@ -1,12 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { rejectOnTimeout } from '@/lib/abort';
 
 import { ARCHIVE_EXTENSION, createSafeFileName } from '../file-name';
-import { PDF_PAGE, type Sharing } from '../sharing';
+import { type ExportArchive, PDF_PAGE, type Sharing } from '../sharing';
 import { createParentDirectory, deleteIfExists } from './file-system';
 
 const EXPORT_CACHE_DIRECTORY = 'exports';
@@ -43,6 +43,27 @@ async function renderPdfBase64(html: string): Promise<string> {
   return base64;
 }
 
+async function moveArchiveToCache(fileName: string, path: string): Promise<File> {
+  const file = prepareExportFile(createSafeFileName(fileName, ARCHIVE_EXTENSION));
+  await new File(Paths.document, path).move(file);
+  return file;
+}
+
+function ignoreCancellation(error: { code?: string }): null {
+  if (error.code !== 'ERR_PICKER_CANCELLED') throw error;
+  return null;
+}
+
+async function pickDirectory(): Promise<ExportArchive | null> {
+  const directory = await Directory.pickDirectoryAsync().catch(ignoreCancellation);
+  if (!directory) return null;
+  return async ({ fileName, path }) => {
+    // A copy into a picked directory takes the name of its source.
+    const file = await moveArchiveToCache(fileName, path);
+    await file.copy(directory).finally(() => deleteIfExists(file));
+  };
+}
+
 export const deviceSharing: Sharing = {
   async sharePdf({ fileName, html }) {
     const base64 = await renderPdfBase64(html);
@@ -58,11 +79,13 @@ export const deviceSharing: Sharing = {
   },
 
   async shareArchive({ fileName, path }) {
-    const file = prepareExportFile(createSafeFileName(fileName, ARCHIVE_EXTENSION));
-    await new File(Paths.document, path).move(file);
+    const file = await moveArchiveToCache(fileName, path);
     // app.json declares both types. With application/zip, the receiving app can append ".zip".
     await shareAsync(file.uri, { mimeType: 'application/octet-stream', UTI: 'app.panelwise.archive' });
   },
+
+  // Android's share sheet has a target that saves files only if an app provides one.
+  pickDirectory: Platform.OS === 'android' ? pickDirectory : undefined,
 
   clearCache: async () => deleteExports(),
 
