@@ -74,6 +74,7 @@ describe('opening a file', () => {
     ['a part of another lesson', /"lessonId":"/, '"lessonId":"other-'],
     ['a reference to a missing section', /"sectionId":"/, '"sectionId":"other-'],
     ['two panels with one ID', /-panel-1"/, '-panel-0"'],
+    ['a negative reading position', /"lastPanelIndex":null/, '"lastPanelIndex":-5'],
     ['a gap in the order', /"order":3/, '"order":30'],
     ['too many bubbles', /"bubbles":\[\{/, `"bubbles":[${'{"speaker":"a","text":"b"},'.repeat(50)}{`],
     ['unfinished content', /"summary":"[^"]*"/, '"summary":""'],

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { pressButton } from '@tests/support/press-button';
 import { renderApp } from '@tests/support/render-app';
@@ -124,4 +125,14 @@ it('steps the reminder time only while its button is held', async () => {
   await act(() => jest.advanceTimersByTimeAsync(500));
 
   expect(screen.getByText(/^9:00\sPM$/)).toBeOnTheScreen();
+});
+
+it('returns to the Library from a review that a reminder opened above a course', async () => {
+  await renderCourse();
+  await act(() => router.push('/review'));
+
+  await pressButton('Back to Library');
+
+  expect(await screen.findByTestId('course-card')).toBeOnTheScreen();
+  expect(screen.queryByTestId('course-screen')).toBeNull();
 });

@@ -1,10 +1,9 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { type PropsWithChildren, useEffect, useEffectEvent, useState } from 'react';
 
-import { DeckLoadError, DeckLoading } from '@/components/flashcards/deck-placeholders';
+import { DeckLoadError, DeckLoading, MissingCardsBanner } from '@/components/flashcards/deck-placeholders';
 import { StudyScreen } from '@/components/flashcards/study-screen';
 import { useStudySession } from '@/components/flashcards/use-study-session';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { CenteredScrollView } from '@/components/ui/centered-scroll-view';
 import { MessageBlock } from '@/components/ui/message-block';
@@ -59,13 +58,7 @@ function PracticeSession({
       exitLabel={EXIT_LABEL}
       onExit={exitPractice}
       emptyScreen={<PracticeFrame course={course}>{placeholder}</PracticeFrame>}
-      banner={
-        errorCode && (
-          <Banner tone="warning" title="Some cards couldn’t be loaded">
-            <Button label="Try again" size="small" onPress={onRetry} />
-          </Banner>
-        )
-      }
+      banner={errorCode && <MissingCardsBanner onRetry={onRetry} />}
     />
   );
 }

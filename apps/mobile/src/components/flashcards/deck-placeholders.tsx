@@ -4,6 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { StyleSheet, View } from 'react-native';
 
 import { StoppedLessonBanner } from '@/components/generation/stopped-lesson-banner';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { CenteredScrollView } from '@/components/ui/centered-scroll-view';
 import { MessageBlock } from '@/components/ui/message-block';
@@ -44,6 +45,15 @@ export function DeckLoadError({ errorCode, onRetry }: { errorCode: AppErrorCode;
         {isRetryable && <Button label="Try again" icon={RefreshCw} onPress={onRetry} />}
       </MessageBlock>
     </CenteredScrollView>
+  );
+}
+
+/** For a session over several decks, of which some could not be read. */
+export function MissingCardsBanner({ onRetry }: { onRetry: () => void }) {
+  return (
+    <Banner tone="warning" title="Some cards couldn’t be loaded">
+      <Button label="Try again" size="small" onPress={onRetry} />
+    </Banner>
   );
 }
 

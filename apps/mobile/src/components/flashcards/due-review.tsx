@@ -4,7 +4,6 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { CenteredScrollView } from '@/components/ui/centered-scroll-view';
 import { MessageBlock } from '@/components/ui/message-block';
@@ -17,7 +16,7 @@ import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useColors } from '@/hooks/use-colors';
 
-import { DeckLoadError, DeckLoading } from './deck-placeholders';
+import { DeckLoadError, DeckLoading, MissingCardsBanner } from './deck-placeholders';
 import { StudyScreen } from './study-screen';
 import { useDueSession } from './use-due-session';
 import { useNextDueMessage } from './use-next-due-message';
@@ -35,13 +34,13 @@ function ReviewFrame({ children }: PropsWithChildren) {
 }
 
 function EmptyReview() {
-  const { goBack } = useAppNavigation();
+  const { goToLibrary } = useAppNavigation();
   const message =
     useNextDueMessage() ?? 'Study a lesson’s flashcards, and they’ll come back here when it’s time.';
   return (
     <CenteredScrollView>
       <MessageBlock icon={CalendarCheck} title="You’re all caught up" message={message}>
-        <Button label="Back to Library" onPress={goBack} />
+        <Button label="Back to Library" onPress={goToLibrary} />
       </MessageBlock>
     </CenteredScrollView>
   );
@@ -50,6 +49,7 @@ function EmptyReview() {
 function NextDueNote() {
   const { textSecondary } = useColors();
   const message = useNextDueMessage();
+  if (message === null) return null;
   return (
     <View style={styles.note}>
       <CalendarClock size={18} color={textSecondary} />
@@ -63,7 +63,7 @@ function NextDueNote() {
 /** The session holds the cards that were due when it started. */
 function ReviewSession({ onRetry }: { onRetry: () => void }) {
   const { courses, flashcards, lessons } = useAppData();
-  const { goBack } = useAppNavigation();
+  const { goToLibrary } = useAppNavigation();
   const [groups] = useState(() =>
     listDueGroups(Object.values(lessons.records$.peek()), courses.getExamDates(), new Date()),
   );
@@ -85,16 +85,10 @@ function ReviewSession({ onRetry }: { onRetry: () => void }) {
       session={session}
       finishedTitle="Review finished"
       exitLabel="Back to Library"
-      onExit={goBack}
+      onExit={goToLibrary}
       emptyScreen={<ReviewFrame>{renderPlaceholder()}</ReviewFrame>}
       scoreNote={<NextDueNote />}
-      banner={
-        isIncomplete && (
-          <Banner tone="warning" title="Some cards couldn’t be loaded">
-            <Button label="Try again" size="small" onPress={onRetry} />
-          </Banner>
-        )
-      }
+      banner={isIncomplete && <MissingCardsBanner onRetry={onRetry} />}
     />
   );
 }

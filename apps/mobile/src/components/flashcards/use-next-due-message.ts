@@ -5,7 +5,7 @@ import { useAppData } from '@/hooks/use-app-data';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatTimeUntil } from '@/lib/format';
 
-/** Says when the next cards are due. Returns `null` if no card has a schedule. */
+/** Says when the next cards are due. Returns `null` if no card will be due. */
 export function useNextDueMessage(): string | null {
   const { courses, lessons } = useAppData();
   const now = useCurrentTime();

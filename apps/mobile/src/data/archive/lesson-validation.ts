@@ -53,6 +53,7 @@ export function validateLesson({ record, content, deck }: Omit<LessonSnapshot, '
       (tag) => tag === null || LANGUAGE_TAG_PATTERN.test(tag),
     ),
     completeContent: summary !== '' && panels.length > 0,
+    readingPosition: record.lastPanelIndex === null || record.lastPanelIndex >= 0,
     counts: Math.max(sections.length, panels.length) <= MAX_PANEL_COUNT && cards.length <= MAX_CARD_COUNT,
     listLengths: hasShortLists([
       panels.map(({ bubbles, figure }) => [bubbles, figure]),

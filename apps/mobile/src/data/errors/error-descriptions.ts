@@ -221,8 +221,8 @@ const ERROR_DESCRIPTIONS: Record<AppErrorCode, ErrorDescription> = {
 
 /** `code` is a string because a stored `errorCode` can come from another app version. */
 export function describeErrorCode(code: string | null): ErrorDescription {
-  const descriptions: Partial<Record<string, ErrorDescription>> = ERROR_DESCRIPTIONS;
-  return descriptions[code ?? 'unexpected'] ?? ERROR_DESCRIPTIONS.unexpected;
+  const isKnownCode = code !== null && Object.hasOwn(ERROR_DESCRIPTIONS, code);
+  return ERROR_DESCRIPTIONS[isKnownCode ? (code as AppErrorCode) : 'unexpected'];
 }
 
 export function describeError(error: unknown): ErrorDescription {
