@@ -14,7 +14,7 @@ const INPUT_PATTERNS = [
   'apps/server/src/panelwise/{*,figures/*,lessons/*}.py',
 ];
 
-interface DrawnLesson {
+export interface DrawnLesson {
   prompt: string;
   themeId: string;
   /** A bubble's `speaker` is a character role. */

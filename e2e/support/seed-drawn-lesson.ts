@@ -6,7 +6,7 @@ import { deriveRecord } from '@/data/lessons/lesson-summary';
 import { createSampleResponse } from '@tests/support/sample-response';
 
 import type { Device } from './device';
-import { readDrawnImage, readDrawnLesson } from './drawn-lessons';
+import { type DrawnLesson, readDrawnImage, readDrawnLesson } from './drawn-lessons';
 import { createSeededLesson, type SeededLesson } from './seed-lessons';
 
 export const DRAWN_LESSON_NAMES = [
@@ -19,18 +19,17 @@ export const DRAWN_LESSON_NAMES = [
 
 type DrawnLessonName = (typeof DRAWN_LESSON_NAMES)[number];
 
-/** Stores a lesson of `dev/lessons` with its own images. The app reads it at its next launch. */
-export async function seedDrawnLesson(
-  device: Device,
-  name: DrawnLessonName,
-  {
-    sequenceNumber = 1,
-    status = 'ready' as SeededLesson['record']['status'],
-    transformContent = (content: LessonContent) => content,
-  } = {},
-): Promise<SeededLesson> {
+interface DrawnLessonSeed {
+  sequenceNumber?: number;
+  status?: SeededLesson['record']['status'];
+  transformContent?: (content: LessonContent) => LessonContent;
+}
+
+export function createDrawnLesson(
+  { themeId, lesson, imageNames }: DrawnLesson,
+  { sequenceNumber = 1, status = 'ready', transformContent = (content) => content }: DrawnLessonSeed = {},
+): SeededLesson {
   const { id, record: readyRecord } = createSeededLesson({}, sequenceNumber);
-  const { themeId, lesson, imageNames } = readDrawnLesson(name);
   const writtenContent = createLessonContent(id, createSampleResponse(themeId, lesson));
   const content = transformContent({
     ...writtenContent,
@@ -40,11 +39,20 @@ export async function seedDrawnLesson(
       imageStatus: 'done',
     })),
   });
-  const record = deriveRecord({ record: { ...readyRecord, status, themeId }, content });
-  for (const { imageName } of content.panels) {
+  return { id, record: deriveRecord({ record: { ...readyRecord, status, themeId }, content }), content };
+}
+
+/** Stores a lesson of `dev/lessons` with its own images. The app reads it at its next launch. */
+export async function seedDrawnLesson(
+  device: Device,
+  name: DrawnLessonName,
+  seed?: DrawnLessonSeed,
+): Promise<SeededLesson> {
+  const lesson = createDrawnLesson(readDrawnLesson(name), seed);
+  for (const { imageName } of lesson.content.panels) {
     if (imageName)
-      await device.writeFiles([getLessonFilePath(id, imageName)], readDrawnImage(name, imageName));
+      await device.writeFiles([getLessonFilePath(lesson.id, imageName)], readDrawnImage(name, imageName));
   }
-  await device.writeValues(serializeLesson({ record, content }));
-  return { id, record, content };
+  await device.writeValues(serializeLesson(lesson));
+  return lesson;
 }
