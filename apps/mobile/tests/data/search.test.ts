@@ -1,6 +1,6 @@
 import { getLessonKey } from '@/data/lessons/lesson-paths';
 import { searchDocuments } from '@/data/search/search-document';
-import { CONTENT_BATCH_SIZE } from '@/data/search/search-index';
+import { FOLDED_CONTENT_BATCH_SIZE } from '@/data/search/search-index';
 import { parseQuery } from '@/data/search/search-query';
 import { flushPromises, generateLesson, launchApp, relaunchApp, type TestApp } from '@tests/support/test-app';
 
@@ -14,13 +14,23 @@ async function launchWithStoredLesson() {
 
 async function launchWithTwoBatches() {
   const previousApp = await launchApp();
-  for (let index = 0; index <= CONTENT_BATCH_SIZE; index += 1) await generateLesson(previousApp);
+  const lessonId = await generateLesson(previousApp);
+  const lessonEntries = [...previousApp.disk.values].filter(([key]) => key.includes(lessonId));
+  for (let index = 0; index < FOLDED_CONTENT_BATCH_SIZE; index += 1) {
+    const replaceId = (text: string) => text.replaceAll(lessonId, `copy-${index}`);
+    for (const [key, text] of lessonEntries) previousApp.disk.values.set(replaceId(key), replaceId(text));
+  }
   return relaunchApp(previousApp);
 }
 
 function findLessonIds(app: TestApp, queryText: string) {
   const { documents } = app.data.search.index$.peek();
   return searchDocuments(documents, parseQuery(queryText)).map(({ document }) => document.lessonId);
+}
+
+function corruptContent(app: TestApp, lessonId: string) {
+  app.disk.values.set(getLessonKey(lessonId, 'content'), '{"truncated');
+  app.disk.values.set(getLessonKey(lessonId, 'search'), '{"truncated');
 }
 
 function editFirstSection(app: TestApp, lessonId: string, bodyText: string) {
@@ -30,6 +40,34 @@ function editFirstSection(app: TestApp, lessonId: string, bodyText: string) {
 describe('loading the search index', () => {
   it('finds a stored lesson by a word of its transcript', async () => {
     const { app, lessonId } = await launchWithStoredLesson();
+
+    await app.data.search.loadIndex();
+
+    expect(findLessonIds(app, TRANSCRIPT_TERM)).toEqual([lessonId]);
+  });
+
+  it('finds the text of an edit that was saved before launch', async () => {
+    const { app: previousApp, lessonId } = await launchWithStoredLesson();
+    await editFirstSection(previousApp, lessonId, 'Quokkas eat leaves.');
+    const app = await relaunchApp(previousApp);
+
+    await app.data.search.loadIndex();
+
+    expect(findLessonIds(app, 'quokkas')).toEqual([lessonId]);
+  });
+
+  it('finds a lesson without folded content, as format 1 stored it', async () => {
+    const { app, lessonId } = await launchWithStoredLesson();
+    app.disk.values.delete(getLessonKey(lessonId, 'search'));
+
+    await app.data.search.loadIndex();
+
+    expect(findLessonIds(app, TRANSCRIPT_TERM)).toEqual([lessonId]);
+  });
+
+  it('finds a lesson whose folded content is corrupt', async () => {
+    const { app, lessonId } = await launchWithStoredLesson();
+    app.disk.values.set(getLessonKey(lessonId, 'search'), '{"truncated');
 
     await app.data.search.loadIndex();
 
@@ -64,7 +102,7 @@ describe('loading the search index', () => {
 
     await app.data.search.loadIndex();
 
-    expect(readValues.mock.calls.map(([keys]) => keys.length)).toEqual([CONTENT_BATCH_SIZE, 1]);
+    expect(readValues.mock.calls.map(([keys]) => keys.length)).toEqual([FOLDED_CONTENT_BATCH_SIZE, 1]);
   });
 
   it('reads nothing on a second load', async () => {
@@ -80,7 +118,7 @@ describe('loading the search index', () => {
   it('indexes the other transcripts when one content is corrupt', async () => {
     const previousApp = await launchApp();
     const intactId = await generateLesson(previousApp);
-    previousApp.disk.values.set(getLessonKey(await generateLesson(previousApp), 'content'), '{"truncated');
+    corruptContent(previousApp, await generateLesson(previousApp));
     const app = await relaunchApp(previousApp);
 
     await app.data.search.loadIndex();
@@ -90,7 +128,7 @@ describe('loading the search index', () => {
 
   it('finds a lesson with corrupt content by its title', async () => {
     const { app, lessonId } = await launchWithStoredLesson();
-    app.disk.values.set(getLessonKey(lessonId, 'content'), '{"truncated');
+    corruptContent(app, lessonId);
 
     await app.data.search.loadIndex();
 
@@ -108,7 +146,7 @@ describe('loading the search index', () => {
 
   it('keeps an edit that overtakes a running read', async () => {
     const { app, lessonId } = await launchWithStoredLesson();
-    const staleText = app.disk.values.get(getLessonKey(lessonId, 'content')) ?? null;
+    const staleText = app.disk.values.get(getLessonKey(lessonId, 'search')) ?? null;
     const read = Promise.withResolvers<(string | null)[]>();
     jest.spyOn(app.disk.keyValueStore, 'readValues').mockReturnValueOnce(read.promise);
     const load = app.data.search.loadIndex();

@@ -5,8 +5,8 @@ import { type TextInstance, useWindowDimensions } from 'react-native';
 
 import type { TextMark } from '@/components/ui/text-mark';
 import type { LessonContent } from '@/data/lessons/lesson-schemas';
+import { listSearchedTexts } from '@/data/lessons/searched-texts';
 import { findMatchingLine } from '@/data/search/matching-line';
-import { createSearchedContent } from '@/data/search/search-document';
 import { parseQuery } from '@/data/search/search-query';
 import { findTextRanges } from '@/data/search/text-segments';
 import { useAppData } from '@/hooks/use-app-data';
@@ -17,7 +17,7 @@ const MAX_MATCH_POSITION_RATIO = 0.6;
 function findMatch(content: LessonContent | undefined, queryText: string | undefined) {
   if (!content || !queryText) return null;
   const query = parseQuery(queryText);
-  const line = findMatchingLine(createSearchedContent(content).texts, query);
+  const line = findMatchingLine(listSearchedTexts(content), query);
   if (!line) return null;
   const { text } = line.source;
   return { text, ranges: findTextRanges(text, query), textFraction: line.matchIndex / text.length };

@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 
-import type { SearchedText } from '@/data/search/search-document';
+import type { SearchedText } from '@/data/lessons/searched-texts';
 import type { SearchQuery } from '@/data/search/search-query';
 
 function getTargetParams({ kind, sectionId, panelIndex }: SearchedText) {

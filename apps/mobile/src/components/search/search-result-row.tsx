@@ -6,12 +6,13 @@ import { RecordCover } from '@/components/library/record-cover';
 import { RowFrame } from '@/components/library/row-frame';
 import { ThemeLine, TitleLine } from '@/components/library/row-lines';
 import { Text, TextSpan } from '@/components/ui/text';
+import { listSearchedTexts, type SearchedText } from '@/data/lessons/searched-texts';
 import { findMatchingLine } from '@/data/search/matching-line';
-import type { SearchedText, SearchResult } from '@/data/search/search-document';
+import type { SearchResult } from '@/data/search/search-document';
 import type { SearchQuery } from '@/data/search/search-query';
 import { splitByMatches, type TextSegment } from '@/data/search/text-segments';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useLessonRecord } from '@/hooks/use-lesson';
+import { useLessonContent, useLessonLoadState, useLessonRecord } from '@/hooks/use-lesson';
 import { LanguageTagContext } from '@/hooks/use-lesson-direction';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 
@@ -49,13 +50,16 @@ interface SearchResultRowProps {
 }
 
 export function SearchResultRow({ result, query, onShowActions }: SearchResultRowProps) {
-  const { lessonId, content } = result.document;
+  const { lessonId } = result.document;
   const { pushRoute } = useAppNavigation();
   const { isLargeText } = usePageMetrics();
   const record = useLessonRecord(lessonId);
+  const loadState = useLessonLoadState(lessonId);
+  const content = useLessonContent(lessonId);
   if (!record) return null;
 
-  const line = content && !result.isTitleMatch ? findMatchingLine(content.texts, query) : null;
+  const line = content && !result.isTitleMatch ? findMatchingLine(listSearchedTexts(content), query) : null;
+  const isLineLoading = !result.isTitleMatch && loadState.status === 'loading';
   const kindLabel = line && KIND_LABELS[line.source.kind];
   const href = line ? getMatchHref(lessonId, line.source, query) : getLessonHref(record);
 
@@ -80,13 +84,18 @@ export function SearchResultRow({ result, query, onShowActions }: SearchResultRo
       <ThemeLine themeId={record.themeId} createdAt={record.createdAt} />
       {line ? (
         <LanguageTagContext value={content?.languageTag ?? ''}>
-          <Text variant="footnote" color="textSecondary" numberOfLines={isLargeText ? 4 : 2}>
+          <Text
+            testID="matching-line"
+            variant="footnote"
+            color="textSecondary"
+            numberOfLines={isLargeText ? 4 : 2}
+          >
             {kindLabel && `${kindLabel} · `}
             {renderSegments(line.segments)}
           </Text>
         </LanguageTagContext>
       ) : (
-        <LessonStatus record={record} />
+        !isLineLoading && <LessonStatus record={record} />
       )}
     </RowFrame>
   );

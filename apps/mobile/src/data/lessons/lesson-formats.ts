@@ -93,4 +93,6 @@ export const CONTENT_FORMAT: StoredFormat<LessonContent> = {
   upgrades: [upgradeContentToV2],
 };
 
+export const FOLDED_CONTENT_FORMAT: StoredFormat<string> = { schema: z.string(), upgrades: [] };
+
 export const DECK_FORMAT: StoredFormat<Deck> = { schema: deckSchema, upgrades: [upgradeDeckToV2] };

@@ -1,5 +1,5 @@
-/** `dirty` holds the journal of an unfinished update. */
-const LESSON_KEY_TYPES = ['record', 'content', 'cards', 'dirty'] as const;
+/** `search` holds the folded content, and `dirty` the journal of an unfinished update. */
+const LESSON_KEY_TYPES = ['record', 'content', 'search', 'cards', 'dirty'] as const;
 
 /** `tombstone` marks an unfinished addition or deletion, so it is deleted after the other keys. */
 type LessonKeyType = (typeof LESSON_KEY_TYPES)[number] | 'tombstone';

@@ -5,7 +5,7 @@ import type { Storage } from '@/data/storage/storage';
 import { serializeStoredValue } from '@/data/storage/stored-value';
 
 import type { Deck } from './deck-schemas';
-import { CONTENT_FORMAT, DECK_FORMAT, RECORD_FORMAT } from './lesson-formats';
+import { CONTENT_FORMAT, DECK_FORMAT, FOLDED_CONTENT_FORMAT, RECORD_FORMAT } from './lesson-formats';
 import {
   findLessonIds,
   getLessonDirectory,
@@ -23,6 +23,7 @@ import {
 } from './lesson-schemas';
 import { readImages, type StoredSnapshot } from './lesson-snapshot';
 import type { LessonValues } from './lesson-summary';
+import { foldContent } from './searched-texts';
 
 /** The IDs of the lessons that launch deletes. Format 1 stored `null`, for the key's own lesson. */
 const TOMBSTONE_FORMAT = { schema: z.array(z.string()).nullable(), upgrades: [] };
@@ -32,7 +33,10 @@ const JOURNAL_FORMAT = { schema: z.record(z.string(), z.string()).nullable(), up
 /** The record is last, because launch lists a lesson by its record. */
 export function serializeLesson({ record, content, deck }: LessonValues): Record<string, string> {
   return {
-    ...(content && { [getLessonKey(record.id, 'content')]: serializeStoredValue(CONTENT_FORMAT, content) }),
+    ...(content && {
+      [getLessonKey(record.id, 'content')]: serializeStoredValue(CONTENT_FORMAT, content),
+      [getLessonKey(record.id, 'search')]: serializeStoredValue(FOLDED_CONTENT_FORMAT, foldContent(content)),
+    }),
     ...(deck && { [getLessonKey(record.id, 'cards')]: serializeStoredValue(DECK_FORMAT, deck) }),
     [getLessonKey(record.id, 'record')]: serializeStoredValue(RECORD_FORMAT, record),
   };

@@ -1,5 +1,6 @@
+import type { SearchedText } from '@/data/lessons/searched-texts';
+
 import { findMatchingLine } from './matching-line';
-import type { SearchedText } from './search-document';
 import { parseQuery } from './search-query';
 
 function createText(kind: SearchedText['kind'], text: string): SearchedText {

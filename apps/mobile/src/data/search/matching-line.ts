@@ -1,8 +1,8 @@
+import { SEARCHED_KINDS, type SearchedText } from '@/data/lessons/searched-texts';
+import { foldText } from '@/lib/fold-text';
 import { splitSentences } from '@/lib/sentences';
 
-import { foldText } from './fold-text';
 import { getTermQuality, hasPhrase } from './match-quality';
-import { SEARCHED_KINDS, type SearchedText } from './search-document';
 import type { SearchQuery } from './search-query';
 import { splitByMatches, splitClusters, type TextSegment } from './text-segments';
 

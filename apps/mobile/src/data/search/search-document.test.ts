@@ -1,10 +1,11 @@
 import { createEmptyContent } from '@/data/lessons/lesson-schemas';
+import { foldContent } from '@/data/lessons/searched-texts';
 
-import { createSearchDocument, createSearchedContent, searchDocuments } from './search-document';
+import { createSearchDocument, searchDocuments } from './search-document';
 import { parseQuery } from './search-query';
 
 function createDocument(title: string, summary: string) {
-  return createSearchDocument(title, title, createSearchedContent({ ...createEmptyContent(), summary }));
+  return createSearchDocument(title, title, foldContent({ ...createEmptyContent(), summary }));
 }
 
 const DOCUMENTS = [

@@ -1,61 +1,23 @@
-import type { LessonContent } from '@/data/lessons/lesson-schemas';
-import { type LessonText, type LessonTextKind, listLessonTexts } from '@/data/lessons/lesson-texts';
+import { foldText } from '@/lib/fold-text';
 
-import { foldText } from './fold-text';
 import { getTermQuality, hasPhrase } from './match-quality';
 import type { SearchQuery } from './search-query';
 
-/** The texts that the viewer always shows. Of equally good matches, the earlier kind is quoted. */
-export const SEARCHED_KINDS = [
-  'keyTerm',
-  'bodyText',
-  'heading',
-  'figure',
-  'definition',
-  'caption',
-  'bubble',
-  'summary',
-  'question',
-  'choice',
-  'omittedTopic',
-  'sourceError',
-] as const satisfies LessonTextKind[];
-
-export interface SearchedText extends LessonText {
-  kind: (typeof SEARCHED_KINDS)[number];
-}
-
 /** Folded once, so that a keystroke only compares strings. */
-export interface SearchedContent {
-  languageTag: string;
-  texts: SearchedText[];
-  foldedText: string;
-}
-
 export interface SearchDocument {
   lessonId: string;
   title: string;
   foldedTitle: string;
   /** `undefined` until it is loaded. */
-  content: SearchedContent | undefined;
-}
-
-const SEARCHED_KIND_SET = new Set<LessonTextKind>(SEARCHED_KINDS);
-
-export function createSearchedContent(content: LessonContent): SearchedContent {
-  const texts = listLessonTexts({ content }).filter((text): text is SearchedText =>
-    SEARCHED_KIND_SET.has(text.kind),
-  );
-  const foldedText = texts.map(({ text }) => foldText(text)).join('\n');
-  return { languageTag: content.languageTag, texts, foldedText };
+  foldedContent: string | undefined;
 }
 
 export function createSearchDocument(
   lessonId: string,
   title: string,
-  content: SearchedContent | undefined,
+  foldedContent: string | undefined,
 ): SearchDocument {
-  return { lessonId, title, foldedTitle: foldText(title), content };
+  return { lessonId, title, foldedTitle: foldText(title), foldedContent };
 }
 
 export interface SearchResult {
@@ -68,7 +30,7 @@ export interface SearchResult {
 }
 
 function matchDocument(document: SearchDocument, query: SearchQuery): SearchResult | null {
-  const foldedText = document.content?.foldedText ?? '';
+  const foldedText = document.foldedContent ?? '';
   let titleQuality = Infinity;
   let quality = Infinity;
   for (const term of query.terms) {

@@ -3,21 +3,18 @@ import pLimit from 'p-limit';
 
 import type { DataContext } from '@/data/context/data-context';
 import { AppError } from '@/data/errors/app-error';
-import { CONTENT_FORMAT } from '@/data/lessons/lesson-formats';
+import { CONTENT_FORMAT, FOLDED_CONTENT_FORMAT } from '@/data/lessons/lesson-formats';
 import { getLessonKey } from '@/data/lessons/lesson-paths';
-import { createEmptyContent, type LessonContent } from '@/data/lessons/lesson-schemas';
+import type { LessonContent } from '@/data/lessons/lesson-schemas';
+import { foldContent } from '@/data/lessons/searched-texts';
 import { createLoadTracker } from '@/data/storage/load-tracker';
 import { splitIntoBatches } from '@/lib/batches';
 
-import {
-  createSearchDocument,
-  createSearchedContent,
-  type SearchDocument,
-  type SearchedContent,
-} from './search-document';
+import { createSearchDocument, type SearchDocument } from './search-document';
 
-/** A batch is parsed and folded in one task, so its size bounds the delay of a keystroke. */
-export const CONTENT_BATCH_SIZE = 25;
+// A batch is parsed in one task, so its size bounds the delay of a keystroke.
+export const FOLDED_CONTENT_BATCH_SIZE = 100;
+const CONTENT_BATCH_SIZE = 25;
 /** One batch is read while another is parsed. Keep it low: AsyncStorage can resolve them in one task. */
 const MAX_CONCURRENT_BATCHES = 2;
 /** While loading. Each update searches every loaded lesson again. */
@@ -29,23 +26,23 @@ export function createSearchIndex({ repository, storage }: DataContext) {
   /** In Library order. Opaque, so that Legend State does not compare the documents field by field. */
   const index$ = observable(ObservableHint.opaque({ documents: [] as SearchDocument[] }));
   let documentsById = new Map<string, SearchDocument>();
-  const searchedContents = new WeakMap<LessonContent, SearchedContent>();
+  const foldedContents = new WeakMap<LessonContent, string>();
   let isObserving = false;
   let nextUpdateTime = 0;
 
-  function getContentInMemory(lessonId: string): SearchedContent | undefined {
+  function foldContentInMemory(lessonId: string): string | undefined {
     const content = contents$.peek()[lessonId];
-    if (content && !searchedContents.has(content))
-      searchedContents.set(content, createSearchedContent(content));
-    return content && searchedContents.get(content);
+    if (content && !foldedContents.has(content)) foldedContents.set(content, foldContent(content));
+    return content && foldedContents.get(content);
   }
 
   /** Content in memory takes precedence over `storedContent`, which can predate an edit. */
-  function updateDocument(lessonId: string, storedContent?: SearchedContent): SearchDocument {
+  function updateDocument(lessonId: string, storedContent?: string): SearchDocument {
     const previousDocument = documentsById.get(lessonId);
     const title = records$.peek()[lessonId]?.title ?? '';
-    const content = getContentInMemory(lessonId) ?? previousDocument?.content ?? storedContent;
-    if (previousDocument?.title === title && previousDocument.content === content) return previousDocument;
+    const content = foldContentInMemory(lessonId) ?? previousDocument?.foldedContent ?? storedContent;
+    if (previousDocument?.title === title && previousDocument.foldedContent === content)
+      return previousDocument;
 
     const document = createSearchDocument(lessonId, title, content);
     documentsById.set(lessonId, document);
@@ -71,33 +68,52 @@ export function createSearchIndex({ repository, storage }: DataContext) {
     records$.onChange(updateIndex);
     contents$.onChange(updateIndex);
     // An imported lesson has no content in memory.
-    lessonIds$.onChange(() => void Promise.allSettled([readContents()]));
+    lessonIds$.onChange(() => void Promise.allSettled([readDocuments()]));
     updateIndex();
   }
 
+  async function readFoldedContents(lessonIds: string[]): Promise<void> {
+    const keys = lessonIds.map((lessonId) => getLessonKey(lessonId, 'search'));
+    const values = await storage.readValues(keys, FOLDED_CONTENT_FORMAT);
+    lessonIds.forEach((lessonId, index) => {
+      const value = values[index];
+      if (typeof value === 'string') updateDocument(lessonId, value);
+    });
+  }
+
   /** A lesson whose content is missing or corrupt stays searchable by its title. */
-  async function loadBatch(lessonIds: string[]): Promise<void> {
+  async function readContents(lessonIds: string[]): Promise<void> {
     const keys = lessonIds.map((lessonId) => getLessonKey(lessonId, 'content'));
     const values = await storage.readValues(keys, CONTENT_FORMAT);
     lessonIds.forEach((lessonId, index) => {
       const value = values[index];
-      const content = !value || value instanceof AppError ? createEmptyContent() : value;
-      updateDocument(lessonId, createSearchedContent(content));
+      updateDocument(lessonId, !value || value instanceof AppError ? '' : foldContent(value));
     });
-    if (performance.now() < nextUpdateTime) return;
-    nextUpdateTime = performance.now() + UPDATE_INTERVAL_MS;
-    updateIndex();
   }
 
-  async function readContents(): Promise<void> {
+  /** Calls `readBatch` for the lessons that have no `foldedContent` yet. */
+  function readInBatches(readBatch: (lessonIds: string[]) => Promise<void>, batchSize: number) {
+    async function loadBatch(batchIds: string[]): Promise<void> {
+      await readBatch(batchIds);
+      if (performance.now() < nextUpdateTime) return;
+      nextUpdateTime = performance.now() + UPDATE_INTERVAL_MS;
+      updateIndex();
+    }
+
+    const lessonIds = lessonIds$.peek().filter((id) => documentsById.get(id)?.foldedContent === undefined);
+    const readQueue = pLimit(MAX_CONCURRENT_BATCHES);
+    return Promise.allSettled(
+      splitIntoBatches(lessonIds, batchSize).map((batchIds) => readQueue(loadBatch, batchIds)),
+    );
+  }
+
+  async function readDocuments(): Promise<void> {
     observeLessons();
     await repository.loadLibrary();
 
-    const lessonIds = lessonIds$.peek().filter((lessonId) => !documentsById.get(lessonId)?.content);
-    const readQueue = pLimit(MAX_CONCURRENT_BATCHES);
-    const results = await Promise.allSettled(
-      splitIntoBatches(lessonIds, CONTENT_BATCH_SIZE).map((batchIds) => readQueue(loadBatch, batchIds)),
-    );
+    await readInBatches(readFoldedContents, FOLDED_CONTENT_BATCH_SIZE);
+    // This leaves format 1 lessons, which store no folded content, and those whose value was unreadable.
+    const results = await readInBatches(readContents, CONTENT_BATCH_SIZE);
     updateIndex();
 
     if (repository.loadStatus$.peek() === 'failed' || results.some(({ status }) => status === 'rejected')) {
@@ -105,6 +121,6 @@ export function createSearchIndex({ repository, storage }: DataContext) {
     }
   }
 
-  const { loadStatus$, loadData } = createLoadTracker(readContents);
+  const { loadStatus$, loadData } = createLoadTracker(readDocuments);
   return { index$, loadStatus$, loadIndex: loadData };
 }

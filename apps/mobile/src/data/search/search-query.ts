@@ -1,6 +1,5 @@
+import { foldText } from '@/lib/fold-text';
 import { escapeRegExp } from '@/lib/text';
-
-import { foldText } from './fold-text';
 
 /** A hyphen separates only words, so that "-273" and "x-1" stay whole. */
 const TERM_SEPARATOR_PATTERN = /\s+|(?<=\p{Letter})-(?=\p{Letter})/u;

@@ -1,6 +1,6 @@
+import { foldText } from '@/lib/fold-text';
 import type { TextRange } from '@/lib/text';
 
-import { foldText } from './fold-text';
 import { findMatchRanges } from './match-quality';
 import type { SearchQuery } from './search-query';
 
