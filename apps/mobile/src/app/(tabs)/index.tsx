@@ -1,4 +1,6 @@
 import { useValue } from '@legendapp/state/react';
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CourseCards } from '@/components/courses/course-cards';
@@ -12,23 +14,17 @@ import { ScreenTitle } from '@/components/ui/screen-title';
 import { PAGE_MARGIN } from '@/constants/layout';
 import { useAppData } from '@/hooks/use-app-data';
 
-export default function LibraryScreen() {
+function LibraryContent() {
   const { lessons } = useAppData();
   const loadStatus = useValue(lessons.loadStatus$);
   const lessonIds = useValue(lessons.lessonIds$);
   const unreadableLessons = useValue(lessons.unreadableLessons$);
   const items = [...lessonIds, ...unreadableLessons];
 
-  if (loadStatus === 'loaded' && items.length > 0) {
-    return (
-      <Screen testID="library-screen">
-        <LibraryList items={items} />
-      </Screen>
-    );
-  }
+  if (loadStatus === 'loaded' && items.length > 0) return <LibraryList items={items} />;
 
   return (
-    <Screen testID="library-screen">
+    <>
       <ScreenTitle title="Library" />
       <View style={styles.courses}>{loadStatus === 'loaded' && <CourseCards />}</View>
       {loadStatus === 'loading' ? (
@@ -38,6 +34,19 @@ export default function LibraryScreen() {
           {loadStatus === 'failed' ? <LibraryReadError /> : <EmptyLibrary />}
         </CenteredScrollView>
       )}
+    </>
+  );
+}
+
+/** A launch from a reminder or a file mounts this screen under another, which its rows would delay. */
+export default function LibraryScreen() {
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+
+  return (
+    <Screen testID="library-screen">
+      {hasBeenFocused ? <LibraryContent /> : <ScreenTitle title="Library" />}
     </Screen>
   );
 }

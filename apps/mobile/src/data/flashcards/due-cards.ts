@@ -35,7 +35,9 @@ export function listScheduledGroups(
   now: Date,
 ): LessonDueGroup[] {
   return (record.deckSummary?.dueGroups ?? []).map((group) => ({
-    ...group,
+    dueAt: group.dueAt,
+    reviewedAt: group.reviewedAt,
+    cardCount: group.cardCount,
     lessonId: record.id,
     dueTime: getDueTime(group, examDate, now),
   }));

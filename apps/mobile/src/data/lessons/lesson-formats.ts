@@ -84,7 +84,8 @@ function upgradeDeckToV2(value: unknown): unknown {
 }
 
 export const RECORD_FORMAT: StoredFormat<LessonRecord> = {
-  schema: lessonRecordSchema,
+  // Launch validates every record.
+  schema: z.compile(lessonRecordSchema),
   upgrades: [upgradeRecordToV2],
 };
 

@@ -18,10 +18,12 @@ export function listLessonKeys(lessonId: string): string[] {
 
 /** Returns the IDs of the lessons that have a key of `keyType`, or any key if it is omitted. */
 export function findLessonIds(keys: readonly string[], keyType?: LessonKeyType): string[] {
+  const suffix = keyType ? `:${keyType}` : '';
   const lessonIds = new Set<string>();
   for (const key of keys) {
-    const [namespace, lessonId, type] = key.split(':');
-    if (namespace === 'lesson' && lessonId && (!keyType || type === keyType)) lessonIds.add(lessonId);
+    if (!key.endsWith(suffix)) continue;
+    const [namespace, lessonId] = key.split(':');
+    if (namespace === 'lesson' && lessonId) lessonIds.add(lessonId);
   }
   return [...lessonIds];
 }
