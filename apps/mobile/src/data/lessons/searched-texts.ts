@@ -26,10 +26,14 @@ export interface SearchedText extends LessonText {
 const SEARCHED_KIND_SET = new Set<LessonTextKind>(SEARCHED_KINDS);
 
 export function listSearchedTexts(content: LessonContent): SearchedText[] {
-  return listLessonTexts({ content }).filter((text): text is SearchedText => SEARCHED_KIND_SET.has(text.kind));
+  return listLessonTexts({ content }).filter((text): text is SearchedText =>
+    SEARCHED_KIND_SET.has(text.kind),
+  );
 }
 
 /** Returns the one string that a query is compared with. It is stored, in `FOLDED_CONTENT_FORMAT`. */
 export function foldContent(content: LessonContent): string {
-  return listSearchedTexts(content).map(({ text }) => foldText(text)).join('\n');
+  return listSearchedTexts(content)
+    .map(({ text }) => foldText(text))
+    .join('\n');
 }
