@@ -1,5 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { Zip, ZipPassThrough } from 'fflate';
+import { zipSync } from 'fflate';
 // fflate's Unzip is not used: it takes an entry's bytes for headers, and corrupts data without an error.
 import { unzipRaw, type ZipEntry } from 'unzipit';
 
@@ -9,7 +9,19 @@ import type { ComputeSha256 } from '@/services/services';
 const MAX_ENTRY_COUNT = 50_000;
 /** Also limits the central directory. */
 const MAX_ENTRY_BYTES = 8 * 1024 * 1024;
+/** Offsets in a ZIP have 32 bits. */
+const MAX_ZIP_BYTES = 2 ** 32 - 1;
 const STORED_METHOD = 0;
+/** The byte index, in a directory record, of its entry's offset. */
+const ENTRY_OFFSET_INDEX = 42;
+const END_RECORD = {
+  sizeBytes: 22,
+  signature: 0x06054b50,
+  diskEntryCountIndex: 8,
+  totalEntryCountIndex: 10,
+  directorySizeIndex: 12,
+  directoryOffsetIndex: 16,
+};
 
 /** A file that is read in parts. */
 export interface ByteSource {
@@ -33,39 +45,61 @@ async function computeChecksum(bytes: Uint8Array, computeSha256: ComputeSha256):
   return toBase64(new Uint8Array(await computeSha256(new Uint8Array(bytes))));
 }
 
-/** Writes uncompressed entries, one at a time. It refuses what `openZipReader` would refuse. */
+/** Builds the record that ends a ZIP and locates its central directory. */
+function createEndRecord(entryCount: number, directoryOffset: number, directoryBytes: number): Uint8Array {
+  const record = new DataView(new ArrayBuffer(END_RECORD.sizeBytes));
+  record.setUint32(0, END_RECORD.signature, true);
+  record.setUint16(END_RECORD.diskEntryCountIndex, entryCount, true);
+  record.setUint16(END_RECORD.totalEntryCountIndex, entryCount, true);
+  record.setUint32(END_RECORD.directorySizeIndex, directoryBytes, true);
+  record.setUint32(END_RECORD.directoryOffsetIndex, directoryOffset, true);
+  return new Uint8Array(record.buffer);
+}
+
+/** Splits a ZIP of one entry into that entry and its directory record, which is moved to `entryOffset`. */
+function splitZip(zip: Uint8Array, entryOffset: number) {
+  const endRecord = new DataView(zip.slice(-END_RECORD.sizeBytes).buffer);
+  const directoryOffset = endRecord.getUint32(END_RECORD.directoryOffsetIndex, true);
+  const directoryRecord = zip.slice(directoryOffset, -END_RECORD.sizeBytes);
+  new DataView(directoryRecord.buffer).setUint32(ENTRY_OFFSET_INDEX, entryOffset, true);
+  return { entry: zip.slice(0, directoryOffset), directoryRecord };
+}
+
+/**
+ * Writes uncompressed entries, one at a time. It refuses what `openZipReader` would refuse.
+ * fflate's streaming `Zip` retains 1.5 KB per entry, so this joins ZIPs of one entry instead.
+ */
 export function createZipWriter(
   writeBytes: (bytes: Uint8Array) => Promise<void>,
   computeSha256: ComputeSha256,
 ) {
-  const pendingChunks: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    pendingChunks.push(chunk);
-  });
+  const directoryRecords: Uint8Array[] = [];
   // The earliest ZIP date, in local time, so that equal entries give equal bytes in every time zone.
   const mtime = new Date(1980, 0, 1);
-  let entryCount = 0;
+  let offset = 0;
 
-  async function flushChunks(): Promise<void> {
-    for (const chunk of pendingChunks.splice(0)) await writeBytes(chunk);
+  async function appendBytes(bytes: Uint8Array): Promise<void> {
+    offset += bytes.length;
+    validateLimit('zipBytes', offset, MAX_ZIP_BYTES);
+    await writeBytes(bytes);
   }
 
   async function writeEntry(name: string, bytes: Uint8Array): Promise<void> {
-    entryCount += 1;
-    validateLimit('entryCount', entryCount, MAX_ENTRY_COUNT);
+    validateLimit('entryCount', directoryRecords.length + 1, MAX_ENTRY_COUNT);
     validateLimit('entryBytes', bytes.length, MAX_ENTRY_BYTES);
-    const entry = new ZipPassThrough(name);
-    entry.mtime = mtime;
-    entry.comment = await computeChecksum(bytes, computeSha256);
-    zip.add(entry);
-    entry.push(bytes, true);
-    await flushChunks();
+    const comment = await computeChecksum(bytes, computeSha256);
+    const { entry, directoryRecord } = splitZip(
+      zipSync({ [name]: bytes }, { level: 0, mtime, comment }),
+      offset,
+    );
+    directoryRecords.push(directoryRecord);
+    await appendBytes(entry);
   }
 
-  function finishZip(): Promise<void> {
-    zip.end();
-    return flushChunks();
+  async function finishZip(): Promise<void> {
+    const directoryOffset = offset;
+    for (const record of directoryRecords) await appendBytes(record);
+    await appendBytes(createEndRecord(directoryRecords.length, directoryOffset, offset - directoryOffset));
   }
 
   return { writeEntry, finishZip };
