@@ -1,8 +1,10 @@
+import { scaleLinear } from 'd3-scale';
+
 import { FIXED_COLORS } from '@/constants/colors';
 import { TEXT_STYLES } from '@/constants/typography';
 import { createHalftonePath } from '@/lib/comic/halftone-path';
 import { estimateWidthEm } from '@/lib/comic/text-wrap';
-import { createLinearScale, formatPoint } from '@/lib/geometry';
+import { formatPoint } from '@/lib/geometry';
 
 import {
   createOutlinedShape,
@@ -31,7 +33,7 @@ function createBarScale(values: number[], trackWidth: number): (value: number) =
   const negativeLength = (trackWidth * -min) / (max - min);
   const needsStartInset = values.some((value) => value < 0) && negativeLength < 2 * MIN_BAR_LENGTH;
   const start = PART_STROKE_WIDTH / 2 + (needsStartInset ? MIN_BAR_LENGTH : 0);
-  const scale = createLinearScale([min, max], [start, trackWidth - MIN_BAR_LENGTH]);
+  const scale = scaleLinear([min, max], [start, trackWidth - MIN_BAR_LENGTH]);
   return (value) => scale(value / magnitude);
 }
 

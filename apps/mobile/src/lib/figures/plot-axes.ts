@@ -1,7 +1,9 @@
+import { scaleLinear } from 'd3-scale';
+
 import { FIXED_COLORS } from '@/constants/colors';
 import { FONT_FAMILIES, MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { estimateWidthEm } from '@/lib/comic/text-wrap';
-import { createLinearScale, type Point, type Size } from '@/lib/geometry';
+import type { Point, Size } from '@/lib/geometry';
 
 import { getAxisTicks } from './axis-ticks';
 import { createPolylinePath, type Label, LABEL_LINE_HEIGHT_RATIO, type Shape } from './drawing';
@@ -35,7 +37,7 @@ function createAxis(points: Point[], axis: 'x' | 'y', languageTag: string) {
   return {
     ticks,
     formatTick,
-    domain: [Math.min(...ticks), Math.max(...ticks)] as const,
+    domain: [Math.min(...ticks), Math.max(...ticks)],
     labelWidthEm: Math.max(...ticks.map((tick) => estimateWidthEm(formatTick(tick), 'comic'))),
   };
 }
@@ -64,8 +66,8 @@ export function createPlotAxes(points: Point[], { width, height }: Size, layout:
   const right = width - Math.max(xLabelWidth / 2, EDGE_PADDING);
   const top = TOP_PADDING;
   const bottom = height - labelHeight - LABEL_GAP;
-  const getX = createLinearScale(xAxis.domain, [left, right]);
-  const getY = createLinearScale(yAxis.domain, [bottom, top]);
+  const getX = scaleLinear(xAxis.domain, [left, right]).clamp(true);
+  const getY = scaleLinear(yAxis.domain, [bottom, top]).clamp(true);
 
   const createVerticalPath = (x: number, endY: number) =>
     createPolylinePath({ x, y: bottom }, { x, y: endY });
