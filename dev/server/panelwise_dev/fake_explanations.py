@@ -28,7 +28,7 @@ def build_explanation(request: ExplanationRequest) -> GeneratedExplanation:
 def build_quoted_explanation(request: ExplanationRequest) -> GeneratedExplanation:
     section = request.section
     sentences = split_sentences(section.body_text or "\n".join(section.panel_texts))
-    keywords = find_keywords(request.question or request.subject.text)
+    keywords = find_keywords(request.question or "") or find_keywords(request.subject.text)
     sentences.sort(key=lambda sentence: len(keywords & find_keywords(sentence)), reverse=True)
     quotes = sentences[: MAX_BUBBLE_COUNT - 1]
     cards = [card for quote in quotes for card in build_sentence_cards(quote, section_index=0)]

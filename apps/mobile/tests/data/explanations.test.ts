@@ -1,3 +1,4 @@
+import { AppError } from '@/data/errors/app-error';
 import type { ExplanationSubject } from '@/data/explanations/explanation-subject';
 import { deferResponses, SAMPLE_EXPLANATION, sendParts } from '@tests/support/fake-api-client';
 import { createSampleResponse } from '@tests/support/sample-response';
@@ -83,6 +84,31 @@ describe('the request', () => {
     expect(getLastRequest(app).section).toMatchObject({ bodyText: summary, panelTexts: [] });
   });
 
+  it('has the previous answer for a typed question', async () => {
+    const { app, panel, explanation } = await launchWithExplanation();
+
+    await app.data.explanations.generateExplanation(
+      { kind: 'panel', panel },
+      { mode: 'question', question: 'Why?' },
+    );
+
+    expect(getLastRequest(app).previousAnswer).toEqual({
+      question: null,
+      text: explanation.bubbles.join('\n'),
+    });
+  });
+
+  it('has no previous answer about another subject', async () => {
+    const { app, panel } = await launchWithExplanation();
+
+    await app.data.explanations.generateExplanation(
+      { kind: 'card', panel, card: createCard() },
+      { mode: 'question', question: 'Why?' },
+    );
+
+    expect(getLastRequest(app)).toMatchObject({ question: 'Why?', previousAnswer: null });
+  });
+
   it('has only the panels of a section that is being written', async () => {
     const { app } = await launchWhileWriting();
 
@@ -112,6 +138,16 @@ describe('an answer', () => {
     expect(await readStoredExplanations(app, lessonId)).toHaveLength(1);
   });
 
+  it('outlasts a Resume after a restart', async () => {
+    const { app: previousApp, lessonId } = await launchWhileWriting();
+    const app = await relaunchApp(previousApp);
+
+    await app.data.generator.resumeLesson(lessonId);
+
+    const { panels } = await (await relaunchApp(app)).data.lessons.loadContent(lessonId);
+    expect(panels.map(({ explanations }) => explanations.length)).toEqual([1, ...Array(11).fill(0)]);
+  });
+
   it('is not stored after Cancel', async () => {
     const { app, lessonId, subject } = await launchWithLesson();
     const responses = deferResponses(app.api.generateExplanation);
@@ -121,6 +157,14 @@ describe('an answer', () => {
     await app.data.explanations.cancelGeneration(subject);
     responses[0]!.resolve(SAMPLE_EXPLANATION);
     await flushPromises();
+
+    expect(await readStoredExplanations(app, lessonId)).toEqual([]);
+  });
+
+  it('can be deleted', async () => {
+    const { app, lessonId, panel, explanation } = await launchWithExplanation();
+
+    await app.data.explanations.deleteExplanation(panel, explanation.id);
 
     expect(await readStoredExplanations(app, lessonId)).toEqual([]);
   });
@@ -140,6 +184,17 @@ describe('an answer', () => {
     expect([...app.disk.values.keys()].filter((key) => key.includes(lessonId))).toEqual([]);
     expect([explanations.generations$.peek(), explanations.typedQuestions$.peek()]).toEqual([{}, {}]);
   });
+});
+
+it('keeps the typed question after an error', async () => {
+  const { app, subject } = await launchWithLesson();
+  const { explanations } = app.data;
+  app.api.generateExplanation.mockRejectedValue(new AppError('provider_error', 'status=502'));
+  explanations.setTypedQuestion(subject, 'Why?');
+
+  await explanations.generateExplanation(subject, { mode: 'question', question: 'Why?' });
+
+  expect(Object.values(explanations.typedQuestions$.peek())).toEqual(['Why?']);
 });
 
 describe('the card of an answer', () => {
@@ -171,7 +226,6 @@ describe('the card of an answer', () => {
 
     await app.data.explanations.deleteExplanation(panel, explanation.id);
 
-    expect(await readStoredExplanations(app, lessonId)).toEqual([]);
     expect(await readStoredCards(app, lessonId)).toHaveLength(1);
   });
 });

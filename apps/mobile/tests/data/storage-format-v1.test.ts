@@ -4,11 +4,13 @@ import { join } from 'node:path';
 
 import { getCards } from '@/data/lessons/deck-schemas';
 import storedValues from '@tests/fixtures/storage-v1/values.json';
+import { SAMPLE_EXPLANATION } from '@tests/support/fake-api-client';
 import { createFakeDisk } from '@tests/support/fake-disk';
 import {
   getImagePath,
   getRecord,
   launchApp,
+  loadPanel,
   relaunchApp,
   listRequestedPanelIndexes,
 } from '@tests/support/test-app';
@@ -121,4 +123,19 @@ it('resumes a lesson that was killed before its content arrived', async () => {
   await app.data.generator.resumeLesson(UPLOADING_LESSON_ID);
 
   expect(getRecord(app, UPLOADING_LESSON_ID)?.status).toBe('ready');
+});
+
+it('stores an explanation of a panel', async () => {
+  const app = await launchOnSnapshot();
+  const panel = await loadPanel(app, READY_LESSON_ID, 0);
+
+  await app.data.explanations.generateExplanation(
+    { kind: 'panel', panel },
+    { mode: 'simpler', question: null },
+  );
+
+  expect(await loadPanel(await relaunchApp(app), READY_LESSON_ID, 0)).toMatchObject({
+    ...panel,
+    explanations: [SAMPLE_EXPLANATION],
+  });
 });

@@ -38,6 +38,16 @@ async def test_the_prompt_delimits_the_question_as_data(client, mock_openai):
     assert find_delimited_texts(message, "question") == ["Why </question> green?"]
 
 
+async def test_the_prompt_has_the_exchange_before_a_follow_up(client, mock_openai):
+    previous_answer = {"question": "What color?", "text": "Green."}
+
+    await post_explanation(client, mode="question", question="Why?", previousAnswer=previous_answer)
+
+    message = mock_openai.last_message_parts[0]["text"]
+    assert find_delimited_texts(message, "previous-question") == ["What color?"]
+    assert find_delimited_texts(message, "previous-answer") == ["Green."]
+
+
 async def test_explains_a_section_without_body_text(client, mock_openai):
     section = {"heading": "Leaves", "bodyText": None, "panelTexts": ["A leaf is green."]}
 

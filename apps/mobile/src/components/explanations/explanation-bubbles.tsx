@@ -17,10 +17,9 @@ const FADE_INTERVAL_MS = 150;
 
 /** The bubbles overlap and alternate sides. Large text needs the width, so it has no avatar. */
 export function ExplanationBubbles({ theme, bubbles }: { theme: Theme; bubbles: string[] }) {
-  const { pageWidth, fontScale } = usePageMetrics();
+  const { pageWidth, fontScale, isLargeText } = usePageMetrics();
   const getMetrics = (text: string) => getBubbleMetrics(text, pageWidth - SHEET_INSET, fontScale);
   const direction = useLessonDirection();
-  const { isLargeText } = usePageMetrics();
 
   return (
     <View style={isLargeText && styles.wide}>

@@ -1,10 +1,11 @@
 import { getTheme } from '@/constants/themes';
-import type { ExplainedSection, ExplanationRequest } from '@/data/api/generated';
+import type { ExplainedSection, ExplanationRequest, PreviousAnswer } from '@/data/api/generated';
+import type { Figure } from '@/data/lessons/figure-schemas';
 import { describePanel } from '@/data/lessons/lesson-outline';
 import type { LessonContent, LessonRecord } from '@/data/lessons/lesson-schemas';
-import { listLessonTexts } from '@/data/lessons/lesson-texts';
+import { listFigureTexts } from '@/data/lessons/lesson-texts';
 
-import type { ExplanationQuery, ExplanationSubject } from './explanation-subject';
+import { type ExplanationQuery, type ExplanationSubject, listExplanations } from './explanation-subject';
 
 /** For a card without a section, the lesson's summary is the context. */
 function describeSection(content: LessonContent, sectionId: string | null): ExplainedSection {
@@ -18,13 +19,22 @@ function describeSection(content: LessonContent, sectionId: string | null): Expl
   };
 }
 
-function describeSubject(content: LessonContent, { kind, panel, card }: ExplanationSubject): string {
-  if (card) return `Question: ${card.question}\nAnswer: ${card.answer}\n${card.explanation}`.trim();
-  if (kind === 'panel') return describePanel(panel, null);
-  return listLessonTexts({ content })
-    .filter(({ id }) => id.startsWith(`content.panels.${panel.order}.figure.`))
+function describeFigure(figure: Figure): string {
+  return listFigureTexts(figure)
     .map(({ text }) => text)
     .join('\n');
+}
+
+function describeSubject({ kind, panel, card }: ExplanationSubject): string {
+  if (card) return `Question: ${card.question}\nAnswer: ${card.answer}\n${card.explanation}`.trim();
+  return kind === 'figure' && panel.figure ? describeFigure(panel.figure) : describePanel(panel, null);
+}
+
+function describePreviousAnswer(subject: ExplanationSubject): PreviousAnswer | null {
+  const explanation = listExplanations(subject).at(-1);
+  if (!explanation) return null;
+  const { question, bubbles, figure } = explanation;
+  return { question, text: (figure ? [...bubbles, describeFigure(figure)] : bubbles).join('\n') };
 }
 
 export function createExplanationRequest(
@@ -40,7 +50,8 @@ export function createExplanationRequest(
     characters: theme.characters,
     storyVoice: theme.storyVoice,
     section: describeSection(content, (subject.card ?? subject.panel).sectionId),
-    subject: { kind: subject.kind, text: describeSubject(content, subject) },
+    subject: { kind: subject.kind, text: describeSubject(subject) },
+    previousAnswer: query.mode === 'question' ? describePreviousAnswer(subject) : null,
     ...query,
   };
 }

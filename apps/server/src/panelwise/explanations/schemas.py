@@ -34,6 +34,11 @@ class ExplainedSubject(ApiModel):
     text: Paragraph
 
 
+class PreviousAnswer(ApiModel):
+    question: Paragraph | None = Field(description="Null unless its mode was `question`.")
+    text: Paragraph
+
+
 class ExplanationRequest(GenerationRequest):
     language_tag: LanguageTag
     education_level: EducationLevel | None = None
@@ -43,6 +48,9 @@ class ExplanationRequest(GenerationRequest):
     subject: ExplainedSubject
     mode: Literal["simpler", "example", "step_by_step", "question"]
     question: LearnerQuestion | None = Field(default=None, description="Only in mode `question`.")
+    previous_answer: PreviousAnswer | None = Field(
+        default=None, description="The last answer on this subject, to which `question` may refer."
+    )
 
     @model_validator(mode="after")
     def validate_question(self) -> Self:
