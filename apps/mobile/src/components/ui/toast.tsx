@@ -1,3 +1,4 @@
+import { observable } from '@legendapp/state';
 import { useValue } from '@legendapp/state/react';
 import { EventEmitter } from 'eventemitter3';
 import Check from 'lucide-react-native/icons/check';
@@ -32,6 +33,7 @@ interface Toast {
 }
 
 const toastEvents = new EventEmitter<{ change: [SetStateAction<Toast | null>] }>();
+const isBottomBarHidden$ = observable(false);
 
 /** Replaces the current toast. An open Sheet or Dialog covers it, so use a Banner inside those. */
 export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
@@ -52,9 +54,19 @@ export function hideProgressToast(): void {
   toastEvents.emit('change', (toast) => (toast?.tone === 'progress' ? null : toast));
 }
 
+/** Toasts leave room for a bottom bar, except while `isBottomBarHidden`. */
+export function useToastPosition({ isBottomBarHidden }: { isBottomBarHidden: boolean }): void {
+  useEffect(() => {
+    if (!isBottomBarHidden) return;
+    isBottomBarHidden$.set(true);
+    return () => isBottomBarHidden$.set(false);
+  }, [isBottomBarHidden]);
+}
+
 export function ToastHost() {
   const colors = useColors();
-  const { barInset } = useBottomInsets();
+  const { barInset, pageInset } = useBottomInsets();
+  const bottom = useValue(isBottomBarHidden$) ? pageInset + SPACING.xs : barInset - SPACING.sm;
   const [toast, setToast] = useState<Toast | null>(null);
   // An error that a sheet or dialog covers has not been read yet.
   const isErrorCovered = useValue(openModalCount$) > 0 && toast?.tone === 'error';
@@ -78,11 +90,7 @@ export function ToastHost() {
   if (!toast) return null;
   const Icon = TOAST_TONES[toast.tone].icon;
   return (
-    <Transition
-      isVisible={toast.isVisible}
-      hiddenOffset={SPACING.lg}
-      style={[styles.container, { bottom: barInset - SPACING.sm }]}
-    >
+    <Transition isVisible={toast.isVisible} hiddenOffset={SPACING.lg} style={[styles.container, { bottom }]}>
       <View
         role="status"
         style={[
