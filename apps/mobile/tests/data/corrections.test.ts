@@ -2,8 +2,18 @@ import { type Correction, createTextChange } from '@/data/corrections/correction
 import { applyFigureTexts } from '@/data/lessons/content-edits';
 import type { FigureOfKind } from '@/data/lessons/figure-schemas';
 import type { LessonContent } from '@/data/lessons/lesson-schemas';
+import { deferResponses, SAMPLE_EXPLANATION, sendParts } from '@tests/support/fake-api-client';
+import { createSampleResponse } from '@tests/support/sample-response';
 import { launchWithChangedLesson, truncateContent } from '@tests/support/stored-lesson';
-import { getRecord, relaunchApp } from '@tests/support/test-app';
+import {
+  flushPromises,
+  generateLesson,
+  getRecord,
+  launchApp,
+  loadPanel,
+  relaunchApp,
+  type TestApp,
+} from '@tests/support/test-app';
 
 const BASE_FIGURE = { title: 'How long', guideComment: 'Long!', narration: 'A long time.' };
 const TYPESET = { width: 10, height: 10, pathData: 'M0 0Z' };
@@ -36,6 +46,11 @@ async function launchWithOffer(transformContent = addOldFact) {
     applyCorrections: (selection: Correction[] = offer.exactCorrections) =>
       corrections.applyChanges(lessonId, selection.map(createTextChange)),
   };
+}
+
+async function listExactChanges(app: TestApp, lessonId: string) {
+  const offer = await app.data.corrections.createOffer({ lessonId, subject: 'panel 1', edits: [EDIT] });
+  return offer.exactCorrections.map(createTextChange);
 }
 
 it('changes only the selected texts', async () => {
@@ -75,15 +90,61 @@ it('restores texts and typesetting on undo', async () => {
   expect(await reloadContent()).toEqual(content);
 });
 
-it('corrects a generated title', async () => {
-  const { app, lessonId, applyCorrections } = await launchWithOffer((content) => ({
-    ...content,
-    generatedTitle: 'Rome in 476',
-  }));
+describe('a generated title', () => {
+  const addOldTitle = (content: LessonContent) => ({ ...content, generatedTitle: 'Rome in 476' });
 
-  await applyCorrections();
+  it('is corrected in the record', async () => {
+    const { app, lessonId, applyCorrections } = await launchWithOffer(addOldTitle);
 
-  expect(getRecord(await relaunchApp(app), lessonId)?.title).toBe('Rome in 480');
+    await applyCorrections();
+
+    expect(getRecord(await relaunchApp(app), lessonId)?.title).toBe('Rome in 480');
+  });
+
+  it('is corrected in the content', async () => {
+    const { applyCorrections, reloadContent } = await launchWithOffer(addOldTitle);
+
+    await applyCorrections();
+
+    expect((await reloadContent()).generatedTitle).toBe('Rome in 480');
+  });
+});
+
+it('corrects a saved explanation, but not the question that the learner typed', async () => {
+  const app = await launchApp();
+  const lessonId = await generateLesson(app);
+  app.api.generateExplanation.mockResolvedValue({ ...SAMPLE_EXPLANATION, bubbles: ['Think of 476.'] });
+  await app.data.explanations.generateExplanation(
+    { kind: 'panel', panel: await loadPanel(app, lessonId, 0) },
+    { mode: 'question', question: 'Why 476?' },
+  );
+  const changes = await listExactChanges(app, lessonId);
+
+  await app.data.corrections.applyChanges(lessonId, changes);
+
+  expect((await loadPanel(await relaunchApp(app), lessonId, 0)).explanations).toMatchObject([
+    { question: 'Why 476?', bubbles: ['Think of 480.'] },
+  ]);
+});
+
+it('loses neither a correction nor a panel during a stream', async () => {
+  const app = await launchApp();
+  const responses = deferResponses(app.api.generateLesson);
+  const lessonId = await generateLesson(app);
+  sendParts(app.api, 3);
+  await flushPromises();
+  const { id } = await loadPanel(app, lessonId, 0);
+  await app.data.lessons.editPanel(lessonId, id, { narration: 'The year was 476.' });
+  const changes = await listExactChanges(app, lessonId);
+
+  sendParts(app.api);
+  await app.data.corrections.applyChanges(lessonId, changes);
+  responses[0]!.resolve(createSampleResponse());
+  await flushPromises();
+
+  const { panels } = await (await relaunchApp(app)).data.lessons.loadContent(lessonId);
+  const sampleNarrations = createSampleResponse().panels.map(({ narration }) => narration);
+  expect(panels.map(({ narration }) => narration)).toEqual(sampleNarrations.with(0, 'The year was 480.'));
 });
 
 it('corrects an unfinished lesson', async () => {

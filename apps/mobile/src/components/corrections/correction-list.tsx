@@ -6,7 +6,7 @@ import { PressableScale } from '@/components/ui/pressable-scale';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
-import type { Correction } from '@/data/corrections/corrections';
+import { canApplyCorrection, type Correction } from '@/data/corrections/corrections';
 import { createDiffExcerpt } from '@/data/corrections/diff-excerpt';
 import { useLessonContent } from '@/hooks/use-lesson';
 import { LanguageTagContext } from '@/hooks/use-lesson-direction';
@@ -15,6 +15,7 @@ import { describeEdit, describeLocation, findValueLabel } from './correction-lab
 import { renderDiffRuns } from './diff-runs';
 
 const DIVIDER_INSET = SPACING.lg + CHECKBOX_LABEL_INSET;
+const INAPPLICABLE_NOTE = 'The change doesn’t fit here. Edit this one yourself.';
 
 export interface SelectionProps {
   lessonId: string;
@@ -34,12 +35,15 @@ function CorrectionRow({
   const valueLabel = findValueLabel(correction.target, content);
   const edit = { oldText: correction.target.text, newText: correction.newText };
   const checked = selection.includes(correction);
+  const canApply = canApplyCorrection(correction);
+  const label = `${location}, ${describeEdit(edit)}`;
 
   return (
     <PressableScale
       role="checkbox"
       aria-checked={checked}
-      aria-label={`${location}, ${describeEdit(edit)}`}
+      aria-label={canApply ? label : `${label}. ${INAPPLICABLE_NOTE}`}
+      disabled={!canApply}
       onPress={() => onToggle(correction)}
       style={styles.row}
     >
@@ -56,6 +60,11 @@ function CorrectionRow({
             {renderDiffRuns(createDiffExcerpt(edit))}
           </Text>
         </LanguageTagContext>
+        {!canApply && (
+          <Text variant="footnote" color="danger" align="left">
+            {INAPPLICABLE_NOTE}
+          </Text>
+        )}
       </View>
     </PressableScale>
   );

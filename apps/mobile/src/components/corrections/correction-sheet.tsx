@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import type { CorrectionOffer } from '@/data/corrections/correction-store';
-import { type Correction, toggleCorrection } from '@/data/corrections/corrections';
+import { canApplyCorrection, type Correction, toggleCorrection } from '@/data/corrections/corrections';
 import { createChangeRuns, listChangedPhrases } from '@/data/corrections/diff-excerpt';
 import { describeError } from '@/data/errors/error-descriptions';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -29,7 +29,7 @@ import { useRewordingSearch } from './use-rewording-search';
 
 const TITLE = 'Fix it in other places too?';
 /** Fixed, so that no row moves under a finger when the search ends. */
-const SHEET_HEIGHTS = { withExactCorrections: 594, searchOnly: 440 };
+const SHEET_HEIGHTS = { withExactCorrections: 594, searchOnly: 472 };
 const MAX_HEADER_PHRASE_LENGTH = 24;
 
 function CorrectionHeader({ offer }: { offer: CorrectionOffer }) {
@@ -63,7 +63,7 @@ function CorrectionSheet({ offer, onClose }: { offer: CorrectionOffer; onClose: 
   const { lessonId, exactCorrections } = offer;
   const modal = useModal(onClose);
   const { fontScale } = usePageMetrics();
-  const [selection, setSelection] = useState(exactCorrections);
+  const [selection, setSelection] = useState(() => exactCorrections.filter(canApplyCorrection));
   const { search, startSearch } = useRewordingSearch(offer);
   const { textCount, isSaving, saveError, applySelection } = useApplyCorrections(lessonId, selection, modal);
   const hasExactCorrections = exactCorrections.length > 0;
@@ -109,7 +109,13 @@ function CorrectionSheet({ offer, onClose }: { offer: CorrectionOffer; onClose: 
       footer={footer}
       onRequestClose={requestClose}
     >
-      {hasExactCorrections && <CorrectionList corrections={exactCorrections} {...selectionProps} />}
+      {hasExactCorrections ? (
+        <CorrectionList corrections={exactCorrections} {...selectionProps} />
+      ) : (
+        <Text variant="callout" color="textSecondary" align="center">
+          No exact matches in this lesson.
+        </Text>
+      )}
       <View style={styles.rewordings}>
         <RewordingResults search={search} onSearch={startSearch} {...selectionProps} />
       </View>

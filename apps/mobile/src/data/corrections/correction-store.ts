@@ -7,7 +7,7 @@ import { listLessonTexts } from '@/data/lessons/lesson-texts';
 import { applyTextChanges, type TextChange } from '@/data/lessons/text-changes';
 import { countCharacters } from '@/lib/text';
 
-import { type Correction, createCorrections, findExactCorrections } from './corrections';
+import { canApplyCorrection, type Correction, createCorrections, findExactCorrections } from './corrections';
 import type { TextEdit } from './text-diff';
 
 export interface SavedEdit {
@@ -50,9 +50,10 @@ export function createCorrectionStore({ api, repository, system }: DataContext) 
     { lessonId, edits, exactCorrections }: CorrectionOffer,
     signal: AbortSignal,
   ): Promise<Correction[]> {
+    const appliedCorrections = exactCorrections.filter(canApplyCorrection);
     const texts = listLessonTexts(await loadLesson(lessonId)).map((text) => ({
       ...text,
-      text: exactCorrections.find(({ target }) => target.id === text.id)?.newText ?? text.text,
+      text: appliedCorrections.find(({ target }) => target.id === text.id)?.newText ?? text.text,
     }));
     const request = {
       edits,
@@ -79,7 +80,9 @@ export function createCorrectionStore({ api, repository, system }: DataContext) 
       undoChanges = inverseChanges;
       if (inverseChanges.length === 0) return null;
       const { title } = result.record;
-      return { ...result, record: title === lesson.record.title ? {} : { title, isRenamed: true } };
+      // The repository derives the title from `generatedTitle` until the lesson is renamed.
+      const generatedTitle = lesson.record.isRenamed ? lesson.content.generatedTitle : title;
+      return { record: { title }, content: { ...result.content, generatedTitle }, deck: result.deck };
     });
     return undoChanges;
   }

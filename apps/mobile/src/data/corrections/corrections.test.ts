@@ -1,6 +1,6 @@
 import type { LessonText } from '@/data/lessons/lesson-texts';
 
-import { findExactCorrections, toggleCorrection } from './corrections';
+import { canApplyCorrection, findExactCorrections, toggleCorrection } from './corrections';
 
 function createText(text: string, overrides: Partial<LessonText> = {}): LessonText {
   return { id: 'content.summary', kind: 'summary', text, sectionId: null, panelIndex: null, ...overrides };
@@ -74,6 +74,78 @@ describe('findExactCorrections', () => {
       'In 480, yes 476.',
       'In 480, yes 480.',
     ],
+    ['both changes of one equation', '2 + 3 = 5', '2 + 4 = 6', 'So 2 + 3 = 5.', 'So 2 + 4 = 6.'],
+    [
+      'swapped digits',
+      'Take x = 2, y = 3',
+      'Take x = 3, y = 2',
+      'Take x = 2, y = 3 now',
+      'Take x = 3, y = 2 now',
+    ],
+    [
+      'swapped adjacent words',
+      'Count the blood red cells here.',
+      'Count the red blood cells here.',
+      'See the blood red cells.',
+      'See the red blood cells.',
+    ],
+    [
+      'a number beside a changed common word',
+      'Rome fell in 476 at last.',
+      'Rome fell by 480 at last.',
+      'The year 476',
+      'The year 480',
+    ],
+    [
+      'each of two names',
+      'Then Odoacer and Zeno made peace.',
+      'Then Alaric and Leo made peace.',
+      'Zeno paid Odoacer.',
+      'Leo paid Alaric.',
+    ],
+    [
+      'a number with two new values',
+      'It runs 10 m in 10 s.',
+      'It runs 12 m in 15 s.',
+      'After 10 s, 10 cars went 10 m.',
+      'After 15 s, 10 cars went 12 m.',
+    ],
+    [
+      'a digit with a unit symbol',
+      'It is 5 km away.',
+      'It is 8 km away.',
+      'Go 5 km in 5 h.',
+      'Go 8 km in 5 h.',
+    ],
+    ['a percentage', 'Coins had 5% silver.', 'Coins had 2% silver.', 'Only 5% of 5', 'Only 2% of 5'],
+    [
+      'the unit of one quantity',
+      'It weighs 2.5 kg now.',
+      'It weighs 2.5 g now.',
+      'Add 2.5 kg to 7 kg.',
+      'Add 2.5 g to 7 kg.',
+    ],
+    [
+      'an acronym that starts a sentence',
+      'It makes ATP.',
+      'It makes glucose.',
+      'ATP is fuel.',
+      'Glucose is fuel.',
+    ],
+    [
+      'a copy of a long rewritten text',
+      'leaf '.repeat(300),
+      'root '.repeat(300),
+      'leaf '.repeat(300),
+      'root '.repeat(300),
+    ],
+    [
+      'a converted quantity',
+      'It ran 300 meters in all.',
+      'It ran 0.3 kilometers in all.',
+      '20 meters, 300 meters, 300 men',
+      '20 meters, 0.3 kilometers, 300 men',
+    ],
   ])('corrects %s', (_name, oldText, newText, text, expectedText) => {
     expect(correctText(oldText, newText, text)).toBe(expectedText);
   });
@@ -84,6 +156,9 @@ describe('findExactCorrections', () => {
     ['zh', '西罗马帝国灭亡', '东罗马帝国灭亡', '西方的西罗马', '西方的东罗马'],
     ['ko', '476년에 멸망했다', '480년에 멸망했다', '서기 476년의 일', '서기 480년의 일'],
     ['ar', 'سقطت عام ٤٧٦', 'سقطت عام ٤٨٠', 'في ٤٧٦ انتهت', 'في ٤٨٠ انتهت'],
+    ['ar', 'سقطت عام 476', 'سقطت عام 480', 'بين 395 و476م', 'بين 395 و480م'],
+    ['de', 'Es sind 9,18 m.', 'Es sind 9,81 m.', 'Nimm 9,18 statt 9 oder 18.', 'Nimm 9,81 statt 9 oder 18.'],
+    ['de', 'Es bildet Stärke.', 'Es bildet Öl.', 'Stärke im Stärkekorn', 'Öl im Stärkekorn'],
   ])('corrects text in %s', (languageTag, oldText, newText, text, expectedText) => {
     expect(correctText(oldText, newText, text, languageTag)).toBe(expectedText);
   });
@@ -122,10 +197,14 @@ describe('findExactCorrections', () => {
   it.each([
     ['a title over its limit', createText(`${'a'.repeat(76)} 476`, { kind: 'title' })],
     ['a bar value that is no number', createText('476', { id: 'content.panels.0.figure.bars.0.value' })],
-  ])('does not propose %s', (_name, text) => {
-    expect(
-      findExactCorrections([text], [{ oldText: 'It has 476', newText: 'It has hundreds' }], 'en'),
-    ).toEqual([]);
+  ])('lists %s as not applicable', (_name, text) => {
+    const corrections = findExactCorrections(
+      [text],
+      [{ oldText: 'It has 476', newText: 'It has hundreds' }],
+      'en',
+    );
+
+    expect(corrections.map(canApplyCorrection)).toEqual([false]);
   });
 });
 

@@ -15,14 +15,19 @@ export function createTextChange({ target, newText }: Correction): TextChange {
   return { path: target.id, oldText: target.text, newText };
 }
 
-/** Returns a correction for each text that `rewriteText` changes to a value that can be stored. */
+/** False if `newText` exceeds the length limit of its target, or is not a number where one is stored. */
+export function canApplyCorrection({ target, newText }: Correction): boolean {
+  return canStoreText(target, newText);
+}
+
+/** Returns a correction for each text that `rewriteText` changes. */
 export function createCorrections(
   texts: LessonText[],
   rewriteText: (text: LessonText) => string,
 ): Correction[] {
   return texts
     .map((target) => ({ target, newText: rewriteText(target) }))
-    .filter(({ target, newText }) => newText !== target.text && canStoreText(target, newText));
+    .filter(({ target, newText }) => newText !== target.text);
 }
 
 /** `texts` are those of the lesson after `edits` were saved. */

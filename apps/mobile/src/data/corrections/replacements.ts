@@ -1,10 +1,16 @@
 import { sum } from 'd3-array';
 
-import { diffTexts, type Hunk, joinHunks, type TextDiff, type TextEdit } from './text-diff';
-import { countVisibleTokens, isDistinctive, isNumber, isSpace, splitTokens } from './tokens';
+import { addContext } from './hunk-context';
+import { diffTexts, hasNewNumber, type Hunk, joinHunks, type TextDiff, type TextEdit } from './text-diff';
+import {
+  countVisibleTokens,
+  isCapitalized,
+  isDistinctive,
+  isNumber,
+  isUnitSymbol,
+  splitTokens,
+} from './tokens';
 
-/** The fewest words and signs that locate a common word, an insertion or a deletion, as in "x = 2". */
-const MIN_CONTEXT_TOKEN_COUNT = 2;
 const SENTENCE_END_PATTERN = /(?:^|[\p{Sentence_Terminal}…:\n])[\s"'“”‘’«»¿¡(]*$/u;
 /** Excludes words whose case is part of a fact, such as "pH", "DNA" and "x". */
 const ORDINARY_WORD_PATTERN = /^\p{Letter}\p{Lowercase_Letter}+$/u;
@@ -27,42 +33,10 @@ function isRewrite({ oldTokens, hunks }: TextDiff): boolean {
   return removedCount > countVisibleTokens(oldTokens) / 2;
 }
 
-/** Widens `hunk` until its old tokens are distinctive. Returns `null` if the text is too short for that. */
-function addContext(hunk: Hunk, tokens: string[], languageTag: string): Hunk | null {
-  const removedTokens = tokens.slice(hunk.startIndex, hunk.endIndex);
-  if (countVisibleTokens(hunk.newTokens) > 0 && isDistinctive(removedTokens, languageTag)) return hunk;
-
-  const widenHunk = (startIndex: number, endIndex: number): Hunk => ({
-    startIndex,
-    endIndex,
-    newTokens: [
-      ...tokens.slice(startIndex, hunk.startIndex),
-      ...hunk.newTokens,
-      ...tokens.slice(hunk.endIndex, endIndex),
-    ],
-  });
-  // A space and a unit identify a digit, as in "6 molecules".
-  const unitEndIndex = hunk.endIndex + 2;
-  const hasUnit = isDistinctive(tokens.slice(hunk.endIndex, unitEndIndex), languageTag);
-  if (isNumber(removedTokens) && isNumber(hunk.newTokens) && hasUnit)
-    return widenHunk(hunk.startIndex, unitEndIndex);
-
-  const getStepSize = (index: number) => (isSpace(tokens[index] ?? '') ? 2 : 1);
-  let { startIndex, endIndex } = hunk;
-  while (startIndex > 0 || endIndex < tokens.length) {
-    startIndex = Math.max(0, startIndex - getStepSize(startIndex - 1));
-    endIndex += getStepSize(endIndex);
-    const phraseTokens = tokens.slice(startIndex, endIndex);
-    const contextCount = countVisibleTokens(phraseTokens) - countVisibleTokens(removedTokens);
-    const isWholeText = phraseTokens.length === tokens.length;
-    if (
-      contextCount >= MIN_CONTEXT_TOKEN_COUNT &&
-      (isWholeText || isDistinctive(phraseTokens, languageTag))
-    ) {
-      return widenHunk(startIndex, endIndex);
-    }
-  }
-  return null;
+/** For example, "300 meters" to "0.3 kilometers", where neither change is right without the other. */
+function isUnitConversion([numberHunk, { newTokens }]: [Hunk, Hunk], languageTag: string): boolean {
+  const isUnitName = !isCapitalized(newTokens) && isDistinctive(newTokens, languageTag);
+  return isNumber(numberHunk.newTokens) && (isUnitName || isUnitSymbol(newTokens));
 }
 
 function convertInitial(tokens: string[], convertCase: (letter: string) => string): string[] {
@@ -76,27 +50,28 @@ function createCaseVariants({ startIndex, endIndex, newTokens }: Hunk, tokens: s
   const oldTokens = tokens.slice(startIndex, endIndex);
   const startsSentence = isSentenceStart(tokens, startIndex);
   const convertCase = (letter: string) => (startsSentence ? letter.toLowerCase() : letter.toUpperCase());
-  return [
-    { oldTokens, newTokens, requiresSentenceStart: false },
-    {
-      oldTokens: convertInitial(oldTokens, convertCase),
-      newTokens: convertInitial(newTokens, convertCase),
-      requiresSentenceStart: !startsSentence,
-    },
-  ];
+  const typedVariant = { oldTokens, newTokens, requiresSentenceStart: false };
+  const movedVariant = {
+    oldTokens: convertInitial(oldTokens, convertCase),
+    newTokens: convertInitial(newTokens, convertCase),
+    requiresSentenceStart: !startsSentence,
+  };
+  // The first match wins, and both variants match an old word such as "ATP".
+  return startsSentence ? [typedVariant, movedVariant] : [movedVariant, typedVariant];
 }
 
 /** Returns the changes of `edit` in a form that is safe to repeat in other texts. */
 export function findReplacements(edit: TextEdit, languageTag: string): Replacement[] {
   const diff = diffTexts(edit);
   const isRewritten = isRewrite(diff);
-  const { oldTokens, hunks } = joinHunks(
-    diff,
-    (gapTokens) => isRewritten || !isDistinctive(gapTokens, languageTag),
-  );
-  return hunks
-    .flatMap((hunk) => addContext(hunk, oldTokens, languageTag) ?? [])
-    .flatMap((hunk) => createCaseVariants(hunk, oldTokens));
+  const joinedDiff = joinHunks(diff, (gapTokens, hunkPair) => {
+    if (hasNewNumber(hunkPair)) {
+      return countVisibleTokens(gapTokens) === 0 && isUnitConversion(hunkPair, languageTag);
+    }
+    const areNames = hunkPair.every(({ newTokens }) => isCapitalized(newTokens));
+    return isRewritten || !(areNames || isDistinctive(gapTokens, languageTag));
+  });
+  return addContext(joinedDiff, languageTag).flatMap((hunk) => createCaseVariants(hunk, diff.oldTokens));
 }
 
 function hasTokensAt(tokens: string[], startIndex: number, expectedTokens: string[]): boolean {

@@ -2,6 +2,9 @@ import { diffArrays } from 'diff';
 
 import { countVisibleTokens, isNumber, splitTokens } from './tokens';
 
+/** The time of a diff is quadratic in its changed tokens. With more of them, the whole text is one hunk. */
+const MAX_CHANGED_TOKEN_COUNT = 400;
+
 export interface TextEdit {
   oldText: string;
   newText: string;
@@ -19,17 +22,21 @@ export interface TextDiff {
   hunks: Hunk[];
 }
 
-/** Joins neighboring hunks whose `gapTokens` pass `isJoined`. A new number is a fact of its own. */
+/** A new number is a fact of its own, whatever changed beside it. */
+export function hasNewNumber(hunks: Hunk[]): boolean {
+  return hunks.some(({ newTokens }) => isNumber(newTokens));
+}
+
+/** Joins neighboring hunks that pass `isJoined`. */
 export function joinHunks(
   { oldTokens, hunks }: TextDiff,
-  isJoined: (gapTokens: string[]) => boolean,
+  isJoined: (gapTokens: string[], hunkPair: [Hunk, Hunk]) => boolean,
 ): TextDiff {
   const joinedHunks: Hunk[] = [];
   for (const hunk of hunks) {
     const lastHunk = joinedHunks.at(-1);
     const gapTokens = oldTokens.slice(lastHunk?.endIndex, hunk.startIndex);
-    const hasNumber = isNumber(hunk.newTokens) || isNumber(lastHunk?.newTokens ?? []);
-    if (lastHunk && !hasNumber && isJoined(gapTokens)) {
+    if (lastHunk && isJoined(gapTokens, [lastHunk, hunk])) {
       lastHunk.endIndex = hunk.endIndex;
       lastHunk.newTokens = [...lastHunk.newTokens, ...gapTokens, ...hunk.newTokens];
     } else {
@@ -42,9 +49,13 @@ export function joinHunks(
 /** Consecutive changed words are one hunk. */
 export function diffTexts({ oldText, newText }: TextEdit): TextDiff {
   const oldTokens = splitTokens(oldText);
+  const newTokens = splitTokens(newText);
+  const changes = diffArrays(oldTokens, newTokens, { maxEditLength: MAX_CHANGED_TOKEN_COUNT });
+  if (!changes) return { oldTokens, hunks: [{ startIndex: 0, endIndex: oldTokens.length, newTokens }] };
+
   const hunks: Hunk[] = [];
   let startIndex = 0;
-  for (const { value, added, removed } of diffArrays(oldTokens, splitTokens(newText))) {
+  for (const { value, added, removed } of changes) {
     const endIndex = added ? startIndex : startIndex + value.length;
     const lastHunk = hunks.at(-1);
     // An addition follows the removal that it replaces.
@@ -52,5 +63,8 @@ export function diffTexts({ oldText, newText }: TextEdit): TextDiff {
     else if (added || removed) hunks.push({ startIndex, endIndex, newTokens: added ? value : [] });
     startIndex = endIndex;
   }
-  return joinHunks({ oldTokens, hunks }, (gapTokens) => countVisibleTokens(gapTokens) === 0);
+  return joinHunks(
+    { oldTokens, hunks },
+    (gapTokens, hunkPair) => countVisibleTokens(gapTokens) === 0 && !hasNewNumber(hunkPair),
+  );
 }

@@ -112,7 +112,9 @@ export function removeNewParts(content: LessonContent, earlierContent: LessonCon
     .map((section, index) =>
       earlierContent.sections[index]?.bodyText ? section : { ...section, ...EMPTY_SECTION_END },
     );
-  return { ...earlierContent, sections, panels: content.panels.slice(0, earlierContent.panels.length) };
+  const panels = content.panels.slice(0, earlierContent.panels.length);
+  const generatedTitle = earlierContent.generatedTitle === '' ? '' : content.generatedTitle;
+  return { ...earlierContent, generatedTitle, sections, panels };
 }
 
 /** The saved parts for a continuation request, without the learner's answers; `undefined` if there are none. */
