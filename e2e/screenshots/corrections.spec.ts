@@ -49,6 +49,10 @@ test('corrections: a figure without exact matches', async ({ page, device, api, 
   await api.setFaults({ faults: [{ route: 'corrections', kind: 'slow_reply', delaySeconds: 8 }] });
   await saveReplacement(page, 'The guide’s comment', figure!.guideComment, 'Splendid');
   await page.getByRole('button', { name: 'Check other places' }).tap();
+  await expect(page.getByText('No exact matches in this lesson.')).toBeVisible();
+  await captureScreen('correction-no-exact-matches');
+
+  await page.getByRole('button', { name: 'Look for other wordings' }).tap();
   await expect(page.getByText('Looking for more…')).toBeVisible();
   await captureScreen('correction-searching');
 

@@ -95,8 +95,10 @@ describe('an edit without exact matches', () => {
     return app;
   }
 
-  it('sends nothing to the server', async () => {
+  it('sends nothing to the server before the sheet says so', async () => {
     const app = await editSummary();
+
+    await pressControl('button', 'Check other places');
 
     expect(app.api.findCorrections).not.toHaveBeenCalled();
   });
@@ -116,8 +118,9 @@ describe('an edit without exact matches', () => {
     app.api.findCorrections.mockResolvedValue({
       texts: [{ id: 'record.title', text: 'The Treasure of Light' }],
     });
-
     await pressControl('button', 'Check other places');
+
+    await pressControl('button', /Look for other wordings/);
 
     expect(screen.getByRole('checkbox', { name: 'Title, change Photosynthesis to Light' })).not.toBeChecked();
     expect(screen.getByRole('button', { name: 'Fix 0 places' })).toBeDisabled();
@@ -127,6 +130,7 @@ describe('an edit without exact matches', () => {
     const app = await editSummary();
     deferResponses(app.api.findCorrections);
     await pressControl('button', 'Check other places');
+    await pressControl('button', /Look for other wordings/);
 
     await pressControl('button', 'Skip');
 

@@ -12,10 +12,7 @@ export type RewordingSearch =
 /** Asks the server for other wordings. Unmounting cancels the request. */
 export function useRewordingSearch(offer: CorrectionOffer) {
   const { findRewordings } = useAppData().corrections;
-  // An offer without exact corrections is opened only by a tap on "Check other places".
-  const [search, setSearch] = useState<RewordingSearch>({
-    status: offer.exactCorrections.length > 0 ? 'idle' : 'searching',
-  });
+  const [search, setSearch] = useState<RewordingSearch>({ status: 'idle' });
   const isSearching = search.status === 'searching';
 
   useEffect(() => {
