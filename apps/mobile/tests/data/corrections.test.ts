@@ -157,6 +157,12 @@ it('corrects an unfinished lesson', async () => {
   expect((await reloadContent()).panels[0]!.narration).toBe('The year was 480.');
 });
 
+it('reports that the offer is for an unfinished lesson', async () => {
+  const { offer } = await launchWithOffer(truncateContent);
+
+  expect(offer.isContentComplete).toBe(false);
+});
+
 it('applies a rewording on top of the exact correction of the same text', async () => {
   const { app, offer, applyCorrections, reloadContent } = await launchWithOffer();
   app.api.findCorrections.mockImplementation(async ({ texts }) => ({

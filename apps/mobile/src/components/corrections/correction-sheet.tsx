@@ -109,6 +109,13 @@ function CorrectionSheet({ offer, onClose }: { offer: CorrectionOffer; onClose: 
       footer={footer}
       onRequestClose={requestClose}
     >
+      {!offer.isContentComplete && (
+        <Banner
+          tone="warning"
+          title="This lesson isn’t finished"
+          message="Parts written later may still need this fix."
+        />
+      )}
       {hasExactCorrections ? (
         <CorrectionList corrections={exactCorrections} {...selectionProps} />
       ) : (

@@ -19,6 +19,8 @@ export interface SavedEdit {
 
 export interface CorrectionOffer extends SavedEdit {
   exactCorrections: Correction[];
+  /** False if the lesson will get texts that `exactCorrections` does not cover. */
+  isContentComplete: boolean;
 }
 
 /** Repeats a saved edit in the other texts of its lesson. */
@@ -42,7 +44,7 @@ export function createCorrectionStore({ api, repository, system }: DataContext) 
       savedEdit.edits,
       lesson.content.languageTag,
     );
-    return { ...savedEdit, exactCorrections };
+    return { ...savedEdit, exactCorrections, isContentComplete: lesson.record.isContentComplete };
   }
 
   /** Sends the lesson's texts with the exact corrections applied, so that the server finds only others. */
