@@ -7,7 +7,7 @@ import {
 } from '@tests/support/archive-files';
 import { launchWithChangedLesson } from '@tests/support/stored-lesson';
 import { EXPLANATION, studyLesson } from '@tests/support/study-lesson';
-import { getRecord, launchApp } from '@tests/support/test-app';
+import { getRecord, launchApp, relaunchApp } from '@tests/support/test-app';
 
 describe('sendLesson', () => {
   it('gives the receiver the lesson as it was before it was studied', async () => {
@@ -25,6 +25,17 @@ describe('sendLesson', () => {
       expect(readJsonEntry(file, `lessons/0/${valueName}.json`)).toEqual(expectedValue);
     }
     expect([...receiver.disk.files.keys()]).toEqual([...files.keys()]);
+  });
+
+  it('reports a corrupt deck', async () => {
+    const firstApp = await launchApp();
+    await firstApp.data.addSample(SAMPLE);
+    firstApp.disk.values.set(`lesson:${SAMPLE.lessonId}:cards`, '{');
+    const app = await relaunchApp(firstApp);
+
+    const result = await app.data.exporter.sendLesson(SAMPLE.lessonId);
+
+    expect(result).toEqual({ isDeckCorrupt: true });
   });
 
   it('sends the record of an unread lesson', async () => {

@@ -13,7 +13,7 @@ export async function launchWithLessons(lessonCount: number) {
 }
 
 /** Returns the file that `exportFile` hands to the share sheet. */
-async function captureArchive(app: TestApp, exportFile: () => Promise<void>): Promise<Uint8Array> {
+async function captureArchive(app: TestApp, exportFile: () => Promise<unknown>): Promise<Uint8Array> {
   let bytes: Uint8Array | undefined;
   app.services.sharing.shareArchive.mockImplementationOnce(async ({ path }) => {
     bytes = app.disk.files.get(path);

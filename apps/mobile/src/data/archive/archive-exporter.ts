@@ -64,14 +64,17 @@ export function createArchiveExporter(
     }
   }
 
-  async function sendLesson(lessonId: string): Promise<void> {
+  /** A lesson with a corrupt deck is sent without it. */
+  async function sendLesson(lessonId: string): Promise<{ isDeckCorrupt: boolean }> {
     isSending$.set(true);
     try {
-      const lesson = createSentLesson(await repository.readSnapshot(lessonId));
+      const snapshot = await repository.readSnapshot(lessonId);
+      const lesson = createSentLesson(snapshot);
       await writeArchive(lesson.record.title, sharing.shareArchive, async (writer) => {
         await writer.writeLesson(lesson);
         await writer.finishArchive({ kind: 'lesson', createdAt: lesson.record.createdAt });
       });
+      return { isDeckCorrupt: snapshot.isDeckCorrupt };
     } finally {
       isSending$.set(false);
     }
