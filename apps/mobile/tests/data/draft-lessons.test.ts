@@ -66,6 +66,20 @@ describe('Edit request', () => {
     expect(listNonImagePaths(app)).toEqual([`lessons/${failedLessonId}/source`]);
   });
 
+  it('restores the previous language and level on Cancel, also after a restart', async () => {
+    const options = { languageTag: 'es', educationLevel: 'university' } as const;
+    const firstApp = await launchApp();
+    firstApp.api.generateLesson.mockRejectedValueOnce(createApiError('safety'));
+    const failedLessonId = await generateLesson(firstApp);
+    firstApp.data.draft.updateDraft(options);
+    await firstApp.data.draft.restoreRequest(failedLessonId);
+    const app = await relaunchApp(firstApp);
+
+    await app.data.draft.cancelEditing();
+
+    expect(getDraft(app)).toMatchObject(options);
+  });
+
   it('keeps the edits when it is tapped again', async () => {
     const { app, failedLessonId } = await editFailedRequest();
     app.data.draft.updateDraft({ focus: 'Snow' });

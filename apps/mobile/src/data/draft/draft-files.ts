@@ -39,7 +39,9 @@ export function mapDraftPaths(draft: Draft, getPath: (path: string) => string | 
 
 /** Returns `draft` without the lesson that it replaces, and without that lesson's files. */
 export function detachReplacedLesson(draft: Draft): Draft {
-  return mapDraftPaths({ ...draft, replacedLessonId: null }, (path) => (isDraftFilePath(path) ? path : null));
+  return mapDraftPaths({ ...draft, replacedLessonId: null, previousOptions: null }, (path) =>
+    isDraftFilePath(path) ? path : null,
+  );
 }
 
 /** Shows the segment `sourceType` with no request. The other segment, the language and the level stay. */

@@ -56,10 +56,12 @@ export function createDraftLessons(
   async function createRestoredDraft(lessonId: string): Promise<Draft> {
     const record = repository.getRecord(lessonId);
     const request = await readLessonRequest(storage, record);
+    const { languageTag, educationLevel, previousOptions } = draft$.peek();
     return {
       ...clearRequest(draft$.peek(), getDraftSourceType(record)),
       ...request,
       replacedLessonId: lessonId,
+      previousOptions: previousOptions ?? { languageTag, educationLevel },
     };
   }
 
@@ -75,7 +77,9 @@ export function createDraftLessons(
   function cancelEditing(): Promise<void> {
     return runFileOperation(() => {
       const record = findReplacedRecord();
-      if (record) replaceRequest(clearRequest(draft$.peek(), getDraftSourceType(record)));
+      if (!record) return;
+      const draft = draft$.peek();
+      replaceRequest({ ...clearRequest(draft, getDraftSourceType(record)), ...draft.previousOptions });
     });
   }
 
@@ -94,7 +98,7 @@ export function createDraftLessons(
         replaceRequest(await locateFiles(draft));
         throw error;
       }
-      replaceRequest({ ...mapDraftPaths(draft, getMovedPath), replacedLessonId: null });
+      replaceRequest(detachReplacedLesson(mapDraftPaths(draft, getMovedPath)));
       await repository.deleteLesson(lessonId);
     });
   }

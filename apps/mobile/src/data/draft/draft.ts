@@ -43,6 +43,12 @@ const pastedNotesSchema = storedFileSchema.extend({
   rejection: fileRejectionSchema.nullable(),
 });
 
+/** Generate keeps these for the next lesson. With `null`, they follow the material. */
+const lessonOptionsSchema = z.object({
+  languageTag: z.string().nullable(),
+  educationLevel: educationLevelSchema.nullable(),
+});
+
 export const draftSchema = z.object({
   /** The visible segment. Generate sends its source and keeps that of the other. */
   sourceType: z.enum(['file', 'prompt']),
@@ -59,9 +65,9 @@ export const draftSchema = z.object({
   courseId: z.string().nullable(),
   /** The failed or interrupted lesson that Generate replaces. */
   replacedLessonId: z.string().nullable(),
-  // Generate keeps these for the next lesson. With `null`, they follow the material.
-  languageTag: z.string().nullable(),
-  educationLevel: educationLevelSchema.nullable(),
+  ...lessonOptionsSchema.shape,
+  /** While `replacedLessonId` is set: the options before Edit request, which its Cancel restores. */
+  previousOptions: lessonOptionsSchema.nullable(),
   /** The most recent `languageTag` other than `null`. */
   lastLanguageTag: z.string().nullable(),
 });
@@ -84,6 +90,7 @@ export function createEmptyDraft(sourceType: Draft['sourceType']): Draft {
     replacedLessonId: null,
     languageTag: null,
     educationLevel: null,
+    previousOptions: null,
     lastLanguageTag: null,
   };
 }
