@@ -95,8 +95,17 @@ describe('a completed plan', () => {
 });
 
 describe('removing a lesson from a course', () => {
-  it('removes only its own steps', async () => {
+  it('plans the next lesson if it was unread', async () => {
+    const { app, lessonIds, firstLessonId } = await launchWithCourse();
+
+    await app.data.lessons.deleteLesson(firstLessonId);
+
+    expect(getTodaysWork(app)).toMatchObject({ lessonIds: [lessonIds[1]], cardCount: 10 });
+  });
+
+  it('removes only its own steps if it was read', async () => {
     const { app, lessonIds, firstLessonId } = await launchWithCourse({ examDate: '2027-04-17' });
+    await app.data.lessons.saveReadingPosition(firstLessonId, null);
 
     await app.data.courses.moveLessons([firstLessonId], null);
 

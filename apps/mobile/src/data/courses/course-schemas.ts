@@ -20,7 +20,7 @@ const courseSchema = z.object({
   name: z.string().trim().min(1).max(MAX_COURSE_NAME_LENGTH),
   /** A calendar date in whichever time zone the phone is in. */
   examDate: z.iso.date().nullable(),
-  /** Set when a lesson leaves the course, so that no other lesson replaces it in that day's plan. */
+  /** Set when a lesson leaves the course, so that new steps never replace its completed ones that day. */
   quotaOverride: quotaOverrideSchema.nullable(),
 });
 

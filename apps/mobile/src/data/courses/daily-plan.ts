@@ -156,7 +156,10 @@ export function computeDailyPlan(course: Course, records: LessonRecord[], now: D
   };
 }
 
-/** Returns the quota under which the other lessons keep exactly their steps once `lessonId` leaves the course. */
+/**
+ * Returns the quota under which the other lessons keep exactly their steps once `lessonId` leaves the course.
+ * Returns `null` if that lesson is still to be read today, so that the plan is recomputed without it.
+ */
 export function createQuotaOverride(
   course: Course,
   records: LessonRecord[],
@@ -164,6 +167,7 @@ export function createQuotaOverride(
   now: Date,
 ): Course['quotaOverride'] {
   const { readingSteps, newCardSteps, deckSteps } = computeDailyPlan(course, records, now);
+  if (readingSteps.some((step) => step.lessonId === lessonId && !step.isDone)) return null;
   const isKept = (step: { lessonId: string }) => step.lessonId !== lessonId;
   return {
     date: getStudyDate(now),
