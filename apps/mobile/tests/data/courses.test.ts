@@ -1,6 +1,7 @@
 import { sortCourses } from '@/data/courses/course-order';
+import { createBackupFile, restoreBackup } from '@tests/support/archive-files';
 import { createFakeDisk } from '@tests/support/fake-disk';
-import { getRecord, launchApp, relaunchApp } from '@tests/support/test-app';
+import { getRecord, launchApp, relaunchApp, type TestApp } from '@tests/support/test-app';
 import { launchWithCourse } from '@tests/support/test-courses';
 
 it('sorts by nearest exam, then undated, then most recently passed', () => {
@@ -48,6 +49,34 @@ it('does not overwrite the courses that launch failed to read', async () => {
   await data.courses.createCourse({ name: 'History', examDate: null });
 
   expect(data.courses.getCourses().map((course) => course.name)).toEqual(['Biology 101', 'History']);
+});
+
+describe('corrupt stored courses', () => {
+  function relaunchWithCorruptCourses(app: TestApp) {
+    app.disk.values.set('courses', '{');
+    return relaunchApp(app);
+  }
+
+  it('are reported and kept', async () => {
+    const { app: firstApp, firstLessonId } = await launchWithCourse();
+    const app = await relaunchWithCorruptCourses(firstApp);
+
+    await app.data.lessons.deleteLesson(firstLessonId);
+
+    expect(app.data.courses.isCorrupt$.peek()).toBe(true);
+    expect(app.disk.values.get('courses')).toBe('{');
+  });
+
+  it('are replaced by those of a backup', async () => {
+    const { app: firstApp, course } = await launchWithCourse();
+    const backup = await createBackupFile(firstApp);
+    const app = await relaunchWithCorruptCourses(firstApp);
+
+    await restoreBackup(app, backup);
+
+    expect(app.data.courses.isCorrupt$.peek()).toBe(false);
+    expect(app.data.courses.getCourses()).toEqual([course]);
+  });
 });
 
 it('practices the readable decks and reports the one that failed', async () => {

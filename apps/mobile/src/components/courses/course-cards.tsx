@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
 import { Avatar } from '@/components/art/avatar';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { showErrorToast } from '@/components/ui/error-toast';
 import { TintedCard } from '@/components/ui/tinted-card';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { getTheme } from '@/constants/themes';
@@ -59,17 +60,33 @@ function CourseCard({ course, now, style }: Pick<ViewProps, 'style'> & { course:
 
 /** Renders nothing without courses. Several cards scroll into the page margins, which the parent provides. */
 export function CourseCards() {
-  const { loadStatus$, loadCourses } = useAppData().courses;
+  const { isCorrupt$, loadStatus$, loadCourses, deleteAllCourses } = useAppData().courses;
   const { pageWidth } = usePageMetrics();
   const now = useCurrentTime();
   const courses = useSortedCourses(now);
   const hasFailed = useValue(() => loadStatus$.get() === 'failed');
+  const isCorrupt = useValue(isCorrupt$);
   const width = Math.min(MAX_CARD_WIDTH, MAX_CARD_WIDTH_RATIO * pageWidth);
 
   if (hasFailed) {
     return (
       <Banner tone="warning" title="We couldn’t load your courses">
         <Button label="Try again" size="small" onPress={() => void loadCourses()} />
+      </Banner>
+    );
+  }
+  if (isCorrupt) {
+    return (
+      <Banner
+        tone="warning"
+        title="Your courses are damaged"
+        message="Your lessons aren’t affected. To replace the courses, restore a backup or make a new course."
+      >
+        <Button
+          label="Delete courses"
+          size="small"
+          onPress={() => void deleteAllCourses().catch(showErrorToast)}
+        />
       </Banner>
     );
   }

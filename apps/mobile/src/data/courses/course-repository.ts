@@ -1,7 +1,7 @@
 import { observable } from '@legendapp/state';
 import pLimit from 'p-limit';
 
-import { ignoreErrorCodes } from '@/data/errors/app-error';
+import { getErrorCode } from '@/data/errors/app-error';
 import { createLoadTracker } from '@/data/storage/load-tracker';
 import type { Storage } from '@/data/storage/storage';
 
@@ -13,12 +13,18 @@ const COURSES_KEY = 'courses';
 export function createCourseRepository(storage: Storage) {
   /** Oldest first. */
   const courses$ = observable<Course[]>([]);
+  /** The stored value is corrupt, and reads as no courses until it is replaced or deleted. */
+  const isCorrupt$ = observable(false);
   const runExclusive = pLimit(1);
 
   async function readCourses(): Promise<Course[]> {
-    return (
-      (await storage.readValue(COURSES_KEY, COURSES_FORMAT).catch(ignoreErrorCodes('data_corrupt'))) ?? []
-    );
+    try {
+      return (await storage.readValue(COURSES_KEY, COURSES_FORMAT)) ?? [];
+    } catch (error) {
+      if (getErrorCode(error) !== 'data_corrupt') throw error;
+      isCorrupt$.set(true);
+      return [];
+    }
   }
 
   const { loadStatus$, loadData: loadCourses } = createLoadTracker(() =>
@@ -31,6 +37,7 @@ export function createCourseRepository(storage: Storage) {
       const courses = transform(await readCourses());
       await storage.writeValue(COURSES_KEY, COURSES_FORMAT, courses);
       courses$.set(courses);
+      isCorrupt$.set(false);
     });
   }
 
@@ -55,11 +62,13 @@ export function createCourseRepository(storage: Storage) {
     return runExclusive(async () => {
       await storage.deleteKeys([COURSES_KEY]);
       courses$.set([]);
+      isCorrupt$.set(false);
     });
   }
 
   return {
     courses$,
+    isCorrupt$,
     loadStatus$,
     loadCourses,
     /** Rejects if the stored value cannot be read. */

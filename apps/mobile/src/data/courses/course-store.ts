@@ -55,7 +55,7 @@ export function createCourseStore(
   }
 
   /**
-   * Call before a lesson leaves its course, so that no other lesson replaces it in today's plan.
+   * Call before a lesson leaves its course, so that new steps never replace its completed ones today.
    * Never rejects: a full disk must not prevent the deletion that frees it.
    */
   async function excludeFromPlan(lessonId: string): Promise<void> {
@@ -100,6 +100,7 @@ export function createCourseStore(
 
   return {
     courses$,
+    isCorrupt$: courseRepository.isCorrupt$,
     loadStatus$: courseRepository.loadStatus$,
     loadCourses: courseRepository.loadCourses,
     addCourse: courseRepository.addCourse,
