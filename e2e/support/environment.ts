@@ -9,7 +9,8 @@ export const API_PORT = PREVIEW_PORT + 1 + Number(process.env.TEST_PARALLEL_INDE
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell is first because it draws no browser window around each test. */
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromiumPath(): string {
   const chromiumPath =
