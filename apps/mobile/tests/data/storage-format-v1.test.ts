@@ -1,11 +1,7 @@
 // The app wrote fixtures/storage-v1. Never edit it: every later version must open it.
-import { globSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import { getCards } from '@/data/lessons/deck-schemas';
-import storedValues from '@tests/fixtures/storage-v1/values.json';
 import { SAMPLE_EXPLANATION } from '@tests/support/fake-api-client';
-import { createFakeDisk } from '@tests/support/fake-disk';
+import { readStorageSnapshot } from '@tests/support/storage-snapshots';
 import {
   getImagePath,
   getRecord,
@@ -15,26 +11,11 @@ import {
   listRequestedPanelIndexes,
 } from '@tests/support/test-app';
 
-const DOCUMENT_DIRECTORY = join(__dirname, '../fixtures/storage-v1/documents');
 const READY_LESSON_ID = '89fdc673-f13c-4ae7-b2fa-9fbc671f7495';
 const DRAWING_LESSON_ID = 'b870d3ab-da5c-45fb-9f22-405e3a33669b';
 const UPLOADING_LESSON_ID = '77747681-ff86-4191-983e-09be0e1e41c4';
 
-const values = new Map(Object.entries(storedValues));
-const files = new Map(
-  globSync('lessons/*/*', { cwd: DOCUMENT_DIRECTORY }).map((path) => [
-    path,
-    readFileSync(join(DOCUMENT_DIRECTORY, path)),
-  ]),
-);
-
-function launchOnSnapshot() {
-  return launchApp({ disk: createFakeDisk({ values, files }) });
-}
-
-function getStoredValue(key: string) {
-  return JSON.parse(values.get(key)!).value;
-}
+const { values, getStoredValue, launchOnSnapshot } = readStorageSnapshot('storage-v1');
 
 it('lists every lesson with its status and reading position', async () => {
   const app = await launchOnSnapshot();

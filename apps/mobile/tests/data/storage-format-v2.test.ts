@@ -10,6 +10,9 @@ const WRITING_LESSON_ID = '6a34e3e4-1fb7-4757-b3ac-80eced8751f5';
 
 const { values, files, getStoredValue, launchOnSnapshot } = readStorageSnapshot('storage-v2');
 
+// The snapshot's reminder is enabled, so each launch starts its debounce timer.
+beforeEach(() => void jest.useFakeTimers());
+
 it('lists every lesson with its status and progress', async () => {
   const app = await launchOnSnapshot();
 
@@ -123,7 +126,6 @@ it('opens the draft with its file', async () => {
 
 describe('resuming the lesson that was killed while it was written', () => {
   async function resumeLesson() {
-    jest.useFakeTimers();
     const app = await launchOnSnapshot();
     deferResponses(app.api.generateLesson);
     void app.data.generator.resumeLesson(WRITING_LESSON_ID);
