@@ -152,6 +152,13 @@ test('a course with large text', async ({ page, device, captureScreen }) => {
   await captureScreen('course-form-large-text');
 });
 
+test('corrupt stored courses', async ({ page, device, captureScreen }) => {
+  await device.writeValues({ courses: '{' });
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Delete courses' })).toBeVisible();
+  await captureScreen('library-courses-corrupt');
+});
+
 test('the reminder', async ({ page, device, captureScreen }) => {
   const reminderSwitch = page.getByRole('switch', { name: 'Daily reminder' });
   await page.goto('/settings');
