@@ -14,7 +14,7 @@ export function useSendAction(lessonId: string): SheetAction {
   function sendLesson(): void {
     showToast('Packing your lesson…', 'progress');
     exporter.sendLesson(lessonId).then(({ isDeckCorrupt }) => {
-      if (isDeckCorrupt) showToast('This lesson’s cards are damaged, so they aren’t in that file', 'error');
+      if (isDeckCorrupt) showToast('Its cards are damaged, so they aren’t in that file', 'error');
       else hideProgressToast();
     }, showErrorToast);
   }
