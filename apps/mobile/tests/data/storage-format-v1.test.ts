@@ -5,7 +5,6 @@ import { readStorageSnapshot } from '@tests/support/storage-snapshots';
 import {
   getImagePath,
   getRecord,
-  launchApp,
   loadPanel,
   relaunchApp,
   listRequestedPanelIndexes,
