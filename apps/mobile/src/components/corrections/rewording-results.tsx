@@ -15,12 +15,11 @@ import { describeError } from '@/data/errors/error-descriptions';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useProviderNotice } from '@/hooks/use-provider-notice';
 import { formatCount } from '@/lib/format';
 
 import { CorrectionList, CorrectionListSkeleton, type SelectionProps } from './correction-list';
 import type { RewordingSearch } from './use-rewording-search';
-
-const PRIVACY_NOTICE = 'The lesson’s text is sent to OpenAI.';
 
 interface ResultHeadingProps {
   title: string;
@@ -56,6 +55,10 @@ interface RewordingResultsProps extends SelectionProps {
 export function RewordingResults({ search, onSearch, ...selectionProps }: RewordingResultsProps) {
   const colors = useColors();
   const isOnline = useIsOnline();
+  const providerNotice = useProviderNotice();
+  const privacyNote = providerNotice
+    ? `${providerNotice.title}. Nothing is sent to OpenAI.`
+    : 'The lesson’s text is sent to OpenAI.';
 
   if (!isOnline && search.status !== 'found') {
     return (
@@ -73,7 +76,7 @@ export function RewordingResults({ search, onSearch, ...selectionProps }: Reword
         <ListGroup>
           <ListRow
             label="Look for other wordings"
-            description={PRIVACY_NOTICE}
+            description={privacyNote}
             icon={Search}
             hasChevron
             onPress={onSearch}
@@ -86,7 +89,7 @@ export function RewordingResults({ search, onSearch, ...selectionProps }: Reword
           <ResultHeading title="Looking for more…" icon={<Spinner size={18} color={colors.textPrimary} />} />
           <CorrectionListSkeleton />
           <Text variant="footnote" color="textSecondary" align="center">
-            {PRIVACY_NOTICE}
+            {privacyNote}
           </Text>
         </>
       );
