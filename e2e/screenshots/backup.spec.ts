@@ -88,6 +88,21 @@ test('backup and restore', async ({ page, device, captureScreen }) => {
   await captureScreen('settings-backup-failed');
 });
 
+test('restore with damaged courses and settings', async ({ page, device, captureScreen }) => {
+  await seedLessons(device, [{ themeId: 'space' }, { themeId: 'anime' }]);
+  await page.goto('/settings');
+  const backup = await shareFile(page.getByRole('button', { name: 'Back up library' }));
+  const damagedBytes = corruptEntry(corruptEntry(backup.buffer, /courses/), /settings/);
+  await deleteAllLessons(page);
+  await openWithApp(page, createSharedFile(backup.name, damagedBytes));
+  await expect(page.getByText('The backup’s courses and settings were damaged')).toBeVisible();
+  await captureScreen('restore-damaged-preview');
+
+  await page.getByRole('button', { name: 'Restore', exact: true }).tap();
+  await expect(page.getByText('2 lessons are back')).toBeVisible();
+  await captureScreen('restore-damaged-result');
+});
+
 test('lesson file', async ({ page, device, captureScreen }) => {
   const file = createSharedFile(LESSON_FILE_NAME, LESSON_BYTES);
   const addButton = page.getByRole('button', { name: 'Add to Library' });

@@ -1,3 +1,5 @@
+import { MAX_CAPTION_LENGTH } from '@/data/lessons/lesson-schemas';
+
 import {
   correctYear,
   getCorrectionSheet,
@@ -65,6 +67,28 @@ test('corrections: a figure without exact matches', async ({ page, device, api, 
   await saveReplacement(page, 'The guide’s comment', 'Splendid', 'Marvelous');
   await expect(page.getByRole('button', { name: 'Check other places' })).toBeVisible();
   await captureScreen('correction-saved');
+});
+
+test('corrections: a match that would exceed its length limit', async ({ page, device, captureScreen }) => {
+  const caption = 'The Western Empire ended in 476.'.padEnd(MAX_CAPTION_LENGTH, ' Its fall had many causes.');
+  await openRomeLesson(page, device, (content) => ({
+    ...content,
+    panels: content.panels.with(1, { ...content.panels[1]!, caption }),
+  }));
+  await correctYear(page, '1476');
+  await page.getByText('The change doesn’t fit here.').scrollIntoViewIfNeeded();
+  await captureScreen('correction-too-long');
+});
+
+test('corrections: an unfinished lesson', async ({ page, device, captureScreen }) => {
+  const lesson = await seedDrawnLesson(device, 'fall-of-rome', {
+    status: 'interrupted',
+    transformContent: (content) => ({ ...content, summary: '' }),
+  });
+  await page.goto(`/lesson/${lesson.id}`);
+  await correctYear(page);
+  await expect(page.getByText('This lesson isn’t finished')).toBeVisible();
+  await captureScreen('correction-unfinished');
 });
 
 test('corrections: large text', async ({ page, device, captureScreen }) => {

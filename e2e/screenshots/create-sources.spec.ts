@@ -1,4 +1,4 @@
-import { enterPrompt, submitDraft } from '../support/create-lesson';
+import { enterPrompt, openCreateTab, submitDraft } from '../support/create-lesson';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { choosePhotos, chooseTextbook, LONG_NOTES } from '../support/sources';
@@ -9,6 +9,23 @@ test('create with photos', async ({ page, device, captureScreen }) => {
 
   await page.getByRole('button', { name: 'Photo 3 of 5' }).tap();
   await captureScreen('create-photo-order');
+});
+
+test('create with the camera denied', async ({ page, device, captureScreen }) => {
+  await device.setOptions({ isCameraDenied: true });
+  await openCreateTab(page);
+  await page.getByRole('button', { name: 'Camera' }).tap();
+  await expect(page.getByRole('button', { name: 'Open phone settings' })).toBeVisible();
+  await captureScreen('create-camera-denied');
+});
+
+test('edit a request with blank photos', async ({ page, device, api, captureScreen }) => {
+  await api.setFaults({ faults: [{ route: 'lesson', kind: 'empty_source' }] });
+  await choosePhotos(page, device, ['heart', 'blood']);
+  await submitDraft(page);
+  await page.getByRole('button', { name: 'Edit request', exact: true }).tap();
+  await expect(page.getByText('We found nothing to read in these photos')).toBeVisible();
+  await captureScreen('create-blank-photos');
 });
 
 test('create with pasted notes', async ({ page, captureScreen }) => {

@@ -64,6 +64,7 @@ test('flashcards: generating a deck', async ({ page, device, api, captureScreen 
   await api.setFaults({ faults: [{ route: 'flashcards', kind: 'slow_reply' }] });
   await deck.getButton('Generate flashcards').tap();
   await expect(deck.screen.getByText('Writing 10 cards…')).toBeVisible();
+  await expect(deck.getButton('Cancel')).toBeInViewport();
   await captureScreen('flashcards-generating');
 });
 

@@ -44,9 +44,9 @@ export async function openRomeLesson(
   return lesson;
 }
 
-/** Changes 476 to 480 in the first panel of the Rome lesson. */
-export async function correctYear(page: Page): Promise<void> {
+/** Changes 476 to `newYear` in the first panel of the Rome lesson. */
+export async function correctYear(page: Page, newYear = '480'): Promise<void> {
   await selectPanelAction(page, 1, 'Edit text');
-  await saveReplacement(page, 'Caption', '476', '480');
+  await saveReplacement(page, 'Caption', '476', newYear);
   await expect(getCorrectionSheet(page)).toBeVisible();
 }

@@ -34,6 +34,7 @@ export function attachTestHarness(services: BrowserServices): Services {
     ...stores,
     apiUrl: harness.options.apiUrl,
     documentPicker: createBrowserDocumentPicker(stores.fileStore),
+    photoPicker: { ...services.photoPicker, requestCameraPermission: async () => !harness.options.isCameraDenied },
     speechEngine: speech,
     notifications,
     systemMonitor: createFakeSystemMonitor(harness.options),

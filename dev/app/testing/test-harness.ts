@@ -13,6 +13,7 @@ export interface HarnessOptions {
   fontScale?: number;
   isOnline: boolean;
   isForeground: boolean;
+  isCameraDenied?: boolean;
   /** Empty for a phone without a voice. */
   voices: Voice[];
   /** With `null`, an utterance lasts until `finishUtterance()`. */
