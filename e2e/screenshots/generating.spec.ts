@@ -116,15 +116,15 @@ test('generating after a refusal', async ({ page, device, captureScreen }) => {
   await captureScreen('create-edit-request');
 });
 
-test('generating after a refusal in mid-stream', async ({ page, api, captureScreen }) => {
-  await api.setFaults({ faults: [{ route: 'lesson', kind: 'safety', afterPanelCount: 3 }] });
+test('generating after a non-retryable failure in mid-stream', async ({ page, api, captureScreen }) => {
+  await api.setFaults({ faults: [{ route: 'lesson', kind: 'invalid_request', afterPanelCount: 3 }] });
   await startPromptLesson(page);
   await expect(page.getByRole('button', { name: 'Edit request', exact: true })).toBeVisible();
-  await captureScreen('generating-refused-partial');
+  await captureScreen('generating-partial-edit-request');
 
   await page.getByRole('button', { name: 'Start reading' }).tap();
   await expect(page.getByTestId('comic-panel-1')).toBeVisible();
-  await captureScreen('comic-refused-partial');
+  await captureScreen('comic-partial-edit-request');
 });
 
 for (const [name, title] of Object.entries(STRESS_TITLES)) {

@@ -34,7 +34,10 @@ export function attachTestHarness(services: BrowserServices): Services {
     ...stores,
     apiUrl: harness.options.apiUrl,
     documentPicker: createBrowserDocumentPicker(stores.fileStore),
-    photoPicker: { ...services.photoPicker, requestCameraPermission: async () => !harness.options.isCameraDenied },
+    photoPicker: {
+      ...services.photoPicker,
+      requestCameraPermission: async () => !harness.options.isCameraDenied,
+    },
     speechEngine: speech,
     notifications,
     systemMonitor: createFakeSystemMonitor(harness.options),

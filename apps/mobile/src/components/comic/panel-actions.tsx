@@ -6,6 +6,8 @@ import { SavedExplanations } from '@/components/explanations/saved-explanations'
 import { IconButton } from '@/components/ui/icon-button';
 import { getHitSlop, MIN_TOUCH_TARGET, PAGE_MARGIN, SPACING } from '@/constants/layout';
 import type { ExplanationSubject } from '@/data/explanations/explanation-subject';
+import { useThemeColors } from '@/hooks/use-colors';
+import { useLessonTheme } from '@/hooks/use-lesson';
 
 const BUTTON_HEIGHT = 32;
 
@@ -19,6 +21,7 @@ interface PanelActionsProps {
 
 /** The row of buttons under a panel or a figure, and its saved explanations. */
 export function PanelActions({ subject, subjectName, onExplain, onOpenOptions }: PanelActionsProps) {
+  const { themeText } = useThemeColors(useLessonTheme(subject.panel.lessonId));
   return (
     <>
       <View style={styles.row}>
@@ -26,6 +29,7 @@ export function PanelActions({ subject, subjectName, onExplain, onOpenOptions }:
           subject={subject}
           subjectName={subjectName}
           size="small"
+          iconColor={themeText}
           hitSlop={getHitSlop(BUTTON_HEIGHT)}
           onPress={onExplain}
           style={styles.explainButton}

@@ -9,7 +9,7 @@ import { useAppData } from '@/hooks/use-app-data';
 
 const PROBLEM_TEXTS: Record<PhotoProblem, { title: string; message: string }> = {
   camera_denied: {
-    title: 'Panelwise isn’t allowed to use the camera',
+    title: 'The camera is off for Panelwise',
     message: 'Allow it in your phone’s settings, or add pictures from Photos.',
   },
   camera_failed: {

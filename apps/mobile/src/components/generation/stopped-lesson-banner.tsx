@@ -45,5 +45,5 @@ export function StoppedLessonBanner({ lessonId }: { lessonId: string }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: PAGE_MARGIN, marginVertical: SPACING.xs },
+  banner: { marginHorizontal: PAGE_MARGIN, marginTop: SPACING.xs, marginBottom: SPACING.md },
 });

@@ -26,6 +26,8 @@ export interface ButtonProps extends Omit<PressableScaleProps, 'children'> {
   variant?: ButtonVariant;
   size?: keyof typeof BUTTON_SIZES;
   icon?: LucideIcon;
+  /** Defaults to the label's color. */
+  iconColor?: string;
   iconPosition?: 'leading' | 'trailing';
   isIconFilled?: boolean;
   /** Shows a spinner in place of the icon and ignores presses. */
@@ -38,6 +40,7 @@ export function Button({
   variant = 'primary',
   size = 'large',
   icon: Icon,
+  iconColor,
   iconPosition = 'leading',
   isIconFilled = false,
   isLoading = false,
@@ -49,7 +52,7 @@ export function Button({
   const { isLargeText } = usePageMetrics();
   const { containerStyle, contentColor } = getButtonAppearance(variant, Boolean(disabled), colors);
   const { minHeight, paddingHorizontal, iconSize, textVariant } = BUTTON_SIZES[size];
-  const iconColor = colors[contentColor];
+  const labelColor = colors[contentColor];
   const flexDirection = iconPosition === 'leading' ? 'row' : 'row-reverse';
   const isInBar = variant === 'floating';
   // To stay on one line, a large label takes the width of the icon and of some padding.
@@ -69,10 +72,14 @@ export function Button({
         style,
       ]}
     >
-      {isLoading && <Spinner size={iconSize} color={iconColor} />}
+      {isLoading && <Spinner size={iconSize} color={labelColor} />}
       {!isLoading && !isLabelLarge && Icon && (
         <View>
-          <Icon size={iconSize} color={iconColor} fill={isIconFilled ? iconColor : 'none'} />
+          <Icon
+            size={iconSize}
+            color={iconColor ?? labelColor}
+            fill={isIconFilled ? (iconColor ?? labelColor) : 'none'}
+          />
         </View>
       )}
       <Text
@@ -84,7 +91,9 @@ export function Button({
       >
         {label}
         {suffix ? (
-          <TextSpan style={[styles.suffix, { color: applyAlpha(iconColor, 0.72) }]}>{`  ${suffix}`}</TextSpan>
+          <TextSpan
+            style={[styles.suffix, { color: applyAlpha(labelColor, 0.72) }]}
+          >{`  ${suffix}`}</TextSpan>
         ) : null}
       </Text>
     </PressableScale>

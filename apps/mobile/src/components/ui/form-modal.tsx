@@ -19,6 +19,8 @@ import { TextField } from './text-field';
 const MULTILINE_MIN_HEIGHT = 104;
 const PARAGRAPH_MIN_HEIGHT = 200;
 const PARAGRAPH_CHARACTER_COUNT = 120;
+/** From this many fields, a multiline field is only as tall as its text. */
+const COMPACT_FIELD_COUNT = 6;
 
 export interface FormField<Name extends string = string> {
   name: Name;
@@ -146,7 +148,11 @@ export function FormModal<Name extends string>({
               ? 'This can’t be empty.'
               : getError?.((editedValues[name] ?? initialValue).trim())
           }
-          minHeight={fieldProps.multiline ? getMultilineMinHeight(initialValue) : undefined}
+          minHeight={
+            fieldProps.multiline && fields.length < COMPACT_FIELD_COUNT
+              ? getMultilineMinHeight(initialValue)
+              : undefined
+          }
           ref={autoFocus && fieldIndex === 0 ? inputRef : undefined}
           enterKeyHint={fieldProps.multiline ? undefined : 'done'}
           onChangeText={(value) => setEditedValues((current) => ({ ...current, [name]: value }))}
