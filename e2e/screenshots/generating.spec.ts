@@ -10,7 +10,7 @@ const STRESS_TITLES = {
 };
 
 test('generating during a slow upload', async ({ context, page, device, captureScreen }) => {
-  await chooseFile(page, device, 'Immune system notes.pdf', Buffer.alloc(1024 * 1024));
+  await chooseFile(page, device, 'Immune system notes.pdf', Buffer.alloc(1024 * 1024, '%PDF-'));
   const session = await context.newCDPSession(page);
   await session.send('Network.enable');
   await session.send('Network.emulateNetworkConditions', {

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { StyleSheet, View } from 'react-native';
 
 import { StoppedLessonBanner } from '@/components/generation/stopped-lesson-banner';
@@ -42,7 +42,7 @@ export function DeckLoadError({ errorCode, onRetry }: { errorCode: AppErrorCode;
   return (
     <CenteredScrollView>
       <MessageBlock icon={CircleAlert} isError title={message} message={advice}>
-        {isRetryable && <Button label="Try again" icon={RefreshCw} onPress={onRetry} />}
+        {isRetryable && <Button label="Try again" icon={RotateCw} onPress={onRetry} />}
       </MessageBlock>
     </CenteredScrollView>
   );

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import BookDashed from 'lucide-react-native/icons/book-dashed';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { PropsWithChildren } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -31,7 +31,7 @@ function UnavailableLesson({ loadState }: { loadState: LessonLoadState }) {
       message={advice}
     >
       {hasFailed && isRetryable ? (
-        <Button label="Try again" icon={RefreshCw} onPress={loadState.retryLoad} />
+        <Button label="Try again" icon={RotateCw} onPress={loadState.retryLoad} />
       ) : (
         <Button label="Go to Library" onPress={goToLibrary} />
       )}

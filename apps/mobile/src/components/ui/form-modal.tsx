@@ -20,7 +20,7 @@ const MULTILINE_MIN_HEIGHT = 104;
 const PARAGRAPH_MIN_HEIGHT = 200;
 const PARAGRAPH_CHARACTER_COUNT = 120;
 /** From this many fields, a multiline field is only as tall as its text. */
-const COMPACT_FIELD_COUNT = 6;
+const COMPACT_FIELD_COUNT = 4;
 
 export interface FormField<Name extends string = string> {
   name: Name;
