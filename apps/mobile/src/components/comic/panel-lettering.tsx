@@ -49,13 +49,13 @@ function KeyTermTarget({
   keyTermHandlers,
   children,
 }: PropsWithChildren<Omit<LetteringProps, 'theme'>>) {
-  const isEnabled = keyTermHandlers !== undefined && keyTermUses.length > 0;
+  if (!keyTermHandlers) return children;
   return (
     <PressableScale
       tabIndex={-1}
-      onPress={() => keyTermHandlers?.onPress(keyTermUses)}
-      onLongPress={keyTermHandlers?.onLongPress}
-      style={!isEnabled && styles.inert}
+      onPress={() => keyTermHandlers.onPress(keyTermUses)}
+      onLongPress={keyTermHandlers.onLongPress}
+      style={keyTermUses.length === 0 && styles.inert}
     >
       {children}
     </PressableScale>
