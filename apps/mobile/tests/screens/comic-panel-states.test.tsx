@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { AppErrorCode } from '@/data/errors/app-error';
 import { deferResponses, failImages } from '@tests/support/fake-api-client';
+import { renderApp } from '@tests/support/render-app';
 import {
   generateLesson,
   launchApp,
@@ -111,10 +112,12 @@ it('replaces an image that cannot be decoded through Redraw', async () => {
 });
 
 it('shows the theme’s placeholder on a cover whose image cannot be decoded', async () => {
-  await openLesson();
+  const app = await launchApp();
+  await generateLesson(app);
+  await renderApp(app);
   const queryOptions = { includeHiddenElements: true };
 
-  await fireEvent(screen.getAllByTestId('thumbnail-image', queryOptions)[0]!, 'error', {
+  await fireEvent(await screen.findByTestId('thumbnail-image', queryOptions), 'error', {
     nativeEvent: { error: 'ENOENT' },
   });
 
