@@ -117,7 +117,7 @@ it('shows the theme’s placeholder on a cover whose image cannot be decoded', a
   await renderApp(app);
   const queryOptions = { includeHiddenElements: true };
 
-  await fireEvent(await screen.findByTestId('thumbnail-image', queryOptions), 'error', {
+  await fireEvent((await screen.findAllByTestId('thumbnail-image', queryOptions))[0]!, 'error', {
     nativeEvent: { error: 'ENOENT' },
   });
 
