@@ -57,7 +57,7 @@ function isCommonWord(word: string, languageTag: string): boolean {
   return SHORT_WORD_PATTERN.test(word) || Object.values(STOP_WORDS).some(isListedIn);
 }
 
-/** Whether `tokens` are likely to state the same thing wherever they occur in one lesson. */
+/** Whether `tokens` are likely to state the same fact wherever they occur in one lesson. */
 export function isDistinctive(tokens: string[], languageTag: string): boolean {
   const words = tokens.join('').match(WORD_PATTERN) ?? [];
   return (
