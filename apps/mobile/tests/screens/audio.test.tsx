@@ -6,7 +6,7 @@ import { pressButton } from '@tests/support/press-button';
 import { renderApp } from '@tests/support/render-app';
 import { finishUtterances } from '@tests/support/speech-player';
 import { launchWithChangedLesson, truncateContent } from '@tests/support/stored-lesson';
-import { generateLesson, launchApp, relaunchApp, type TestApp } from '@tests/support/test-app';
+import { generateLesson, getRecord, launchApp, relaunchApp, type TestApp } from '@tests/support/test-app';
 
 jest.mock('expo-keep-awake');
 
@@ -94,6 +94,14 @@ describe('playback', () => {
     await act(() => finishUtterances(app, 3));
 
     expect(screen.getByRole('button', { name: 'Replay' })).toBeOnTheScreen();
+  });
+
+  it('finishes the lesson after the last section', async () => {
+    await listenFromSection(3);
+
+    await act(() => finishUtterances(app, 3));
+
+    expect(getRecord(app, lessonId)?.finishedAt).toEqual(expect.any(String));
   });
 
   it('shows a speech failure until Play', async () => {

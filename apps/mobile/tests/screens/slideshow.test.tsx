@@ -12,7 +12,14 @@ import {
   TIMELINE_FIGURE,
   truncateContent,
 } from '@tests/support/stored-lesson';
-import { generateLesson, launchApp, loadPanel, relaunchApp, type TestApp } from '@tests/support/test-app';
+import {
+  generateLesson,
+  getRecord,
+  launchApp,
+  loadPanel,
+  relaunchApp,
+  type TestApp,
+} from '@tests/support/test-app';
 
 jest.mock('expo-keep-awake');
 
@@ -101,6 +108,17 @@ describe('navigation', () => {
     await act(() => fireGestureHandler(getByGestureTestId('slide-pan'), [event]));
 
     expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [10, null],
+    [11, expect.any(String)],
+  ])('sets finishedAt only at The End, advancing from slideIndex=%d', async (slideIndex, expected) => {
+    const lessonId = await openSlideshow(slideIndex);
+
+    await pressButton('Next slide');
+
+    expect(getRecord(app, lessonId)?.finishedAt).toEqual(expected);
   });
 
   it('replays from the first slide after the last', async () => {

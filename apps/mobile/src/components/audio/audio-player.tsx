@@ -46,7 +46,7 @@ export function AudioPlayer({ lessonId, content, initialSectionId }: AudioPlayer
   // The last section of an unfinished lesson can be without text.
   const sections = content.sections.filter((section) => section.narration !== '');
   const segments = sections.map((section) => createSegment(section.narration));
-  const { speech } = useAppData();
+  const { lessons, speech } = useAppData();
   const theme = useLessonTheme(lessonId);
   const { themeGradient } = useThemeColors(theme);
   const { goBack, dismissToRoute } = useAppNavigation();
@@ -73,7 +73,9 @@ export function AudioPlayer({ lessonId, content, initialSectionId }: AudioPlayer
     size && !isLargeText ? Math.max(0, size.height - textHeight - FOOTER_FADE_HEIGHT) : 0;
   const gradientHeight = Math.min(MAX_GRADIENT_HEIGHT, GRADIENT_OFFSET + coverAreaHeight);
 
-  const audioSectionIndex = player.hasEnded && isContentComplete ? 0 : player.segmentIndex;
+  const isFinished = player.hasEnded && isContentComplete;
+  const audioSectionIndex = isFinished ? 0 : player.segmentIndex;
+  useSaveOnChange(isFinished, async () => isFinished && lessons.markLessonFinished(lessonId));
   useSaveOnChange(
     audioSectionIndex,
     () => speech.savePlayback(lessonId, { audioSectionIndex }),

@@ -8,7 +8,7 @@ import type { Slide } from './slides';
 
 /** Resumes at the saved slide. A slideshow that was never advanced starts at the reading position. */
 export function useSlideshowPlayer(lessonId: string, slides: Slide[], languageTag: string): PlayerHandle {
-  const { speech } = useAppData();
+  const { lessons, speech } = useAppData();
   const panelIndex = useRecordField(lessonId, 'lastPanelIndex') ?? 0;
   const readingSlideIndex = slides.findIndex(({ panel }) => panel.order === panelIndex);
   const savedSlideIndex = useRecordField(lessonId, 'slideIndex') ?? readingSlideIndex;
@@ -22,7 +22,9 @@ export function useSlideshowPlayer(lessonId: string, slides: Slide[], languageTa
     isNarrated: wasNarrated,
   });
 
-  const slideIndex = player.hasEnded && isContentComplete ? 0 : player.segmentIndex;
+  const isFinished = player.hasEnded && isContentComplete;
+  const slideIndex = isFinished ? 0 : player.segmentIndex;
+  useSaveOnChange(isFinished, async () => isFinished && lessons.markLessonFinished(lessonId));
   useSaveOnChange(slideIndex, () => speech.savePlayback(lessonId, { slideIndex }), savedSlideIndex);
   useSaveOnChange(player.isNarrated, () =>
     speech.savePlayback(lessonId, { isSlideshowNarrated: player.isNarrated }),

@@ -1,11 +1,11 @@
 import type { LessonRecord } from './lesson-schemas';
 
-/** Returns the ID of the most recently read lesson that was left before its end. */
+/** Returns the ID of the most recently read lesson that has a reading position and was never finished. */
 export function findLatestUnfinishedLessonId(records: LessonRecord[]): string | null {
   let latestId: string | null = null;
   let latestReadAt = '';
-  for (const { id, lastPanelIndex, lastReadAt } of records) {
-    if (lastPanelIndex !== null && lastReadAt !== null && lastReadAt > latestReadAt) {
+  for (const { id, lastPanelIndex, lastReadAt, finishedAt } of records) {
+    if (lastPanelIndex !== null && finishedAt === null && lastReadAt !== null && lastReadAt > latestReadAt) {
       latestId = id;
       latestReadAt = lastReadAt;
     }

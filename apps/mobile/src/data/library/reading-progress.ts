@@ -17,7 +17,7 @@ export function createReadingProgress(repository: LessonRepository) {
     }));
   }
 
-  /** Keeps the reading position, for a learner who reached the end through a link. */
+  /** Keeps the reading position, for a learner who reached the end by a link, the slideshow or audio. */
   function markLessonFinished(lessonId: string): Promise<void> {
     return updateLesson(lessonId, ({ finishedAt }) =>
       finishedAt ? null : { record: { finishedAt: new Date().toISOString() } },
