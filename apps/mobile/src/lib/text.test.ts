@@ -3,6 +3,7 @@ import {
   getLanguageDirection,
   getTextDirection,
   hasNonLatinLetters,
+  isolateText,
   preventLineBreaks,
   truncateText,
 } from './text';
@@ -24,8 +25,9 @@ it.each([
   ['שלום', 'rtl'],
   ['The word ضوء', 'ltr'],
   ['DNA يحمل الصفات', 'rtl'],
+  ['Photosynthesis في النبات', 'rtl'],
   ['', 'ltr'],
-])('takes the direction of "%s" from most of its letters', (text, expected) => {
+])('takes the direction of "%s" from most of its words', (text, expected) => {
   expect(getTextDirection(text)).toBe(expected);
 });
 
@@ -46,6 +48,18 @@ it.each([
   ['arn', 'ltr'],
 ])('gives languageTag=%s the direction %s', (languageTag, expected) => {
   expect(getLanguageDirection(languageTag)).toBe(expected);
+});
+
+it.each([
+  ['3 חוקי ניוטון', '\u20673 חוקי ניוטון\u2069'],
+  ['The word ضوء', '\u2066The word ضوء\u2069'],
+  ['Biology 101', 'Biology 101'],
+])('isolates "%s" in its own direction, if it has right-to-left letters', (text, expected) => {
+  expect(isolateText(text)).toBe(expected);
+});
+
+it('ignores isolated text for the direction of its sentence', () => {
+  expect(getTextDirection(`In ${isolateText('מבוא לביולוגיה')}`, 'he')).toBe('ltr');
 });
 
 it('truncates without splitting a surrogate pair', () => {

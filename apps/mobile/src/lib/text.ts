@@ -1,11 +1,15 @@
-const LETTER_PATTERN = /\p{Letter}/gu;
+const LETTER_PATTERN = /\p{Letter}/u;
+const WORD_PATTERN = /\p{Letter}[\p{Letter}\p{Mark}]*/gu;
 const NON_LATIN_LETTER_PATTERN = /(?![\p{Script=Latin}\p{Script=Common}])\p{Letter}/u;
 const RIGHT_TO_LEFT_LETTER_PATTERN =
-  /(?=\p{Letter})[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Syriac}\p{Script=Thaana}]/gu;
+  /(?=\p{Letter})[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Syriac}\p{Script=Thaana}]/u;
 /** A language that is written right to left unless its tag names another script, or such a script. */
 const RIGHT_TO_LEFT_TAG_PATTERN =
   /^(?:ar|ckb|dv|fa|he|iw|ps|sd|syr|ug|ur|yi)\b(?!-[a-z]{4}\b)|-(?:arab|hebr)\b/i;
 const DIRECTION_MARKS = { ltr: '\u200E', rtl: '\u200F' };
+const ISOLATE_STARTS = { ltr: '\u2066', rtl: '\u2067' };
+const ISOLATE_END = '\u2069';
+const ISOLATE_PATTERN = /[\u2066\u2067].*?\u2069/g;
 
 export const NO_BREAK_SPACE = '\u00A0';
 
@@ -35,15 +39,23 @@ export function getLanguageDirection(languageTag: string): TextDirection {
 }
 
 /**
- * Text with letters of both directions follows `languageTag`, or most of its letters if the language is
+ * Text with letters of both directions follows `languageTag`, or most of its words if the language is
  * unknown. Other text keeps its own direction, so an English label or a formula is never reordered.
  */
 export function getTextDirection(text: string, languageTag = ''): TextDirection {
-  const rightToLeftCount = text.match(RIGHT_TO_LEFT_LETTER_PATTERN)?.length ?? 0;
+  if (!RIGHT_TO_LEFT_LETTER_PATTERN.test(text)) return 'ltr';
+  const words: string[] = text.replace(ISOLATE_PATTERN, '').match(WORD_PATTERN) ?? [];
+  const rightToLeftCount = words.filter((word) => RIGHT_TO_LEFT_LETTER_PATTERN.test(word)).length;
   if (rightToLeftCount === 0) return 'ltr';
-  const leftToRightCount = (text.match(LETTER_PATTERN)?.length ?? 0) - rightToLeftCount;
+  const leftToRightCount = words.length - rightToLeftCount;
   if (leftToRightCount > 0 && languageTag) return getLanguageDirection(languageTag);
   return rightToLeftCount >= leftToRightCount ? 'rtl' : 'ltr';
+}
+
+/** For a title or name inside an English sentence: each then keeps its own direction. */
+export function isolateText(text: string): string {
+  if (!RIGHT_TO_LEFT_LETTER_PATTERN.test(text)) return text;
+  return ISOLATE_STARTS[getTextDirection(text)] + text + ISOLATE_END;
 }
 
 /** Android takes a paragraph's direction from its first letter. Returns the mark that overrides a wrong one. */

@@ -15,6 +15,7 @@ import { useCourse } from '@/hooks/use-courses';
 import { useLessonTitle, useRecordField } from '@/hooks/use-lesson';
 import { useModal } from '@/hooks/use-modal';
 import { formatCount } from '@/lib/format';
+import { isolateText } from '@/lib/text';
 
 import { useCreateLesson } from './use-create-lesson';
 
@@ -35,7 +36,7 @@ function LessonOption({
     <CheckboxRow
       {...rowProps}
       label={title}
-      description={course && `In ${course.name}`}
+      description={course && `In ${isolateText(course.name)}`}
       style={styles.option}
     />
   );

@@ -16,7 +16,7 @@ import { useColors } from '@/hooks/use-colors';
 import { useLessonTitle, useRecordField } from '@/hooks/use-lesson';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { formatCount, formatNumber } from '@/lib/format';
-import { preventLineBreaks } from '@/lib/text';
+import { isolateText, preventLineBreaks } from '@/lib/text';
 
 const ICON_SIZE = 20;
 
@@ -86,7 +86,7 @@ function PracticeLine({ plan }: { plan: DailyPlan }) {
 }
 
 function DeckLine({ lessonId, remainingCount }: DeckStep) {
-  const label = `Flashcards for ${useLessonTitle(lessonId)}`;
+  const label = `Flashcards for ${isolateText(useLessonTitle(lessonId))}`;
   const isDone = remainingCount === 0;
   const detail = isDone ? null : `${estimateStudyMinutes(remainingCount)} min`;
   return <StepLine icon={Sparkles} label={label} detail={detail} isDone={isDone} />;

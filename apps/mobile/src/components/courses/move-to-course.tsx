@@ -18,6 +18,7 @@ import { useCourse, useSortedCourses } from '@/hooks/use-courses';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useModal } from '@/hooks/use-modal';
 import { formatCount } from '@/lib/format';
+import { isolateText } from '@/lib/text';
 
 import { appendExamDistance } from './exam-descriptions';
 
@@ -32,7 +33,7 @@ const HEADER_TEXT_PROPS = {
 export function useMoveLesson(lessonId: string): (course: Course | undefined) => void {
   const { courses } = useAppData();
   return (course) => {
-    const message = course ? `Moved to ${course.name}` : 'Removed from its course';
+    const message = course ? `Moved to ${isolateText(course.name)}` : 'Removed from its course';
     courses.moveLessons([lessonId], course?.id ?? null).then(() => showToast(message), showErrorToast);
   };
 }

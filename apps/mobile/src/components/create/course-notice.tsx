@@ -5,6 +5,7 @@ import { useAppData } from '@/hooks/use-app-data';
 import { useColors } from '@/hooks/use-colors';
 import { useCourse } from '@/hooks/use-courses';
 import { useDraft } from '@/hooks/use-draft';
+import { isolateText } from '@/lib/text';
 
 /** Names the course that the new lesson joins, if any. */
 export function CourseNotice() {
@@ -16,7 +17,7 @@ export function CourseNotice() {
   return (
     <Notice
       icon={Folder}
-      message={`This lesson joins ${course.name}`}
+      message={`This lesson joins ${isolateText(course.name)}`}
       action={{ label: 'Don’t add', onPress: () => updateDraft({ courseId: null }) }}
       style={{ backgroundColor: surface }}
     />

@@ -89,7 +89,7 @@ function LessonBanner({ lessonId }: { lessonId: string }) {
           <Text {...textProps} variant="overline">
             Continue reading
           </Text>
-          <Text {...textProps} variant="title2" numberOfLines={3} style={styles.title}>
+          <Text {...textProps} variant="title2" align="left" numberOfLines={3} style={styles.title}>
             {title}
           </Text>
           <View style={styles.positionRow}>

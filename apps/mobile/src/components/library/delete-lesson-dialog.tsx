@@ -5,6 +5,7 @@ import { showErrorToast } from '@/components/ui/error-toast';
 import { showToast } from '@/components/ui/toast';
 import { useAppData } from '@/hooks/use-app-data';
 import { useLessonRecord } from '@/hooks/use-lesson';
+import { isolateText } from '@/lib/text';
 
 import { RecordCover } from './record-cover';
 
@@ -21,7 +22,7 @@ interface DeleteLessonDialogProps {
 export function DeleteLessonDialog({ lessonId, onDelete, onClose }: DeleteLessonDialogProps) {
   const { lessons } = useAppData();
   const record = useLessonRecord(lessonId);
-  const lessonName = record ? `“${record.title}”` : 'This lesson';
+  const lessonName = record ? `“${isolateText(record.title)}”` : 'This lesson';
 
   function deleteLesson(): void {
     onDelete?.();

@@ -43,7 +43,13 @@ function SheetHeader({ record }: { record: LessonRecord }) {
     <View style={styles.header}>
       <RecordCover record={record} />
       <View style={styles.headerText}>
-        <Text variant="title2" role="heading" numberOfLines={3} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Text
+          variant="title2"
+          role="heading"
+          align="left"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {record.title}
         </Text>
         <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>

@@ -41,7 +41,7 @@ export function ListRow({
       {Icon && <Icon size={20} color={colors[color]} />}
       <View style={styles.content}>
         <View style={[styles.labels, Boolean(description) && styles.describedLabels]}>
-          <Text variant="rowLabel" color={color}>
+          <Text variant="rowLabel" align="left" color={color}>
             {label}
           </Text>
           {description ? (

@@ -4,6 +4,7 @@ import { describeWork, getRemainingWork } from '@/data/courses/remaining-work';
 import { summarizeDueCards } from '@/data/flashcards/due-cards';
 import type { LessonRecord } from '@/data/lessons/lesson-schemas';
 import { formatCount } from '@/lib/format';
+import { isolateText } from '@/lib/text';
 import type { Reminder } from '@/services/notifications';
 
 const FORECAST_DAY_COUNT = 90;
@@ -14,7 +15,8 @@ export const MAX_REMINDER_COUNT = 14;
 function createReminder(courses: CourseStore, records: LessonRecord[], time: Date): Reminder | null {
   for (const course of sortCourses(courses.getCourses(), time)) {
     const work = getRemainingWork(courses.getDailyPlan(course, time));
-    if (!work.isEmpty) return { time, courseId: course.id, message: `${course.name}: ${describeWork(work)}` };
+    if (work.isEmpty) continue;
+    return { time, courseId: course.id, message: `${isolateText(course.name)}: ${describeWork(work)}` };
   }
 
   // Every course is done for the day, so its Again cards alone are no reason to remind.
