@@ -11,6 +11,7 @@ import { createDeviceServices } from '@/services/device/device-services';
 import { startApp } from '@/start-app';
 
 import { createBrowserServices } from './browser/browser-services';
+import { deferHistoryCallsDuringTraversal } from './browser/history-traversal';
 import { preventRetargetedClicks } from './browser/touch-targets';
 import { addDemoNotice } from './demo-notice';
 import { attachTestHarness } from './testing/attach-test-harness';
@@ -27,6 +28,7 @@ function getDevSettings(bundleUrl: string) {
 
 if (Platform.OS === 'web') {
   preventRetargetedClicks();
+  deferHistoryCallsDuringTraversal();
   void createBrowserServices(getDevSettings(location.href))
     .then(attachTestHarness)
     .then(addDemoNotice)
