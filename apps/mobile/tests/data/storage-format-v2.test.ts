@@ -5,6 +5,8 @@ import { flushPromises, getRecord, listRequestedPanelIndexes, loadPanel } from '
 import { listCards } from '@tests/support/test-decks';
 import { getDraft } from '@tests/support/test-draft';
 
+import { foldContent } from '@/data/lessons/searched-texts';
+
 const READY_LESSON_ID = 'ccbe0005-9de6-40f8-bc19-a726349c30de';
 const WRITING_LESSON_ID = '6a34e3e4-1fb7-4757-b3ac-80eced8751f5';
 
@@ -43,6 +45,15 @@ describe('the content', () => {
     const content = await app.data.lessons.loadContent(lessonId);
 
     expect(content).toMatchObject(getStoredValue(`lesson:${lessonId}:content`));
+  });
+
+  // Search compares a newly folded query with the stored value, so a change in folding needs an upgrade.
+  it('folds to the stored search value', async () => {
+    const app = await launchOnSnapshot();
+
+    const content = await app.data.lessons.loadContent(READY_LESSON_ID);
+
+    expect(foldContent(content)).toBe(getStoredValue(`lesson:${READY_LESSON_ID}:search`));
   });
 
   it('has its figures', async () => {
