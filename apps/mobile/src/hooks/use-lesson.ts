@@ -18,7 +18,7 @@ import { useJsonValue } from './use-json-value';
 /** Renders again on every change of the record: each drawn panel and each saved reading position. */
 export function useLessonRecord(lessonId: string): LessonRecord | undefined {
   const { lessons } = useAppData();
-  return useValue(() => lessons.records$[lessonId]?.get());
+  return useValue(() => lessons.records$.get()[lessonId]);
 }
 
 /** Renders again only when `field` changes. */
@@ -27,7 +27,7 @@ export function useRecordField<Field extends keyof LessonRecord>(
   field: Field,
 ): LessonRecord[Field] | undefined {
   const { lessons } = useAppData();
-  return useValue(() => lessons.records$[lessonId]?.get()?.[field]);
+  return useValue(() => lessons.records$.get()[lessonId]?.[field]);
 }
 
 export function useLessonTitle(lessonId: string): string {
@@ -70,7 +70,7 @@ export function usePanelCount(lessonId: string): number {
 export function useFinalCount(lessonId: string, field: 'panelCount' | 'questionCount'): number | null {
   const { lessons } = useAppData();
   return useValue(() => {
-    const record = lessons.records$[lessonId]?.get();
+    const record = lessons.records$.get()[lessonId];
     return record?.isContentComplete ? record[field] : null;
   });
 }

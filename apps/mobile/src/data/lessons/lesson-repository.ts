@@ -32,8 +32,8 @@ export function createLessonRepository(storage: Storage, tasks: TaskRegistry) {
   const writeQueue = pLimit(1);
   /** Newest first. Changes only when a lesson is added or removed. */
   const lessonIds$ = observable<string[]>([]);
-  // Records and decks are opaque, so that Legend State creates no node per field, which slows launch.
-  const records$ = observable<Record<string, LessonRecord>>({});
+  // Opaque values get no Legend State node per key. A node per record would slow launch.
+  const records$ = observable(ObservableHint.opaque<Record<string, LessonRecord>>({}));
   const deckStates$ = observable<DeckStates>({});
   const contents$ = observable<Record<string, LessonContent>>({});
   const unreadableLessons$ = observable<UnreadableLesson[]>([]);
@@ -54,10 +54,14 @@ export function createLessonRepository(storage: Storage, tasks: TaskRegistry) {
     return record;
   }
 
+  function publishRecords(records: LessonRecord[]): void {
+    records$.set(ObservableHint.opaque(Object.fromEntries(records.map((record) => [record.id, record]))));
+  }
+
   function publishLesson({ record, content, deck }: LessonValues): void {
     batch(() => {
       if (!hasLesson(record.id)) lessonIds$.set((lessonIds) => [record.id, ...lessonIds]);
-      records$.assign({ [record.id]: ObservableHint.opaque(record) });
+      records$.set(ObservableHint.opaque({ ...records$.peek(), [record.id]: record }));
       if (content) contents$.assign({ [record.id]: content });
       if (deck)
         deckStates$.assign({ [record.id]: ObservableHint.opaque<DeckState>({ status: 'loaded', deck }) });
@@ -77,7 +81,7 @@ export function createLessonRepository(storage: Storage, tasks: TaskRegistry) {
     records.sort((first, second) => second.sequenceNumber - first.sequenceNumber);
 
     batch(() => {
-      records$.set(Object.fromEntries(records.map((record) => [record.id, ObservableHint.opaque(record)])));
+      publishRecords(records);
       lessonIds$.set(records.map((record) => record.id));
       unreadableLessons$.set(unreadableLessons);
     });
@@ -173,8 +177,8 @@ export function createLessonRepository(storage: Storage, tasks: TaskRegistry) {
     batch(() => {
       lessonIds$.set((currentIds) => currentIds.filter((lessonId) => !removedIds.has(lessonId)));
       unreadableLessons$.set((lessons) => lessons.filter(({ lessonId }) => !removedIds.has(lessonId)));
+      publishRecords(Object.values(records$.peek()).filter(({ id }) => !removedIds.has(id)));
       for (const lessonId of lessonIds) {
-        records$[lessonId]?.delete();
         contents$[lessonId]?.delete();
         deckStates$[lessonId]?.delete();
       }

@@ -9,7 +9,7 @@ export interface StoredFormat<Value> {
   upgrades: ((value: unknown) => unknown)[];
 }
 
-const envelopeSchema = z.object({ schemaVersion: z.int().min(1), value: z.unknown() });
+const envelopeSchema = z.compile(z.object({ schemaVersion: z.int().min(1), value: z.unknown() }));
 
 function getVersion({ upgrades }: StoredFormat<unknown>): number {
   return upgrades.length + 1;
