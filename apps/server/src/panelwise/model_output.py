@@ -12,31 +12,44 @@ from panelwise.error_responses import describe_validation_errors
 from panelwise.errors import BadOutputError
 from panelwise.request_log import request_log_fields
 
-# Tab and carriage return are included: an unescaped LaTeX \times or \rho parses as one of them.
-CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x09\x0b-\x1f\x7f-\x9f]")
-# Indentation, the tabs before a comment, and a Windows line ending.
-CODE_WHITESPACE_PATTERN = re.compile(r"(?<=\n) *\t+|\t+(?=#|//)|\r(?=\n)")
-# Only unmistakable commands, because paths, escapes and regular expressions have backslashes too.
+# A tab, a line feed and a carriage return are allowed, because code has them.
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f]")
+# Searches JSON text. Only the last alternative is a mistake; the others are matched to skip them.
+JSON_ESCAPE_PATTERN = re.compile(
+    r"""
+    \\\\                                       # an escaped backslash
+    | \\n\ *(?:\\t)+                           # indentation
+    | (?P<unescaped>\\[bf]|\\[rt](?=[a-z]))    # the start of \beta, \frac, \rho or \times
+    """,
+    re.VERBOSE,
+)
 LATEX_PATTERN = re.compile(
     r"\\(?:(?:[dt]?frac|sqrt|text|math[a-z]+|vec|begin)\{|(?:times|cdot|approx|rightarrow)\b)"
 )
-# A path with a drive letter or a file extension, such as C:\times or Fonts\times.ttf.
-WINDOWS_PATH_PATTERN = re.compile(r"\b[A-Za-z]:(?:\\[\w.-]++)++(?!\{)|\\\w+\.[A-Za-z]+")
 
 OutputT = TypeVar("OutputT", bound=BaseModel)
 
 
 def parse_output(output_type: type[OutputT], json_text: str) -> OutputT:
+    json_text = escape_backslashes(json_text)
     try:
         output = output_type.model_validate_json(json_text)
     except ValidationError as error:
         raise BadOutputError(describe_validation_errors(error.errors())) from error
-
     texts = set(list_plain_texts(output.model_dump()))
     for text in texts:
         validate_plain_text(text)
     record_repair("trimmed_text", len(texts - set(list_plain_texts(from_json(json_text)))))
+    # Not an error: LaTeX can be the subject, which the server cannot see in a photo or a PDF.
+    record_repair("kept_latex", sum(bool(LATEX_PATTERN.search(text)) for text in texts))
     return output
+
+
+def escape_backslashes(json_text: str) -> str:
+    r"""Adds the backslash without which JSON reads \times as a tab followed by "imes"."""
+    return JSON_ESCAPE_PATTERN.sub(
+        lambda match: "\\" + match[0] if match["unescaped"] else match[0], json_text
+    )
 
 
 def list_plain_texts(json_value: object) -> Iterator[str]:
@@ -55,10 +68,8 @@ def list_plain_texts(json_value: object) -> Iterator[str]:
 def validate_plain_text(text: str) -> None:
     if text.isspace():
         raise BadOutputError("a generated text is blank")
-    if CONTROL_CHARACTER_PATTERN.search(CODE_WHITESPACE_PATTERN.sub("", text)):
+    if CONTROL_CHARACTER_PATTERN.search(text):
         raise BadOutputError("a generated text contains a control character")
-    if LATEX_PATTERN.search(WINDOWS_PATH_PATTERN.sub("", text)):
-        raise BadOutputError("a generated text contains LaTeX outside a latex field")
 
 
 def record_repair(repair_name: str, count: int = 1) -> None:

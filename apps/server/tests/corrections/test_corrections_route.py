@@ -51,8 +51,8 @@ async def test_drops_an_unusable_replacement(client, mock_openai, defect):
     assert response.json() == {"texts": []}
 
 
-async def test_latex_in_a_passage_is_bad_output(client, mock_openai):
-    mock_openai.reply = create_reply(REPLACEMENT | {"newPassage": r"\sqrt{2}"})
+async def test_a_control_character_in_a_passage_is_bad_output(client, mock_openai):
+    mock_openai.reply = create_reply(REPLACEMENT | {"newPassage": "eight\0"})
 
     response = await post_corrections(client)
 

@@ -88,7 +88,7 @@ async def test_drops_an_invalid_part_and_keeps_the_bubbles(client, mock_openai, 
     assert response.json() == output["explanation"] | {field: None}
 
 
-@pytest.mark.parametrize("bubbles", [[], [" "], [r"\frac{1}{2}"]])
+@pytest.mark.parametrize("bubbles", [[], [" "], ["caf\0"]])
 async def test_invalid_bubbles_are_bad_output(client, mock_openai, bubbles):
     mock_openai.reply = create_output_reply(create_explanation_output(bubbles=bubbles))
 

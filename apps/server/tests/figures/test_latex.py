@@ -51,7 +51,7 @@ def test_equivalent_latex_has_the_same_width(latex, equivalent_latex):
         pytest.param(r"v = \text{速さ}", id="Japanese glyph"),
         pytest.param(r"v = \text{سرعة}", id="Arabic glyph"),
         pytest.param(r"\frac{1}{", id="unclosed group"),
-        pytest.param("2 \times 3", id="command without its escape"),
+        pytest.param("2 \neq 3", id="command without its escape"),
         pytest.param(r"\quad", id="no glyph"),
         pytest.param(r"\colorbox{yellow}{y}", id="background"),
         pytest.param(r"\hspace{9999em}x", id="excessive width"),

@@ -9,7 +9,7 @@ INVALID_OUTPUTS = {
     "too few cards": create_deck_output(7),
     "section index out of range": create_deck_output(sectionIndex=2),
     "blank hint": create_deck_output(hint=" "),
-    "control character": create_deck_output(answer="\frac{1}{2}"),
+    "control character": create_deck_output(answer="caf\0"),
 }
 
 

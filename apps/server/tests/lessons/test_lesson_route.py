@@ -14,9 +14,7 @@ INVALID_OUTPUTS = {
         panel={"bubbles": [{"speakerRole": "parrot", "text": "Aye!"}]}
     ),
     "blank text": create_lesson_output(section={"bodyText": " \n"}),
-    "form feed": create_lesson_output(summary="\frac{1}{2}"),
-    "tab": create_lesson_output(summary="2 \times 3"),
-    "LaTeX": create_lesson_output(panel={"caption": r"Half is \frac{1}{2}"}),
+    "control character": create_lesson_output(summary="caf\0"),
     "lone surrogate": create_lesson_output(summary="\ud83d"),
     "language name": create_lesson_output(languageTag="English"),
     "missing lesson": {"outcome": "lesson", "lesson": None},

@@ -37,7 +37,7 @@ def typeset_latex_lines(lines_json: bytes) -> list[Typeset | None]:
 @lru_cache(maxsize=128)
 def typeset_latex(latex: str) -> Typeset | None:
     """Returns None if `latex` is malformed or has an unknown command or glyph."""
-    # In JSON, an unescaped \times is a tab followed by "imes".
+    # In JSON, an unescaped \neq is a line feed followed by "eq".
     if not latex.isprintable():
         return None
     try:

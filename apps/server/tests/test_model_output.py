@@ -1,0 +1,96 @@
+"""A lesson can be about LaTeX, code or paths, so no route fails for a backslash."""
+
+import json
+
+import pytest
+
+from tests.support.api import parse_log, post_explanation, post_flashcards, post_lesson
+from tests.support.factories import (
+    create_corrections_request,
+    create_deck_output,
+    create_equations_figure,
+    create_explanation_output,
+    create_lesson_output,
+)
+from tests.support.mock_openai import create_output_reply, create_text_reply
+
+LATEX_TEXT = r"Type \frac{1}{2} for a half."
+QUOTED_TEXTS = {
+    "LaTeX": r"Put \frac{a}{b} \times \sqrt{2} after \begin{equation}.",
+    "delimited LaTeX": r"$x^2$ and \(x^2\) are inline.",
+    "indented code": "if ok:\r\n\tprint('a\\n')\t# one line\n\t\treturn",
+    "aligned code": "MOV\tAX, 1",
+    "absolute path": r"Open C:\race\times\text.txt",
+    "path with a space": r"Open C:\My Files\times",
+    "network path": r"Open \\school\times",
+    "regular expression": r"^\text{2}\.\w+\b$",
+    "prices": "It fell from $5 to $3.",
+}
+
+
+def create_unescaped_reply(output):
+    """Each backslash is written once, so JSON reads it as the start of an escape."""
+    return create_text_reply(json.dumps(output).replace("\\\\", "\\"))
+
+
+@pytest.mark.parametrize("text", QUOTED_TEXTS.values(), ids=QUOTED_TEXTS)
+async def test_a_lesson_keeps_quoted_text(client, mock_openai, text):
+    mock_openai.reply = create_output_reply(create_lesson_output(panel={"caption": text}))
+
+    response = await post_lesson(client)
+
+    assert response.json()["panels"][0]["caption"] == text
+
+
+async def test_a_card_keeps_quoted_latex(client, mock_openai):
+    mock_openai.reply = create_output_reply(create_deck_output(answer=LATEX_TEXT))
+
+    response = await post_flashcards(client)
+
+    assert response.json()["cards"][0]["answer"] == LATEX_TEXT
+
+
+async def test_an_explanation_keeps_quoted_latex(client, mock_openai):
+    mock_openai.reply = create_output_reply(create_explanation_output(bubbles=[LATEX_TEXT]))
+
+    response = await post_explanation(client)
+
+    assert response.json()["bubbles"] == [LATEX_TEXT]
+
+
+async def test_a_correction_keeps_quoted_latex(client, mock_openai):
+    replacement = {"textIndex": 0, "oldPassage": "The East lasted.", "newPassage": LATEX_TEXT}
+    mock_openai.reply = create_output_reply({"replacements": [replacement]})
+
+    response = await client.post("/v1/corrections", json=create_corrections_request())
+
+    assert response.json()["texts"][0]["text"] == LATEX_TEXT
+
+
+@pytest.mark.parametrize(
+    "text", [r"\frac{1}{2}", r"2 \times \rho", r"\textbf{bold}", r"C:\temp\files", r"\bword\b"]
+)
+async def test_restores_a_backslash_that_the_model_did_not_escape(client, mock_openai, text):
+    mock_openai.reply = create_unescaped_reply(create_lesson_output(summary=text))
+
+    response = await post_lesson(client)
+
+    assert response.json()["summary"] == text
+
+
+async def test_typesets_an_equation_that_the_model_did_not_escape(client, mock_openai):
+    figure = create_equations_figure(r"2 \times \frac{1}{2}")
+    mock_openai.reply = create_unescaped_reply(create_explanation_output(figure=figure))
+
+    response = await post_explanation(client)
+
+    assert response.json()["figure"]["lines"][0]["typeset"] is not None
+
+
+async def test_logs_the_count_of_plain_texts_with_latex(client, mock_openai, log_stream):
+    panel = {"figure": create_equations_figure(r"\frac{1}{2}")}
+    mock_openai.reply = create_output_reply(create_lesson_output(panel=panel, summary=LATEX_TEXT))
+
+    await post_lesson(client)
+
+    assert parse_log(log_stream.getvalue())[-1]["repair_counts"]["kept_latex"] == 1
