@@ -25,12 +25,14 @@ INCREMENT_STATEMENT = (
     .returning(RequestCounter.request_count)
 )
 
+RequestKind = Literal["text", "image", "outline"]
+
 
 @dataclass(frozen=True)
 class WindowCounter:
     """The count of the UTC minute or day of `request_time`. Without `client_key` it is global."""
 
-    kind: Literal["text", "image", "outline"]
+    kind: RequestKind
     request_time: datetime
     window: Literal["minute", "day"]
     limit: int

@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import UTC, datetime
 from functools import partial
 from typing import Annotated
@@ -7,8 +8,9 @@ from fastapi.requests import HTTPConnection
 
 from panelwise.dependencies import DatabaseDependency, SettingsDependency
 from panelwise.rate_limits.client_key import UNKNOWN_ADDRESS, derive_client_key
-from panelwise.rate_limits.counter import WindowCounter
-from panelwise.rate_limits.service import ClientQuota, RequestQuota
+from panelwise.rate_limits.counter import RequestKind, WindowCounter
+from panelwise.rate_limits.service import RequestQuota
+from panelwise.settings import Settings
 
 
 async def get_request_time() -> datetime:
@@ -30,51 +32,44 @@ async def get_client_key(
 ClientKeyDependency = Annotated[str, Depends(get_client_key)]
 
 
-async def get_text_quota(
-    database: DatabaseDependency,
-    settings: SettingsDependency,
-    client_key: ClientKeyDependency,
-    request_time: RequestTimeDependency,
-) -> RequestQuota:
-    create_counter = partial(WindowCounter, "text", request_time)
-    return RequestQuota(
-        database,
-        create_counter("minute", settings.client_text_requests_per_minute, client_key),
-        create_counter("day", settings.client_text_requests_per_day, client_key),
-        create_counter("day", settings.global_text_requests_per_day),
+@dataclass(frozen=True)
+class QuotaFactory:
+    """A dependency. Each `kind` of request has its own counters."""
+
+    kind: RequestKind
+
+    async def __call__(
+        self,
+        database: DatabaseDependency,
+        settings: SettingsDependency,
+        client_key: ClientKeyDependency,
+        request_time: RequestTimeDependency,
+    ) -> RequestQuota:
+        client_minute_limit, client_day_limit, global_day_limit = get_limits(settings, self.kind)
+        create_counter = partial(WindowCounter, self.kind, request_time)
+        return RequestQuota(
+            database,
+            create_counter("minute", client_minute_limit, client_key),
+            create_counter("day", client_day_limit, client_key),
+            create_counter("day", global_day_limit),
+        )
+
+
+def get_limits(settings: Settings, kind: RequestKind) -> tuple[int, int, int]:
+    if kind == "image":
+        return (
+            settings.client_image_requests_per_minute,
+            settings.client_image_requests_per_day,
+            settings.global_image_requests_per_day,
+        )
+    return (
+        settings.client_text_requests_per_minute,
+        settings.client_text_requests_per_day,
+        settings.global_text_requests_per_day,
     )
 
 
-async def get_image_quota(
-    database: DatabaseDependency,
-    settings: SettingsDependency,
-    client_key: ClientKeyDependency,
-    request_time: RequestTimeDependency,
-) -> RequestQuota:
-    create_counter = partial(WindowCounter, "image", request_time)
-    return RequestQuota(
-        database,
-        create_counter("minute", settings.client_image_requests_per_minute, client_key),
-        create_counter("day", settings.client_image_requests_per_day, client_key),
-        create_counter("day", settings.global_image_requests_per_day),
-    )
-
-
-async def get_outline_quota(
-    database: DatabaseDependency,
-    settings: SettingsDependency,
-    client_key: ClientKeyDependency,
-    request_time: RequestTimeDependency,
-) -> ClientQuota:
-    """Has the text limits but its own counters, so that choosing pages uses up no lesson."""
-    create_counter = partial(WindowCounter, "outline", request_time)
-    return ClientQuota(
-        database,
-        create_counter("minute", settings.client_text_requests_per_minute, client_key),
-        create_counter("day", settings.client_text_requests_per_day, client_key),
-    )
-
-
-TextQuotaDependency = Annotated[RequestQuota, Depends(get_text_quota)]
-ImageQuotaDependency = Annotated[RequestQuota, Depends(get_image_quota)]
-OutlineQuotaDependency = Annotated[ClientQuota, Depends(get_outline_quota)]
+TextQuotaDependency = Annotated[RequestQuota, Depends(QuotaFactory("text"))]
+ImageQuotaDependency = Annotated[RequestQuota, Depends(QuotaFactory("image"))]
+# Counted apart from text, so that choosing pages uses up no lesson.
+OutlineQuotaDependency = Annotated[RequestQuota, Depends(QuotaFactory("outline"))]

@@ -18,12 +18,13 @@ REFUNDED_ERROR_TYPES = (DeadlineExceededError, ProviderError, RateLimitedError, 
 
 
 @dataclass(frozen=True)
-class ClientQuota:
-    """The limits of the client that sent a request."""
+class RequestQuota:
+    """The limits that apply to one request."""
 
     database: Database
     client_minute_counter: WindowCounter
     client_day_counter: WindowCounter
+    global_day_counter: WindowCounter
 
     async def count_client_request(self) -> None:
         async with self.database.acquire_connection() as connection:
@@ -34,13 +35,6 @@ class ClientQuota:
                 await self.client_day_counter.validate_count(connection)
                 raise
             await self.client_day_counter.increment_count(connection)
-
-
-@dataclass(frozen=True)
-class RequestQuota(ClientQuota):
-    """The limits of a request that calls the provider."""
-
-    global_day_counter: WindowCounter
 
     @asynccontextmanager
     async def count_provider_call(self) -> AsyncIterator[None]:
