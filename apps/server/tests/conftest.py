@@ -13,11 +13,15 @@ from openai import AsyncOpenAI
 from pydantic import SecretStr
 
 from panelwise.app import create_app
-from panelwise.database import upgrade_database
 from panelwise.provider.openai_provider import OpenAIProvider
 from panelwise.rate_limits.dependencies import get_request_time
 from panelwise.settings import OpenAISettings, Settings
-from tests.support.databases import create_temporary_database, execute_sql, render_url
+from tests.support.databases import (
+    create_temporary_database,
+    execute_sql,
+    render_url,
+    upgrade_database,
+)
 from tests.support.mock_openai import MockOpenAI
 from tests.support.production_server import install_wheel, run_production_server
 from tests.support.servers import (

@@ -1,25 +1,12 @@
-import io
-from pathlib import Path
-
 from alembic import command
-from alembic.config import Config
 
-from tests.support.databases import execute_sql
+from tests.support.databases import execute_sql, run_alembic
 
-CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
 NO_CHANGES_MESSAGE = "No new upgrade operations detected.\n"
 
 
-def run_alembic(url, run_command, *arguments):
-    output = io.StringIO()
-    run_command(Config(CONFIG_PATH, stdout=output, attributes={"url": url}), *arguments)
-    return output.getvalue()
-
-
-def test_the_migrations_match_the_models(empty_database_url):
-    run_alembic(empty_database_url, command.upgrade, "head")
-
-    assert run_alembic(empty_database_url, command.check) == NO_CHANGES_MESSAGE
+def test_the_migrations_match_the_models(isolated_database_url):
+    assert run_alembic(isolated_database_url, command.check) == NO_CHANGES_MESSAGE
 
 
 def test_the_comparison_ignores_the_brokers_tables(isolated_database_url):

@@ -2,7 +2,6 @@ import os
 
 import pytest
 
-from panelwise.database import upgrade_database
 from panelwise.maintenance import CLEANUP_TASK_NAME, create_worker
 from panelwise.settings import DatabaseSettings
 from tests.support.databases import (
@@ -11,6 +10,7 @@ from tests.support.databases import (
     render_url,
     start_database,
     stop_database,
+    upgrade_database,
 )
 from tests.support.servers import run_module, wait_until
 

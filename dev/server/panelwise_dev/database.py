@@ -2,11 +2,12 @@
 
 import sys
 
+from alembic import command
+from alembic.config import Config
 from pydantic import ValidationError
 from sqlalchemy import URL, Connection, NullPool, create_engine, func, select, text
 from sqlalchemy.exc import DBAPIError
 
-from panelwise.database import upgrade_database
 from panelwise_dev.settings import DevSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -40,6 +41,13 @@ def create_missing_database(connection: Connection, database_name: str) -> None:
     if connection.scalar(query, {"database_name": database_name}) is None:
         quoted_name = connection.dialect.identifier_preparer.quote(database_name)
         connection.exec_driver_sql(f"CREATE DATABASE {quoted_name}")
+
+
+def upgrade_database(url: URL) -> None:
+    """Does what `alembic upgrade head` does, from any working directory."""
+    config = Config(attributes={"url": url})
+    config.set_main_option("script_location", "panelwise:migrations")
+    command.upgrade(config, "head")
 
 
 def main() -> None:

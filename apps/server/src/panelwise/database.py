@@ -3,8 +3,6 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 import anyio
-from alembic import command
-from alembic.config import Config
 from sqlalchemy import URL, event
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DBAPIError
@@ -79,10 +77,3 @@ class Database:
             raise UnavailableError(
                 f"no connection was free within QUEUE_TIMEOUT_SECONDS={QUEUE_TIMEOUT_SECONDS}"
             ) from error
-
-
-def upgrade_database(url: URL) -> None:
-    """Does what `alembic upgrade head` does, without alembic.ini."""
-    config = Config(attributes={"url": url})
-    config.set_main_option("script_location", "panelwise:migrations")
-    command.upgrade(config, "head")

@@ -2,7 +2,7 @@ import re
 
 import pytest
 
-from panelwise.lessons.prompt import build_lesson_prompt, list_attachments
+from panelwise.lessons.prompt import LessonTask, list_attachments
 from panelwise.lessons.schemas import LessonRequest
 from panelwise.sources.material import SourceImage, SourceMaterial, SourcePage
 from tests.support.factories import create_lesson_request
@@ -11,7 +11,8 @@ from tests.support.prompts import find_delimited_texts
 
 def build_prompt(*page_texts, kind="text", **overrides):
     request = LessonRequest.model_validate(create_lesson_request(**overrides))
-    return build_lesson_prompt(request, SourceMaterial(kind, tuple(map(SourcePage, page_texts))))
+    material = SourceMaterial(kind, tuple(map(SourcePage, page_texts)))
+    return LessonTask(request, material).build_prompt()
 
 
 @pytest.mark.parametrize(

@@ -1,8 +1,12 @@
 """Creates test databases on the server at DATABASE_URL."""
 
+import io
 import uuid
 from contextlib import contextmanager
+from pathlib import Path
 
+from alembic import command
+from alembic.config import Config
 from sqlalchemy import MetaData, NullPool, create_engine, select, text
 
 from panelwise.settings import DatabaseSettings
@@ -12,6 +16,7 @@ class DatabaseServerSettings(DatabaseSettings):
     database_url: str = "postgresql:///panelwise_dev"
 
 
+ALEMBIC_CONFIG_PATH = Path(__file__).parents[2] / "alembic.ini"
 SERVER_URL = DatabaseServerSettings().sqlalchemy_url.set(database="postgres")
 
 
@@ -30,6 +35,17 @@ def create_temporary_database():
         yield SERVER_URL.set(database=name)
     finally:
         execute_sql(SERVER_URL, f"DROP DATABASE {name} WITH (FORCE)")
+
+
+def run_alembic(url, run_command, *arguments):
+    """Returns what the command prints."""
+    output = io.StringIO()
+    run_command(Config(ALEMBIC_CONFIG_PATH, stdout=output, attributes={"url": url}), *arguments)
+    return output.getvalue()
+
+
+def upgrade_database(url):
+    run_alembic(url, command.upgrade, "head")
 
 
 def stop_database(url):

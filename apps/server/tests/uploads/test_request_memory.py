@@ -5,7 +5,7 @@ import pytest
 
 from panelwise.sources.material import SourcePage
 from panelwise.sources.schemas import TextSource
-from panelwise.uploads import budget, request_memory
+from panelwise.uploads import request_memory
 from tests.support.api import get_error, post_lesson
 from tests.support.factories import load_file_source
 from tests.support.mock_openai import create_error_reply
@@ -53,7 +53,7 @@ async def test_a_source_that_waits_too_long_for_memory_is_unavailable(
 ):
     mock_openai.may_reply.clear()
     await start_lesson(source)
-    monkeypatch.setattr(budget, "QUEUE_TIMEOUT_SECONDS", 0.05)
+    monkeypatch.setattr(request_memory, "QUEUE_TIMEOUT_SECONDS", 0.05)
 
     response = await post_lesson(client, source=source)
 

@@ -29,6 +29,7 @@ class ImageRequest(GenerationRequest):
     )
     theme_id: Name | None = None
     characters: list[Character] = Field(default_factory=list, max_length=MAX_CHARACTER_COUNT)
+    # Not in the prompt: with it, a provider's stand-in can fail or vary one panel.
     panel_index: int | None = Field(default=None, ge=0, le=MAX_PANEL_COUNT - 1)
     redraw_instruction: str | None = Field(default=None, max_length=MAX_REDRAW_INSTRUCTION_LENGTH)
     image_format: ImageFormat = "png"

@@ -16,31 +16,31 @@ class LessonTask:
     material: SourceMaterial
 
     def build_prompt(self) -> Prompt:
-        return build_lesson_prompt(self.request, self.material)
+        request, material = self.request, self.material
+        boundary = create_boundary()
+        instructions = render_template(
+            "lessons/templates/instructions.md.jinja",
+            boundary=boundary,
+            kind=material.kind,
+            labels=ContentLabel,
+            language_tag=(request.partial_lesson or request).language_tag,
+            education_level=request.education_level,
+            saved=self._count_saved_parts(),
+        )
+        message = render_template(
+            "lessons/templates/message.md.jinja",
+            boundary=boundary,
+            request=request,
+            material=material,
+        )
+        return Prompt(instructions, [*list_attachments(material), message])
 
     def get_output_type(self) -> type[BaseModel]:
-        return create_lesson_output_type(count_saved_parts(self.request))
+        return create_lesson_output_type(self._count_saved_parts())
 
-
-def count_saved_parts(request: LessonRequest) -> SavedCounts | None:
-    return request.partial_lesson.count_parts() if request.partial_lesson else None
-
-
-def build_lesson_prompt(request: LessonRequest, material: SourceMaterial) -> Prompt:
-    boundary = create_boundary()
-    instructions = render_template(
-        "lessons/templates/instructions.md.jinja",
-        boundary=boundary,
-        kind=material.kind,
-        labels=ContentLabel,
-        language_tag=(request.partial_lesson or request).language_tag,
-        education_level=request.education_level,
-        saved=count_saved_parts(request),
-    )
-    message = render_template(
-        "lessons/templates/message.md.jinja", boundary=boundary, request=request, material=material
-    )
-    return Prompt(instructions, [*list_attachments(material), message])
+    def _count_saved_parts(self) -> SavedCounts | None:
+        partial_lesson = self.request.partial_lesson
+        return partial_lesson.count_parts() if partial_lesson else None
 
 
 def list_attachments(material: SourceMaterial) -> Iterator[PromptPart]:

@@ -1,12 +1,13 @@
 """Reserves memory for a request's body and parser results, until the provider has them."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from contextvars import ContextVar
 from dataclasses import dataclass
 
+from panelwise.errors import UnavailableError
 from panelwise.sources.limits import MEBIBYTE
-from panelwise.uploads.budget import ByteBudget
 
 MAX_SMALL_BODY_BYTES = 256 * 1024
 
@@ -16,6 +17,35 @@ LARGE_BODY_BUDGET_BYTES = 48 * MEBIBYTE
 SMALL_BODY_BUDGET_BYTES = 16 * MEBIBYTE
 # Independent of the body's size: a presentation of 2 MB can yield 20 MB of images.
 PARSER_RESULT_BUDGET_BYTES = 96 * MEBIBYTE
+# Under the app's 90 s, so that the app receives the error.
+QUEUE_TIMEOUT_SECONDS = 85
+
+
+class ByteBudget:
+    """Bounds the total size of what the requests of one process hold at once."""
+
+    def __init__(self, capacity_bytes: int) -> None:
+        self._capacity_bytes = capacity_bytes
+        self._reserved_bytes = 0
+        self._condition = asyncio.Condition()
+
+    @asynccontextmanager
+    async def reserve_bytes(self, byte_count: int) -> AsyncIterator[None]:
+        """The last reservation may exceed the capacity, so a large one is never starved."""
+        try:
+            async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS), self._condition:
+                await self._condition.wait_for(lambda: self._reserved_bytes < self._capacity_bytes)
+                self._reserved_bytes += byte_count
+        except TimeoutError as error:
+            raise UnavailableError(
+                f"byte_count={byte_count} waited QUEUE_TIMEOUT_SECONDS={QUEUE_TIMEOUT_SECONDS}"
+            ) from error
+        try:
+            yield
+        finally:
+            self._reserved_bytes -= byte_count
+            async with self._condition:
+                self._condition.notify_all()
 
 
 class MemoryBudgets:
