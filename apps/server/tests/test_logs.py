@@ -6,11 +6,17 @@ from tests.support.mock_openai import USAGE, create_incomplete_reply
 
 
 @pytest.mark.parametrize("path", REQUEST_BODIES_BY_PATH)
-async def test_logs_the_route_code_duration_and_token_counts(client, log_stream, path):
+async def test_logs_one_record_for_a_request(client, log_stream, path):
     await client.post(path, json=REQUEST_BODIES_BY_PATH[path])
 
     [record] = parse_log(log_stream.getvalue())
     assert record.items() >= {"route": path, "status": 200, "code": "ok", **USAGE}.items()
+
+
+async def test_logs_the_duration_of_a_request(client, log_stream):
+    await post_lesson(client)
+
+    [record] = parse_log(log_stream.getvalue())
     assert record["duration_ms"] > 0
 
 

@@ -1,14 +1,20 @@
-"""Version 1.0 of the app stays installed, and rejects a reply that does not match its schema."""
+"""Released apps stay installed, and reject a reply that does not match their schema.
+
+The models below are the schemas of version 1.0.
+"""
 
 from typing import Annotated
 
+import pytest
 from pydantic import BaseModel, Field, PositiveInt
 from pydantic.alias_generators import to_camel
 
+from tests.support.api import post_explanation, post_lesson
 from tests.support.factories import CHARACTERS, create_equations_figure, create_lesson_output
 from tests.support.mock_openai import IMAGE_DATA, create_output_reply
 
 AXIOS_HEADERS = {"accept": "application/json, text/plain, */*"}
+FIGURE_KINDS_OF_2_0 = {"equations", "process", "timeline", "comparison", "line_chart", "bar_chart"}
 LONG_TEXT = "Leaves use light. " * 200
 
 Text = Annotated[str, Field(min_length=1, max_length=2000)]
@@ -104,3 +110,14 @@ async def test_a_deck_matches_the_schema(client):
     response = await client.post("/v1/flashcards", json=body, headers=AXIOS_HEADERS)
 
     assert len(Deck.model_validate_json(response.content).cards) == 10
+
+
+@pytest.mark.parametrize("post_request", [post_lesson, post_explanation])
+async def test_the_model_can_write_only_the_figure_kinds_that_2_0_draws(
+    client, mock_openai, post_request
+):
+    await post_request(client)
+
+    definitions = mock_openai.last_body["text"]["format"]["schema"]["$defs"].values()
+    kinds = {item["properties"].get("kind", {}).get("const") for item in definitions}
+    assert kinds - {None} == FIGURE_KINDS_OF_2_0

@@ -25,8 +25,13 @@ def test_refuses_a_url_that_is_not_postgresql(url):
         DatabaseSettings(database_url=url)
 
 
-def test_refuses_a_short_secret_without_quoting_any_setting():
-    with pytest.raises(ValidationError, match="rate_limit_secret") as error:
+def test_refuses_a_short_secret():
+    with pytest.raises(ValidationError, match="rate_limit_secret"):
+        Settings(database_url="postgresql:///unused", rate_limit_secret="short")
+
+
+def test_an_error_quotes_no_setting():
+    with pytest.raises(ValidationError) as error:
         Settings(database_url="postgresql://user:MARKER@localhost", rate_limit_secret="MARKER")
 
     assert "MARKER" not in str(error.value)

@@ -38,7 +38,7 @@ def get_exit_message(monkeypatch, database_url):
     return exit_info.value.code
 
 
-def test_creates_and_migrates_a_missing_database(missing_database_url):
+def test_a_missing_database_reaches_a_revision(missing_database_url):
     prepare_database(missing_database_url)
 
     assert get_current_revision(missing_database_url) is not None

@@ -79,7 +79,7 @@ async def test_an_outcome_without_an_explanation_is_an_error(
 
 
 @pytest.mark.parametrize("field", ["figure", "card"])
-async def test_drops_an_invalid_part_and_keeps_the_bubbles(client, mock_openai, field):
+async def test_drops_only_the_invalid_part(client, mock_openai, field):
     output = create_explanation_output(**{field: {"kind": "unknown"}})
     mock_openai.reply = create_output_reply(output)
 

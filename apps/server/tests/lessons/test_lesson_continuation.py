@@ -67,11 +67,16 @@ async def test_accepts_text_that_the_learner_edited(client, edit):
     assert response.status_code == 200
 
 
-async def test_the_saved_text_is_delimited_as_data(client, mock_openai):
+async def test_the_message_lists_each_saved_panel_under_its_section(client, mock_openai):
     await post_lesson(client, partialLesson=create_partial_lesson(caption="MARKER"))
 
     [saved_text] = find_delimited_texts(mock_openai.last_message_parts[-1]["text"], "saved-lesson")
     assert [text.count("MARKER") for text in saved_text.split("Section 2: Open section")] == [2, 1]
+
+
+async def test_the_instructions_hold_no_saved_text(client, mock_openai):
+    await post_lesson(client, partialLesson=create_partial_lesson(caption="MARKER"))
+
     assert "MARKER" not in mock_openai.last_body["instructions"]
 
 

@@ -71,18 +71,24 @@ def test_a_slide_keeps_its_number_after_a_blank_slide():
 
 
 @pytest.mark.parametrize(
-    ("overrides", "expected"),
+    ("language_tag", "expected"),
+    [(None, "Write in the language of the source"), ("pt-BR", "BCP 47 tag is pt-BR,")],
+)
+def test_the_instructions_state_the_language(language_tag, expected):
+    assert expected in build_prompt("Osmosis", languageTag=language_tag).instructions
+
+
+@pytest.mark.parametrize(
+    ("education_level", "expected"),
     [
-        ({}, "Write in the language of the source"),
-        ({"languageTag": "pt-BR"}, "BCP 47 tag is pt-BR,"),
-        ({}, "Match the level that the source suggests"),
-        ({"educationLevel": "beginner"}, "The learner is a beginner"),
-        ({"educationLevel": "high_school"}, "The learner is in high school"),
-        ({"educationLevel": "university"}, "The learner is at university"),
+        (None, "Match the level that the source suggests"),
+        ("beginner", "The learner is a beginner"),
+        ("high_school", "The learner is in high school"),
+        ("university", "The learner is at university"),
     ],
 )
-def test_the_instructions_state_the_language_and_the_level(overrides, expected):
-    assert expected in build_prompt("Osmosis", **overrides).instructions
+def test_the_instructions_state_the_level(education_level, expected):
+    assert expected in build_prompt("Osmosis", educationLevel=education_level).instructions
 
 
 def test_a_new_lesson_has_no_continuation_instructions():

@@ -23,6 +23,7 @@ from tests.support.servers import wait_until
 
 LESSON_TEXT = json.dumps(create_lesson_output())
 FIRST_PANEL_TEXT = re.match(r'.*?"figure": null}', LESSON_TEXT)[0]
+INVALID_PANEL_TEXT = ', {"caption": " "}'
 FIRST_PANEL_EVENT_TYPES = ["title", "section_start", "panel"]
 
 
@@ -133,13 +134,20 @@ async def test_a_disconnect_before_the_first_delta_closes_the_provider_stream(
     assert provider_stream.is_closed
 
 
-async def test_a_dropped_provider_connection_is_unavailable(client, provider_stream, log_stream):
+async def test_a_dropped_provider_connection_is_unavailable(client, provider_stream):
     provider_stream.send_text(FIRST_PANEL_TEXT)
     provider_stream.drop_connection()
 
     response = await stream_lesson(client)
 
     assert parse_events(response)[-1]["code"] == "unavailable"
+
+
+async def test_logs_the_cause_of_a_dropped_provider_connection(client, provider_stream, log_stream):
+    provider_stream.drop_connection()
+
+    await stream_lesson(client)
+
     assert parse_log(log_stream.getvalue())[-1]["provider_error_type"] == "APIConnectionError"
 
 
@@ -160,12 +168,20 @@ async def test_a_refusal_in_mid_stream_is_the_last_event(client, provider_stream
     assert parse_events(response)[-1]["code"] == "safety"
 
 
-async def test_an_invalid_part_closes_the_provider_stream(client, provider_stream):
-    provider_stream.send_text(FIRST_PANEL_TEXT, ', {"caption": " "}')
+async def test_an_invalid_part_is_bad_output(client, provider_stream):
+    provider_stream.send_text(FIRST_PANEL_TEXT, INVALID_PANEL_TEXT)
 
     response = await stream_lesson(client)
 
-    assert (parse_events(response)[-1]["code"], provider_stream.is_closed) == ("bad_output", True)
+    assert parse_events(response)[-1]["code"] == "bad_output"
+
+
+async def test_an_invalid_part_closes_the_provider_stream(client, provider_stream):
+    provider_stream.send_text(FIRST_PANEL_TEXT, INVALID_PANEL_TEXT)
+
+    await stream_lesson(client)
+
+    assert provider_stream.is_closed
 
 
 async def test_an_unexpected_exception_is_the_last_event(client, monkeypatch):

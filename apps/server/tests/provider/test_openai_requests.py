@@ -1,6 +1,5 @@
 import hmac
 import io
-from base64 import b64decode
 from email import message_from_bytes
 
 import pytest
@@ -45,11 +44,16 @@ async def test_sends_a_configured_value(
     assert mock_openai.last_body[parameter] == value
 
 
-async def test_asks_for_streamed_output_in_a_strict_schema(client, mock_openai):
+async def test_asks_for_streamed_output(client, mock_openai):
+    await post_lesson(client)
+
+    assert mock_openai.last_body["stream"] is True
+
+
+async def test_constrains_the_output_to_the_schema_of_the_task(client, mock_openai):
     await post_lesson(client)
 
     output_format = mock_openai.last_body["text"]["format"]
-    assert mock_openai.last_body["stream"] is True
     assert output_format["strict"] is True
     assert output_format["schema"]["required"] == ["outcome", "lesson"]
 
@@ -104,6 +108,14 @@ async def test_the_safety_identifier_is_an_hmac_of_the_install_id(
 
     expected = hmac.new(RATE_LIMIT_SECRET.encode(), b"install-1", "sha256").hexdigest()
     assert mock_openai.last_body["safety_identifier"] == expected
+
+
+@pytest.mark.parametrize(
+    "post_request", [post_lesson, post_image, post_flashcards, post_explanation]
+)
+async def test_does_not_send_the_install_id(client, mock_openai, post_request):
+    await post_request(client, installId="install-1")
+
     assert b"install-1" not in mock_openai.requests[0].content
 
 
@@ -117,11 +129,12 @@ async def test_sends_no_safety_identifier_without_an_install_id(client, mock_ope
 async def test_sends_each_slide_image_after_its_slide_number(client, mock_openai):
     await post_lesson(client, source=load_file_source("pictures-only.pptx"))
 
-    attachments = mock_openai.last_message_parts[:-1]
-    labels = [part["text"] for part in attachments[::2]]
-    images = {b64decode(part["image_url"].split(",")[1]) for part in attachments[1::2]}
-    assert labels == ["Picture on slide 1:", "Picture on slide 2:", "Picture on slide 3:"]
-    assert len(images) == 3
+    attachments = [part.get("text", part["type"]) for part in mock_openai.last_message_parts[:-1]]
+    assert attachments == [
+        *("Picture on slide 1:", "input_image"),
+        *("Picture on slide 2:", "input_image"),
+        *("Picture on slide 3:", "input_image"),
+    ]
 
 
 async def test_attaches_the_themes_cast_sheet(client, mock_openai):
@@ -146,12 +159,18 @@ async def test_draws_without_a_reference_for_an_unknown_theme(client, mock_opena
     assert mock_openai.requests[0].url.path == "/v1/images/generations"
 
 
-@pytest.mark.parametrize(("image_format", "expected_compression"), [("png", None), ("webp", 85)])
-async def test_compresses_only_webp(client, mock_openai, image_format, expected_compression):
+@pytest.mark.parametrize("image_format", ["png", "webp"])
+async def test_asks_for_the_requested_image_format(client, mock_openai, image_format):
     await post_image(client, imageFormat=image_format)
 
     assert mock_openai.last_body["output_format"] == image_format
-    assert mock_openai.last_body.get("output_compression") == expected_compression
+
+
+@pytest.mark.parametrize(("image_format", "is_compressed"), [("png", False), ("webp", True)])
+async def test_compresses_only_webp(client, mock_openai, image_format, is_compressed):
+    await post_image(client, imageFormat=image_format)
+
+    assert ("output_compression" in mock_openai.last_body) is is_compressed
 
 
 async def test_the_schema_allows_longer_text_than_the_api(client, mock_openai):

@@ -23,14 +23,22 @@ async def test_sends_20_photos_in_order(client, mock_openai):
     assert list_sent_image_sizes(mock_openai) == [(width, 50) for width in widths]
 
 
-async def test_sends_a_camera_file_upright_and_downscaled(client, mock_openai):
+async def test_sends_a_sideways_photo_upright(client, mock_openai):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
-    photo = save_image(Image.new("RGB", (4032, 3024)), "JPEG", exif=exif)
+    photo = save_image(Image.new("RGB", (64, 32)), "JPEG", exif=exif)
 
     await post_lesson(client, source=create_file_source(photo))
 
-    assert list_sent_image_sizes(mock_openai) == [(1512, 2016)]
+    assert list_sent_image_sizes(mock_openai) == [(32, 64)]
+
+
+async def test_downscales_a_camera_file(client, mock_openai):
+    photo = save_image(Image.new("RGB", (4032, 3024)), "JPEG")
+
+    await post_lesson(client, source=create_file_source(photo))
+
+    assert list_sent_image_sizes(mock_openai) == [(2016, 1512)]
 
 
 async def test_removes_the_location_of_a_photo(client, mock_openai):

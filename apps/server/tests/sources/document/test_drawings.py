@@ -66,7 +66,7 @@ def test_numbers_distinct_images_in_reading_order():
     ],
     ids=["DrawingML", "VML", "VML in fixed point"],
 )
-def test_crops_and_rotates_an_image(drawing):
+def test_sends_an_image_as_it_is_displayed(drawing):
     page = read_page(wrap_runs(drawing), [create_quadrant_image()])
 
     assert get_corner_colors(*page.images) == "BRBR"

@@ -29,9 +29,7 @@ def list_ranges(book):
     return [(item.title, item.first_page, item.last_page) for item in bookmarks]
 
 
-async def test_returns_two_levels_of_bookmarks_without_a_provider_request(
-    client, mock_openai, book
-):
+async def test_returns_two_levels_of_bookmarks(client, book):
     section = book.add_outline_item(
         title="Membranes", page_number=9, parent=book.add_outline_item(title="Cells", page_number=4)
     )
@@ -49,6 +47,11 @@ async def test_returns_two_levels_of_bookmarks_without_a_provider_request(
             {"title": "Tissues", "firstPage": 31, "lastPage": 100, "children": []},
         ],
     }
+
+
+async def test_makes_no_provider_request(client, mock_openai, book):
+    await post_outline(client, save_pdf(book))
+
     assert mock_openai.requests == []
 
 

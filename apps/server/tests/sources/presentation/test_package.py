@@ -66,13 +66,13 @@ def test_reads_a_presentation_without_its_supporting_parts(members, prefix):
     assert read_presentation(write_members(remaining)) == read_presentation(FORCES_DATA)
 
 
-def test_labels_a_missing_slide_and_reads_the_others(members):
+def test_a_missing_slide_is_the_only_unreadable_one(members):
     del members["ppt/slides/slide1.xml"]
 
     assert read_pages(members) == (UNREADABLE_PAGE, *read_presentation(FORCES_DATA).pages[1:])
 
 
-def test_labels_a_malformed_slide_and_reads_the_others(members):
+def test_a_malformed_slide_is_the_only_unreadable_one(members):
     truncate_members(members, "ppt/slides/slide1.xml")
 
     assert read_pages(members) == (UNREADABLE_PAGE, *read_presentation(FORCES_DATA).pages[1:])

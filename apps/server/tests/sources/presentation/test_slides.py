@@ -43,7 +43,7 @@ def test_omits_the_header_of_the_notes_page(presentation):
     assert presentation.read_lines() == ["Mass"]
 
 
-def test_keeps_and_labels_a_hidden_slide(presentation):
+def test_labels_the_text_of_a_hidden_slide(presentation):
     presentation.add_slide(create_text_box("Answers")).element.set("show", "0")
 
     assert presentation.read_lines() == ["[Hidden slide]", "Answers"]
