@@ -49,7 +49,7 @@ export function readSampleLesson(sampleName: SampleName): {
   return JSON.parse(readFileSync(path.join(SAMPLE_DIRECTORY, `${sampleName}.json`), 'utf8'));
 }
 
-export function readScenes(themeId: string): Buffer[] {
+function readScenes(themeId: string): Buffer[] {
   const directory = path.join(DEV_SERVER_DIRECTORY, 'scenes', themeId);
   return readdirSync(directory).map((fileName) => readFileSync(path.join(directory, fileName)));
 }

@@ -17,3 +17,8 @@ export function clampValue(value: number, min: number, max: number): number {
 export function formatPoint({ x, y }: Point): string {
   return `${Number(x.toFixed(2))} ${Number(y.toFixed(2))}`;
 }
+
+export function createCirclePath({ x, y }: Point, radius: number): string {
+  const arc = `a${radius} ${radius} 0 1 0`;
+  return `M${formatPoint({ x: x - radius, y })}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
+}

@@ -1,6 +1,6 @@
 import { escapeRegExp, type TextRange } from './text';
 
-export interface TermRange extends TextRange {
+interface TermRange extends TextRange {
   /** The index in `terms`. */
   termIndex: number;
   /** The index in `texts`. */

@@ -1,4 +1,4 @@
-import { formatPoint, type Size } from '@/lib/geometry';
+import { createCirclePath, type Size } from '@/lib/geometry';
 
 const MAX_RADIUS_RATIO = 0.33;
 const MIN_VISIBLE_RADIUS = 0.35;
@@ -27,10 +27,7 @@ export function createHalftonePath(
     for (let x = (rowIndex % 2) * rowSpacing; x <= width; x += pitch) {
       const intensity = INTENSITY_FUNCTIONS[direction](x / width, y / height);
       const radius = Number((intensity * pitch * MAX_RADIUS_RATIO).toFixed(1));
-      if (radius >= MIN_VISIBLE_RADIUS) {
-        const arc = `a${radius} ${radius} 0 1 0`;
-        dots.push(`M${formatPoint({ x: x - radius, y })}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`);
-      }
+      if (radius >= MIN_VISIBLE_RADIUS) dots.push(createCirclePath({ x, y }, radius));
     }
   }
   return dots.join('');

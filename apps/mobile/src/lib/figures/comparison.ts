@@ -19,7 +19,7 @@ interface Comparison {
  * `table` has a column per subject. `list` has a line per cell, beside its column's name.
  * `stack` puts each cell under that name.
  */
-export type ComparisonArrangement = 'table' | 'list' | 'stack';
+type ComparisonArrangement = 'table' | 'list' | 'stack';
 
 function getLongestWordWidth(texts: string[], fontScale: number): number {
   const words = listWords(texts.join(' '));

@@ -38,11 +38,6 @@ export function createPolylinePath(...points: Point[]): string {
   return `M${points.map(formatPoint).join('L')}`;
 }
 
-export function createCirclePath({ x, y }: Point, radius: number): string {
-  const arc = `a${radius} ${radius} 0 1 0`;
-  return `M${formatPoint({ x: x - radius, y })}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
-}
-
 export function createOutlinedShape(d: string, fill: string): Shape {
   return { d, fill, stroke: FIXED_COLORS.outline, strokeWidth: PART_STROKE_WIDTH };
 }

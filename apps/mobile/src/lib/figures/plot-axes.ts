@@ -22,7 +22,7 @@ const ARROW_LENGTH = 12;
 /** A smaller x is often a year, which takes no separator. */
 const MIN_GROUPED_X = 10_000;
 
-export interface PlotAxes {
+interface PlotAxes {
   /** Maps a data point into the plot. */
   getPosition: (point: Point) => Point;
   shapes: Shape[];

@@ -1,8 +1,8 @@
 import { FIXED_COLORS } from '@/constants/colors';
 import { FONT_FAMILIES } from '@/constants/typography';
-import type { Point } from '@/lib/geometry';
+import { createCirclePath, type Point } from '@/lib/geometry';
 
-import { createCirclePath, createOutlinedShape, createPolylinePath, type Drawing } from './drawing';
+import { createOutlinedShape, createPolylinePath, type Drawing } from './drawing';
 import { PART_STROKE_WIDTH } from './figure-layout';
 
 const BADGE_SIZE = 24;

@@ -1,6 +1,7 @@
 import { FIXED_COLORS } from '@/constants/colors';
+import { createCirclePath } from '@/lib/geometry';
 
-import { createCirclePath, createOutlinedShape, type Drawing } from './drawing';
+import { createOutlinedShape, type Drawing } from './drawing';
 import { type FigureLayout, STEP_NUMBER_GAP, STEP_NUMBER_SIZE } from './figure-layout';
 
 export const STEP_GAP = 17;

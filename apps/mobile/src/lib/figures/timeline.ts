@@ -14,7 +14,7 @@ const LABEL_GAP = 14;
 const STACKED_AXIS_OFFSET = 20;
 
 /** Offsets are from the side of the content on which text starts. */
-export interface TimelineLayout {
+interface TimelineLayout {
   /** Labels go under their dates instead of beside them. */
   isStacked: boolean;
   /** The middle of the axis. Unless the timeline is stacked, dates are centered on it. */
