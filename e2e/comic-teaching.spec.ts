@@ -22,7 +22,7 @@ test('a tap on a caption defines its key term, offline', { tag: '@teaching' }, a
 });
 
 test(
-  'a question is answered offline, and its first try is scored after a restart',
+  'the score after a restart counts the first try at a question, offline',
   { tag: '@teaching' },
   async ({ page, device }) => {
     const lesson = await seedDrawnLesson(device, 'photosynthesis');

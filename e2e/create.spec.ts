@@ -25,22 +25,33 @@ for (const [fileName, expectedText] of Object.entries({
   // With fewer than 6 sentences to quote, FakeProvider returns its lesson on how to study.
   'celula.md': /forgetting curve/,
 })) {
-  test(`${fileName} becomes a comic that survives a restart, without its source`, async ({
-    page,
-    device,
-  }) => {
+  test(`${fileName} becomes a lesson`, async ({ page, device }) => {
     await startFileLesson(page, device, fileName);
+
     await expect(page).toHaveURL(LESSON_URL_PATTERN);
-    expect(await listSourceCopies(device)).toEqual([]);
-
-    await page.goto('/');
-    await getLessonRow(page, /Ready|Reading/).tap();
-
-    await expect(page.getByTestId('comic-panel-1').getByTestId('panel-image')).toBeVisible();
     await page.getByRole('tab', { name: 'Transcript' }).tap();
+
     await expect(page.getByTestId('transcript-mode')).toContainText(expectedText);
   });
 }
+
+test('a generated comic survives a restart', async ({ page, device }) => {
+  await startFileLesson(page, device, 'water-cycle.pdf');
+  await expect(page).toHaveURL(LESSON_URL_PATTERN);
+
+  await page.goto('/');
+  await getLessonRow(page, /Ready|Reading/).tap();
+
+  await expect(page.getByTestId('comic-panel-1').getByTestId('panel-image')).toBeVisible();
+});
+
+test('no copy of a file remains after its lesson is generated', async ({ page, device }) => {
+  await startFileLesson(page, device, 'water-cycle.pdf');
+
+  await expect(page).toHaveURL(LESSON_URL_PATTERN);
+
+  expect(await listSourceCopies(device)).toEqual([]);
+});
 
 test('Generating says why the server refuses a blank PDF', async ({ page, device }) => {
   await startFileLesson(page, device, 'blank.pdf');

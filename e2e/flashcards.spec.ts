@@ -78,7 +78,7 @@ test('a card that is dragged to the left is marked Again', async ({ page, device
 });
 
 test(
-  'a custom card is practiced, and survives a regeneration with its schedule',
+  'a practiced custom card keeps its schedule through a regeneration',
   { tag: '@courses' },
   async ({ page, device }) => {
     const question = 'Which enzyme fixes carbon?';

@@ -106,10 +106,7 @@ test.describe('generation', { tag: '@recovery' }, () => {
     await expect(page.getByTestId('lesson-row')).toHaveText([/Ready|Reading/]);
   });
 
-  test('a full disk is reported, and Retry completes the lesson once there is space', async ({
-    page,
-    device,
-  }) => {
+  test('Retry completes a lesson that a full disk stopped', async ({ page, device }) => {
     const unblockImages = await startLessonWithBlockedImages(page);
 
     await device.setOptions({ shouldFailWrites: true });

@@ -15,13 +15,20 @@ async function openTranscript(page: Page) {
 }
 
 test.describe('sources', { tag: '@sources' }, () => {
-  test('photos become a comic, and are then deleted', async ({ page, device, api }) => {
+  test('photos become a comic', async ({ page, device, api }) => {
     await choosePhotos(page, device, ['heart', 'vessels', 'blood']);
 
     await generateComic(page);
 
     const webp = { dataBase64: expect.stringMatching(`^${btoa('RIF')}`) };
     expect(api.getRequestBodies('lesson')[0]?.source).toEqual({ type: 'images', images: [webp, webp, webp] });
+  });
+
+  test('no copy of a photo remains after its lesson is generated', async ({ page, device }) => {
+    await choosePhotos(page, device, ['heart', 'blood']);
+
+    await generateComic(page);
+
     await expect.poll(() => listSourceCopies(device)).toEqual([]);
   });
 

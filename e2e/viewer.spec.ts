@@ -74,15 +74,25 @@ test.describe('continue reading', { tag: '@study' }, () => {
     await expect(getPanel(page, 7)).not.toBeInViewport({ ratio: 0.1 });
   });
 
-  test('the last panel reopens at its top and stays the position', async ({ page, device }) => {
-    await seedLesson(device, { record: { lastPanelIndex: 11, lastReadAt: new Date().toISOString() } });
-    await page.goto('/');
-    const banner = page.getByRole('button', { name: /Continue reading.*Panel 12 of 12/i });
+  test.describe('at the last panel', () => {
+    const BANNER = { name: /Continue reading.*Panel 12 of 12/i };
 
-    await banner.tap();
+    test.beforeEach(async ({ page, device }) => {
+      await seedLesson(device, { record: { lastPanelIndex: 11, lastReadAt: new Date().toISOString() } });
+      await page.goto('/');
+      await page.getByRole('button', BANNER).tap();
+    });
 
-    await expect(getPanel(page, 12)).toBeInViewport({ ratio: 0.99 });
-    await page.getByRole('button', { name: 'Back' }).tap();
-    await expect(banner).toBeVisible();
+    test('shows the whole panel', async ({ page }) => {
+      await expect(getPanel(page, 12)).toBeInViewport({ ratio: 0.99 });
+    });
+
+    test('does not finish the lesson without a scroll', async ({ page }) => {
+      await expect(getPanel(page, 12)).toBeInViewport();
+
+      await page.getByRole('button', { name: 'Back' }).tap();
+
+      await expect(page.getByRole('button', BANNER)).toBeVisible();
+    });
   });
 });

@@ -91,13 +91,19 @@ it('leans the tail of a stacked bubble outward', () => {
   expect(tail).toEqual({ edge: 'bottom', basePosition: 188, tipOffset: 14 });
 });
 
-it('gives the bubbles of an insert avatars instead of tails, below the art', () => {
+it('gives the bubbles of an insert avatars instead of tails', () => {
+  const { allBubbles } = createLayouts([GUIDE, LEARNER], { shot: 'insert', hasArt: false });
+
+  expect(allBubbles).toMatchObject([
+    { avatarRole: 'guide', hasTail: false, speakerLabel: null },
+    { avatarRole: 'learner', hasTail: false, speakerLabel: null },
+  ]);
+});
+
+it('stacks the bubbles of an insert below the art', () => {
   const { bottomBubbles } = createLayouts([GUIDE, LEARNER], { shot: 'insert', hasArt: false });
 
-  expect(bottomBubbles).toMatchObject([
-    { avatarRole: 'guide', hasTail: false, speakerLabel: null, marginTop: -16 },
-    { avatarRole: 'learner', hasTail: false, speakerLabel: null, marginTop: 4 },
-  ]);
+  expect(bottomBubbles).toMatchObject([{ marginTop: -16 }, { marginTop: 4 }]);
 });
 
 it('gives only the top bubble of a splash an avatar', () => {

@@ -1,6 +1,7 @@
 import { clampTransform, IDENTITY_TRANSFORM, scaleTransform } from './zoom';
 
 const VIEWPORT_SIZE = { width: 400, height: 800 };
+const CONTENT_SIZE = { width: 400, height: 400 };
 const CENTER = { x: 200, y: 400 };
 
 it('keeps the content under the focal point in position', () => {
@@ -16,12 +17,10 @@ it.each([
   expect(scaleTransform(IDENTITY_TRANSFORM, factor, CENTER, VIEWPORT_SIZE).scale).toBe(expectedScale);
 });
 
-it('stops wide content at its edge and centers content that fits', () => {
-  const transform = clampTransform(
-    { scale: 1.5, x: 500, y: 500 },
-    { width: 400, height: 400 },
-    VIEWPORT_SIZE,
-  );
+it('stops content that is wider than the viewport at its edge', () => {
+  expect(clampTransform({ scale: 1.5, x: 500, y: 0 }, CONTENT_SIZE, VIEWPORT_SIZE).x).toBe(100);
+});
 
-  expect(transform).toEqual({ scale: 1.5, x: 100, y: 0 });
+it('centers content that is shorter than the viewport', () => {
+  expect(clampTransform({ scale: 1.5, x: 0, y: 500 }, CONTENT_SIZE, VIEWPORT_SIZE).y).toBe(0);
 });

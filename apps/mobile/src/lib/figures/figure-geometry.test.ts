@@ -45,19 +45,19 @@ describe('drawBars', () => {
 });
 
 describe('drawPlot', () => {
-  it('labels years without a separator, and amounts with one', () => {
-    const points = [
-      { x: 1900, y: 0 },
-      { x: 2000, y: 6000 },
-    ];
+  const points = [
+    { x: 1900, y: 0 },
+    { x: 2000, y: 6000 },
+  ];
+  const { labels } = drawPlot({ series: [{ isCurved: false, points }], markers: [] }, createLayout(), 4 / 3);
+  const labelTexts = labels.map((label) => label.text);
 
-    const { labels } = drawPlot(
-      { series: [{ isCurved: false, points }], markers: [] },
-      createLayout(),
-      4 / 3,
-    );
+  it('labels a year without a separator', () => {
+    expect(labelTexts).toContain('1900');
+  });
 
-    expect(labels.map((label) => label.text)).toEqual(expect.arrayContaining(['1900', '6,000']));
+  it('labels an amount with a separator', () => {
+    expect(labelTexts).toContain('6,000');
   });
 });
 

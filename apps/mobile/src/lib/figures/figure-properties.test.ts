@@ -151,14 +151,24 @@ describe('any bar chart', () => {
 });
 
 describe('any equations figure', () => {
-  it('is wider than its box only at the smallest size, and is then not indented', async () => {
-    const typesets = fc.integer({ min: 1, max: 3000 }).map((width) => ({ width, height: 30, pathData: '' }));
+  const typesets = fc.integer({ min: 1, max: 3000 }).map((width) => ({ width, height: 30, pathData: '' }));
+
+  it('is wider than its box only at the smallest size', async () => {
     await fc.assert(
       fc.property(typesets, layouts, (typeset, layout) => {
         const scale = getEquationScale(typeset, layout);
+        const fits = drawEquation(typeset, scale).width <= layout.contentWidth + TOLERANCE;
+        return fits || scale === (17 / 22) * layout.fontScale;
+      }),
+    );
+  });
+
+  it('is indented only if it then fits its box', async () => {
+    await fc.assert(
+      fc.property(typesets, layouts, (typeset, layout) => {
         const indent = getEquationIndent([{ typeset }, { typeset: null }], layout);
-        const fits = indent + drawEquation(typeset, scale).width <= layout.contentWidth + TOLERANCE;
-        return fits || (indent === 0 && scale === (17 / 22) * layout.fontScale);
+        const { width } = drawEquation(typeset, getEquationScale(typeset, layout));
+        return indent === 0 || indent + width <= layout.contentWidth + TOLERANCE;
       }),
     );
   });
