@@ -132,6 +132,25 @@ describe('the step that makes flashcards', () => {
     expect(getTodaysWork(app)).toMatchObject({ cardCount: 0, deckSteps: [{ lessonId: firstLessonId }] });
   });
 
+  it.each([
+    [10, 3],
+    [30, 10],
+  ] as const)(
+    'does not get longer when %d cards are generated on the last day',
+    async (cardCount, expectedMinutes) => {
+      const { app, firstLessonId } = await launchWithCourse({
+        lessonCount: 1,
+        hasCards: false,
+        examDate: '2027-04-14',
+      });
+      const initialMinutes = getTodaysWork(app).practiceMinuteCount;
+
+      await app.data.flashcards.generateDeck(firstLessonId, cardCount);
+
+      expect([initialMinutes, getTodaysWork(app).practiceMinuteCount]).toEqual([10, expectedMinutes]);
+    },
+  );
+
   it('is complete once the cards are seen', async () => {
     const { app, firstLessonId } = await launchWithCourse({ hasCards: false });
     await app.data.flashcards.generateDeck(firstLessonId, 10);

@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { estimateReadingMinutes } from '@/data/lessons/lesson-outline';
+import { markCards } from '@tests/support/flashcards-screen';
 import { pressButton } from '@tests/support/press-button';
 import { renderApp } from '@tests/support/render-app';
-import { generateLesson, getRecord, launchApp } from '@tests/support/test-app';
+import { generateLesson, getRecord, launchApp, relaunchApp } from '@tests/support/test-app';
 import { completePlan, getCourse, launchWithCourse } from '@tests/support/test-courses';
 
 async function renderCourse(options?: Parameters<typeof launchWithCourse>[0]) {
@@ -49,6 +51,29 @@ describe('a Library row', () => {
 });
 
 describe('the course screen', () => {
+  it('gives a lesson the reading minutes of the viewer', async () => {
+    const { app, course, firstLessonId } = await launchWithCourse({ lessonCount: 1 });
+    const expectedMinutes = estimateReadingMinutes(
+      (await app.data.lessons.loadContent(firstLessonId)).panels,
+    );
+
+    await renderApp(await relaunchApp(app), `/course/${course.id}`);
+
+    expect(await screen.findByLabelText(`Lecture 1, ${expectedMinutes} min`)).toBeOnTheScreen();
+  });
+
+  it('is where the deck of Make flashcards ends', async () => {
+    const { app } = await renderCourse({ hasCards: false });
+    await act(() => completePlan(app));
+    await pressButton('Make flashcards');
+    await pressButton('Generate flashcards');
+    await markCards(Array(10).fill('Known'));
+
+    await pressButton('Back to course');
+
+    expect(await screen.findByText('You’re done for today!')).toBeOnTheScreen();
+  });
+
   it('skips Make flashcards while offline', async () => {
     const { app } = await renderCourse({ hasCards: false });
     await act(() => completePlan(app));

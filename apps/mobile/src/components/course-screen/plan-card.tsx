@@ -19,11 +19,22 @@ import { countDaysUntil } from '@/lib/calendar-date';
 import { formatCount, formatNumber } from '@/lib/format';
 import { playHaptic } from '@/lib/haptics';
 import { getStudyDayStart } from '@/lib/study-day';
+import { sumValues } from '@/lib/sum';
+import { NO_BREAK_SPACE } from '@/lib/text';
 
 import { PlanSteps } from './plan-steps';
+import { type ReadingMinutes, useReadingMinutes } from './use-reading-minutes';
+
+function getOverline(work: RemainingWork, readingMinutes: ReadingMinutes): string {
+  if (work.isEmpty || !readingMinutes) return 'Today';
+  const minuteCount =
+    sumValues(Object.values(readingMinutes), (minutes) => minutes) + work.practiceMinuteCount;
+  return `Today · About ${formatNumber(minuteCount)} min`;
+}
 
 function getHeadline(plan: DailyPlan): string {
-  const text = describeWork(getRemainingWork(plan));
+  // A count stays on one line with its noun.
+  const text = describeWork(getRemainingWork(plan)).replace(/(\d) /g, `$1${NO_BREAK_SPACE}`);
   if (text !== '') return text.charAt(0).toUpperCase() + text.slice(1);
   return hasSteps(plan) ? 'You’re done for today!' : 'Nothing to study today';
 }
@@ -77,7 +88,7 @@ function StartButton({ courseId, work }: { courseId: string; work: RemainingWork
     return (
       <Button
         label={deckStep.hasCards ? 'Try your new cards' : 'Make flashcards'}
-        onPress={() => pushRoute(`/lesson/${deckStep.lessonId}/flashcards`)}
+        onPress={() => pushRoute(`/lesson/${deckStep.lessonId}/flashcards?courseId=${courseId}`)}
       />
     );
   }
@@ -102,18 +113,19 @@ function useCompletionHaptic(isComplete: boolean): void {
 
 export function PlanCard({ course, plan, now }: { course: Course; plan: DailyPlan; now: Date }) {
   const work = getRemainingWork(plan);
+  const readingMinutes = useReadingMinutes(work.lessonIds);
   useCompletionHaptic(work.isEmpty && hasSteps(plan));
 
   return (
     <View testID="plan-card" style={styles.card}>
       <View style={styles.text}>
         <Text variant="overline" color="textSecondary">
-          {work.isEmpty ? 'Today' : `Today · About ${formatNumber(work.minuteCount)} min`}
+          {getOverline(work, readingMinutes)}
         </Text>
         <Text variant="title2" role="heading">
           {getHeadline(plan)}
         </Text>
-        {hasSteps(plan) && <PlanSteps plan={plan} />}
+        {hasSteps(plan) && <PlanSteps plan={plan} readingMinutes={readingMinutes} />}
       </View>
       {work.isEmpty ? (
         <NextWorkNote course={course} now={now} />

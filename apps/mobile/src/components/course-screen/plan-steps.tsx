@@ -5,6 +5,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
 
+import { describeScore } from '@/components/library/score-description';
 import { Text } from '@/components/ui/text';
 import { Transition } from '@/components/ui/transition';
 import { FIXED_COLORS } from '@/constants/colors';
@@ -13,17 +14,19 @@ import type { DailyPlan, DeckStep, ReadingStep } from '@/data/courses/daily-plan
 import { getRemainingWork, type RemainingWork } from '@/data/courses/remaining-work';
 import { estimateStudyMinutes } from '@/data/flashcards/study-session';
 import { useColors } from '@/hooks/use-colors';
-import { useLessonTitle, useRecordField } from '@/hooks/use-lesson';
+import { useLessonRecord, useLessonTitle } from '@/hooks/use-lesson';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { formatCount, formatNumber } from '@/lib/format';
 import { isolateText, preventLineBreaks } from '@/lib/text';
+
+import type { ReadingMinutes } from './use-reading-minutes';
 
 const ICON_SIZE = 20;
 
 interface StepLineProps {
   icon: LucideIcon;
   label: string;
-  detail: string | null;
+  detail?: string;
   isDone: boolean;
 }
 
@@ -45,7 +48,7 @@ function StepLine({ icon: Icon, label, detail, isDone }: StepLineProps) {
         <Text variant="rowLabel" align="left" numberOfLines={isLargeText ? 4 : 2} style={styles.label}>
           {label}
         </Text>
-        {detail !== null && (
+        {detail !== undefined && (
           <Text variant="footnote" color="textSecondary">
             {preventLineBreaks(detail)}
           </Text>
@@ -55,15 +58,12 @@ function StepLine({ icon: Icon, label, detail, isDone }: StepLineProps) {
   );
 }
 
-function ReadingLine({ lessonId, minuteCount, isDone }: ReadingStep) {
-  const title = useLessonTitle(lessonId);
-  const answerCount = useRecordField(lessonId, 'answerCount');
-  const correctAnswerCount = useRecordField(lessonId, 'correctAnswerCount');
-  const questionCount = useRecordField(lessonId, 'questionCount');
-  const score = answerCount ? `${correctAnswerCount}/${questionCount} right` : null;
-  return (
-    <StepLine icon={BookOpen} label={title} detail={isDone ? score : `${minuteCount} min`} isDone={isDone} />
-  );
+function ReadingLine({ lessonId, isDone, minuteCount }: ReadingStep & { minuteCount?: number }) {
+  const record = useLessonRecord(lessonId);
+  if (!record) return null;
+  const duration = minuteCount === undefined ? undefined : `${minuteCount} min`;
+  const detail = isDone ? describeScore(record)?.label : duration;
+  return <StepLine icon={BookOpen} label={record.title} detail={detail} isDone={isDone} />;
 }
 
 function describeCards({ dueCardCount, newCardCount }: RemainingWork): string {
@@ -88,15 +88,15 @@ function PracticeLine({ plan }: { plan: DailyPlan }) {
 function DeckLine({ lessonId, remainingCount }: DeckStep) {
   const label = `Flashcards for ${isolateText(useLessonTitle(lessonId))}`;
   const isDone = remainingCount === 0;
-  const detail = isDone ? null : `${estimateStudyMinutes(remainingCount)} min`;
+  const detail = isDone ? undefined : `${estimateStudyMinutes(remainingCount)} min`;
   return <StepLine icon={Sparkles} label={label} detail={detail} isDone={isDone} />;
 }
 
-export function PlanSteps({ plan }: { plan: DailyPlan }) {
+export function PlanSteps({ plan, readingMinutes }: { plan: DailyPlan; readingMinutes: ReadingMinutes }) {
   return (
     <View style={styles.steps}>
       {plan.readingSteps.map((step) => (
-        <ReadingLine key={step.lessonId} {...step} />
+        <ReadingLine key={step.lessonId} {...step} minuteCount={readingMinutes?.[step.lessonId]} />
       ))}
       <PracticeLine plan={plan} />
       {plan.deckSteps.map((step) => (

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import List from 'lucide-react-native/icons/list';
 import Share from 'lucide-react-native/icons/share';
 import Shuffle from 'lucide-react-native/icons/shuffle';
@@ -21,6 +22,8 @@ import { useStudySession } from './use-study-session';
 export function LessonDeck({ lessonId, deck: { cards, savedPass } }: { lessonId: string; deck: Deck }) {
   const { flashcards } = useAppData();
   const { dismissToRoute, pushRoute } = useAppNavigation();
+  // Set when a course's plan opened the deck.
+  const { courseId } = useLocalSearchParams<{ courseId?: string }>();
   const isOnline = useIsOnline();
   const session = useStudySession(cards, { deck: { lessonId, savedPass } });
   const generation = useDeckGeneration(lessonId);
@@ -51,8 +54,8 @@ export function LessonDeck({ lessonId, deck: { cards, savedPass } }: { lessonId:
         testID="flashcards-screen"
         session={session}
         finishedTitle="Deck finished"
-        exitLabel="Back to lesson"
-        onExit={() => dismissToRoute(`/lesson/${lessonId}`)}
+        exitLabel={courseId ? 'Back to course' : 'Back to lesson'}
+        onExit={() => dismissToRoute(courseId ? `/course/${courseId}` : `/lesson/${lessonId}`)}
         leadingActions={[
           { label: 'See all cards', icon: List, onPress: () => pushRoute(`/lesson/${lessonId}/cards`) },
         ]}

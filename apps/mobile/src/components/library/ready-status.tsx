@@ -16,22 +16,23 @@ import { useColors, useThemeColors } from '@/hooks/use-colors';
 import { formatCount } from '@/lib/format';
 
 import { ProgressLine, StatusLine } from './row-lines';
+import { describeScore } from './score-description';
 
 function isUnopened({ lastReadAt, finishedAt }: LessonRecord): boolean {
   return lastReadAt === null && finishedAt === null;
 }
 
 function listChips(record: LessonRecord): ComponentProps<typeof Chip>[] {
-  const { answerCount, correctAnswerCount, questionCount, deckSummary } = record;
+  const { correctAnswerCount, questionCount, deckSummary } = record;
+  const score = describeScore(record);
   const missingCount = record.panelCount - record.drawnPanelCount;
   const chips: ComponentProps<typeof Chip>[] = [];
 
   if (isUnopened(record)) chips.push({ icon: Sparkle, label: 'New', theme: getTheme(record.themeId) });
-  if (answerCount > 0) {
+  if (score) {
     chips.push({
+      ...score,
       icon: ListChecks,
-      label: `${correctAnswerCount}/${questionCount} right`,
-      'aria-label': `${correctAnswerCount} of ${formatCount(questionCount, 'question')} right`,
       tone: correctAnswerCount === questionCount ? 'known' : undefined,
     });
   }

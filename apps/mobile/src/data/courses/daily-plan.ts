@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { countGroupCards, type LessonDueGroup, listScheduledGroups } from '@/data/flashcards/due-cards';
 import { countCards, countNewCards, getDeckActivity } from '@/data/lessons/deck-activity';
+import { CARD_COUNTS } from '@/data/lessons/deck-schemas';
 import type { DeckActivity, LessonRecord } from '@/data/lessons/lesson-schemas';
 import { isPastDate } from '@/lib/calendar-date';
 import { clampValue } from '@/lib/geometry';
@@ -14,12 +15,9 @@ import type { Course, DailyQuota } from './course-schemas';
 const MIN_NEW_CARD_QUOTA = 10;
 /** New material ends this many days before the exam, unless the learner is behind. */
 const REVIEW_DAY_COUNT = 2;
-/** The mean of `estimateReadingMinutes` over the sample lessons. A record holds no text to measure. */
-const READING_MINUTES_PER_PANEL = 0.6;
 
 export interface ReadingStep {
   lessonId: string;
-  minuteCount: number;
   isDone: boolean;
 }
 
@@ -33,7 +31,7 @@ interface NewCardStep {
 export interface DeckStep {
   lessonId: string;
   hasCards: boolean;
-  /** The count of cards left to see. It is an estimate until they exist. */
+  /** The count of cards left to see. Until they exist, it assumes the largest deck, so generating never raises it. */
   remainingCount: number;
 }
 
@@ -105,15 +103,10 @@ function allocateNewCards(lessons: InitialLesson[], cardCount: number): NewCardS
   return steps;
 }
 
-function createReadingStep({ record }: InitialLesson): ReadingStep {
-  const minuteCount = Math.round(record.panelCount * READING_MINUTES_PER_PANEL);
-  return { lessonId: record.id, minuteCount, isDone: record.finishedAt !== null };
-}
-
 function createDeckStep(lesson: InitialLesson, course: Course, now: Date): DeckStep {
   const cardCount = countCards(lesson.record);
   const hasCards = cardCount > 0;
-  const plannedCount = getNewCardQuota(cardCount, course, now);
+  const plannedCount = getNewCardQuota(hasCards ? cardCount : Math.max(...CARD_COUNTS), course, now);
   const remainingCount = hasCards ? countRemainingNewCards(lesson, plannedCount) : plannedCount;
   return { lessonId: lesson.record.id, hasCards, remainingCount };
 }
@@ -146,7 +139,10 @@ export function computeDailyPlan(course: Course, records: LessonRecord[], now: D
   const lessonsToPractice = lessons.filter((lesson) => lesson.wasFinished || lessonsToRead.includes(lesson));
 
   return {
-    readingSteps: lessonsToRead.map(createReadingStep),
+    readingSteps: lessonsToRead.map(({ record }) => ({
+      lessonId: record.id,
+      isDone: record.finishedAt !== null,
+    })),
     newCardSteps: allocateNewCards(lessonsToPractice, quota.newCardCount),
     deckSteps: lessonsToPractice
       .filter((lesson) => lesson.initialCardCount === 0)

@@ -18,8 +18,7 @@ export function getRemainingWork(plan: DailyPlan) {
     dueCardCount,
     newCardCount,
     cardCount,
-    minuteCount:
-      sumValues(readingSteps, (step) => step.minuteCount) +
+    practiceMinuteCount:
       (cardCount > 0 ? estimateStudyMinutes(cardCount) : 0) +
       sumValues(deckSteps, (step) => estimateStudyMinutes(step.remainingCount)),
     isEmpty: readingSteps.length + deckSteps.length + cardCount === 0,
