@@ -42,6 +42,16 @@ describe('Library without rows', () => {
     expect(router.getPathname()).toBe('/create');
   });
 
+  it('makes a course before any lesson', async () => {
+    await renderApp(await launchApp());
+
+    await pressButton('New course');
+    await fireEvent.changeText(await screen.findByLabelText('Name'), 'Biology 101');
+    await pressButton('Create course');
+
+    expect(await screen.findByText('What are you studying?')).toBeOnTheScreen();
+  });
+
   it('shows skeleton rows while loading', async () => {
     const app = await launchApp();
     app.data.lessons.loadStatus$.set('loading');

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CourseCards } from '@/components/courses/course-cards';
+import { NewCourseButton } from '@/components/courses/new-course-button';
 import { EmptyLibrary } from '@/components/library/empty-library';
 import { LibraryList } from '@/components/library/library-list';
 import { LibraryReadError } from '@/components/library/library-read-error';
@@ -25,7 +26,10 @@ function LibraryContent() {
 
   return (
     <>
-      <ScreenTitle title="Library" />
+      <View style={styles.header}>
+        <ScreenTitle title="Library" />
+        {loadStatus === 'loaded' && <NewCourseButton />}
+      </View>
       <View style={styles.courses}>{loadStatus === 'loaded' && <CourseCards />}</View>
       {loadStatus === 'loading' ? (
         <SkeletonRows label="Loading your lessons" />
@@ -52,5 +56,11 @@ export default function LibraryScreen() {
 }
 
 const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingEnd: PAGE_MARGIN,
+  },
   courses: { paddingHorizontal: PAGE_MARGIN },
 });
