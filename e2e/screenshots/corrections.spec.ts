@@ -51,7 +51,7 @@ test('corrections: a figure without exact matches', async ({ page, device, api, 
   await api.setFaults({ faults: [{ route: 'corrections', kind: 'slow_reply', delaySeconds: 8 }] });
   await saveReplacement(page, 'The guide’s comment', figure!.guideComment, 'Splendid');
   await page.getByRole('button', { name: 'Check other places' }).tap();
-  await expect(page.getByText('No exact matches in this lesson.')).toBeVisible();
+  await expect(page.getByText('No exact matches')).toBeVisible();
   await captureScreen('correction-no-exact-matches');
 
   await page.getByRole('button', { name: 'Look for other wordings' }).tap();
@@ -78,6 +78,25 @@ test('corrections: a match that would exceed its length limit', async ({ page, d
   await correctYear(page, '1476');
   await page.getByText('The change doesn’t fit here.').scrollIntoViewIfNeeded();
   await captureScreen('correction-too-long');
+});
+
+test('corrections: a match that would repeat a choice', async ({ page, device, captureScreen }) => {
+  const question = {
+    text: 'When did the Western Empire end?',
+    choices: [
+      { text: 'In 476', feedback: 'Its last emperor was deposed.' },
+      { text: 'In 480', feedback: 'It had ended by then.' },
+    ],
+    correctChoiceIndex: 0,
+    selectedChoiceIndexes: [],
+  };
+  await openRomeLesson(page, device, (content) => ({
+    ...content,
+    sections: content.sections.with(0, { ...content.sections[0]!, question }),
+  }));
+  await correctYear(page);
+  await page.getByText('This question stays as it is').scrollIntoViewIfNeeded();
+  await captureScreen('correction-duplicate-choice');
 });
 
 test('corrections: an unfinished lesson', async ({ page, device, captureScreen }) => {

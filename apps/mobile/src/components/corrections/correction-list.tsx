@@ -6,7 +6,7 @@ import { PressableScale } from '@/components/ui/pressable-scale';
 import { Skeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
-import { canApplyCorrection, type Correction } from '@/data/corrections/corrections';
+import type { Correction } from '@/data/corrections/corrections';
 import { createDiffExcerpt } from '@/data/corrections/diff-excerpt';
 import { useLessonContent } from '@/hooks/use-lesson';
 import { LanguageTagContext } from '@/hooks/use-lesson-direction';
@@ -15,7 +15,10 @@ import { describeEdit, describeLocation, findValueLabel } from './correction-lab
 import { renderDiffRuns } from './diff-runs';
 
 const DIVIDER_INSET = SPACING.lg + CHECKBOX_LABEL_INSET;
-const INAPPLICABLE_NOTE = 'The change doesn’t fit here. Edit this one yourself.';
+const CONFLICT_NOTES = {
+  unstorable: 'The change doesn’t fit here. Edit this one yourself.',
+  duplicateChoice: 'This question stays as it is, or two of its answers would be the same.',
+};
 
 export interface SelectionProps {
   lessonId: string;
@@ -35,15 +38,15 @@ function CorrectionRow({
   const valueLabel = findValueLabel(correction.target, content);
   const edit = { oldText: correction.target.text, newText: correction.newText };
   const checked = selection.includes(correction);
-  const canApply = canApplyCorrection(correction);
+  const conflictNote = correction.conflict && CONFLICT_NOTES[correction.conflict];
   const label = `${location}, ${describeEdit(edit)}`;
 
   return (
     <PressableScale
       role="checkbox"
       aria-checked={checked}
-      aria-label={canApply ? label : `${label}. ${INAPPLICABLE_NOTE}`}
-      disabled={!canApply}
+      aria-label={conflictNote ? `${label}. ${conflictNote}` : label}
+      disabled={conflictNote !== null}
       onPress={() => onToggle(correction)}
       style={styles.row}
     >
@@ -60,9 +63,9 @@ function CorrectionRow({
             {renderDiffRuns(createDiffExcerpt(edit))}
           </Text>
         </LanguageTagContext>
-        {!canApply && (
+        {conflictNote && (
           <Text variant="footnote" color="danger" align="left">
-            {INAPPLICABLE_NOTE}
+            {conflictNote}
           </Text>
         )}
       </View>

@@ -1,10 +1,12 @@
 import { useValue } from '@legendapp/state/react';
+import TextSearch from 'lucide-react-native/icons/text-search';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
+import { MessageBlock } from '@/components/ui/message-block';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
@@ -25,7 +27,7 @@ import { CorrectionList } from './correction-list';
 import { renderDiffRuns } from './diff-runs';
 import { RewordingResults } from './rewording-results';
 import { useApplyCorrections } from './use-apply-corrections';
-import { useRewordingSearch } from './use-rewording-search';
+import { type RewordingSearch, useRewordingSearch } from './use-rewording-search';
 
 const TITLE = 'Fix it in other places too?';
 /** Fixed, so that no row moves under a finger when the search ends. */
@@ -56,6 +58,24 @@ function CorrectionHeader({ offer }: { offer: CorrectionOffer }) {
         {otherPhrases.length > 0 && ` and ${formatCount(otherPhrases.length, 'more change')}`}
       </Text>
     </View>
+  );
+}
+
+/** Fills the height that the sheet keeps for rewordings, while it has no rows for them. */
+function NoMatchesMessage({ search }: { search: RewordingSearch }) {
+  if (search.status === 'searching' || (search.status === 'found' && search.corrections.length > 0))
+    return null;
+  return (
+    <MessageBlock
+      icon={TextSearch}
+      title="No exact matches"
+      message={
+        search.status === 'found'
+          ? 'We found no other wording either.'
+          : 'The lesson may still say it another way.'
+      }
+      style={styles.noMatches}
+    />
   );
 }
 
@@ -119,11 +139,9 @@ function CorrectionSheet({ offer, onClose }: { offer: CorrectionOffer; onClose: 
       {hasExactCorrections ? (
         <CorrectionList corrections={exactCorrections} {...selectionProps} />
       ) : (
-        <Text variant="callout" color="textSecondary" align="center">
-          No exact matches in this lesson.
-        </Text>
+        <NoMatchesMessage search={search} />
       )}
-      <View style={styles.rewordings}>
+      <View style={[styles.rewordings, hasExactCorrections && styles.rewordingsAfterList]}>
         <RewordingResults search={search} onSearch={startSearch} {...selectionProps} />
       </View>
     </Sheet>
@@ -139,7 +157,9 @@ export function CorrectionSheetHost() {
 
 const styles = StyleSheet.create({
   header: { gap: 6 },
+  rewordings: { gap: SPACING.md },
   // At the end of a long list, this keeps the first result or the Retry button in view.
-  rewordings: { minHeight: 136, gap: SPACING.md },
+  rewordingsAfterList: { minHeight: 136 },
+  noMatches: { gap: SPACING.md, paddingVertical: SPACING.sm },
   footer: { gap: SPACING.md },
 });

@@ -38,6 +38,13 @@ describe('findExactCorrections', () => {
       '6 molecules in 6 s',
       '8 molecules in 6 s',
     ],
+    [
+      'a formula after its coefficient',
+      'It needs H₂O now.',
+      'It needs D₂O now.',
+      '6H₂O, 0.5H₂O',
+      '6D₂O, 0.5D₂O',
+    ],
     ['a short equation', 'x = 2', 'x = 3', 'So x = 2 and y = 2.', 'So x = 3 and y = 2.'],
     [
       'a common word in its context',
@@ -153,10 +160,21 @@ describe('findExactCorrections', () => {
   it.each([
     ['ja', '帝国は476年に滅びた。', '帝国は480年に滅びた。', '西暦476年と1476年', '西暦480年と1476年'],
     ['ja', '首都は大阪です。', '首都は東京です。', '大阪へ行く大人', '東京へ行く大人'],
+    ['ja', '首都は京都です。', '首都は奈良です。', '京都と東京都', '奈良と東京都'],
+    [
+      'ja',
+      '葉は二酸化炭素を吸う。',
+      '葉は二酸化窒素を吸う。',
+      '一酸化炭素と二酸化炭素',
+      '一酸化炭素と二酸化窒素',
+    ],
+    ['ja', '帝国は5世紀に滅びた。', '帝国は6世紀に滅びた。', '5世紀末の5人', '6世紀末の5人'],
     ['zh', '西罗马帝国灭亡', '东罗马帝国灭亡', '西方的西罗马', '西方的东罗马'],
     ['ko', '476년에 멸망했다', '480년에 멸망했다', '서기 476년의 일', '서기 480년의 일'],
     ['ar', 'سقطت عام ٤٧٦', 'سقطت عام ٤٨٠', 'في ٤٧٦ انتهت', 'في ٤٨٠ انتهت'],
     ['ar', 'سقطت عام 476', 'سقطت عام 480', 'بين 395 و476م', 'بين 395 و480م'],
+    ['ar', 'ثم جاء أودواكر', 'ثم جاء ألاريك', 'زينون وأودواكر', 'زينون وألاريك'],
+    ['ar', 'تطلق الورقة الهيدروجين', 'تطلق الورقة الأكسجين', 'مصدر للهيدروجين', 'مصدر للأكسجين'],
     ['de', 'Es sind 9,18 m.', 'Es sind 9,81 m.', 'Nimm 9,18 statt 9 oder 18.', 'Nimm 9,81 statt 9 oder 18.'],
     ['de', 'Es bildet Stärke.', 'Es bildet Öl.', 'Stärke im Stärkekorn', 'Öl im Stärkekorn'],
   ])('corrects text in %s', (languageTag, oldText, newText, text, expectedText) => {
@@ -179,6 +197,9 @@ describe('findExactCorrections', () => {
       'Tall trees make sugar.',
       'Green plants are food.',
     ],
+    ['part of a formula', 'It makes O₂ now.', 'It makes N₂ now.', '6CO₂ and H₂O₂'],
+    ['a coefficient before a word', 'It needs H₂O now.', 'It needs water now.', '6H₂O'],
+    ['a short Arabic word that a prefix would make another', 'هذا يوم حر', 'هذا يوم برد', 'هناك بحر'],
     ['a lone digit', '6', '8', '6'],
     ['the words that the edit swapped', 'In 410, not 476.', 'In 476, not 410.', 'In 476, not 410.'],
   ])('leaves %s', (_name, oldText, newText, text) => {
@@ -208,9 +229,37 @@ describe('findExactCorrections', () => {
   });
 });
 
+describe('a question', () => {
+  function listApplicability(choices: string[]) {
+    const createQuestionText = (text: string, kind: LessonText['kind'], sectionId = 'first') =>
+      createText(text, { id: `${sectionId}.${text}`, kind, sectionId });
+    const texts = [
+      ...choices.map((choice) => createQuestionText(choice, 'choice')),
+      createQuestionText('No, it was 476.', 'feedback'),
+      createQuestionText('Rome fell in 476.', 'bodyText'),
+      createQuestionText('In 476', 'choice', 'second'),
+    ];
+    const corrections = findExactCorrections(texts, [{ oldText: 'By 476.', newText: 'By 480.' }], 'en');
+    return corrections.map((correction) => [correction.target.id, canApplyCorrection(correction)]);
+  }
+
+  it('is not applicable as a whole if two of its choices would be equal', () => {
+    expect(listApplicability(['In 476', 'In 480'])).toEqual([
+      ['first.In 476', false],
+      ['first.No, it was 476.', false],
+      ['first.Rome fell in 476.', true],
+      ['second.In 476', true],
+    ]);
+  });
+
+  it('is applicable while its choices stay distinct', () => {
+    expect(listApplicability(['In 476', 'In 410'])).toContainEqual(['first.In 476', true]);
+  });
+});
+
 describe('toggleCorrection', () => {
-  const exact = { target: createText('476, or 977 years'), newText: '480, or 977 years' };
-  const rewording = { target: createText(exact.newText), newText: '480, or 973 years' };
+  const exact = { target: createText('476, or 977 years'), newText: '480, or 977 years', conflict: null };
+  const rewording = { target: createText(exact.newText), newText: '480, or 973 years', conflict: null };
 
   it('selects the exact correction that a rewording starts from', () => {
     expect(toggleCorrection([exact, rewording], [], rewording)).toEqual([exact, rewording]);

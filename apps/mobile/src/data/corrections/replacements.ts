@@ -2,14 +2,8 @@ import { sum } from 'd3-array';
 
 import { addContext } from './hunk-context';
 import { diffTexts, hasNewNumber, type Hunk, joinHunks, type TextDiff, type TextEdit } from './text-diff';
-import {
-  countVisibleTokens,
-  isCapitalized,
-  isDistinctive,
-  isNumber,
-  isUnitSymbol,
-  splitTokens,
-} from './tokens';
+import { countVisibleTokens, isCapitalized, isDistinctive, isNumber, isUnitSymbol } from './tokens';
+import { attachPrefix, listPrefixes, splitWords } from './words';
 
 const SENTENCE_END_PATTERN = /(?:^|[\p{Sentence_Terminal}…:\n])[\s"'“”‘’«»¿¡(]*$/u;
 /** Excludes words whose case is part of a fact, such as "pH", "DNA" and "x". */
@@ -62,7 +56,7 @@ function createCaseVariants({ startIndex, endIndex, newTokens }: Hunk, tokens: s
 
 /** Returns the changes of `edit` in a form that is safe to repeat in other texts. */
 export function findReplacements(edit: TextEdit, languageTag: string): Replacement[] {
-  const diff = diffTexts(edit);
+  const diff = diffTexts(edit, languageTag);
   const isRewritten = isRewrite(diff);
   const joinedDiff = joinHunks(diff, (gapTokens, hunkPair) => {
     if (hasNewNumber(hunkPair)) {
@@ -72,6 +66,14 @@ export function findReplacements(edit: TextEdit, languageTag: string): Replaceme
     return isRewritten || !(areNames || isDistinctive(gapTokens, languageTag));
   });
   return addContext(joinedDiff, languageTag).flatMap((hunk) => createCaseVariants(hunk, diff.oldTokens));
+}
+
+function createPrefixVariants({ oldTokens, newTokens }: Replacement, text: string): Replacement[] {
+  return listPrefixes([oldTokens[0] ?? '', newTokens[0] ?? ''], text).map((prefix) => ({
+    oldTokens: attachPrefix(prefix, oldTokens),
+    newTokens: attachPrefix(prefix, newTokens),
+    requiresSentenceStart: false,
+  }));
 }
 
 function hasTokensAt(tokens: string[], startIndex: number, expectedTokens: string[]): boolean {
@@ -90,11 +92,13 @@ function matchesAt(tokens: string[], index: number, replacement: Replacement): b
 }
 
 /** Replaces whole tokens in one pass, so that two replacements can swap words. */
-export function applyReplacements(text: string, replacements: Replacement[]): string {
-  const tokens = splitTokens(text);
+export function applyReplacements(text: string, replacements: Replacement[], languageTag: string): string {
+  const tokens = splitWords(text, languageTag);
+  const prefixVariants = replacements.flatMap((replacement) => createPrefixVariants(replacement, text));
+  const candidates = [...replacements, ...prefixVariants];
   const resultTokens: string[] = [];
   for (let index = 0; index < tokens.length;) {
-    const replacement = replacements.find((candidate) => matchesAt(tokens, index, candidate));
+    const replacement = candidates.find((candidate) => matchesAt(tokens, index, candidate));
     resultTokens.push(...(replacement?.newTokens ?? tokens.slice(index, index + 1)));
     index += replacement?.oldTokens.length ?? 1;
   }

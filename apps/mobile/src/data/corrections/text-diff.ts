@@ -1,6 +1,7 @@
 import { diffArrays } from 'diff';
 
-import { countVisibleTokens, isNumber, splitTokens } from './tokens';
+import { countVisibleTokens, isNumber } from './tokens';
+import { splitWords } from './words';
 
 /** The time of a diff is quadratic in its changed tokens. With more of them, the whole text is one hunk. */
 const MAX_CHANGED_TOKEN_COUNT = 400;
@@ -47,9 +48,9 @@ export function joinHunks(
 }
 
 /** Consecutive changed words are one hunk. */
-export function diffTexts({ oldText, newText }: TextEdit): TextDiff {
-  const oldTokens = splitTokens(oldText);
-  const newTokens = splitTokens(newText);
+export function diffTexts({ oldText, newText }: TextEdit, languageTag = ''): TextDiff {
+  const oldTokens = splitWords(oldText, languageTag);
+  const newTokens = splitWords(newText, languageTag);
   const changes = diffArrays(oldTokens, newTokens, { maxEditLength: MAX_CHANGED_TOKEN_COUNT });
   if (!changes) return { oldTokens, hunks: [{ startIndex: 0, endIndex: oldTokens.length, newTokens }] };
 
