@@ -7,6 +7,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ResumeButton } from '@/components/generation/resume-button';
+import { describeRetryCause } from '@/components/generation/status-descriptions';
 import { ProgressRing, Spinner } from '@/components/ui/progress-ring';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
@@ -96,7 +97,7 @@ export function PendingArt({ lessonId, isRequested }: { lessonId: string; isRequ
       />
     );
   }
-  const detail = retryCode ? `${describeErrorCode(retryCode).message}. Trying again.` : undefined;
+  const detail = retryCode ? `${describeRetryCause(retryCode)}. Trying again.` : undefined;
   return (
     <StatusMessage lessonId={lessonId} icon={Brush} title="Drawing this panel…" detail={detail} isBusy />
   );

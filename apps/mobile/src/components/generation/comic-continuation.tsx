@@ -7,11 +7,11 @@ import { Spinner } from '@/components/ui/progress-ring';
 import { Text } from '@/components/ui/text';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { getTheme } from '@/constants/themes';
-import { describeErrorCode } from '@/data/errors/error-descriptions';
 import { type GenerationState, isJobActive } from '@/data/generation/generation-state';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
 import { useGenerationState } from '@/hooks/use-generation-progress';
 
+import { describeRetryCause } from './status-descriptions';
 import { StoppedLessonBanner } from './stopped-lesson-banner';
 
 const ICON_SIZE = 20;
@@ -20,7 +20,7 @@ function describeContinuation({ phase, retryCode }: GenerationState) {
   if (phase === 'paused') {
     return { title: 'Waiting for a connection', detail: 'We’ll carry on once you’re back online.' };
   }
-  if (retryCode) return { title: 'Trying again', detail: `${describeErrorCode(retryCode).message}.` };
+  if (retryCode) return { title: 'Trying again', detail: `${describeRetryCause(retryCode)}.` };
   // The next part can be a panel, the end of a section or the summary.
   return { title: 'Still writing', detail: 'The rest will appear right here.' };
 }

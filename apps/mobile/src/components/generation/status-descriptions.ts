@@ -15,6 +15,12 @@ export interface ImageProblems {
   imageRetryCode: AppErrorCode | null;
 }
 
+/** Says why the app is retrying. The message for `rate_limited` would tell the learner to retry too. */
+export function describeRetryCause(retryCode: AppErrorCode): string {
+  const { label, message } = describeErrorCode(retryCode);
+  return retryCode === 'rate_limited' ? label : message;
+}
+
 function describeStep({ step, record }: GenerationState): StatusDescription {
   if (record.isContentComplete) {
     return { title: 'Your story is ready', advice: 'Start now. The pictures fill in as you read.' };
@@ -49,7 +55,7 @@ export function describeStatus(
   if (retryCode) {
     return {
       title,
-      errorMessage: describeErrorCode(retryCode).message,
+      errorMessage: describeRetryCause(retryCode),
       advice: 'We’re trying again for you.',
     };
   }
