@@ -51,6 +51,7 @@ for (const fontScale of [1, 2]) {
         await expect(sheet).toContainText(expectedText);
         await captureScreen(`explain-${state}-${fontScale}x`);
       }
+      await expect(sheet.getByRole('link', { name: 'Find a helpline' })).toBeInViewport({ ratio: 1 });
     });
 
     test('explain answers', async ({ page, device, captureScreen }) => {

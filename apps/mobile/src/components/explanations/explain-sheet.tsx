@@ -2,7 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SupportMessage } from '@/components/generation/support-message';
+import { HelplineButton, SupportMessage } from '@/components/generation/support-message';
 import { Banner } from '@/components/ui/banner';
 import { Sheet } from '@/components/ui/sheet';
 import { SPACING } from '@/constants/layout';
@@ -70,7 +70,7 @@ export function ExplainSheet({ subject, onClose }: { subject: ExplanationSubject
   const header = <ExplainHeader {...titles} panel={panel} onClose={() => modal.dismiss()} />;
   if (generation?.status === 'failed' && generation.errorCode === 'learner_at_risk') {
     return (
-      <Sheet modal={modal} title={titles.title} header={header}>
+      <Sheet modal={modal} title={titles.title} header={header} footer={<HelplineButton />}>
         <SupportMessage />
       </Sheet>
     );

@@ -11,7 +11,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 
 import { EditRequestButton } from './edit-request-button';
 import { ResumeButton } from './resume-button';
-import { SupportMessage } from './support-message';
+import { HelplineButton, SupportMessage } from './support-message';
 
 function describeSavedParts({ isContentComplete, panelCount, drawnPanelCount }: LessonRecord): string {
   if (isContentComplete)
@@ -23,7 +23,13 @@ function describeSavedParts({ isContentComplete, panelCount, drawnPanelCount }: 
 export function StoppedLessonBanner({ lessonId }: { lessonId: string }) {
   const state = useGenerationState(lessonId);
   const isOnline = useIsOnline();
-  if (state?.phase === 'at_risk') return <SupportMessage style={styles.banner} />;
+  if (state?.phase === 'at_risk') {
+    return (
+      <SupportMessage style={styles.banner}>
+        <HelplineButton />
+      </SupportMessage>
+    );
+  }
   if (state?.phase !== 'interrupted' && state?.phase !== 'failed') return null;
 
   const { record, phase } = state;

@@ -16,8 +16,20 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 
 const HELPLINE_URL = 'https://findahelpline.com';
 
-/** The reply to `learner_at_risk`. It does not scroll by itself. */
-export function SupportMessage({ style }: Pick<ViewProps, 'style'>) {
+export function HelplineButton() {
+  return (
+    <Button
+      label="Find a helpline"
+      role="link"
+      icon={ExternalLink}
+      iconPosition="trailing"
+      onPress={() => router.navigate(HELPLINE_URL)}
+    />
+  );
+}
+
+/** The reply to `learner_at_risk`. Its parent scrolls it, and pins `HelplineButton` or passes it as a child. */
+export function SupportMessage({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
   const { message, advice } = describeErrorCode('learner_at_risk');
   useAnnouncement(`${message}. ${advice}`);
 
@@ -46,13 +58,7 @@ export function SupportMessage({ style }: Pick<ViewProps, 'style'>) {
           description="findahelpline.com lists confidential helplines in your country."
         />
       </ListGroup>
-      <Button
-        label="Find a helpline"
-        role="link"
-        icon={ExternalLink}
-        iconPosition="trailing"
-        onPress={() => router.navigate(HELPLINE_URL)}
-      />
+      {children}
     </View>
   );
 }
