@@ -94,3 +94,16 @@ it('renders only its own panel again for an explanation', async () => {
   expect(listRenderedPanelIndexes()).toEqual([1]);
   expect(ComicList).not.toHaveBeenCalled();
 });
+
+it.each(['comic', 'summary', 'transcript'])(
+  'has list containers for the streamed rows of the %s',
+  async (mode) => {
+    const warn = jest.spyOn(console, 'warn');
+    const { app } = await openUnfinishedLesson(3, `?mode=${mode}`);
+
+    await act(() => sendParts(app.api));
+    await flushUpdates();
+
+    expect(warn).not.toHaveBeenCalled();
+  },
+);

@@ -28,14 +28,14 @@ export async function openLesson(query = '') {
 }
 
 /** Opens the sample lesson while it is written, after its first `partCount` parts. No image arrives. */
-export async function openUnfinishedLesson(partCount: number) {
+export async function openUnfinishedLesson(partCount: number, query = '') {
   const app = await launchApp();
   deferResponses(app.api.generateLesson);
   deferResponses(app.api.generateImage);
   const lessonId = await generateLesson(app);
   sendParts(app.api, partCount);
   await flushPromises();
-  await renderViewer(app, lessonId);
+  await renderViewer(app, lessonId, query);
   return { app, lessonId };
 }
 

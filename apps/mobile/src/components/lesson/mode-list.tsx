@@ -11,10 +11,18 @@ import { StyleSheet, View } from 'react-native';
 import { TextMarkContext } from '@/components/ui/text-mark';
 import type { LessonTarget } from '@/data/lessons/lesson-target';
 import { useBottomInsets } from '@/hooks/use-bottom-insets';
+import { useRecordField } from '@/hooks/use-lesson';
 import { applyScrollEvent, createScrollState, type ScrollState } from '@/lib/scroll-state';
 
 import { LessonHeader } from './lesson-header';
 import { useSearchMark } from './use-search-mark';
+
+/**
+ * LegendList sizes its container pool once, from the row count and the estimated row height. A list that
+ * opens with fewer rows than this and then grows needs a low estimate to get spare containers.
+ */
+const MIN_POOL_SIZE = 8;
+const POOL_RESERVING_ROW_HEIGHT = 32;
 
 /** The props that the viewer passes to each mode. The target is the part to open at. */
 export interface ModeProps extends LessonTarget {
@@ -46,6 +54,7 @@ export function ModeList<Item>({
   lessonId,
   scrollState$,
   initialIndex = 0,
+  estimatedItemSize,
   onEndChange,
   header,
   footer,
@@ -56,6 +65,8 @@ export function ModeList<Item>({
   const listRef = useRef<LegendListRef>(null);
   const isReady = useRef(false);
   const [opensAtLastRow] = useState(initialIndex === listProps.data.length - 1);
+  const isContentComplete = useRecordField(lessonId, 'isContentComplete');
+  const [needsSpareContainers] = useState(!isContentComplete && listProps.data.length < MIN_POOL_SIZE);
   useImperativeHandle<LegendListRef | null, LegendListRef | null>(ref, () => listRef.current);
 
   useLayoutEffect(() => {
@@ -69,6 +80,7 @@ export function ModeList<Item>({
         ref={listRef}
         keyExtractor={(_item, index) => String(index)}
         recycleItems={false}
+        estimatedItemSize={needsSpareContainers ? POOL_RESERVING_ROW_HEIGHT : estimatedItemSize}
         // Given a plain number, LegendList aligns the last row with the bottom of the footer.
         initialScrollIndex={initialIndex > 0 ? { index: initialIndex, viewPosition: 0 } : undefined}
         ListHeaderComponent={
