@@ -42,13 +42,7 @@ export function TranscriptSection({ section, hasDivider, onEdit }: TranscriptSec
     <View testID="transcript-section" style={styles.section}>
       <View style={[styles.header, rowDirection]}>
         <NumberBox value={order + 1} theme={theme} size={28} />
-        <Text
-          variant="title2"
-          role="heading"
-          maxFontSizeMultiplier={maxScale}
-          selectable
-          style={styles.heading}
-        >
+        <Text variant="title2" role="heading" maxFontSizeMultiplier={maxScale} style={styles.heading}>
           {heading}
         </Text>
         {isWritten && <EditButton label={`Edit chapter ${order + 1}`} onPress={() => onEdit(section)} />}

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
 import { PixelRatio } from 'react-native';
 
 import { LanguageTagContext } from '@/hooks/use-lesson-direction';
@@ -43,4 +44,34 @@ it('pads a tight line so that iOS does not clip an accented capital', async () =
   await render(<Text variant="exclamation">¡ÑU!</Text>);
 
   expect(screen.getByText('¡ÑU!')).toHaveStyle({ paddingTop: 5 });
+});
+
+describe('a formula in a lesson', () => {
+  const EXACT_MATCH = { normalizer: (text: string) => text };
+
+  function renderInLesson(text: ReactNode) {
+    return render(<LanguageTagContext value="en">{text}</LanguageTagContext>);
+  }
+
+  beforeEach(() => jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1));
+
+  it('stays on one line', async () => {
+    await renderInLesson(<Text>So x = 3 works</Text>);
+
+    expect(screen.getByText('So x\u00A0=\u00A03 works', EXACT_MATCH)).toBeOnTheScreen();
+  });
+
+  it('can wrap if large text makes it wider than a line', async () => {
+    jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(2);
+
+    await renderInLesson(<Text variant="title2">6CO₂ + 6H₂O</Text>);
+
+    expect(screen.getByText('6CO₂ + 6H₂O', EXACT_MATCH)).toBeOnTheScreen();
+  });
+
+  it('keeps its spaces in text that can be copied', async () => {
+    await renderInLesson(<Text selectable>So x = 3 works</Text>);
+
+    expect(screen.getByText('So x = 3 works', EXACT_MATCH)).toBeOnTheScreen();
+  });
 });

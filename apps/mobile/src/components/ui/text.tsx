@@ -1,10 +1,11 @@
 import { use } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, PixelRatio, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorToken } from '@/constants/colors';
 import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 import { LanguageTagContext } from '@/hooks/use-lesson-direction';
+import { findFormulaRanges, hasOperator } from '@/lib/comic/formula-ranges';
 import {
   getDirectionMark,
   getTextDirection,
@@ -32,6 +33,15 @@ const HEADING_VARIANTS: TextVariant[] = [
   'figureLabelSmall',
 ];
 
+/** The narrowest line that holds a lesson's text, on a 320-point phone. */
+const MIN_LINE_WIDTH = 192;
+
+function findLessonFormulas(text: string, fontSize: number): TextRange[] {
+  if (!hasOperator(text)) return [];
+  const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+  return findFormulaRanges(text, MIN_LINE_WIDTH / (fontSize * fontScale));
+}
+
 interface TextSpanProps extends NativeTextProps {
   color?: ColorToken;
 }
@@ -40,7 +50,7 @@ export interface TextProps extends TextSpanProps {
   variant?: TextVariant;
   /** Defaults to the side on which the text's script starts. */
   align?: 'left' | 'center' | 'right';
-  /** Ranges of the plain text that stay on one line. */
+  /** Ranges of the plain text that stay on one line. In a lesson, defaults to its formulas. */
   unbreakableRanges?: TextRange[];
 }
 
@@ -48,7 +58,7 @@ export function Text({
   variant = 'body',
   color,
   align,
-  unbreakableRanges = [],
+  unbreakableRanges,
   style,
   children,
   ...textProps
@@ -60,9 +70,12 @@ export function Text({
   const mark = use(TextMarkContext);
   const isMarked = mark?.text === plainText;
   const markedChildren = isMarked ? markChildren(children, mark.ranges) : children;
-  const content = replaceTextRanges(markedChildren, unbreakableRanges, preventLineBreaks);
   const isLettering = variant === 'lettering';
   const fontSize = StyleSheet.flatten(style)?.fontSize ?? TEXT_STYLES[variant].fontSize;
+  // The phone would copy the no-break characters of selectable text.
+  const canJoinFormulas = languageTag !== '' && !textProps.selectable;
+  const ranges = unbreakableRanges ?? (canJoinFormulas ? findLessonFormulas(plainText, fontSize) : []);
+  const content = replaceTextRanges(markedChildren, ranges, preventLineBreaks);
   const needsSystemFont = HEADING_VARIANTS.includes(variant) && hasNonLatinLetters(plainText);
   const textStyle: NativeTextProps['style'] = [
     TEXT_STYLES[variant],

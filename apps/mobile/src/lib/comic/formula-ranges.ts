@@ -13,6 +13,12 @@ const RELATIONS = '=≠≈<>≤≥∝→⇌';
 const SUM_OPERATORS = '+−±\\-';
 const PRODUCT_OPERATORS = '×÷⋅*/';
 
+const OPERATOR_PATTERN = new RegExp(` [${RELATIONS}${SUM_OPERATORS}${PRODUCT_OPERATORS}] `);
+
+export function hasOperator(text: string): boolean {
+  return OPERATOR_PATTERN.test(text);
+}
+
 function createChainPattern(operators: string): RegExp {
   return new RegExp(`${OPERAND}(?: [${operators}] ${OPERAND})*`, 'gu');
 }
