@@ -52,6 +52,8 @@ function FigureBody({ figure, layout, isSlide }: { figure: Figure; layout: Figur
       );
     case 'bar_chart':
       return <BarChartBody figure={figure} layout={layout} />;
+    default:
+      return figure satisfies never;
   }
 }
 

@@ -102,6 +102,8 @@ function visitFigureParts(figure: Figure, visitText: (path: string, text: string
       visitText('unit', figure.unit);
       visitItems('bars', figure.bars, ['label', 'value']);
       break;
+    default:
+      figure satisfies never;
   }
 }
 
