@@ -1,11 +1,11 @@
 // The app wrote fixtures/storage-v2. Never edit it: every later version must open it.
+import { foldContent } from '@/data/lessons/searched-texts';
 import { deferResponses } from '@tests/support/fake-api-client';
 import { readStorageSnapshot } from '@tests/support/storage-snapshots';
 import { flushPromises, getRecord, listRequestedPanelIndexes, loadPanel } from '@tests/support/test-app';
 import { listCards } from '@tests/support/test-decks';
 import { getDraft } from '@tests/support/test-draft';
 
-import { foldContent } from '@/data/lessons/searched-texts';
 
 const READY_LESSON_ID = 'ccbe0005-9de6-40f8-bc19-a726349c30de';
 const WRITING_LESSON_ID = '6a34e3e4-1fb7-4757-b3ac-80eced8751f5';
