@@ -30,6 +30,18 @@ test('settings with unreadable storage', async ({ page, device, captureScreen })
   await captureScreen('settings-read-error');
 });
 
+test('unreadable settings', async ({ page, device, captureScreen }) => {
+  await device.writeValues({ settings: '{' });
+  await page.goto('/');
+  await expect(page.getByRole('dialog', { name: 'Some settings were reset' })).toBeVisible();
+  await captureScreen('settings-reset');
+
+  await device.writeValues({ settings: '{"schemaVersion":99,"value":{}}' });
+  await page.goto('/settings');
+  await expect(page.getByText('We couldn’t load your settings')).toBeVisible();
+  await captureScreen('settings-newer');
+});
+
 test('default theme', async ({ page, captureScreen }) => {
   await page.goto('/default-theme');
   await expect(page.getByRole('radio', { name: /Tiny Cats/ })).toBeChecked();

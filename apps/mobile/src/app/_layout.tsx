@@ -6,6 +6,7 @@ import { ReminderOpener } from '@/components/courses/reminder-opener';
 import { JobWakeLock } from '@/components/generation/job-wake-lock';
 import { IncompletePdfDialog } from '@/components/lesson/incomplete-pdf-dialog';
 import { RootErrorBoundary, ScreenErrorBoundary } from '@/components/recovery/error-boundaries';
+import { SettingsResetDialog } from '@/components/settings/settings-notices';
 import { AppShell } from '@/components/ui/app-shell';
 import { useMotion } from '@/hooks/use-motion';
 import { getScreenTransition } from '@/lib/screen-transitions';
@@ -25,6 +26,7 @@ export default function RootLayout() {
       />
       <JobWakeLock />
       <ReminderOpener />
+      <SettingsResetDialog />
       <IncompletePdfDialog />
       <CorrectionSheetHost />
     </AppShell>

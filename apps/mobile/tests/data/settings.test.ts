@@ -43,6 +43,45 @@ describe('loadSettings', () => {
   });
 });
 
+describe('unreadable settings', () => {
+  const corruptSpeechRate = (text: string) => text.replace('"speechRate":1', '"speechRate":9');
+  const truncateText = (text: string) => text.slice(0, 20);
+  const raiseVersion = (text: string) => text.replace('"schemaVersion":2', '"schemaVersion":99');
+
+  async function launchWithEditedSettings(editText: (text: string) => string) {
+    const app = await launchApp();
+    await app.data.settings.updateSettings({ defaultThemeId: 'space' });
+    app.disk.values.set('settings', editText(app.disk.values.get('settings')!));
+    return relaunchApp(app);
+  }
+
+  it('reset only the corrupt field', async () => {
+    const { settings } = (await launchWithEditedSettings(corruptSpeechRate)).data;
+
+    expect(settings.settings$.peek()).toMatchObject({ defaultThemeId: 'space', speechRate: 1 });
+  });
+
+  it.each([corruptSpeechRate, truncateText])('are reported as reset after %p', async (editText) => {
+    const { settings } = (await launchWithEditedSettings(editText)).data;
+
+    expect(settings.wasReset$.peek()).toBe(true);
+  });
+
+  it('are not reported again after confirmReset', async () => {
+    const app = await launchWithEditedSettings(truncateText);
+
+    await app.data.settings.confirmReset();
+
+    expect((await relaunchApp(app)).data.settings.wasReset$.peek()).toBe(false);
+  });
+
+  it('refuse a change if they are newer', async () => {
+    const { settings } = (await launchWithEditedSettings(raiseVersion)).data;
+
+    await expect(settings.updateSettings({ speechRate: 1.5 })).rejects.toMatchObject({ code: 'data_newer' });
+  });
+});
+
 describe('saveVoice', () => {
   it.each([
     ['samantha', ['samantha', 'monica']],

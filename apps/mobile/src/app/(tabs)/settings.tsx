@@ -9,6 +9,7 @@ import { BackupGroup } from '@/components/backup/backup-group';
 import { AutoplayStepper } from '@/components/settings/autoplay-stepper';
 import { DefaultThemeCard } from '@/components/settings/default-theme-card';
 import { ReminderGroup } from '@/components/settings/reminder-group';
+import { SettingsLoadBanner } from '@/components/settings/settings-notices';
 import { StorageGroup } from '@/components/settings/storage-group';
 import { SpeechRateControl } from '@/components/speech/speech-rate-control';
 import { VoiceRow } from '@/components/speech/voice-row';
@@ -30,6 +31,7 @@ export default function SettingsScreen() {
     <Screen testID="settings-screen">
       <ScreenTitle title="Settings" />
       <ScrollView ref={scrollViewRef} contentContainerStyle={[styles.content, { paddingBottom: barInset }]}>
+        <SettingsLoadBanner />
         <DefaultThemeCard onPress={() => pushRoute('/default-theme')} />
         <ListGroup title="Narration and slideshow">
           <VoiceRow />

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 
 import { DEFAULT_THEME } from '@/constants/themes';
-import { getErrorCode } from '@/data/errors/app-error';
+import { AppError, type AppErrorCode, getErrorCode } from '@/data/errors/app-error';
 import { createLoadTracker } from '@/data/storage/load-tracker';
 import type { Storage } from '@/data/storage/storage';
 import { clampValue } from '@/lib/geometry';
@@ -59,25 +59,35 @@ const DEFAULT_SETTINGS: Settings = {
 
 export function createSettingsStore(storage: Storage) {
   const settings$ = observable({ ...DEFAULT_SETTINGS });
+  /** Launch read a corrupt field as its default, and the learner has not confirmed that yet. */
+  const wasReset$ = observable(false);
+  /** Why the stored value could not be read, which leaves the defaults in `settings$`. */
+  const loadErrorCode$ = observable<AppErrorCode | null>(null);
   const runExclusive = pLimit(1);
 
-  async function readSettings(): Promise<Settings> {
+  const { loadStatus$, loadData: loadSettings } = createLoadTracker(async () => {
     try {
-      return (await storage.readValue(SETTINGS_KEY, SETTINGS_FORMAT)) ?? DEFAULT_SETTINGS;
+      const { value, isCorrupt } = await storage.readFields(SETTINGS_KEY, SETTINGS_FORMAT, DEFAULT_SETTINGS);
+      settings$.set({ ...value });
+      wasReset$.set(isCorrupt);
+      loadErrorCode$.set(null);
     } catch (error) {
-      if (getErrorCode(error) === 'data_corrupt') return DEFAULT_SETTINGS;
+      loadErrorCode$.set(getErrorCode(error));
       throw error;
     }
+  });
+
+  /** Repeats a failed read, so that the defaults shown meanwhile are never taken for the stored value. */
+  async function requireSettings(): Promise<Settings> {
+    await loadSettings();
+    const errorCode = loadErrorCode$.peek();
+    if (errorCode) throw new AppError(errorCode, `failed to load key=${SETTINGS_KEY}`);
+    return { ...settings$.peek() };
   }
 
-  const { loadStatus$, loadData: loadSettings } = createLoadTracker(() =>
-    runExclusive(async () => settings$.set({ ...(await readSettings()) })),
-  );
-
-  /** Merges into the stored value, so that defaults shown after a failed read never overwrite it. */
   function applyChanges(getChanges: (storedSettings: Settings) => Partial<Settings>): Promise<void> {
     return runExclusive(async () => {
-      const storedSettings = await readSettings();
+      const storedSettings = await requireSettings();
       const settings = { ...storedSettings, ...getChanges(storedSettings) };
       await storage.writeValue(SETTINGS_KEY, SETTINGS_FORMAT, settings);
       settings$.set(settings);
@@ -86,6 +96,12 @@ export function createSettingsStore(storage: Storage) {
 
   function updateSettings(changes: Partial<Settings>): Promise<void> {
     return applyChanges(() => changes);
+  }
+
+  /** Replaces the corrupt value. If that fails, the next launch reports it again. */
+  async function confirmReset(): Promise<void> {
+    wasReset$.set(false);
+    await Promise.allSettled([updateSettings({})]);
   }
 
   /** Relative to the stored value, so that a call made while another is being written still counts. */
@@ -112,9 +128,13 @@ export function createSettingsStore(storage: Storage) {
 
   return {
     settings$,
+    wasReset$,
     loadStatus$,
+    loadErrorCode$,
     loadSettings,
+    requireSettings,
     updateSettings,
+    confirmReset,
     adjustAutoplaySeconds,
     adjustReminderTime,
     saveVoice,

@@ -1,4 +1,6 @@
-import { AppError, type AppErrorCode } from '@/data/errors/app-error';
+import { z } from 'zod';
+
+import { AppError, type AppErrorCode, ignoreErrorCodes } from '@/data/errors/app-error';
 import type { Services } from '@/services/services';
 
 import { parseStoredValue, serializeStoredValue, type StoredFormat } from './stored-value';
@@ -44,6 +46,20 @@ export function createStorage({ keyValueStore, fileStore }: Pick<Services, 'keyV
     return value;
   }
 
+  /** Reads an object whose fields are independent. A corrupt field takes its value from `defaults`. */
+  async function readFields<Value extends object>(key: string, format: StoredFormat<Value>, defaults: Value) {
+    const uncheckedFormat = { ...format, schema: z.record(z.string(), z.unknown()) };
+    const fields = await readValue(key, uncheckedFormat).catch(ignoreErrorCodes('data_corrupt'));
+    if (fields === null) return { value: defaults, isCorrupt: false };
+
+    const names = Object.keys(defaults);
+    const validFields = names
+      .map((name) => ({ [name]: fields?.[name] }))
+      .filter((field) => format.schema.safeParse({ ...defaults, ...field }).success);
+    const value = format.schema.parse(Object.assign({}, defaults, ...validFields));
+    return { value, isCorrupt: validFields.length < names.length };
+  }
+
   function writeText(key: string, text: string): Promise<void> {
     return runWrite(`write key=${key}`, () => keyValueStore.writeValue(key, text));
   }
@@ -55,6 +71,7 @@ export function createStorage({ keyValueStore, fileStore }: Pick<Services, 'keyV
   return {
     readValues,
     readValue,
+    readFields,
     writeText,
     writeValue,
     listKeys: () => runRead('list keys', () => keyValueStore.listKeys()),
