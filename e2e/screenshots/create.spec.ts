@@ -43,6 +43,19 @@ test('create with a prompt', async ({ page, device, captureScreen }) => {
   await captureScreen('create-offline');
 });
 
+test('create with an unreadable draft', async ({ page, device, captureScreen }) => {
+  const cases = [
+    ['create-draft-corrupt', '{"schemaVersion":1,"value":{"sourceType":"prompt","prompt":"Explain tides"}}'],
+    ['create-draft-newer', '{"schemaVersion":99,"value":{}}'],
+  ] as const;
+  for (const [screenName, draft] of cases) {
+    await device.writeValues({ draft });
+    await page.goto('/create');
+    await expect(page.getByRole('alert')).toBeVisible();
+    await captureScreen(screenName);
+  }
+});
+
 test('theme picker', async ({ page, device, captureScreen }) => {
   await enterPrompt(page, 'Explain photosynthesis');
   await page.getByRole('button', { name: 'Choose a theme' }).tap();

@@ -203,30 +203,56 @@ describe('Cancel while the panels are drawn', () => {
     expect(wouldOverwriteDraft(getDraft(app), getRecord(app, lessonId)!)).toBe(true);
   });
 
-  it('keeps the photos together, in the draft or in their lesson, after a kill at any write', async () => {
-    const killedApp = await launchWithSlowImages();
-    await pickPhotos(killedApp, ['a', 'b', 'c']);
-    const { lessonId } = await submitDraft(killedApp);
-
-    const snapshots = await killedApp.disk.recordSnapshots(() =>
-      killedApp.data.draft.discardLesson(lessonId),
-    );
-
-    for (const snapshot of snapshots) {
-      const app = await launchApp({ disk: createFakeDisk(snapshot) });
-      if (getDraft(app).photos.length === 0) await app.data.draft.restoreRequest(lessonId);
-      expect(readPhotos(app)).toEqual(['a', 'b', 'c']);
+  describe('killed after any write', () => {
+    async function launchAfterEachWrite() {
+      const killedApp = await launchApp();
+      deferResponses(killedApp.api.generateLesson);
+      await pickPhotos(killedApp, ['a', 'b', 'c']);
+      const { lessonId } = await submitDraft(killedApp);
+      const snapshots = await killedApp.disk.recordSnapshots(() =>
+        killedApp.data.draft.discardLesson(lessonId),
+      );
+      const apps = await Promise.all(
+        snapshots.map((snapshot) => launchApp({ disk: createFakeDisk(snapshot) })),
+      );
+      return { apps, lessonId };
     }
+
+    it('resumes a lesson that is still stored', async () => {
+      const { apps, lessonId } = await launchAfterEachWrite();
+      const appsWithLesson = apps.filter((app) => getRecord(app, lessonId));
+
+      for (const app of appsWithLesson) await app.data.generator.resumeLesson(lessonId);
+
+      expect(new Set(appsWithLesson.map((app) => getRecord(app, lessonId)?.status))).toEqual(
+        new Set(['ready']),
+      );
+    });
+
+    it('has every photo in the draft once the lesson is gone', async () => {
+      const { apps, lessonId } = await launchAfterEachWrite();
+
+      const photoLists = apps.filter((app) => !getRecord(app, lessonId)).map((app) => readPhotos(app).join());
+
+      expect(new Set(photoLists)).toEqual(new Set(['a,b,c']));
+    });
   });
 
-  it('keeps every photo when one cannot be moved', async () => {
+  it.each([
+    ['a photo', /^draft\//],
+    ['the draft', /^draft$/],
+  ])('keeps the lesson with its photos if %s cannot be written', async (_name, failingPattern) => {
     const app = await launchWithSlowImages();
-    await pickPhotos(app, ['a', 'b', 'c']);
+    await pickPhotos(app, ['a', 'b']);
     const { lessonId } = await submitDraft(app);
-    app.disk.faults.move = (path) => path.includes('source-2');
+    app.disk.faults.write = (keyOrPath) => failingPattern.test(keyOrPath);
 
-    await expect(app.data.draft.discardLesson(lessonId)).rejects.toThrow('failed to move');
+    await expect(app.data.draft.discardLesson(lessonId)).rejects.toMatchObject({
+      code: 'storage_write_failed',
+    });
 
-    expect(readPhotos(app)).toEqual(['a', 'b', 'c']);
+    const relaunchedApp = await relaunchApp(app);
+    await relaunchedApp.data.draft.restoreRequest(lessonId);
+    expect(readPhotos(relaunchedApp)).toEqual(['a', 'b']);
   });
 });

@@ -117,6 +117,14 @@ describe('a restart', () => {
     expect(readPhotos(await relaunchApp(app))).toEqual(['b']);
   });
 
+  it('reports photos that a backup did not restore', async () => {
+    const app = await launchApp();
+    await pickPhotos(app, ['a']);
+    app.disk.files.clear();
+
+    expect((await relaunchApp(app)).data.draft.readProblem$.peek()).toBe('files_missing');
+  });
+
   it('returns the draft on Try again after a failed read', async () => {
     const killedApp = await launchApp();
     await pickPhotos(killedApp, ['a']);
@@ -131,6 +139,55 @@ describe('a restart', () => {
 
     expect(readPhotos(app)).toEqual(['a']);
   });
+});
+
+describe('an unreadable draft', () => {
+  const corruptFocus = (text: string) => text.replace('"focus":""', '"focus":7');
+  const truncateText = (text: string) => text.slice(0, 20);
+  const raiseVersion = (text: string) => text.replace('"schemaVersion":1', '"schemaVersion":99');
+
+  async function launchWithEditedDraft(editText: (text: string) => string) {
+    const app = await launchApp();
+    await pickPhotos(app, ['a']);
+    app.disk.values.set('draft', editText(app.disk.values.get('draft')!));
+    return relaunchApp(app);
+  }
+
+  it.each([
+    { editText: corruptFocus, expectedProblem: 'corrupt' },
+    { editText: truncateText, expectedProblem: 'corrupt' },
+    { editText: raiseVersion, expectedProblem: 'newer' },
+  ])('is reported as $expectedProblem after $editText.name', async ({ editText, expectedProblem }) => {
+    const app = await launchWithEditedDraft(editText);
+
+    expect(app.data.draft.readProblem$.peek()).toBe(expectedProblem);
+  });
+
+  it('keeps the photos when another field is corrupt', async () => {
+    expect(readPhotos(await launchWithEditedDraft(corruptFocus))).toEqual(['a']);
+  });
+
+  it('stays stored with its photo while it is newer and the form is empty', async () => {
+    const app = await launchWithEditedDraft(raiseVersion);
+
+    app.data.draft.updateDraft({ sourceType: 'prompt' });
+    await flushPromises();
+
+    expect(app.disk.values.get('draft')).toContain('"schemaVersion":99');
+    expect(app.disk.files.size).toBe(1);
+  });
+
+  it.each([truncateText, raiseVersion])(
+    'is no longer reported once input replaces it, after %p',
+    async (editText) => {
+      const app = await launchWithEditedDraft(editText);
+
+      app.data.draft.updateDraft({ prompt: 'Tides' });
+      await flushPromises();
+
+      expect(app.data.draft.readProblem$.peek()).toBeNull();
+    },
+  );
 });
 
 it('reports a draft that cannot be saved, and keeps it in memory', async () => {

@@ -8,6 +8,7 @@ import { OfflineBanner } from '@/components/ui/offline-banner';
 import { ScreenTitle } from '@/components/ui/screen-title';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
+import type { DraftReadProblem } from '@/data/draft/draft-state';
 import { useAppData } from '@/hooks/use-app-data';
 import { useDraft } from '@/hooks/use-draft';
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -19,6 +20,21 @@ import { EditingCard } from './editing-card';
 import { getGuideLine } from './guide-lines';
 import { ProviderNotice } from './provider-notice';
 
+const READ_PROBLEM_TEXTS: Record<DraftReadProblem, { title: string; message: string }> = {
+  corrupt: {
+    title: 'What you started here was damaged',
+    message: 'Check what’s left, and add anything that’s missing.',
+  },
+  files_missing: {
+    title: 'Notes that you added here are gone',
+    message: 'They’re no longer on this phone. Add them again.',
+  },
+  newer: {
+    title: 'What you started here needs a newer Panelwise',
+    message: 'Update the app to get it back. Starting again replaces it.',
+  },
+};
+
 function GuideLine({ theme }: { theme: Theme }) {
   const text = getGuideLine(useDraft());
   const { isLargeText } = usePageMetrics();
@@ -28,7 +44,9 @@ function GuideLine({ theme }: { theme: Theme }) {
 
 export function CreateHeader({ theme }: { theme: Theme }) {
   const isOnline = useIsOnline();
-  const hasSaveFailed = useValue(useAppData().draft.hasSaveFailed$);
+  const { hasSaveFailed$, readProblem$ } = useAppData().draft;
+  const hasSaveFailed = useValue(hasSaveFailed$);
+  const readProblem = useValue(readProblem$);
   const replacedRecord = useLessonRecord(useDraft().replacedLessonId ?? '');
   return (
     <>
@@ -39,7 +57,8 @@ export function CreateHeader({ theme }: { theme: Theme }) {
       <View style={styles.guide}>
         {!isOnline && <OfflineBanner />}
         {replacedRecord && <EditingCard record={replacedRecord} />}
-        {isOnline && !replacedRecord && <GuideLine theme={theme} />}
+        {isOnline && !replacedRecord && !readProblem && <GuideLine theme={theme} />}
+        {readProblem && <Banner tone="warning" {...READ_PROBLEM_TEXTS[readProblem]} />}
         <CourseNotice />
         {hasSaveFailed && (
           <Banner

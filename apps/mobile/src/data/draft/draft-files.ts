@@ -12,11 +12,6 @@ export function isDraftFilePath(path: string): boolean {
   return path.startsWith(`${DRAFT_DIRECTORY}/`);
 }
 
-/** Returns where the draft keeps a lesson's file once that lesson is deleted. */
-export function getMovedPath(path: string): string {
-  return isDraftFilePath(path) ? path : getDraftFilePath(path.replaceAll('/', '-'));
-}
-
 /** The paths of the files that the draft can send. */
 export function listAcceptedPaths({ file, pastedNotes, photos }: Draft): string[] {
   const documents = [file, pastedNotes].flatMap((document) => (document?.rejection === null ? document : []));

@@ -6,7 +6,7 @@ import { type Draft, getDraftSourceType, isDraftValid } from './draft';
 import {
   clearRequest,
   detachReplacedLesson,
-  getMovedPath,
+  getDraftFilePath,
   isDraftFilePath,
   listAcceptedPaths,
   mapDraftPaths,
@@ -16,8 +16,8 @@ import { getDraftSource, readLessonRequest } from './lesson-requests';
 
 /** Turns the draft into a lesson, and a lesson back into the draft. */
 export function createDraftLessons(
-  { repository, storage }: DataContext,
-  { draft$, locateFiles, saveDraft, updateDraft, replaceRequest, runFileOperation }: DraftState,
+  { repository, storage, createUuid }: DataContext,
+  { draft$, saveDraft, updateDraft, replaceRequest, runFileOperation }: DraftState,
   generator: LessonGenerator,
 ) {
   function findReplacedRecord(): LessonRecord | undefined {
@@ -83,22 +83,19 @@ export function createDraftLessons(
     });
   }
 
-  /** Cancel: returns the request to the draft and deletes the lesson. */
+  /** Cancel: returns the request to the draft. The lesson stays whole until that draft is stored. */
   async function discardLesson(lessonId: string): Promise<void> {
     await generator.stopLesson(lessonId);
     await runFileOperation(async () => {
       const draft = await createRestoredDraft(lessonId);
-      // A copy needs free space, so the files are moved. After a kill or failure, the draft is an Edit request.
-      await saveDraft(draft);
-      try {
-        for (const path of listAcceptedPaths(draft)) {
-          if (!isDraftFilePath(path)) await storage.moveFile(path, getMovedPath(path));
-        }
-      } catch (error) {
-        replaceRequest(await locateFiles(draft));
-        throw error;
+      const copyPaths = new Map<string, string>();
+      for (const path of listAcceptedPaths(draft).filter((path) => !isDraftFilePath(path))) {
+        const copyPath = getDraftFilePath(createUuid());
+        await storage.copyFile(path, copyPath);
+        copyPaths.set(path, copyPath);
       }
-      replaceRequest(detachReplacedLesson(mapDraftPaths(draft, getMovedPath)));
+      replaceRequest(detachReplacedLesson(mapDraftPaths(draft, (path) => copyPaths.get(path) ?? path)));
+      await saveDraft();
       await repository.deleteLesson(lessonId);
     });
   }

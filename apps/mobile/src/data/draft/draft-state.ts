@@ -1,17 +1,20 @@
 import { batch, observable } from '@legendapp/state';
 import pLimit from 'p-limit';
 
-import { AppError } from '@/data/errors/app-error';
+import { getErrorCode } from '@/data/errors/app-error';
 import { getLessonDirectory } from '@/data/lessons/lesson-paths';
 import { createLoadTracker } from '@/data/storage/load-tracker';
 import type { Storage } from '@/data/storage/storage';
 import { serializeStoredValue } from '@/data/storage/stored-value';
 
 import { createEmptyDraft, type Draft, draftSchema } from './draft';
-import { DRAFT_DIRECTORY, getMovedPath, listAcceptedPaths, mapDraftPaths } from './draft-files';
+import { DRAFT_DIRECTORY, listAcceptedPaths, mapDraftPaths } from './draft-files';
 
 const DRAFT_KEY = 'draft';
 const DRAFT_FORMAT = { schema: draftSchema, upgrades: [] };
+
+/** Why launch could not return all of the stored draft. */
+export type DraftReadProblem = 'corrupt' | 'files_missing' | 'newer';
 
 function isDraftEmpty(draft: Draft): boolean {
   const emptyDraft = createEmptyDraft(draft.sourceType);
@@ -24,49 +27,65 @@ export function createDraftState(storage: Storage) {
   /** Increases whenever the form starts over with another request. */
   const requestNumber$ = observable(0);
   const hasSaveFailed$ = observable(false);
+  /** Set until the stored draft is replaced. */
+  const readProblem$ = observable<DraftReadProblem | null>(null);
   const writeQueue = pLimit(1);
   const fileQueue = pLimit(1);
   const { loadStatus$, loadData: loadDraft } = createLoadTracker(readDraft);
   let savedDraft: Draft | undefined;
 
-  /** Follows the files that an unfinished Cancel moved, and removes those that a cloud backup omitted. */
-  async function locateFiles(draft: Draft): Promise<Draft> {
+  /** Android's cloud backup restores the draft without its files. */
+  async function listMissingPaths(draft: Draft): Promise<string[]> {
     const lessonDirectories = draft.replacedLessonId ? [getLessonDirectory(draft.replacedLessonId)] : [];
     const files = (await Promise.all([DRAFT_DIRECTORY, ...lessonDirectories].map(storage.listFiles))).flat();
-    const acceptedPaths = listAcceptedPaths(draft);
-    return mapDraftPaths(draft, (path) => {
-      if (!acceptedPaths.includes(path)) return path;
-      return files.find((file) => file.path === path || file.path === getMovedPath(path))?.path ?? null;
-    });
+    return listAcceptedPaths(draft).filter((path) => !files.some((file) => file.path === path));
   }
 
+  /** A newer draft fails the read, so it stays stored with its files until the learner starts another. */
   async function readDraft(): Promise<void> {
-    const [storedDraft] = await storage.readValues([DRAFT_KEY], DRAFT_FORMAT);
-    if (!storedDraft || storedDraft instanceof AppError) return;
-    const draft = await locateFiles(storedDraft);
+    if (savedDraft) return;
+    const { value: draft, isCorrupt } = await storage
+      .readFields(DRAFT_KEY, DRAFT_FORMAT, createEmptyDraft(draft$.peek().sourceType))
+      .catch((error: unknown) => {
+        if (getErrorCode(error) === 'data_newer') readProblem$.set('newer');
+        throw error;
+      });
+    const missingPaths = await listMissingPaths(draft);
     // Input that was entered before the read succeeded is newer.
-    if (isDraftEmpty(draft$.peek())) draft$.set(draft);
+    if (!isDraftEmpty(draft$.peek())) return;
+    draft$.set(mapDraftPaths(draft, (path) => (missingPaths.includes(path) ? null : path)));
+    if (isCorrupt) readProblem$.set('corrupt');
+    else if (missingPaths.length > 0) readProblem$.set('files_missing');
   }
 
-  /** Writes `nextDraft`, or else the current draft. A failure is reported in `hasSaveFailed$`. */
-  function saveDraft(nextDraft?: Draft): Promise<void> {
-    return writeQueue(async () => {
-      await loadDraft();
-      const draft = nextDraft ?? draft$.peek();
-      // An earlier write has included this change, as during fast typing.
-      if (draft === savedDraft) return;
-      if (!isDraftEmpty(draft)) await storage.writeValue(DRAFT_KEY, DRAFT_FORMAT, draft);
-      else if (loadStatus$.peek() === 'loaded') await storage.deleteKeys([DRAFT_KEY]);
-      savedDraft = draft;
-    }).then(
+  async function writeDraft(): Promise<void> {
+    await loadDraft();
+    const draft = draft$.peek();
+    // An earlier write has included this change, as during fast typing.
+    if (draft === savedDraft) return;
+    if (isDraftEmpty(draft)) {
+      // An empty form does not replace a draft that could not be read.
+      if (loadStatus$.peek() !== 'loaded') return;
+      await storage.deleteKeys([DRAFT_KEY]);
+    } else {
+      await storage.writeValue(DRAFT_KEY, DRAFT_FORMAT, draft);
+    }
+    savedDraft = draft;
+    readProblem$.set(null);
+  }
+
+  /** Resolves once the current draft is stored. */
+  function saveDraft(): Promise<void> {
+    return writeQueue(writeDraft);
+  }
+
+  /** A failed save is reported in `hasSaveFailed$`. */
+  function updateDraft(changes: Partial<Draft>): void {
+    draft$.set({ ...draft$.peek(), ...changes });
+    saveDraft().then(
       () => hasSaveFailed$.set(false),
       () => hasSaveFailed$.set(true),
     );
-  }
-
-  function updateDraft(changes: Partial<Draft>): void {
-    draft$.set({ ...draft$.peek(), ...changes });
-    void saveDraft();
   }
 
   function replaceRequest(draft: Draft): void {
@@ -102,6 +121,7 @@ export function createDraftState(storage: Storage) {
     return runFileOperation(async () => {
       replaceRequest(createEmptyDraft('file'));
       await writeQueue(() => storage.deleteKeys([DRAFT_KEY]));
+      readProblem$.set(null);
       await storage.deletePath(DRAFT_DIRECTORY);
     });
   }
@@ -110,8 +130,8 @@ export function createDraftState(storage: Storage) {
     draft$,
     requestNumber$,
     hasSaveFailed$,
+    readProblem$,
     loadDraft,
-    locateFiles,
     saveDraft,
     updateDraft,
     replaceRequest,

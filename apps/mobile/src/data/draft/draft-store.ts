@@ -38,6 +38,7 @@ export function createDraftStore(context: DataContext, generator: LessonGenerato
     draft$,
     requestNumber$: state.requestNumber$,
     hasSaveFailed$: state.hasSaveFailed$,
+    readProblem$: state.readProblem$,
     photoProblem$: photos.photoProblem$,
     loadDraft,
     updateDraft: state.updateDraft,
