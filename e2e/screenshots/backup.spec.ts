@@ -88,6 +88,16 @@ test('backup and restore', async ({ page, device, captureScreen }) => {
   await captureScreen('settings-backup-failed');
 });
 
+test('backup with damaged courses', async ({ page, device, captureScreen }) => {
+  await seedLessons(device, [{ themeId: 'space' }]);
+  await device.writeValues({ courses: '{' });
+  await page.goto('/settings');
+  await shareFile(page.getByRole('button', { name: 'Back up library' }));
+  await expect(page.getByText('Your courses aren’t in that backup')).toBeVisible();
+  await page.getByText('Delete all lessons').scrollIntoViewIfNeeded();
+  await captureScreen('settings-backup-incomplete');
+});
+
 test('restore with damaged courses and settings', async ({ page, device, captureScreen }) => {
   await seedLessons(device, [{ themeId: 'space' }, { themeId: 'anime' }]);
   await page.goto('/settings');

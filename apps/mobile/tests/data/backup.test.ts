@@ -1,8 +1,9 @@
 import { createInstallIdLoader } from '@/data/api/install-id';
 import { createStorage } from '@/data/storage/storage';
 import { readJsonEntry } from '@tests/support/archive-bytes';
-import { createBackupFile, launchWithLessons, restoreBackup } from '@tests/support/archive-files';
+import { createBackupFile, launchWithLessons, openBackup, restoreBackup } from '@tests/support/archive-files';
 import { deferResponses } from '@tests/support/fake-api-client';
+import { createFakeDisk } from '@tests/support/fake-disk';
 import { launchWithChangedLesson, truncateContent } from '@tests/support/stored-lesson';
 import {
   generateLesson,
@@ -58,7 +59,54 @@ describe('backUpLibrary', () => {
 
     await app.data.exporter.backUpLibrary();
 
-    expect(app.data.exporter.backup$.peek()).toEqual({ status: 'done', ...expectedCounts });
+    expect(app.data.exporter.backup$.peek()).toMatchObject({ status: 'done', ...expectedCounts });
+  });
+
+  it('omits and counts a lesson whose record is corrupt', async () => {
+    const { app: firstApp, lessonIds } = await launchWithLessons(2);
+    firstApp.disk.values.set(`lesson:${lessonIds[0]}:record`, '{');
+    const app = await relaunchApp(firstApp);
+
+    await app.data.exporter.backUpLibrary();
+
+    expect(app.data.exporter.backup$.peek()).toMatchObject({ lessonCount: 1, omittedCount: 1 });
+  });
+
+  it('fails with backup_empty if every lesson is corrupt', async () => {
+    const { app, lessonIds } = await launchWithLessons(1);
+    app.disk.values.set(`lesson:${lessonIds[0]}:content`, '{');
+
+    await app.data.exporter.backUpLibrary();
+
+    expect(app.data.exporter.backup$.peek()).toEqual({ status: 'failed', errorCode: 'backup_empty' });
+  });
+
+  it('reports that corrupt courses are omitted', async () => {
+    const { app } = await launchWithLessons(1);
+    app.disk.values.set('courses', '{');
+
+    await app.data.exporter.backUpLibrary();
+
+    expect(app.data.exporter.backup$.peek()).toMatchObject({ status: 'done', areCoursesOmitted: true });
+  });
+
+  it('lets a restore report that the courses were corrupt', async () => {
+    const { app } = await launchWithLessons(1);
+    app.disk.values.set('courses', '{');
+
+    const { restore } = await openBackup(await launchApp(), await createBackupFile(app));
+
+    expect(restore.preview.hasDamagedCourses).toBe(true);
+  });
+
+  it('fails instead of writing defaults for settings that cannot be read', async () => {
+    const disk = createFakeDisk((await launchWithLessons(1)).app.disk.takeSnapshot());
+    disk.faults.read = (key) => key === 'settings';
+    const app = await launchApp({ disk });
+
+    await app.data.exporter.backUpLibrary();
+
+    expect(app.data.exporter.backup$.peek()).toEqual({ status: 'failed', errorCode: 'storage_read_failed' });
   });
 
   it('includes a lesson whose image files are missing', async () => {

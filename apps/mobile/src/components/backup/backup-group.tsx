@@ -97,8 +97,8 @@ function BackupOutcome({ backup }: { backup: BackupState }) {
   );
 
   if (backup.status === 'failed') {
-    const { advice } = describeErrorCode(backup.errorCode);
-    return <Banner tone="danger" title="The backup file wasn’t made" message={advice} />;
+    const { message, advice } = describeErrorCode(backup.errorCode);
+    return <Banner tone="danger" title="The backup file wasn’t made" message={`${message}. ${advice}`} />;
   }
   if (backup.status === 'running') return null;
   return (
@@ -115,6 +115,13 @@ function BackupOutcome({ backup }: { backup: BackupState }) {
           tone="warning"
           title={`The cards of ${formatCount(backup.corruptDeckCount, 'lesson')} aren’t in that backup`}
           message="They’re damaged on this phone. Make new cards, then back up again."
+        />
+      )}
+      {backup.areCoursesOmitted && (
+        <Banner
+          tone="warning"
+          title="Your courses aren’t in that backup"
+          message="They’re damaged on this phone. Keep any earlier backup, which can bring them back."
         />
       )}
     </>

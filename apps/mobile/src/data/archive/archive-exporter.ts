@@ -25,7 +25,7 @@ interface BackupCounts {
 
 export type BackupState =
   | { status: 'running'; doneCount: number; lessonCount: number }
-  | ({ status: 'done' } & BackupCounts)
+  | ({ status: 'done'; areCoursesOmitted: boolean } & BackupCounts)
   | { status: 'failed'; errorCode: AppErrorCode };
 
 /** Returns, for example, "Panelwise backup 2027-04-02 19.05.33". The time keeps it unique in a directory. */
@@ -100,9 +100,21 @@ export function createArchiveExporter(
       }
       signal.throwIfAborted();
     }
-    if (writtenCount === 0) throw new AppError('storage_read_failed', 'no complete lesson is readable');
+    if (writtenCount === 0)
+      throw new AppError(
+        'backup_empty',
+        `none of storedCount=${storedCount} lessons is complete and readable`,
+      );
     reportProgress(lessonIds.length);
     return { lessonCount: writtenCount, omittedCount: storedCount - writtenCount, corruptDeckCount };
+  }
+
+  /** Corrupt courses get no entry, which a restore reports as damage instead of as no courses. */
+  async function writeCourses(writer: ArchiveWriter): Promise<{ areCoursesOmitted: boolean }> {
+    const courses = await courseRepository.readCourses();
+    const areCoursesOmitted = courseRepository.isCorrupt$.peek();
+    if (!areCoursesOmitted) await writer.writeValue(COURSES_ENTRY, COURSES_FORMAT, courses);
+    return { areCoursesOmitted };
   }
 
   /** Reports its progress and outcome in `backup$`. */
@@ -112,15 +124,15 @@ export function createArchiveExporter(
     const { signal } = backupController;
     const createdAt = new Date().toISOString();
     try {
-      const counts = await writeArchive(getBackupFileName(createdAt), exportArchive, async (writer) => {
+      const outcome = await writeArchive(getBackupFileName(createdAt), exportArchive, async (writer) => {
         const lessonCounts = await writeLessons(writer, signal);
-        await writer.writeValue(SETTINGS_ENTRY, SETTINGS_FORMAT, settings.settings$.peek());
-        await writer.writeValue(COURSES_ENTRY, COURSES_FORMAT, await courseRepository.readCourses());
+        await writer.writeValue(SETTINGS_ENTRY, SETTINGS_FORMAT, await settings.requireSettings());
+        const { areCoursesOmitted } = await writeCourses(writer);
         await writer.finishArchive({ kind: 'backup', createdAt });
         signal.throwIfAborted();
-        return lessonCounts;
+        return { ...lessonCounts, areCoursesOmitted };
       });
-      backup$.set({ status: 'done', ...counts });
+      backup$.set({ status: 'done', ...outcome });
       // The file has been exported, so a failure to save its date is not a failed backup.
       await Promise.allSettled([settings.updateSettings({ lastBackupAt: createdAt })]);
     } catch (error) {

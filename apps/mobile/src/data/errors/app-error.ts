@@ -14,6 +14,7 @@ export type AppErrorCode =
   | 'mail_unavailable'
   | 'pdf_failed'
   | 'lesson_missing'
+  | 'backup_empty'
   | 'data_corrupt'
   | 'data_newer'
   | 'source_missing'

@@ -199,6 +199,12 @@ const ERROR_DESCRIPTIONS: Record<AppErrorCode, ErrorDescription> = {
     advice: 'It may have been deleted.',
     isRetryable: false,
   },
+  backup_empty: {
+    label: 'Nothing to back up',
+    message: 'None of your finished lessons can be opened',
+    advice: 'Keep any earlier backup that you have.',
+    isRetryable: false,
+  },
   data_corrupt: {
     label: 'Damaged',
     message: 'What was saved here is damaged',
