@@ -23,6 +23,15 @@ it('offers the phone settings when the camera is refused', async () => {
   expect(app.services.openAppSettings).toHaveBeenCalledTimes(1);
 });
 
+it('points to Photos when the camera fails, as on Android 9', async () => {
+  const app = await openCreateWithPhotos([]);
+  app.services.photoPicker.takePhoto.mockRejectedValue(new Error('User rejected permissions'));
+
+  await pressButton('Camera');
+
+  expect(await screen.findByText(/camera app, then add them from Photos/)).toBeOnTheScreen();
+});
+
 it('opens no second picker while one is open', async () => {
   const app = await openCreateWithPhotos([]);
   app.services.photoPicker.pickPhotos.mockReturnValue(new Promise(() => {}));

@@ -13,7 +13,7 @@ const PROBLEM_TEXTS: Record<PhotoProblem, { title: string; message: string }> = 
     message: 'Allow it in your phone’s settings, or add pictures from Photos.',
   },
   camera_failed: {
-    title: 'The camera didn’t open',
+    title: 'Panelwise couldn’t use the camera',
     message: 'Take the pictures with your camera app, then add them from Photos.',
   },
   unreadable: {

@@ -15,7 +15,7 @@ const PARAGRAPHS = [
   {
     icon: Smartphone,
     heading: 'Your lessons stay with you',
-    text: 'Comics, flashcards and settings are saved on this phone, and in its own backup if you have that turned on. Android’s cloud backup leaves out the pictures.',
+    text: 'Comics, flashcards and settings are saved on this phone. So are the notes, files and photos in Create or in an unfinished lesson. An iPhone’s backup or a transfer to a new phone can copy all of it. Android’s cloud backup leaves out pictures, files and photos.',
   },
   {
     icon: Send,

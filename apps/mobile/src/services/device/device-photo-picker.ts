@@ -20,6 +20,7 @@ function listUris({ assets }: ImagePickerResult): string[] {
 export const devicePhotoPicker: PhotoPicker = {
   requestCameraPermission: async () => (await requestCameraPermissionsAsync()).granted,
 
+  // On Android 7 to 9 this rejects, because it requires WRITE_EXTERNAL_STORAGE, which app.json blocks.
   takePhoto: async () => listUris(await launchCameraAsync({ mediaTypes: 'images' }))[0] ?? null,
 
   async pickPhotos(maxPhotoCount) {
