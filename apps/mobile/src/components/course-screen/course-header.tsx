@@ -13,13 +13,34 @@ import type { Theme } from '@/constants/themes';
 import { useColors } from '@/hooks/use-colors';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { countDaysUntil } from '@/lib/calendar-date';
 import { FRAME_OUTER_STROKE_WIDTH, FRAME_STROKE_WIDTH } from '@/lib/comic/panel-frame';
 import { estimateWidthEm } from '@/lib/comic/text-wrap';
-
-import type { CourseLettering } from './course-lettering';
+import { formatCount, formatNumber } from '@/lib/format';
 
 /** Clears the cutout. */
 const WIDE_TEXT_INSET = 168;
+
+interface CourseLettering {
+  headline: string;
+  subline: string;
+}
+
+export function getProgressLettering(finishedCount: number, lessonCount: number): CourseLettering {
+  if (lessonCount === 0) return { headline: 'Let’s go!', subline: 'No lessons yet' };
+  return {
+    headline: `${formatNumber(finishedCount)} of ${formatNumber(lessonCount)}`,
+    subline: lessonCount === 1 ? 'lesson finished' : 'lessons finished',
+  };
+}
+
+export function getCountdownLettering(examDate: string, now: Date): CourseLettering {
+  const dayCount = countDaysUntil(examDate, now);
+  if (dayCount < 0) return { headline: 'All done!', subline: 'Time for a break' };
+  if (dayCount === 0) return { headline: 'Today', subline: 'Good luck!' };
+  if (dayCount === 1) return { headline: 'Tomorrow', subline: 'Almost there' };
+  return { headline: formatCount(dayCount, 'day'), subline: 'to go' };
+}
 
 function getFittedTextStyle(text: string, maxFontSize: number, width: number) {
   const fontSize = Math.min(maxFontSize, Math.floor(width / estimateWidthEm(text, 'heading')));

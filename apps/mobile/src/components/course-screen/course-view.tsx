@@ -19,9 +19,8 @@ import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { isPastDate } from '@/lib/calendar-date';
 import { formatCount, formatWeekdayDate } from '@/lib/format';
 
-import { CourseHeader } from './course-header';
+import { CourseHeader, getCountdownLettering, getProgressLettering } from './course-header';
 import { CourseLessons } from './course-lessons';
-import { getCountdownLettering, getProgressLettering } from './course-lettering';
 import { CourseModal, type CourseModalName } from './course-modal';
 import { EmptyCourse } from './empty-course';
 import { ExamOverCard } from './exam-over-card';

@@ -1,6 +1,6 @@
 import { useValue } from '@legendapp/state/react';
 import { useEffect } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -47,7 +47,7 @@ function CardIcon({ lessonId, layoutIndex }: { lessonId: string; layoutIndex: nu
 }
 
 /** Opens the review of all due cards. Renders nothing when none is due. */
-export function DueCardsBanner({ style }: Pick<ViewProps, 'style'>) {
+export function DueCardsBanner() {
   const { courses, flashcards, lessons } = useAppData();
   const { pushRoute } = useAppNavigation();
   const summaryStatus = useValue(flashcards.summaryStatus$);
@@ -64,7 +64,7 @@ export function DueCardsBanner({ style }: Pick<ViewProps, 'style'>) {
 
   if (cardCount === 0) {
     return summaryStatus === 'failed' ? (
-      <Banner tone="warning" title="We couldn’t check which cards are due" style={style}>
+      <Banner tone="warning" title="We couldn’t check which cards are due">
         <Button label="Try again" size="small" onPress={() => void flashcards.loadDeckSummaries()} />
       </Banner>
     ) : null;
@@ -75,7 +75,7 @@ export function DueCardsBanner({ style }: Pick<ViewProps, 'style'>) {
   return (
     <PressableScale
       onPress={() => pushRoute('/review')}
-      style={[styles.banner, { backgroundColor: colors.surface }, style]}
+      style={[styles.banner, { backgroundColor: colors.surface }]}
     >
       {pageWidth / fontScale >= MIN_PAGE_WIDTH_FOR_ICONS && (
         <View aria-hidden style={styles.icons}>

@@ -11,17 +11,28 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TopBar } from '@/components/ui/top-bar';
 import { SPACING } from '@/constants/layout';
-import { listDueGroups } from '@/data/flashcards/due-cards';
+import { findNextDueAt, listDueGroups } from '@/data/flashcards/due-cards';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useColors } from '@/hooks/use-colors';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { formatTimeUntil } from '@/lib/format';
 
 import { DeckLoadError, DeckLoading, MissingCardsBanner } from './deck-placeholders';
 import { StudyScreen } from './study-screen';
 import { useDueSession } from './use-due-session';
-import { useNextDueMessage } from './use-next-due-message';
 
 const TEST_ID = 'review-screen';
+
+/** Says when the next cards are due. Returns `null` if no card will be due. */
+function useNextDueMessage(): string | null {
+  const { courses, lessons } = useAppData();
+  const now = useCurrentTime();
+  const nextDueAt = useValue(() =>
+    findNextDueAt(Object.values(lessons.records$.get()), courses.getExamDates(), now),
+  );
+  return nextDueAt && `Your next cards are due ${formatTimeUntil(nextDueAt, now)}.`;
+}
 
 function ReviewFrame({ children }: PropsWithChildren) {
   const { goBack } = useAppNavigation();

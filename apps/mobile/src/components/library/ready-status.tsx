@@ -18,15 +18,17 @@ import { formatCount } from '@/lib/format';
 import { ProgressLine, StatusLine } from './row-lines';
 import { describeScore } from './score-description';
 
+type ChipProps = ComponentProps<typeof Chip>;
+
 function isUnopened({ lastReadAt, finishedAt }: LessonRecord): boolean {
   return lastReadAt === null && finishedAt === null;
 }
 
-function listChips(record: LessonRecord): ComponentProps<typeof Chip>[] {
+function listChips(record: LessonRecord): ChipProps[] {
   const { correctAnswerCount, questionCount, deckSummary } = record;
   const score = describeScore(record);
   const missingCount = record.panelCount - record.drawnPanelCount;
-  const chips: ComponentProps<typeof Chip>[] = [];
+  const chips: ChipProps[] = [];
 
   if (isUnopened(record)) chips.push({ icon: Sparkle, label: 'New', theme: getTheme(record.themeId) });
   if (score) {

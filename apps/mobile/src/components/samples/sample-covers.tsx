@@ -29,13 +29,9 @@ interface SampleCoverProps extends SampleButtonProps {
   rotationDegrees: number;
 }
 
-function SampleCover({ sample, isOpening, label, onPress, width, rotationDegrees }: SampleCoverProps) {
+function SampleCover({ sample, width, rotationDegrees, ...buttonProps }: SampleCoverProps) {
   return (
-    <PressableScale
-      aria-busy={isOpening}
-      onPress={onPress}
-      style={[styles.button, rotationDegrees === 0 && styles.front]}
-    >
+    <PressableScale {...buttonProps} style={[styles.button, rotationDegrees === 0 && styles.front]}>
       <LessonCover
         theme={getTheme(sample.themeId)}
         title={sample.title}
@@ -45,8 +41,8 @@ function SampleCover({ sample, isOpening, label, onPress, width, rotationDegrees
         style={{ transform: [{ rotate: `${rotationDegrees}deg` }] }}
       />
       <View style={styles.capsule}>
-        {isOpening ? <Spinner {...ICON_PROPS} /> : <BookOpen {...ICON_PROPS} />}
-        <Text variant="label" color="outline" aria-label={label}>
+        {buttonProps['aria-busy'] ? <Spinner {...ICON_PROPS} /> : <BookOpen {...ICON_PROPS} />}
+        <Text variant="label" color="outline">
           Read
         </Text>
       </View>

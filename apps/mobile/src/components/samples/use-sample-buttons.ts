@@ -7,9 +7,9 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 export interface SampleButtonProps {
   sample: Sample;
-  isOpening: boolean;
-  /** Set on the button's content, which it replaces for screen readers. */
-  label: string;
+  'aria-label': string;
+  /** True while the sample is being added. */
+  'aria-busy': boolean;
   onPress: () => void;
 }
 
@@ -29,8 +29,8 @@ export function useSampleButtons(): (sample: Sample) => SampleButtonProps {
 
   return (sample) => ({
     sample,
-    isOpening: sample === openingSample,
-    label: `Read sample: ${sample.title}`,
+    'aria-label': `Read sample: ${sample.title}`,
+    'aria-busy': sample === openingSample,
     onPress: () => openSample(sample),
   });
 }

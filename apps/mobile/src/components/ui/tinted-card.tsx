@@ -8,7 +8,7 @@ import { useThemeColors } from '@/hooks/use-colors';
 import { PressableScale } from './pressable-scale';
 import { Text } from './text';
 
-interface TintedCardProps extends Pick<ViewProps, 'style' | 'testID' | 'aria-label'> {
+interface TintedCardProps extends Pick<ViewProps, 'style' | 'testID' | 'aria-label' | 'aria-busy'> {
   theme: Theme;
   overline: string;
   title: string;

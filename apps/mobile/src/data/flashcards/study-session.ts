@@ -9,7 +9,7 @@ import {
 const CARDS_PER_MINUTE = 3;
 
 /** One card of a pass through a list of cards. */
-export interface SessionEntry {
+interface SessionEntry {
   card: Flashcard;
   result: CardResult | null;
 }
