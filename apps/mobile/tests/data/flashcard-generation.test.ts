@@ -74,8 +74,8 @@ it('keeps the old cards when the request fails', async () => {
   expect(await readStoredCards(app, lessonId)).toEqual(cards);
 });
 
-it('reports a failed write and keeps the old cards in memory', async () => {
-  const { app, lessonId, cards } = await launchWithDeck();
+it('reports a failed write', async () => {
+  const { app, lessonId } = await launchWithDeck();
   app.disk.faults.write = () => true;
 
   await app.data.flashcards.generateDeck(lessonId, 20);
@@ -83,6 +83,14 @@ it('reports a failed write and keeps the old cards in memory', async () => {
   expect(app.data.flashcards.generations$.peek()[lessonId]).toMatchObject({
     error: { code: 'storage_write_failed' },
   });
+});
+
+it('keeps the old cards in memory when the write fails', async () => {
+  const { app, lessonId, cards } = await launchWithDeck();
+  app.disk.faults.write = () => true;
+
+  await app.data.flashcards.generateDeck(lessonId, 20);
+
   expect(listCards(app, lessonId)).toEqual(cards);
 });
 

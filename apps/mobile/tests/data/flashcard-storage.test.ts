@@ -88,6 +88,14 @@ describe('due cards', () => {
     expect([await listDueIds(app, 1), await listDueIds(app, 3)]).toEqual([[], [firstCard.id]]);
   });
 
+  it('lists a card that was reviewed while the clock was a year ahead', async () => {
+    const { app, firstCard } = await launchWithDeck();
+
+    await app.data.flashcards.gradeCard(firstCard, 'known');
+
+    expect(await listDueIds(app, -365)).toEqual([firstCard.id]);
+  });
+
   it('drops the cards of a deleted lesson', async () => {
     const { app, lessonId, firstCard } = await launchWithDeck();
     const otherDeck = await generateDeck(app);

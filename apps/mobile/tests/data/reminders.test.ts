@@ -18,10 +18,17 @@ async function waitForReminderDays(app: TestApp): Promise<number[]> {
   return (await waitForReminders(app)).map(({ time }) => time.getDate());
 }
 
-it('neither asks for permission nor schedules until it is enabled', async () => {
+it('schedules nothing until it is enabled', async () => {
   const { app } = await launchWithCourse();
 
   expect(await waitForReminders(app)).toEqual([]);
+});
+
+it('does not ask for permission until it is enabled', async () => {
+  const { app } = await launchWithCourse();
+
+  await waitForReminders(app);
+
   expect(app.services.notifications.permission).toBe('undetermined');
 });
 
@@ -53,12 +60,18 @@ it('starts tomorrow if the time has passed', async () => {
   expect((await waitForReminderDays(app))[0]).toBe(14);
 });
 
-it('skips the days with nothing to do, and ends with the exam', async () => {
-  const { app } = await launchWithReminder({ lessonCount: 1, examDate: '2027-04-17' });
+it('skips the days with nothing to do', async () => {
+  const { app } = await launchWithReminder({ lessonCount: 1 });
 
   await completePlan(app);
 
-  expect(await waitForReminderDays(app)).toEqual([15, 16, 17]);
+  expect((await waitForReminderDays(app))[0]).toBe(15);
+});
+
+it('ends on the day of the exam', async () => {
+  const { app } = await launchWithReminder({ examDate: '2027-04-15' });
+
+  expect(await waitForReminderDays(app)).toEqual([13, 14, 15]);
 });
 
 it('does not remind of the Again cards of a completed plan', async () => {
@@ -75,13 +88,17 @@ it('counts the due cards of lessons without a course', async () => {
 
   await app.data.courses.deleteCourse(course.id);
 
-  const reminders = await waitForReminders(app);
-  expect(reminders[0]).toEqual({
+  expect((await waitForReminders(app))[0]).toEqual({
     time: new Date(2027, 3, 15, 19),
     courseId: null,
     message: '10 cards are due',
   });
-  expect(reminders).toHaveLength(MAX_REMINDER_COUNT);
+});
+
+it('schedules at most MAX_REMINDER_COUNT', async () => {
+  const { app } = await launchWithReminder({ examDate: null });
+
+  expect(await waitForReminders(app)).toHaveLength(MAX_REMINDER_COUNT);
 });
 
 it('follows a change of the time', async () => {
@@ -102,12 +119,19 @@ it('reschedules at once when the app enters the background', async () => {
   expect(app.services.notifications.reminders[0]?.time.getDate()).toBe(14);
 });
 
-it('is cancelled and turned off by Delete all', async () => {
+it('is cancelled by Delete all', async () => {
   const { app } = await launchWithReminder();
 
   await app.data.lessons.deleteAllLessons();
 
   expect(app.services.notifications.reminders).toEqual([]);
+});
+
+it('is turned off by Delete all', async () => {
+  const { app } = await launchWithReminder();
+
+  await app.data.lessons.deleteAllLessons();
+
   expect(app.data.settings.settings$.isReminderEnabled.peek()).toBe(false);
 });
 

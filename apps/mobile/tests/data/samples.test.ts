@@ -18,6 +18,15 @@ describe('addSample', () => {
     });
   });
 
+  it('leaves no file when one of its images cannot be saved', async () => {
+    const app = await launchApp();
+    app.disk.faults.write = (path) => path.endsWith('panel-3.webp');
+
+    await expect(app.data.addSample(SAMPLE)).rejects.toThrow();
+
+    expect(app.disk.files.size).toBe(0);
+  });
+
   it('stores typeset equations', async () => {
     const app = await launchApp();
 

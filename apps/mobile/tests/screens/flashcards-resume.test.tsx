@@ -38,6 +38,16 @@ it('shows the notice until the first result', async () => {
   expect(screen.queryByText(NOTICE)).toBeNull();
 });
 
+it('returns to the first card on Start over', async () => {
+  const deck = await openDeck();
+  await markCards(['Known']);
+  await reopenAfterRestart(deck);
+
+  await pressButton('Start over');
+
+  expect(screen.getByText('Card 1 of 10')).toBeOnTheScreen();
+});
+
 it('keeps the schedules on Start over', async () => {
   const deck = await openDeck();
   await markCards(['Known']);
@@ -45,6 +55,5 @@ it('keeps the schedules on Start over', async () => {
 
   await pressButton('Start over');
 
-  expect(screen.getByText('Card 1 of 10')).toBeOnTheScreen();
   expect(listCards(app, deck.lessonId)).toEqual(listCards(deck.app, deck.lessonId));
 });

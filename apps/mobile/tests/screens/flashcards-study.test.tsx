@@ -23,12 +23,19 @@ describe('a card', () => {
     expect(screen.queryByText(firstCard.answer, { includeHiddenElements: true })).toBeNull();
   });
 
-  it('flips on a tap, and hides its front from screen readers', async () => {
+  it('flips on a tap', async () => {
     const { firstCard } = await openDeck();
 
     await fireEvent.press(screen.getByText(firstCard.question));
 
     expect(screen.getByText(firstCard.explanation)).toBeOnTheScreen();
+  });
+
+  it('hides its front from screen readers once flipped', async () => {
+    await openDeck();
+
+    await pressButton('Show answer');
+
     expect(screen.queryByRole('button', { name: 'Hint' })).toBeNull();
   });
 

@@ -7,6 +7,7 @@ import { createFakeDisk } from '@tests/support/fake-disk';
 import { pressButton } from '@tests/support/press-button';
 import { renderApp } from '@tests/support/render-app';
 import { generateLesson, launchApp, launchWithInterruptedLesson } from '@tests/support/test-app';
+import { launchWithDeck } from '@tests/support/test-decks';
 
 const TITLE = 'The Treasure of Photosynthesis';
 const PROMPT = 'Explain photosynthesis';
@@ -90,6 +91,27 @@ describe('Library row', () => {
     await fireEvent.press(await screen.findByRole('button', { name: new RegExp(`^${TITLE}`) }));
 
     expect(router.getPathname()).toBe(`/lesson/${lessonId}`);
+  });
+
+  it.each([
+    [5, 'Reading · Panel 6 of 12'],
+    [null, 'Finished · 12 panels'],
+  ])('describes lastPanelIndex=%s as "%s"', async (lastPanelIndex, expectedStatus) => {
+    const app = await launchApp();
+    await app.data.lessons.saveReadingPosition(await generateLesson(app), lastPanelIndex);
+
+    await renderApp(app);
+
+    expect(await screen.findByText(expectedStatus)).toBeOnTheScreen();
+  });
+
+  it('counts the known cards', async () => {
+    const { app, firstCard } = await launchWithDeck();
+    await app.data.flashcards.gradeCard(firstCard, 'known');
+
+    await renderApp(app);
+
+    expect(await screen.findByLabelText(/1 of 10 cards known/)).toBeOnTheScreen();
   });
 
   it('opens Generating until the content exists', async () => {
