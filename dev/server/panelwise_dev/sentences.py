@@ -3,7 +3,7 @@
 import re
 import textwrap
 
-from panelwise.model_output import CONTROL_CHARACTER_PATTERN
+from panelwise.model_output import CONTROL_CHARACTER_PATTERN, LATEX_PATTERN
 from panelwise.schemas import MAX_CAPTION_LENGTH
 
 MARKDOWN_PREFIX_PATTERN = re.compile(r"^\s*(?:#{1,6}|[-*+•>]|\d{1,2}[.)])\s+")
@@ -33,4 +33,6 @@ def strip_formatting(line: str) -> str:
     line = CONTROL_CHARACTER_PATTERN.sub(" ", line)
     line = MARKDOWN_PREFIX_PATTERN.sub("", line)
     line = MARKDOWN_EMPHASIS_PATTERN.sub(r"\2", line)
+    if LATEX_PATTERN.search(line):
+        line = line.replace("\\", " ")
     return " ".join(line.split())

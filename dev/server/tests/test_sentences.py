@@ -16,10 +16,8 @@ def test_splits_at_sentence_ends_and_line_breaks(text, expected_sentences):
     assert split_sentences(text) == expected_sentences
 
 
-@pytest.mark.parametrize(
-    "text", ["Dr. Lee uses 3.14, e.g. for circles.", "V = l*w*h = 2 * 3 * 4", r"Type \frac{1}{2}."]
-)
-def test_keeps_a_sentence_with_inner_punctuation_intact(text):
+@pytest.mark.parametrize("text", ["Dr. Lee uses 3.14, e.g. for circles.", "V = l*w*h = 2 * 3 * 4"])
+def test_keeps_abbreviations_and_formulas_intact(text):
     assert split_sentences(text) == [text]
 
 

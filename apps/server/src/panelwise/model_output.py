@@ -23,14 +23,22 @@ JSON_ESCAPE_PATTERN = re.compile(
     """,
     re.VERBOSE,
 )
+# Only unmistakable commands, because paths, escapes and regular expressions have backslashes too.
 LATEX_PATTERN = re.compile(
-    r"\\(?:(?:[dt]?frac|sqrt|text|math[a-z]+|vec|begin)\{|(?:times|cdot|approx|rightarrow)\b)"
+    r"\\(?:[dt]?frac|sqrt|text|math[a-z]+|vec|begin)\{"
+    r"|\\(?:times|cdot|approx|rightarrow|beta|rho|tau|theta)\b"
 )
+# A path with a drive letter, a server or a file extension, such as C:\times or Fonts\times.ttf.
+WINDOWS_PATH_PATTERN = re.compile(r"(?:\b[A-Za-z]:|\\)(?:\\[\w.-]++)++(?!\{)|\\\w+\.[A-Za-z]+")
+# Case-sensitive, because latex is also a material.
+LATEX_NAME_PATTERN = re.compile("TeX|MathJax")
 
 OutputT = TypeVar("OutputT", bound=BaseModel)
 
 
-def parse_output(output_type: type[OutputT], json_text: str) -> OutputT:
+def parse_output(
+    output_type: type[OutputT], json_text: str, *, allow_latex: bool = False
+) -> OutputT:
     json_text = escape_backslashes(json_text)
     try:
         output = output_type.model_validate_json(json_text)
@@ -38,10 +46,8 @@ def parse_output(output_type: type[OutputT], json_text: str) -> OutputT:
         raise BadOutputError(describe_validation_errors(error.errors())) from error
     texts = set(list_plain_texts(output.model_dump()))
     for text in texts:
-        validate_plain_text(text)
+        validate_plain_text(text, allow_latex)
     record_repair("trimmed_text", len(texts - set(list_plain_texts(from_json(json_text)))))
-    # Not an error: LaTeX can be the subject, which the server cannot see in a photo or a PDF.
-    record_repair("kept_latex", sum(bool(LATEX_PATTERN.search(text)) for text in texts))
     return output
 
 
@@ -65,11 +71,23 @@ def list_plain_texts(json_value: object) -> Iterator[str]:
                     yield from list_plain_texts(item)
 
 
-def validate_plain_text(text: str) -> None:
+def contains_latex(text: str) -> bool:
+    return bool(LATEX_PATTERN.search(WINDOWS_PATH_PATTERN.sub("", text)))
+
+
+def is_about_latex(json_value: object) -> bool:
+    """Whether a title, or the lesson texts in a request, name or quote LaTeX."""
+    texts = list_plain_texts(json_value)
+    return any(LATEX_NAME_PATTERN.search(text) or contains_latex(text) for text in texts)
+
+
+def validate_plain_text(text: str, allow_latex: bool) -> None:
     if text.isspace():
         raise BadOutputError("a generated text is blank")
     if CONTROL_CHARACTER_PATTERN.search(text):
         raise BadOutputError("a generated text contains a control character")
+    if not allow_latex and contains_latex(text):
+        raise BadOutputError("a generated text contains LaTeX outside a latex field")
 
 
 def record_repair(repair_name: str, count: int = 1) -> None:

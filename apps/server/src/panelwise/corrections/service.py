@@ -1,7 +1,7 @@
 from panelwise.corrections.prompt import CorrectionsOutput, CorrectionsTask, Replacement
 from panelwise.corrections.schemas import CorrectionsRequest, CorrectionsResponse, IdentifiedText
 from panelwise.generation import generate_text
-from panelwise.model_output import parse_output, record_repair
+from panelwise.model_output import is_about_latex, parse_output, record_repair
 from panelwise.provider.protocol import Provider
 from panelwise.rate_limits.service import RequestQuota
 from panelwise.schemas import MAX_TEXT_LENGTH
@@ -11,7 +11,8 @@ async def find_corrections(
     request: CorrectionsRequest, provider: Provider, quota: RequestQuota
 ) -> CorrectionsResponse:
     output_json = await generate_text(CorrectionsTask(request), provider, quota)
-    output = parse_output(CorrectionsOutput, output_json)
+    allow_latex = is_about_latex(request.model_dump())
+    output = parse_output(CorrectionsOutput, output_json, allow_latex=allow_latex)
     return CorrectionsResponse(texts=apply_replacements(request.texts, output.replacements))
 
 

@@ -5,7 +5,7 @@ from panelwise.flashcards.prompt import FlashcardsTask
 from panelwise.flashcards.schemas import Flashcard, FlashcardsRequest, FlashcardsResponse
 from panelwise.generation import generate_text
 from panelwise.json_scanner import JsonScanner
-from panelwise.model_output import parse_output, record_repair
+from panelwise.model_output import is_about_latex, parse_output, record_repair
 from panelwise.provider.protocol import Provider
 from panelwise.rate_limits.service import RequestQuota
 
@@ -14,16 +14,17 @@ async def generate_flashcards(
     request: FlashcardsRequest, provider: Provider, quota: RequestQuota
 ) -> FlashcardsResponse:
     deck_json = await generate_text(FlashcardsTask(request), provider, quota)
-    return FlashcardsResponse(cards=select_cards(parse_cards(deck_json), request))
+    cards = parse_cards(deck_json, allow_latex=is_about_latex(request.model_dump()))
+    return FlashcardsResponse(cards=select_cards(cards, request))
 
 
-def parse_cards(deck_json: str) -> Iterator[Flashcard]:
+def parse_cards(deck_json: str, allow_latex: bool) -> Iterator[Flashcard]:
     """Yields the valid cards, and then the valid spare cards."""
     for path, json_text in JsonScanner().scan_delta(deck_json):
         match path:
             case ("cards" | "spareCards", _):
                 try:
-                    yield parse_output(Flashcard, json_text)
+                    yield parse_output(Flashcard, json_text, allow_latex=allow_latex)
                 except BadOutputError:
                     record_repair("dropped_card")
 

@@ -26,7 +26,7 @@ from panelwise.lessons.schemas import (
     Section,
     Title,
 )
-from panelwise.model_output import parse_output, record_repair
+from panelwise.model_output import is_about_latex, parse_output, record_repair
 from panelwise.schemas import (
     MAX_PANEL_COUNT,
     MAX_SECTION_COUNT,
@@ -84,6 +84,7 @@ class LessonParser:
         )
 
     async def _parse_value(self, path: JsonPath, json_text: str) -> ContentEvent | None:
+        allow_latex = is_about_latex(self._title)
         match path:
             case ("outcome",):
                 validate_outcome(parse_output(RootModel[Outcome], json_text).root)
@@ -92,13 +93,15 @@ class LessonParser:
             case ("lesson", "title"):
                 return self._add_title(parse_output(RootModel[Title], json_text).root)
             case ("lesson", "sections", _, "heading"):
-                return self._start_section(parse_output(RootModel[Phrase], json_text).root)
+                heading = parse_output(RootModel[Phrase], json_text, allow_latex=allow_latex).root
+                return self._start_section(heading)
             case ("lesson", *_, "panels", _):
-                return await self._add_panel(parse_panel(json_text))
+                return await self._add_panel(parse_panel(json_text, allow_latex))
             case ("lesson", "sections", _) | ("lesson", "openSection"):
-                return self._end_section(parse_output(SectionEnding, json_text))
+                ending = parse_output(SectionEnding, json_text, allow_latex=allow_latex)
+                return self._end_section(ending)
             case ("lesson",):
-                self._ending = parse_output(LessonEnding, json_text)
+                self._ending = parse_output(LessonEnding, json_text, allow_latex=allow_latex)
         return None
 
     def _add_title(self, title: str) -> TitleEvent:

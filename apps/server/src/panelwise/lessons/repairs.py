@@ -9,12 +9,12 @@ from panelwise.model_output import parse_output, record_repair
 from panelwise.schemas import Shot
 
 
-def parse_panel(json_text: str) -> GeneratedPanel:
+def parse_panel(json_text: str, allow_latex: bool) -> GeneratedPanel:
     """Drops an invalid figure. Invalid text elsewhere in the panel raises."""
     try:
-        return parse_output(GeneratedPanel, json_text)
+        return parse_output(GeneratedPanel, json_text, allow_latex=allow_latex)
     except BadOutputError:
-        panel_text = parse_output(PanelText, json_text)
+        panel_text = parse_output(PanelText, json_text, allow_latex=allow_latex)
     record_repair("dropped_figure")
     return GeneratedPanel(**dict(panel_text), figure=None)
 
