@@ -1,4 +1,4 @@
-import { chooseFile, enterPrompt, openCreateTab } from '../support/create-lesson';
+import { chooseFile, enterPrompt, openCreateTab, startPromptLesson } from '../support/create-lesson';
 import { expect, test } from '../support/fixtures';
 
 const MEBIBYTE = 1024 * 1024;
@@ -54,6 +54,16 @@ test('create with an unreadable draft', async ({ page, device, captureScreen }) 
     await expect(page.getByRole('alert')).toBeVisible();
     await captureScreen(screenName);
   }
+});
+
+test('cancel an edited request', async ({ page, api, captureScreen }) => {
+  await api.setFaults({ faults: [{ route: 'lesson', kind: 'safety' }] });
+  await startPromptLesson(page);
+  await page.getByRole('button', { name: 'Edit request', exact: true }).tap();
+  await page.getByRole('textbox', { name: 'Question or notes' }).fill('Explain how leaves make sugar');
+  await page.getByRole('button', { name: 'Cancel' }).tap();
+  await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
+  await captureScreen('create-discard-changes');
 });
 
 test('theme picker', async ({ page, device, captureScreen }) => {

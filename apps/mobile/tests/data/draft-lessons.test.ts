@@ -1,4 +1,5 @@
 import { isDraftValid, wouldOverwriteDraft } from '@/data/draft/draft';
+import { wouldLoseEdits } from '@/data/draft/lesson-requests';
 import type { AppErrorCode } from '@/data/errors/app-error';
 import { createApiError, deferResponses } from '@tests/support/fake-api-client';
 import { createFakeDisk } from '@tests/support/fake-disk';
@@ -78,6 +79,19 @@ describe('Edit request', () => {
     await app.data.draft.cancelEditing();
 
     expect(getDraft(app)).toMatchObject(options);
+  });
+
+  it.each<[boolean, string, (app: TestApp) => unknown]>([
+    [false, 'no change', () => {}],
+    [false, 'text in the other segment', (app) => app.data.draft.updateDraft({ prompt: 'Tides' })],
+    [true, 'a new focus', (app) => app.data.draft.updateDraft({ focus: 'Snow' })],
+    [true, 'a new photo', (app) => pickPhotos(app, ['a'])],
+  ])('has wouldLoseEdits=%s after %s', async (expected, _name, editDraft) => {
+    const { app, failedLessonId } = await editFailedRequest();
+
+    await editDraft(app);
+
+    expect(wouldLoseEdits(getDraft(app), getRecord(app, failedLessonId)!)).toBe(expected);
   });
 
   it('keeps the edits when it is tapped again', async () => {

@@ -75,6 +75,15 @@ it('explains a bad range', async () => {
   expect(screen.getByText('Enter pages from 1 to 30, lowest first.')).toBeOnTheScreen();
 });
 
+it('explains a first page past the end before the last is entered', async () => {
+  await openCreateWithPdf(SHORT_OUTLINE);
+  await pressButton(PAGES_ROW);
+
+  await enterRange('31', '');
+
+  expect(screen.getByText('Enter pages from 1 to 30, lowest first.')).toBeOnTheScreen();
+});
+
 it('returns to the whole file after a choice', async () => {
   await openCreateWithPdf(SHORT_OUTLINE);
   await pressButton(PAGES_ROW);

@@ -208,6 +208,15 @@ describe('after Edit request', () => {
     expect(screen.getByText('The new one will replace it')).toBeOnTheScreen();
   });
 
+  it('asks before Cancel discards a change', async () => {
+    await openEditedRequest();
+    await fireEvent.changeText(await screen.findByLabelText('Focus'), 'Rain');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('returns on Cancel to the Library, where the lesson stays', async () => {
     await openEditedRequest();
 

@@ -68,6 +68,15 @@ describe('autoplay', () => {
   });
 });
 
+it('leads from any screen to settings that were reset', async () => {
+  app.disk.values.set('settings', '{');
+  await renderApp(await relaunchApp(app), '/search');
+
+  await pressButton('Check');
+
+  expect(await screen.findByTestId('settings-screen')).toBeOnTheScreen();
+});
+
 describe('storage used', () => {
   it('includes a lesson that finishes while Settings is focused', async () => {
     await generateLesson(app);

@@ -20,12 +20,20 @@ import { ScreenTitle } from '@/components/ui/screen-title';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useBottomInsets } from '@/hooks/use-bottom-insets';
+import { useMotion } from '@/hooks/use-motion';
+
+const BANNER_SCROLL_MARGIN = 120;
 
 export default function SettingsScreen() {
   const { pushRoute } = useAppNavigation();
   const { barInset } = useBottomInsets();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const { isReduced } = useMotion();
   useScrollToTop(scrollViewRef);
+
+  function scrollToBanner(y: number): void {
+    scrollViewRef.current?.scrollTo({ y: y - BANNER_SCROLL_MARGIN, animated: !isReduced });
+  }
 
   return (
     <Screen testID="settings-screen">
@@ -44,7 +52,7 @@ export default function SettingsScreen() {
           <ListRow label="Autoplay" icon={Timer} trailing={<AutoplayStepper />} style={styles.controlRow} />
         </ListGroup>
         <ReminderGroup />
-        <BackupGroup />
+        <BackupGroup onShowProblems={scrollToBanner} />
         <StorageGroup />
         <ListGroup footnote="No account, no analytics. Lessons stay on this phone.">
           <ListRow

@@ -3,7 +3,8 @@ import { useRouter } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FolderDown from 'lucide-react-native/icons/folder-down';
-import { useState } from 'react';
+import { type PropsWithChildren, useRef, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { showErrorToast } from '@/components/ui/error-toast';
@@ -11,6 +12,7 @@ import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
 import { Spinner } from '@/components/ui/progress-ring';
 import { showToast } from '@/components/ui/toast';
+import { SPACING } from '@/constants/layout';
 import type { BackupState } from '@/data/archive/archive-exporter';
 import { describeErrorCode } from '@/data/errors/error-descriptions';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -91,44 +93,50 @@ function RestoreRow({ disabled }: { disabled: boolean }) {
   );
 }
 
-function BackupOutcome({ backup }: { backup: BackupState }) {
-  useAnnouncement(
-    backup.status === 'done' ? `Backup file made with ${formatCount(backup.lessonCount, 'lesson')}` : null,
-  );
-
-  if (backup.status === 'failed') {
+/** Why the backup failed, or what it lacks. */
+function listProblems(backup: BackupState | null): { title: string; message: string }[] {
+  if (backup?.status === 'failed') {
     const { message, advice } = describeErrorCode(backup.errorCode);
-    return <Banner tone="danger" title="The backup file wasn’t made" message={`${message}. ${advice}`} />;
+    return [{ title: 'The backup file wasn’t made', message: `${message}. ${advice}` }];
   }
-  if (backup.status === 'running') return null;
+  if (backup?.status !== 'done') return [];
+  return [
+    backup.omittedCount > 0 && {
+      title: `${formatCount(backup.omittedCount, 'lesson isn’t', 'lessons aren’t')} in that backup`,
+      message: 'A lesson is left out if its story is unfinished or it can’t be opened.',
+    },
+    backup.corruptDeckCount > 0 && {
+      title: `The cards of ${formatCount(backup.corruptDeckCount, 'lesson')} aren’t in that backup`,
+      message: 'They were damaged on this phone. Make new cards, then back up again.',
+    },
+    backup.areCoursesOmitted && {
+      title: 'Your courses aren’t in that backup',
+      message: 'They were damaged on this phone. Keep any earlier backup, which can bring them back.',
+    },
+  ].filter((problem) => problem !== false);
+}
+
+interface BackupGroupProps {
+  /** Receives the position of banners that have just appeared, which can be below the viewport. */
+  onShowProblems: (y: number) => void;
+}
+
+function ProblemBanners({ children, onShowProblems }: PropsWithChildren<BackupGroupProps>) {
+  const isReported = useRef(false);
+
+  function reportFirstLayout({ nativeEvent }: LayoutChangeEvent): void {
+    if (!isReported.current) onShowProblems(nativeEvent.layout.y);
+    isReported.current = true;
+  }
+
   return (
-    <>
-      {backup.omittedCount > 0 && (
-        <Banner
-          tone="warning"
-          title={`${formatCount(backup.omittedCount, 'lesson isn’t', 'lessons aren’t')} in that backup`}
-          message="A lesson is left out if its story is unfinished or it can’t be opened."
-        />
-      )}
-      {backup.corruptDeckCount > 0 && (
-        <Banner
-          tone="warning"
-          title={`The cards of ${formatCount(backup.corruptDeckCount, 'lesson')} aren’t in that backup`}
-          message="They’re damaged on this phone. Make new cards, then back up again."
-        />
-      )}
-      {backup.areCoursesOmitted && (
-        <Banner
-          tone="warning"
-          title="Your courses aren’t in that backup"
-          message="They’re damaged on this phone. Keep any earlier backup, which can bring them back."
-        />
-      )}
-    </>
+    <View onLayout={reportFirstLayout} style={styles.banners}>
+      {children}
+    </View>
   );
 }
 
-export function BackupGroup() {
+export function BackupGroup({ onShowProblems }: BackupGroupProps) {
   const { exporter, importer, lessons } = useAppData();
   const backup = useValue(exporter.backup$);
   const file = useValue(importer.openedFile$);
@@ -136,6 +144,10 @@ export function BackupGroup() {
     Object.values(lessons.records$.get()).some((record) => record.isContentComplete),
   );
   const isRunning = backup?.status === 'running';
+  const problems = listProblems(backup);
+  useAnnouncement(
+    backup?.status === 'done' ? `Backup file made with ${formatCount(backup.lessonCount, 'lesson')}` : null,
+  );
 
   return (
     <>
@@ -151,8 +163,22 @@ export function BackupGroup() {
         {exporter.canPickDirectory && <DirectoryBackupRow disabled={isRunning || !hasCompleteLesson} />}
         <RestoreRow disabled={isRunning} />
       </ListGroup>
-      {backup && <BackupOutcome backup={backup} />}
+      {problems.length > 0 && (
+        <ProblemBanners onShowProblems={onShowProblems}>
+          {problems.map((problem) => (
+            <Banner
+              key={problem.title}
+              tone={backup?.status === 'failed' ? 'danger' : 'warning'}
+              {...problem}
+            />
+          ))}
+        </ProblemBanners>
+      )}
       {file?.type === 'backup' && <RestoreSheet key={file.path} file={file} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  banners: { gap: SPACING.sm },
+});

@@ -22,7 +22,9 @@ export function PageRangeForm({ pageCount, texts: { first, last }, isValid, onCh
   const [isEditingLast, setIsEditingLast] = useState(false);
   // After 157, the "18" of "180" is not yet a mistake.
   const isIncomplete = first === '' || last === '' || (isEditingLast && last.length < first.length);
-  const error = isValid || isIncomplete ? null : `Enter pages from 1 to ${pageCount}, lowest first.`;
+  const isPastEnd = Math.max(Number(first), Number(last)) > pageCount;
+  const hasError = isPastEnd || (!isValid && !isIncomplete);
+  const error = hasError ? `Enter pages from 1 to ${pageCount}, lowest first.` : null;
   useAnnouncement(error);
 
   return (

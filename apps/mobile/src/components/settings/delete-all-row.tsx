@@ -13,7 +13,8 @@ import type { StorageUsageState } from './use-storage-usage';
 
 function useDeletionText(usage: StorageUsageState): { title: string; message: string } {
   const { courses } = useAppData();
-  const courseText = useValue(() => courses.getCourses().length > 0) ? 'your courses and ' : '';
+  const hasCourses = useValue(() => courses.getCourses().length > 0 || courses.isCorrupt$.get());
+  const courseText = hasCourses ? 'your courses and ' : '';
   const reminderText = useSettings().isReminderEnabled ? ' Your daily reminder will be turned off.' : '';
   const subject =
     usage.lessonCount === 1 ? 'your only lesson' : `all ${formatCount(usage.lessonCount, 'lesson')}`;

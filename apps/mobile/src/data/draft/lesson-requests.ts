@@ -6,7 +6,8 @@ import { decodeSourceText } from '@/data/sources/source-text';
 import type { Storage } from '@/data/storage/storage';
 import type { StoredFile } from '@/services/file-store';
 
-import { createDraftFile, type Draft, type DraftFile, PASTED_NOTES_NAME } from './draft';
+import { createDraftFile, type Draft, type DraftFile, getDraftSourceType, PASTED_NOTES_NAME } from './draft';
+import { clearRequest, isDraftFilePath, listAcceptedPaths } from './draft-files';
 import { describePastedNotes } from './pasted-notes';
 
 const PHOTOS_NAME = 'Photographed notes';
@@ -70,4 +71,15 @@ export async function readLessonRequest(storage: Storage, record: LessonRecord):
     languageTag: record.requestedLanguageTag,
     educationLevel: record.educationLevel,
   };
+}
+
+/** True if cancelling the Edit request of `record` would lose text or files that the learner added since. */
+export function wouldLoseEdits(draft: Draft, record: LessonRecord): boolean {
+  const sourceType = getDraftSourceType(record);
+  const keptPaths = listAcceptedPaths(clearRequest(draft, sourceType));
+  const hasNewFile = listAcceptedPaths(draft).some(
+    (path) => isDraftFilePath(path) && !keptPaths.includes(path),
+  );
+  const hasNewPrompt = sourceType === 'prompt' && draft.prompt !== (record.prompt ?? '');
+  return hasNewFile || hasNewPrompt || draft.focus !== (record.focus ?? '');
 }
