@@ -3,7 +3,7 @@ import type { Services } from '@/services/services';
 
 import { type ApiClient, createApiClient } from './api/api-client';
 import { createArchiveExporter } from './archive/archive-exporter';
-import { TEMPORARY_DIRECTORY } from './archive/archive-paths';
+import { TEMPORARY_DIRECTORY } from './archive/archive-format';
 import { createFileImporter } from './archive/file-importer';
 import type { DataContext } from './context/data-context';
 import { createCorrectionStore } from './corrections/correction-store';

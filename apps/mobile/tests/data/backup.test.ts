@@ -12,6 +12,7 @@ import {
   listNonImagePaths,
   PDF_FILE,
   relaunchApp,
+  type TestApp,
 } from '@tests/support/test-app';
 
 describe('backUpLibrary', () => {
@@ -147,16 +148,27 @@ describe('backUpLibrary', () => {
     expect(app.data.lessons.contents$.peek()).toEqual({});
   });
 
-  it('shares and keeps nothing after Cancel', async () => {
-    const { app } = await launchWithLessons(2);
+  describe('after Cancel', () => {
+    let app: TestApp;
 
-    const backup = app.data.exporter.backUpLibrary();
-    app.data.exporter.cancelBackup();
-    await backup;
+    beforeEach(async () => {
+      ({ app } = await launchWithLessons(2));
+      const backup = app.data.exporter.backUpLibrary();
+      app.data.exporter.cancelBackup();
+      await backup;
+    });
 
-    expect(app.data.exporter.backup$.peek()).toBeNull();
-    expect(app.services.sharing.shareArchive).not.toHaveBeenCalled();
-    expect(listNonImagePaths(app)).toEqual([]);
+    it('reports no outcome', () => {
+      expect(app.data.exporter.backup$.peek()).toBeNull();
+    });
+
+    it('shares nothing', () => {
+      expect(app.services.sharing.shareArchive).not.toHaveBeenCalled();
+    });
+
+    it('keeps no partial file', () => {
+      expect(listNonImagePaths(app)).toEqual([]);
+    });
   });
 
   it('deletes the partial file when the disk is full', async () => {

@@ -148,17 +148,26 @@ describe('Edit request', () => {
     },
   );
 
-  it.each([
+  describe.each([
     ['Delete', (app: TestApp, lessonId: string) => app.data.lessons.deleteLesson(lessonId)],
     ['Retry', (app: TestApp, lessonId: string) => app.data.generator.resumeLesson(lessonId)],
-  ])('ends, and keeps no source, after %s of the failed lesson', async (_name, runAction) => {
-    const { app, failedLessonId } = await editFailedRequest();
+  ])('after %s of the failed lesson', (_name, runAction) => {
+    let app: TestApp;
 
-    await runAction(app, failedLessonId);
-    await flushPromises();
+    beforeEach(async () => {
+      const edit = await editFailedRequest();
+      app = edit.app;
+      await runAction(app, edit.failedLessonId);
+      await flushPromises();
+    });
 
-    expect(listNonImagePaths(app)).toEqual([]);
-    expect(getDraft(app)).toMatchObject({ file: null, replacedLessonId: null });
+    it('ends', () => {
+      expect(getDraft(app)).toMatchObject({ file: null, replacedLessonId: null });
+    });
+
+    it('keeps no source', () => {
+      expect(listNonImagePaths(app)).toEqual([]);
+    });
   });
 
   it('keeps a newly picked file when the failed lesson is deleted', async () => {

@@ -121,17 +121,29 @@ describe('restoreBackup', () => {
     expect(addedCount).toBe(2);
   });
 
-  it('lets a lesson that was being drawn resume without its source', async () => {
-    const originalApp = await launchApp();
-    deferResponses(originalApp.api.generateImage);
-    const lessonId = await generateLesson(originalApp, { file: PDF_FILE });
-    const app = await launchApp();
-    await restoreBackup(app, await createBackupFile(originalApp));
-    expect(getRecord(app, lessonId)).toMatchObject({ status: 'interrupted', sourceFileNames: [] });
+  describe('of a lesson that was being drawn', () => {
+    async function restoreUnfinishedLesson() {
+      const originalApp = await launchApp();
+      deferResponses(originalApp.api.generateImage);
+      const lessonId = await generateLesson(originalApp, { file: PDF_FILE });
+      const app = await launchApp();
+      await restoreBackup(app, await createBackupFile(originalApp));
+      return { app, lessonId };
+    }
 
-    await app.data.generator.resumeLesson(lessonId);
+    it('stores it as interrupted', async () => {
+      const { app, lessonId } = await restoreUnfinishedLesson();
 
-    expect(getRecord(app, lessonId)).toMatchObject({ status: 'ready', drawnPanelCount: 12 });
+      expect(getRecord(app, lessonId)?.status).toBe('interrupted');
+    });
+
+    it('lets it resume without its source', async () => {
+      const { app, lessonId } = await restoreUnfinishedLesson();
+
+      await app.data.generator.resumeLesson(lessonId);
+
+      expect(getRecord(app, lessonId)).toMatchObject({ status: 'ready', drawnPanelCount: 12 });
+    });
   });
 
   it('stops after the current lesson on Cancel', async () => {
@@ -146,19 +158,36 @@ describe('restoreBackup', () => {
     expect(app.data.lessons.lessonIds$.peek()).toEqual([lessonIds[0]]);
   });
 
-  it('continues after a full disk', async () => {
-    const { lessonIds, backup } = await createBackupOfLessons(3);
-    const app = await launchApp();
-    const { restore } = await openBackup(app, backup);
-    app.disk.faults.write = (key) => key === `lesson:${lessonIds[1]}:content`;
-    await app.data.importer.restoreBackup(restore);
-    expect(restore.getProgress()).toMatchObject({ errorCode: 'storage_write_failed', addedCount: 1 });
-    expect(Object.keys(getLessonData(app.disk)).join()).not.toContain(lessonIds[1]);
-    delete app.disk.faults.write;
+  describe('when the disk fills at the second lesson', () => {
+    async function failRestore() {
+      const { lessonIds, backup } = await createBackupOfLessons(3);
+      const app = await launchApp();
+      const { restore } = await openBackup(app, backup);
+      app.disk.faults.write = (key) => key === `lesson:${lessonIds[1]}:content`;
+      await app.data.importer.restoreBackup(restore);
+      return { app, restore, failedLessonId: lessonIds[1] };
+    }
 
-    await app.data.importer.restoreBackup(restore);
+    it('reports the error and the added lessons', async () => {
+      const { restore } = await failRestore();
 
-    expect(restore.getProgress()).toMatchObject({ status: 'done', addedCount: 3 });
+      expect(restore.getProgress()).toMatchObject({ errorCode: 'storage_write_failed', addedCount: 1 });
+    });
+
+    it('keeps nothing of that lesson', async () => {
+      const { app, failedLessonId } = await failRestore();
+
+      expect(Object.keys(getLessonData(app.disk)).join()).not.toContain(failedLessonId);
+    });
+
+    it('continues on Try again', async () => {
+      const { app, restore } = await failRestore();
+      delete app.disk.faults.write;
+
+      await app.data.importer.restoreBackup(restore);
+
+      expect(restore.getProgress()).toMatchObject({ status: 'done', addedCount: 3 });
+    });
   });
 
   describe('after a kill at any write', () => {

@@ -160,10 +160,17 @@ describe('a dropped stream', () => {
     expect(getRecord(app, lessonId)).toMatchObject({ status: 'failed', panelCount: 4 });
   });
 
-  it('is reported as a retry until a new part arrives', async () => {
+  it('is reported as a retry', async () => {
+    const { failStream, getJob } = await startStream();
+
+    await failStream('timeout');
+
+    expect(getJob()?.retryCode).toBe('timeout');
+  });
+
+  it('is no longer reported once a new part arrives', async () => {
     const { receiveParts, failStream, getJob } = await startStream();
     await failStream('timeout');
-    expect(getJob()?.retryCode).toBe('timeout');
 
     await receiveParts(1);
 

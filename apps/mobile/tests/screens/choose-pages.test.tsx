@@ -45,15 +45,24 @@ it('shows the chosen bookmarks on Create', async () => {
   expect(await screen.findByText('83–120 (38 pages)')).toBeOnTheScreen();
 });
 
-it('expands a checked bookmark that is over the limit, and says by how much', async () => {
-  await openCreateWithPdf();
-  await pressButton(PAGES_ROW);
+describe('a checked bookmark that is over the limit', () => {
+  beforeEach(async () => {
+    await openCreateWithPdf();
+    await pressButton(PAGES_ROW);
+    await toggleBookmark(/Circulation/);
+  });
 
-  await toggleBookmark(/Circulation/);
+  it('expands', async () => {
+    expect(await screen.findByRole('checkbox', { name: /Vessels/ })).toBeChecked();
+  });
 
-  expect(await screen.findByRole('checkbox', { name: /Vessels/ })).toBeChecked();
-  expect(screen.getByText('Leave 16 or more for another lesson.')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Use these pages' })).toBeDisabled();
+  it('shows the excess', () => {
+    expect(screen.getByText('Leave 16 or more for another lesson.')).toBeOnTheScreen();
+  });
+
+  it('cannot be used', () => {
+    expect(screen.getByRole('button', { name: 'Use these pages' })).toBeDisabled();
+  });
 });
 
 it('requires a choice once the file is known to be over the limit', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createApiError } from '@tests/support/fake-api-client';
 import { pressButton } from '@tests/support/press-button';
@@ -78,13 +78,20 @@ it('removes only the open photo', async () => {
   await waitFor(() => expect(readPhotos(app)).toEqual(['a', 'c']));
 });
 
-it('removes all photos only after a confirmation', async () => {
+it('asks before it removes all photos', async () => {
   const app = await openCreateWithPhotos(['a', 'b']);
 
   await pressButton('Remove all photos');
-  const confirmButton = await screen.findByRole('button', { name: 'Remove' });
+  await screen.findByText('Remove all 2 photos?');
+
   expect(readPhotos(app)).toEqual(['a', 'b']);
-  await fireEvent.press(confirmButton);
+});
+
+it('removes all photos after the confirmation', async () => {
+  await openCreateWithPhotos(['a', 'b']);
+
+  await pressButton('Remove all photos');
+  await pressButton('Remove');
 
   expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
 });

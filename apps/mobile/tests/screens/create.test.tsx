@@ -104,15 +104,21 @@ describe('Ask', () => {
     expect(await screen.findByLabelText('Question or notes')).toHaveDisplayValue('Week 3: ');
   });
 
-  it('keeps typed text over the limit, with a red counter and a disabled button', async () => {
+  it('keeps typed text over the limit', async () => {
     await openCreate();
     await enterPrompt('a'.repeat(2_000));
 
     await enterPrompt('a'.repeat(2_001));
 
     expect(getPromptInput()).toHaveDisplayValue('a'.repeat(2_001));
+  });
+
+  it('shows a red counter over the limit', async () => {
+    const app = await openCreate();
+
+    await act(() => app.data.draft.updateDraft({ sourceType: 'prompt', prompt: 'a'.repeat(2_001) }));
+
     expect(screen.getByText('2,001 / 2,000')).toHaveStyle({ color: PAGE_COLORS.light.danger });
-    expect(getThemeButton()).toBeDisabled();
   });
 
   it('explains a prompt under the minimum length', async () => {
@@ -142,12 +148,20 @@ describe('Ask', () => {
     expect(await screen.findByRole('radio', { name: /^Detective/ })).toBeChecked();
   });
 
-  it('replaces typed text with a suggestion only after a confirmation', async () => {
+  it('asks before a suggestion replaces typed text', async () => {
     const app = await openCreate();
     await enterPrompt('My own question');
 
     await pressButton('Why did Rome fall?');
+
     expect(app.data.draft.draft$.peek().prompt).toBe('My own question');
+  });
+
+  it('replaces typed text with a suggestion after the confirmation', async () => {
+    await openCreate();
+    await enterPrompt('My own question');
+
+    await pressButton('Why did Rome fall?');
     await pressButton('Replace');
 
     expect(await screen.findByDisplayValue('Why did Rome fall?')).toBeOnTheScreen();

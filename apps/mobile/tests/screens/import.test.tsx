@@ -33,18 +33,27 @@ describe('a file from another app', () => {
     await waitFor(() => expect(app.disk.files.size).toBe(0));
   });
 
-  it('replaces the preview of an earlier file', async () => {
-    const app = await launchApp();
-    await setIncomingLesson(app, SAMPLES[0]);
-    await renderApp(app, IMPORT_URL);
-    await screen.findByRole('heading', { name: SAMPLES[0].title });
-    await setIncomingLesson(app, SAMPLES[1]);
+  describe('after an earlier file', () => {
+    beforeEach(async () => {
+      const app = await launchApp();
+      await setIncomingLesson(app, SAMPLES[0]);
+      await renderApp(app, IMPORT_URL);
+      await screen.findByRole('heading', { name: SAMPLES[0].title });
+      await setIncomingLesson(app, SAMPLES[1]);
+      await act(() => router.navigate('/import?receivedAt=2'));
+    });
 
-    await act(() => router.navigate('/import?receivedAt=2'));
+    it('replaces its preview', async () => {
+      expect(await screen.findByRole('heading', { name: SAMPLES[1].title })).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByRole('heading', { name: SAMPLES[1].title })).toBeOnTheScreen();
-    await pressButton('Close');
-    expect(await screen.findByText('No lessons yet')).toBeOnTheScreen();
+    it('closes to the Library', async () => {
+      await screen.findByRole('heading', { name: SAMPLES[1].title });
+
+      await pressButton('Close');
+
+      expect(await screen.findByText('No lessons yet')).toBeOnTheScreen();
+    });
   });
 
   it('says so when the phone cannot hand it over', async () => {

@@ -22,9 +22,9 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { useSettings } from '@/hooks/use-settings';
 import { formatCount, formatDate } from '@/lib/format';
 
-import { getOpenedFileHref } from './opened-file-href';
 import { ProgressRow } from './progress-row';
 import { RestoreSheet } from './restore-sheet';
+import { getOpenedFileHref } from './use-opened-file';
 
 function BackupRow({ disabled }: { disabled: boolean }) {
   const { exporter } = useAppData();

@@ -1,4 +1,5 @@
 import { useValue } from '@legendapp/state/react';
+import type { Href } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { OpenedFile } from '@/data/archive/file-importer';
@@ -6,7 +7,10 @@ import { type AppErrorCode, getErrorCode } from '@/data/errors/app-error';
 import { useAppData } from '@/hooks/use-app-data';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
-import { getOpenedFileHref } from './opened-file-href';
+/** A backup is previewed in a sheet over Settings. */
+export function getOpenedFileHref(file: OpenedFile): Href {
+  return file.type === 'backup' ? '/settings' : '/import';
+}
 
 /** The import route's file: one that was picked, or that another app handed over at `receivedAt`. */
 export function useOpenedFile(receivedAt: string | undefined) {

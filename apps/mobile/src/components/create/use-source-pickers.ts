@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 
-import { getOpenedFileHref } from '@/components/backup/opened-file-href';
+import { getOpenedFileHref } from '@/components/backup/use-opened-file';
 import { showErrorToast } from '@/components/ui/error-toast';
 import { useAppData } from '@/hooks/use-app-data';
 

@@ -34,7 +34,7 @@ import {
 const TEXT_TIMEOUT_MS = 90_000;
 const IMAGE_TIMEOUT_MS = 60_000;
 
-export interface LessonListeners {
+interface LessonListeners {
   onUploadProgress: (uploadFraction: number) => void;
   onStep: (step: ProgressMessage['step']) => void;
   onPart: (part: LessonPart) => void;

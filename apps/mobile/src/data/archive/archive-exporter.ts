@@ -9,8 +9,7 @@ import { runWrite } from '@/data/storage/storage';
 import type { Services } from '@/services/services';
 import type { ExportArchive } from '@/services/sharing';
 
-import { COURSES_ENTRY, SETTINGS_ENTRY } from './archive-format';
-import { getTemporaryPath } from './archive-paths';
+import { COURSES_ENTRY, getTemporaryPath, SETTINGS_ENTRY } from './archive-format';
 import { type ArchiveWriter, startArchive } from './archive-writer';
 import type { BackupStores } from './backup-restore';
 import { createSentLesson } from './sent-lesson';

@@ -37,6 +37,13 @@ export type Manifest = z.infer<typeof manifestSchema>;
 
 export const MANIFEST_FORMAT: StoredFormat<Manifest> = { schema: manifestSchema, upgrades: [] };
 
+/** Holds a file while it is written or open. Launch deletes what a kill left. */
+export const TEMPORARY_DIRECTORY = 'archives';
+
+export function getTemporaryPath(uuid: string): string {
+  return `${TEMPORARY_DIRECTORY}/${uuid}`;
+}
+
 export function getLessonEntryName(lessonIndex: number, fileName: string): string {
   return `lessons/${lessonIndex}/${fileName}`;
 }

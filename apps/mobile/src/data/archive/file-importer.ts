@@ -10,8 +10,7 @@ import type { PickedDocument } from '@/services/document-picker';
 import { ARCHIVE_EXTENSION } from '@/services/file-name';
 import type { Services } from '@/services/services';
 
-import { hasArchiveSignature } from './archive-format';
-import { getTemporaryPath } from './archive-paths';
+import { getTemporaryPath, hasArchiveSignature } from './archive-format';
 import { type CoverPreview, openArchive } from './archive-reader';
 import { type BackupStores, prepareRestore, type Restore } from './backup-restore';
 import { importLesson } from './lesson-import';

@@ -59,15 +59,27 @@ describe('deviceDocumentPicker', () => {
     expect(document).toMatchObject({ name: 'notes.md', sizeBytes: 7 });
   });
 
-  it('takes an incoming file once, with its name, and keeps the original', async () => {
-    jest.mocked(getLinkingURL).mockReturnValue(originalFile.uri);
+  describe('an incoming file', () => {
+    function takeIncomingFile() {
+      jest.mocked(getLinkingURL).mockReturnValue(originalFile.uri);
+      return deviceDocumentPicker.takeIncomingDocument();
+    }
 
-    const document = await deviceDocumentPicker.takeIncomingDocument();
-    await document?.moveToPath('draft/source');
+    it('has its name and size', async () => {
+      expect(await takeIncomingFile()).toMatchObject({ name: 'notes.md', sizeBytes: 7 });
+    });
 
-    expect(document).toMatchObject({ name: 'notes.md', sizeBytes: 7 });
-    expect(originalFile.exists).toBe(true);
-    expect(clearInitialURL).toHaveBeenCalled();
+    it('stays in place when its copy is moved', async () => {
+      await (await takeIncomingFile())?.moveToPath('draft/source');
+
+      expect(originalFile.exists).toBe(true);
+    });
+
+    it('is taken only once', async () => {
+      await takeIncomingFile();
+
+      expect(clearInitialURL).toHaveBeenCalled();
+    });
   });
 
   it('deletes the copy of an incoming file from the Inbox', async () => {
