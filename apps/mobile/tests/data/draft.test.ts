@@ -163,6 +163,13 @@ describe('an unreadable draft', () => {
     expect(app.data.draft.readProblem$.peek()).toBe(expectedProblem);
   });
 
+  it('is reported as read_failed while storage fails', async () => {
+    const disk = createFakeDisk();
+    disk.faults.read = () => true;
+
+    expect((await launchApp({ disk })).data.draft.readProblem$.peek()).toBe('read_failed');
+  });
+
   it('keeps the photos when another field is corrupt', async () => {
     expect(readPhotos(await launchWithEditedDraft(corruptFocus))).toEqual(['a']);
   });

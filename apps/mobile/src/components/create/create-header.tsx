@@ -38,6 +38,10 @@ const READ_PROBLEM_TEXTS: Record<DraftReadProblem, { title: string; message: str
     title: 'What you started here needs a newer Panelwise',
     message: 'Update the app to get it back. Starting again replaces it.',
   },
+  read_failed: {
+    title: 'Your phone’s storage couldn’t be read',
+    message: 'If you started something here, reopen the app to get it back. Starting again replaces it.',
+  },
 };
 
 const ACCEPTED_LINE = 'Got it. Anything I should focus on?';

@@ -14,7 +14,7 @@ const DRAFT_KEY = 'draft';
 const DRAFT_FORMAT = { schema: draftSchema, upgrades: [] };
 
 /** Why launch could not return all of the stored draft. */
-export type DraftReadProblem = 'corrupt' | 'files_missing' | 'newer';
+export type DraftReadProblem = 'corrupt' | 'files_missing' | 'newer' | 'read_failed';
 
 function isDraftEmpty(draft: Draft): boolean {
   const emptyDraft = createEmptyDraft(draft.sourceType);
@@ -41,21 +41,26 @@ export function createDraftState(storage: Storage) {
     return listAcceptedPaths(draft).filter((path) => !files.some((file) => file.path === path));
   }
 
-  /** A newer draft fails the read, so it stays stored with its files until the learner starts another. */
-  async function readDraft(): Promise<void> {
-    if (savedDraft) return;
-    const { value: draft, isCorrupt } = await storage
-      .readFields(DRAFT_KEY, DRAFT_FORMAT, createEmptyDraft(draft$.peek().sourceType))
-      .catch((error: unknown) => {
-        if (getErrorCode(error) === 'data_newer') readProblem$.set('newer');
-        throw error;
-      });
+  async function readStoredDraft(): Promise<DraftReadProblem | null> {
+    const emptyDraft = createEmptyDraft(draft$.peek().sourceType);
+    const { value: draft, isCorrupt } = await storage.readFields(DRAFT_KEY, DRAFT_FORMAT, emptyDraft);
     const missingPaths = await listMissingPaths(draft);
     // Input that was entered before the read succeeded is newer.
-    if (!isDraftEmpty(draft$.peek())) return;
+    if (!isDraftEmpty(draft$.peek())) return null;
     draft$.set(mapDraftPaths(draft, (path) => (missingPaths.includes(path) ? null : path)));
-    if (isCorrupt) readProblem$.set('corrupt');
-    else if (missingPaths.length > 0) readProblem$.set('files_missing');
+    if (isCorrupt) return 'corrupt';
+    return missingPaths.length > 0 ? 'files_missing' : null;
+  }
+
+  /** After a failure, the draft stays stored with its files until the learner starts another. */
+  async function readDraft(): Promise<void> {
+    if (savedDraft) return;
+    try {
+      readProblem$.set(await readStoredDraft());
+    } catch (error) {
+      readProblem$.set(getErrorCode(error) === 'data_newer' ? 'newer' : 'read_failed');
+      throw error;
+    }
   }
 
   async function writeDraft(): Promise<void> {
