@@ -26,7 +26,7 @@ test('settings without lessons', async ({ page, captureScreen }) => {
 test('settings with unreadable storage', async ({ page, device, captureScreen }) => {
   await device.setOptions({ shouldFailReads: true });
   await page.goto('/settings');
-  await page.getByRole('button', { name: 'Try again' }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Try again' }).last().scrollIntoViewIfNeeded();
   await captureScreen('settings-read-error');
 });
 
