@@ -140,3 +140,15 @@ test('a reviewed card takes its direction from the language of its lesson', asyn
 
   await expect(page.getByTestId('card-question')).toHaveCSS('direction', 'rtl');
 });
+
+test('an added card is in view at the end of a long list', async ({ page, device }) => {
+  const lesson = await seedLesson(device);
+  await seedCards(device, lesson, { cardCount: 30 });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto(`/lesson/${lesson.id}/cards`);
+  await page.getByRole('radio', { name: 'Known' }).tap();
+
+  await addCard(page, 'Which enzyme fixes carbon?', 'Rubisco');
+
+  await expect(page.getByText('Your card')).toBeInViewport({ ratio: 1 });
+});

@@ -57,7 +57,8 @@ export function CardList({ lessonId, cards }: { lessonId: string; cards: Flashca
   });
 
   useEffect(() => {
-    if (addedCardId) void listRef.current?.scrollToEnd();
+    // An animated scroll stops at the estimated end, short of the new row.
+    if (addedCardId) void listRef.current?.scrollToEnd({ animated: false });
   }, [addedCardId]);
 
   async function addCard(text: CardText): Promise<void> {
