@@ -151,6 +151,15 @@ describe('the step that makes flashcards', () => {
     },
   );
 
+  it('adds no completed practice step when one of its cards is seen', async () => {
+    const { app, course, firstLessonId } = await launchWithCourse({ hasCards: false });
+    await app.data.flashcards.generateDeck(firstLessonId, 10);
+
+    await app.data.flashcards.gradeCard(listCards(app, firstLessonId)[0]!, 'known');
+
+    expect(app.data.courses.getDailyPlan(course, new Date()).reviewedCardCount).toBe(0);
+  });
+
   it('is complete once the cards are seen', async () => {
     const { app, firstLessonId } = await launchWithCourse({ hasCards: false });
     await app.data.flashcards.generateDeck(firstLessonId, 10);

@@ -12,7 +12,7 @@ import { SkeletonRows } from '@/components/library/skeleton-rows';
 import { CenteredScrollView } from '@/components/ui/centered-scroll-view';
 import { Screen } from '@/components/ui/screen';
 import { ScreenTitle } from '@/components/ui/screen-title';
-import { PAGE_MARGIN } from '@/constants/layout';
+import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { useAppData } from '@/hooks/use-app-data';
 
 function LibraryContent() {
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingEnd: PAGE_MARGIN,
   },
-  courses: { paddingHorizontal: PAGE_MARGIN },
+  courses: { paddingTop: SPACING.sm, paddingHorizontal: PAGE_MARGIN },
 });

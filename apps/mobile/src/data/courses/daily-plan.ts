@@ -41,7 +41,7 @@ export interface DailyPlan {
   deckSteps: DeckStep[];
   /** The cards that are due today and have no result from today, so that Again adds none. */
   dueGroups: LessonDueGroup[];
-  // These two count today's results, also those from outside the plan.
+  // These two count today's results, also those from outside the plan, but not those of a deck step.
   reviewedCardCount: number;
   knownCardCount: number;
 }
@@ -137,6 +137,11 @@ export function computeDailyPlan(course: Course, records: LessonRecord[], now: D
   const quota = getDailyQuota(course, lessons, now);
   const lessonsToRead = lessons.filter((lesson) => !lesson.wasFinished).slice(0, quota.lessonCount);
   const lessonsToPractice = lessons.filter((lesson) => lesson.wasFinished || lessonsToRead.includes(lesson));
+  const deckSteps = lessonsToPractice
+    .filter((lesson) => lesson.initialCardCount === 0)
+    .slice(0, quota.deckCount)
+    .map((lesson) => createDeckStep(lesson, course, now));
+  const reviewRecords = records.filter(({ id }) => !deckSteps.some((step) => step.lessonId === id));
 
   return {
     readingSteps: lessonsToRead.map(({ record }) => ({
@@ -144,11 +149,8 @@ export function computeDailyPlan(course: Course, records: LessonRecord[], now: D
       isDone: record.finishedAt !== null,
     })),
     newCardSteps: allocateNewCards(lessonsToPractice, quota.newCardCount),
-    deckSteps: lessonsToPractice
-      .filter((lesson) => lesson.initialCardCount === 0)
-      .slice(0, quota.deckCount)
-      .map((lesson) => createDeckStep(lesson, course, now)),
-    ...getReviewState(course, records, now),
+    deckSteps,
+    ...getReviewState(course, reviewRecords, now),
   };
 }
 
