@@ -29,9 +29,13 @@ interface SampleCoverProps extends SampleButtonProps {
   rotationDegrees: number;
 }
 
-function SampleCover({ sample, width, rotationDegrees, ...buttonProps }: SampleCoverProps) {
+function SampleCover({ sample, isOpening, label, onPress, width, rotationDegrees }: SampleCoverProps) {
   return (
-    <PressableScale {...buttonProps} style={[styles.button, rotationDegrees === 0 && styles.front]}>
+    <PressableScale
+      aria-busy={isOpening}
+      onPress={onPress}
+      style={[styles.button, rotationDegrees === 0 && styles.front]}
+    >
       <LessonCover
         theme={getTheme(sample.themeId)}
         title={sample.title}
@@ -41,8 +45,8 @@ function SampleCover({ sample, width, rotationDegrees, ...buttonProps }: SampleC
         style={{ transform: [{ rotate: `${rotationDegrees}deg` }] }}
       />
       <View style={styles.capsule}>
-        {buttonProps['aria-busy'] ? <Spinner {...ICON_PROPS} /> : <BookOpen {...ICON_PROPS} />}
-        <Text variant="label" color="outline">
+        {isOpening ? <Spinner {...ICON_PROPS} /> : <BookOpen {...ICON_PROPS} />}
+        <Text variant="label" color="outline" aria-label={label}>
           Read
         </Text>
       </View>

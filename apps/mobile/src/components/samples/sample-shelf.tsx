@@ -20,26 +20,35 @@ import { type SampleButtonProps, useSampleButtons } from './use-sample-buttons';
 
 const COVER_WIDTH = 40;
 
-function SampleCard({ sample, ...cardProps }: SampleButtonProps & Pick<ViewProps, 'style'>) {
+function SampleCard({
+  sample,
+  isOpening,
+  label,
+  onPress,
+  style,
+}: SampleButtonProps & Pick<ViewProps, 'style'>) {
   const theme = getTheme(sample.themeId);
   const iconProps = { size: 18, color: useColors().textSecondary };
   return (
-    <TintedCard
-      {...cardProps}
-      theme={theme}
-      overline={theme.name}
-      title={sample.title}
-      description={`${formatCount(sample.panelCount, 'panel')} · ${sample.minuteCount} min read`}
-      leading={
-        <LessonCover
-          theme={theme}
-          title={sample.title}
-          imageSource={sample.coverSource}
-          width={COVER_WIDTH}
-        />
-      }
-      trailing={cardProps['aria-busy'] ? <Spinner {...iconProps} /> : <ChevronRight {...iconProps} />}
-    />
+    <PressableScale aria-busy={isOpening} onPress={onPress} style={style}>
+      <TintedCard
+        aria-label={label}
+        style={styles.card}
+        theme={theme}
+        overline={theme.name}
+        title={sample.title}
+        description={`${formatCount(sample.panelCount, 'panel')} · ${sample.minuteCount} min read`}
+        leading={
+          <LessonCover
+            theme={theme}
+            title={sample.title}
+            imageSource={sample.coverSource}
+            width={COVER_WIDTH}
+          />
+        }
+        trailing={isOpening ? <Spinner {...iconProps} /> : <ChevronRight {...iconProps} />}
+      />
+    </PressableScale>
   );
 }
 
@@ -94,5 +103,6 @@ const styles = StyleSheet.create({
   title: { flex: 1, paddingStart: PAGE_MARGIN },
   hideButton: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: PAGE_MARGIN },
   cards: { gap: SPACING.sm, paddingHorizontal: PAGE_MARGIN },
+  card: { flexGrow: 1 },
   scrollingCard: { width: 290 },
 });

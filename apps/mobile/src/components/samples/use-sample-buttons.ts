@@ -7,9 +7,9 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 export interface SampleButtonProps {
   sample: Sample;
-  'aria-label': string;
-  /** True while the sample is being added. */
-  'aria-busy': boolean;
+  isOpening: boolean;
+  /** Set on the button's content. A label on the button itself would have to repeat all of its visible text. */
+  label: string;
   onPress: () => void;
 }
 
@@ -29,8 +29,8 @@ export function useSampleButtons(): (sample: Sample) => SampleButtonProps {
 
   return (sample) => ({
     sample,
-    'aria-label': `Read sample: ${sample.title}`,
-    'aria-busy': sample === openingSample,
+    isOpening: sample === openingSample,
+    label: `Read sample: ${sample.title}`,
     onPress: () => openSample(sample),
   });
 }

@@ -8,7 +8,7 @@ import { useThemeColors } from '@/hooks/use-colors';
 import { PressableScale } from './pressable-scale';
 import { Text } from './text';
 
-interface TintedCardProps extends Pick<ViewProps, 'style' | 'testID' | 'aria-label' | 'aria-busy'> {
+interface TintedCardProps extends Pick<ViewProps, 'style' | 'testID' | 'aria-label'> {
   theme: Theme;
   overline: string;
   title: string;
