@@ -2,7 +2,12 @@ import type { Section } from '@/data/lessons/lesson-schemas';
 
 import { expect, test } from './support/fixtures';
 import { seedDrawnLesson } from './support/seed-drawn-lesson';
+import { scrollByTouch } from './support/touch';
 import { getPanel, openQuestion, scrollToEnd } from './support/viewer';
+
+const LAYOUT_DELAY_MS = 500;
+/** A selected choice is bolder, which can add a line. */
+const MAX_REFLOW_OFFSET = 10;
 
 function getChoices({ question }: Section) {
   const { choices, correctChoiceIndex } = question!;
@@ -52,4 +57,20 @@ test('"Reread chapter" scrolls to the heading of the question’s section', asyn
 
   await expect(page.getByTestId('reading-position')).toContainText('4 of 10');
   await expect(page.getByRole('heading', { name: lesson.content.sections[1]!.heading })).toBeInViewport();
+});
+
+test('feedback opens below a choice without moving it', async ({ page, device }) => {
+  const lesson = await seedDrawnLesson(device, 'photosynthesis');
+  const question = await openQuestion(page, lesson, 2);
+  const { wrongChoice } = getChoices(lesson.content.sections[1]!);
+  const choiceText = question.getByText(wrongChoice.text);
+  // The question's top leaves the screen, and the next row's top is on it.
+  await scrollByTouch(page, 150);
+  const { y } = (await choiceText.boundingBox())!;
+
+  await choiceText.tap();
+
+  await expect(question).toContainText(wrongChoice.feedback);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  expect(Math.abs((await choiceText.boundingBox())!.y - y)).toBeLessThan(MAX_REFLOW_OFFSET);
 });

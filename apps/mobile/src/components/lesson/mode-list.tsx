@@ -58,6 +58,7 @@ export function ModeList<Item>({
   onEndChange,
   header,
   footer,
+  renderItem,
   ...listProps
 }: ModeListProps<Item>) {
   const { barInset } = useBottomInsets();
@@ -73,12 +74,22 @@ export function ModeList<Item>({
     scrollState$.set(createScrollState(initialIndex > 0, opensAtLastRow));
   }, [initialIndex, opensAtLastRow, scrollState$]);
 
+  /** LegendList anchors the first row that starts on screen, so a touched row above it would grow upward. */
+  function renderRow(rowProps: LegendListRenderItemProps<Item>) {
+    return (
+      <View onTouchStart={() => listRef.current?.anchorVisibleContent({ key: String(rowProps.index) })}>
+        {renderItem(rowProps)}
+      </View>
+    );
+  }
+
   return (
     <TextMarkContext value={textMark}>
       <LegendList
         {...listProps}
         ref={listRef}
         keyExtractor={(_item, index) => String(index)}
+        renderItem={renderRow}
         recycleItems={false}
         estimatedItemSize={needsSpareContainers ? POOL_RESERVING_ROW_HEIGHT : estimatedItemSize}
         // Given a plain number, LegendList aligns the last row with the bottom of the footer.
