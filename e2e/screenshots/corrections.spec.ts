@@ -95,7 +95,7 @@ test('corrections: a match that would repeat a choice', async ({ page, device, c
     sections: content.sections.with(0, { ...content.sections[0]!, question }),
   }));
   await correctYear(page);
-  await page.getByText('This question stays as it is').scrollIntoViewIfNeeded();
+  await page.getByText('the same answer twice').scrollIntoViewIfNeeded();
   await captureScreen('correction-duplicate-choice');
 });
 

@@ -17,7 +17,7 @@ import { renderDiffRuns } from './diff-runs';
 const DIVIDER_INSET = SPACING.lg + CHECKBOX_LABEL_INSET;
 const CONFLICT_NOTES = {
   unstorable: 'The change doesn’t fit here. Edit this one yourself.',
-  duplicateChoice: 'This question stays as it is, or two of its answers would be the same.',
+  duplicateChoice: 'The change would give this question the same answer twice.',
 };
 
 export interface SelectionProps {

@@ -27,7 +27,7 @@ import { CorrectionList } from './correction-list';
 import { renderDiffRuns } from './diff-runs';
 import { RewordingResults } from './rewording-results';
 import { useApplyCorrections } from './use-apply-corrections';
-import { type RewordingSearch, useRewordingSearch } from './use-rewording-search';
+import { useRewordingSearch } from './use-rewording-search';
 
 const TITLE = 'Fix it in other places too?';
 /** Fixed, so that no row moves under a finger when the search ends. */
@@ -58,24 +58,6 @@ function CorrectionHeader({ offer }: { offer: CorrectionOffer }) {
         {otherPhrases.length > 0 && ` and ${formatCount(otherPhrases.length, 'more change')}`}
       </Text>
     </View>
-  );
-}
-
-/** Fills the height that the sheet keeps for rewordings, while it has no rows for them. */
-function NoMatchesMessage({ search }: { search: RewordingSearch }) {
-  if (search.status === 'searching' || (search.status === 'found' && search.corrections.length > 0))
-    return null;
-  return (
-    <MessageBlock
-      icon={TextSearch}
-      title="No exact matches"
-      message={
-        search.status === 'found'
-          ? 'We found no other wording either.'
-          : 'The lesson may still say it another way.'
-      }
-      style={styles.noMatches}
-    />
   );
 }
 
@@ -133,16 +115,25 @@ function CorrectionSheet({ offer, onClose }: { offer: CorrectionOffer; onClose: 
         <Banner
           tone="warning"
           title="This lesson isn’t finished"
-          message="Parts written later may still need this fix."
+          message="Later parts may still need this fix. Edit one of them, and we’ll find the rest."
         />
       )}
-      {hasExactCorrections ? (
-        <CorrectionList corrections={exactCorrections} {...selectionProps} />
-      ) : (
-        <NoMatchesMessage search={search} />
+      {hasExactCorrections && <CorrectionList corrections={exactCorrections} {...selectionProps} />}
+      {!hasExactCorrections && (search.status === 'idle' || search.status === 'failed') && (
+        <MessageBlock
+          icon={TextSearch}
+          title="No exact matches"
+          message="The lesson may still say it another way."
+          style={styles.noMatches}
+        />
       )}
       <View style={[styles.rewordings, hasExactCorrections && styles.rewordingsAfterList]}>
-        <RewordingResults search={search} onSearch={startSearch} {...selectionProps} />
+        <RewordingResults
+          hasExactCorrections={hasExactCorrections}
+          search={search}
+          onSearch={startSearch}
+          {...selectionProps}
+        />
       </View>
     </Sheet>
   );

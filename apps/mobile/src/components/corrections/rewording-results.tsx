@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ListGroup } from '@/components/ui/list-group';
 import { ListRow } from '@/components/ui/list-row';
+import { MessageBlock } from '@/components/ui/message-block';
 import { Spinner } from '@/components/ui/progress-ring';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
@@ -47,12 +48,33 @@ function ResultHeading({ title, announcement = title, icon, note }: ResultHeadin
   );
 }
 
+function NoResultsMessage({ isCompact }: { isCompact: boolean }) {
+  const { success } = useColors();
+  const title = 'No more found';
+  useAnnouncement(isCompact ? null : title);
+  if (isCompact) return <ResultHeading title={title} icon={<Check size={18} color={success} />} />;
+  return (
+    <MessageBlock
+      icon={Check}
+      title={title}
+      message="Nothing else in this lesson seems to need the change."
+      style={styles.noResults}
+    />
+  );
+}
+
 interface RewordingResultsProps extends SelectionProps {
   search: RewordingSearch;
+  hasExactCorrections: boolean;
   onSearch: () => void;
 }
 
-export function RewordingResults({ search, onSearch, ...selectionProps }: RewordingResultsProps) {
+export function RewordingResults({
+  search,
+  hasExactCorrections,
+  onSearch,
+  ...selectionProps
+}: RewordingResultsProps) {
   const colors = useColors();
   const isOnline = useIsOnline();
   const providerNotice = useProviderNotice();
@@ -105,7 +127,7 @@ export function RewordingResults({ search, onSearch, ...selectionProps }: Reword
       );
     case 'found':
       if (search.corrections.length === 0) {
-        return <ResultHeading title="No more found" icon={<Check size={18} color={colors.success} />} />;
+        return <NoResultsMessage isCompact={hasExactCorrections} />;
       }
       return (
         <>
@@ -131,5 +153,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   title: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  noResults: { paddingTop: SPACING.xxxl },
   titleText: { flexShrink: 1 },
 });
