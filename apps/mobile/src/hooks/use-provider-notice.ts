@@ -12,3 +12,9 @@ export function useProviderNotice(): ProviderNotice | null {
   useFocusEffect(useCallback(() => void refreshNotice(), [refreshNotice]));
   return useValue(notice$);
 }
+
+/** Returns `note`, which says what is sent to OpenAI, unless the provider's notice makes it untrue. */
+export function usePrivacyNote(note: string): string {
+  const notice = useProviderNotice();
+  return notice ? `${notice.title}. Nothing is sent to OpenAI.` : note;
+}

@@ -1,7 +1,7 @@
-import { useValue } from '@legendapp/state/react';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { StyleSheet, View } from 'react-native';
 
+import { countFailedPanels } from '@/components/generation/step-descriptions';
 import { Button } from '@/components/ui/button';
 import { showErrorToast } from '@/components/ui/error-toast';
 import { Text } from '@/components/ui/text';
@@ -9,16 +9,14 @@ import { SPACING } from '@/constants/layout';
 import type { Panel } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useContentValue } from '@/hooks/use-lesson';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 
 import { REDRAW_OFFLINE_MESSAGE, useRedrawPanel } from './use-redraw-panel';
 
 function RedrawAllButton({ lessonId }: { lessonId: string }) {
-  const { lessons, generator } = useAppData();
-  const failedCount = useValue(() => {
-    const panels = lessons.contents$[lessonId]?.panels.get() ?? [];
-    return panels.filter((panel) => panel.imageStatus === 'failed').length;
-  });
+  const { generator } = useAppData();
+  const failedCount = useContentValue(lessonId, countFailedPanels);
 
   if (failedCount < 2) return null;
   return (

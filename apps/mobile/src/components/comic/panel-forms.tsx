@@ -9,9 +9,29 @@ import { MAX_BUBBLE_LENGTH, MAX_CAPTION_LENGTH, type Panel } from '@/data/lesson
 import { useAppData } from '@/hooks/use-app-data';
 import { useLessonTheme } from '@/hooks/use-lesson';
 
-import { listBubbleSlots } from './bubble-slots';
 import { createFigureFields } from './figure-fields';
 import { useRedrawPanel } from './use-redraw-panel';
+
+const MAX_BUBBLE_COUNT = 3;
+
+/**
+ * Returns the bubbles of `panel`, with empty ones in which a removed bubble can be written again.
+ * A single bubble has one on each side, because the removed one can have been before or after it.
+ */
+function listBubbleSlots(
+  { bubbles, shot }: Pick<Panel, 'bubbles' | 'shot'>,
+  characterNames: string[],
+): Panel['bubbles'] {
+  const [firstBubble] = bubbles;
+  if (!firstBubble) return characterNames.map((speaker) => ({ speaker, text: '' }));
+  if (bubbles.length >= MAX_BUBBLE_COUNT) return bubbles;
+  if (bubbles.length > 1) return [...bubbles, { speaker: firstBubble.speaker, text: '' }];
+  // A close-up shows only one character.
+  const otherName =
+    shot === 'close_up' ? undefined : characterNames.find((name) => name !== firstBubble.speaker);
+  const emptyBubble = { speaker: otherName ?? firstBubble.speaker, text: '' };
+  return [emptyBubble, firstBubble, emptyBubble];
+}
 
 type TextFieldName = 'caption' | 'slideCaption' | 'narration' | `bubble-${number}`;
 

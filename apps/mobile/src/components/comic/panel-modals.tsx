@@ -3,9 +3,8 @@ import type { KeyTerm } from '@/data/lessons/key-term-uses';
 import { usePanel } from '@/hooks/use-lesson';
 import { IDENTITY_TRANSFORM, ZOOM_STEP, type ZoomTransform } from '@/lib/comic/zoom';
 
-import { FigureActionSheet } from './figure-action-sheet';
 import { KeyTermSheet } from './key-term-sheet';
-import { PanelActionSheet } from './panel-action-sheet';
+import { FigureActionSheet, PanelActionSheet } from './panel-action-sheets';
 import { FigureTextForm, PanelRedrawForm, PanelTextForm } from './panel-forms';
 import { PanelZoomModal } from './panel-zoom-modal';
 

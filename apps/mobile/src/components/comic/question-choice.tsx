@@ -12,11 +12,11 @@ import { canSelectChoice, getAnswerResult } from '@/data/lessons/questions';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
 import { useLessonDirection } from '@/hooks/use-lesson-direction';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
+import { getIndexLetter } from '@/lib/figures/plot-markers';
 import { getRowDirectionStyle } from '@/lib/text-style';
 
 import { BADGE_SIZE, ResultBadge } from './result-badge';
 
-const CHOICE_LETTERS = 'ABCDEF';
 const BORDER_WIDTH = 2;
 const CORRECT_TOKENS = { text: 'success', fill: 'successSurface', border: 'knownFill' } as const;
 const MISSED_TOKENS = { text: 'warning', fill: 'warningSurface', border: 'againFill' } as const;
@@ -50,7 +50,7 @@ function LetterBadge({
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={{ color: isEnabled ? themeText : colors.textSecondary }}
       >
-        {CHOICE_LETTERS[choiceIndex]}
+        {getIndexLetter(choiceIndex)}
       </Text>
     </View>
   );

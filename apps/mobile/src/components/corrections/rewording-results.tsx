@@ -16,7 +16,7 @@ import { describeError } from '@/data/errors/error-descriptions';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useProviderNotice } from '@/hooks/use-provider-notice';
+import { usePrivacyNote } from '@/hooks/use-provider-notice';
 import { formatCount } from '@/lib/format';
 
 import { CorrectionList, CorrectionListSkeleton, type SelectionProps } from './correction-list';
@@ -77,10 +77,7 @@ export function RewordingResults({
 }: RewordingResultsProps) {
   const colors = useColors();
   const isOnline = useIsOnline();
-  const providerNotice = useProviderNotice();
-  const privacyNote = providerNotice
-    ? `${providerNotice.title}. Nothing is sent to OpenAI.`
-    : 'The lesson’s text is sent to OpenAI.';
+  const privacyNote = usePrivacyNote('The lesson’s text is sent to OpenAI.');
 
   if (!isOnline && search.status !== 'found') {
     return (

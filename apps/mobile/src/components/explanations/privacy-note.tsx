@@ -1,7 +1,7 @@
 import { Text } from '@/components/ui/text';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import type { ExplanationSubject } from '@/data/explanations/explanation-subject';
-import { useProviderNotice } from '@/hooks/use-provider-notice';
+import { usePrivacyNote } from '@/hooks/use-provider-notice';
 
 function describeSentText({ card }: ExplanationSubject): string {
   if (!card) return 'This chapter';
@@ -9,12 +9,10 @@ function describeSentText({ card }: ExplanationSubject): string {
 }
 
 export function PrivacyNote({ subject }: { subject: ExplanationSubject }) {
-  const notice = useProviderNotice();
+  const note = usePrivacyNote(`${describeSentText(subject)} and your question are sent to OpenAI.`);
   return (
     <Text variant="footnote" color="textSecondary" align="center" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-      {notice
-        ? `${notice.title}. Nothing is sent to OpenAI.`
-        : `${describeSentText(subject)} and your question are sent to OpenAI.`}
+      {note}
     </Text>
   );
 }

@@ -4,11 +4,8 @@ import { FIXED_COLORS } from '@/constants/colors';
 import { drawBars } from '@/lib/figures/bar-chart';
 import { FIGURE_PADDING } from '@/lib/figures/figure-layout';
 
-import { CornerTab } from './corner-tab';
 import { DrawingView } from './drawing-view';
-import type { FigureBodyProps } from './figure-props';
-import { figureStyles } from './figure-styles';
-import { FigureText } from './figure-text';
+import { CornerTab, type FigureBodyProps, figureStyles, FigureText } from './figure-parts';
 
 export function BarChartBody({ figure: { unit, bars }, layout }: FigureBodyProps<'bar_chart'>) {
   return (

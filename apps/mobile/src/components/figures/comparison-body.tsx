@@ -6,10 +6,7 @@ import { CELL_PADDING, COLUMN_NAME_RATIO, getComparisonArrangement } from '@/lib
 import { FIGURE_PADDING, type FigureLayout, ROW_DIVIDER_COLOR } from '@/lib/figures/figure-layout';
 import { getRowDirectionStyle } from '@/lib/text-style';
 
-import { CornerTab } from './corner-tab';
-import type { FigureBodyProps } from './figure-props';
-import { figureStyles } from './figure-styles';
-import { FigureText } from './figure-text';
+import { CornerTab, type FigureBodyProps, figureStyles, FigureText } from './figure-parts';
 
 function RowLabel({ label, layout }: { label: string; layout: FigureLayout }) {
   return (

@@ -20,9 +20,7 @@ import { START_SIDES } from '@/lib/text';
 import { getRowDirectionStyle } from '@/lib/text-style';
 
 import { DrawingView } from './drawing-view';
-import type { FigureBodyProps } from './figure-props';
-import { figureStyles } from './figure-styles';
-import { FigureText } from './figure-text';
+import { type FigureBodyProps, figureStyles, FigureText } from './figure-parts';
 import { ScrollingEquation } from './scrolling-equation';
 
 /** With less room than this beside its symbol, a meaning goes under it. */

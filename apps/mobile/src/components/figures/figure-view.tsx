@@ -25,7 +25,7 @@ import { START_SIDES } from '@/lib/text';
 import { BarChartBody } from './bar-chart-body';
 import { ComparisonBody } from './comparison-body';
 import { EquationsBody } from './equations-body';
-import { figureStyles } from './figure-styles';
+import { figureStyles } from './figure-parts';
 import { LineChartBody } from './line-chart-body';
 import { ProcessBody } from './process-body';
 import { TimelineBody } from './timeline-body';

@@ -10,9 +10,7 @@ import { drawLetterBadge } from '@/lib/figures/plot-markers';
 import { getRowDirectionStyle } from '@/lib/text-style';
 
 import { DrawingView } from './drawing-view';
-import type { FigureBodyProps } from './figure-props';
-import { figureStyles } from './figure-styles';
-import { FigureText } from './figure-text';
+import { type FigureBodyProps, figureStyles, FigureText } from './figure-parts';
 
 /** A swatch or a letter badge, and its gap. */
 const LEGEND_TEXT_INSET = 29;

@@ -14,9 +14,7 @@ import { getStepTextWidth, STEP_GAP, STEP_PADDING, STEP_SHADOW_OFFSET } from '@/
 import { getRowDirectionStyle } from '@/lib/text-style';
 
 import { DrawingView } from './drawing-view';
-import type { FigureBodyProps } from './figure-props';
-import { figureStyles } from './figure-styles';
-import { FigureText } from './figure-text';
+import { type FigureBodyProps, figureStyles, FigureText } from './figure-parts';
 import { CycleBadge, ReturnPathSegment } from './return-path';
 
 function getStepPosition(stepIndex: number, stepCount: number) {

@@ -9,9 +9,7 @@ import { START_SIDES } from '@/lib/text';
 import { getRowDirectionStyle } from '@/lib/text-style';
 
 import { DrawingView } from './drawing-view';
-import type { FigureBodyProps } from './figure-props';
-import { figureStyles } from './figure-styles';
-import { FigureText } from './figure-text';
+import { type FigureBodyProps, figureStyles, FigureText } from './figure-parts';
 
 function DateBox({ date, layout }: { date: string; layout: FigureLayout }) {
   return (

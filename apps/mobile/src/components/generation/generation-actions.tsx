@@ -22,18 +22,12 @@ export function GenerationActions({ state }: { state: GenerationState }) {
   if (phase !== 'failed' && phase !== 'interrupted') {
     return <Button {...readButtonProps} icon={BookOpen} disabled={!hasContent(record)} />;
   }
-  if (isRequestRejected(state)) {
-    if (!hasContent(record)) return <EditRequestButton lessonId={record.id} />;
-    return (
-      <ButtonRow>
-        <Button {...readButtonProps} variant="tonal" style={styles.pairedButton} />
-        <EditRequestButton lessonId={record.id} style={styles.pairedButton} />
-      </ButtonRow>
-    );
-  }
+  const isRejected = isRequestRejected(state);
+  if (isRejected && !hasContent(record)) return <EditRequestButton lessonId={record.id} />;
+
   return (
     <>
-      {!isOnline && (
+      {!isOnline && !isRejected && (
         <Text variant="footnote" color="warning" align="center">
           You’re offline — the rest needs a connection
         </Text>
@@ -44,7 +38,11 @@ export function GenerationActions({ state }: { state: GenerationState }) {
         ) : (
           <EditRequestButton lessonId={record.id} variant="tonal" style={styles.pairedButton} />
         )}
-        <ResumeButton state={state} style={styles.pairedButton} />
+        {isRejected ? (
+          <EditRequestButton lessonId={record.id} style={styles.pairedButton} />
+        ) : (
+          <ResumeButton state={state} style={styles.pairedButton} />
+        )}
       </ButtonRow>
     </>
   );

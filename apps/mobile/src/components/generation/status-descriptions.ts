@@ -4,13 +4,13 @@ import type { GenerationState } from '@/data/generation/generation-state';
 import { hasContent, PROGRESS_STEPS } from '@/data/lessons/lesson-schemas';
 import { formatCount } from '@/lib/format';
 
-export interface StatusDescription {
+interface StatusDescription {
   title: string;
   errorMessage?: string;
   advice: string;
 }
 
-export interface ImageProblems {
+interface ImageProblems {
   failedPanelCount: number;
   imageRetryCode: AppErrorCode | null;
 }

@@ -6,7 +6,8 @@ import { FigureView } from '@/components/figures/figure-view';
 import { ComicContinuation } from '@/components/generation/comic-continuation';
 import { ModeList, type ModeProps } from '@/components/lesson/mode-list';
 import { SPACING } from '@/constants/layout';
-import { MAX_TEXT_LENGTH } from '@/data/lessons/lesson-schemas';
+import type { Figure } from '@/data/lessons/figure-schemas';
+import { type LessonContent, MAX_TEXT_LENGTH } from '@/data/lessons/lesson-schemas';
 import { useAppData } from '@/hooks/use-app-data';
 import { useLessonContent, useLessonTheme } from '@/hooks/use-lesson';
 
@@ -16,9 +17,25 @@ import { PartHeading } from './part-heading';
 import { SectionList } from './section-list';
 import { SourceErrors } from './source-errors';
 import { SummaryCard } from './summary-card';
-import { listSummaryParts, type SummaryPart } from './summary-parts';
 
 const ESTIMATED_PART_HEIGHT = 400;
+
+type SummaryPart =
+  | { kind: 'summary' | 'sourceErrors' | 'keyTerms' | 'sections' | 'omittedTopics' }
+  | { kind: 'figure'; figure: Figure; isFirst: boolean };
+
+/** Returns the parts of the revision sheet in order, without the empty ones. */
+function listSummaryParts({ sourceErrors, sections, panels, omittedTopics }: LessonContent): SummaryPart[] {
+  const parts: SummaryPart[] = [{ kind: 'summary' }];
+  if (sourceErrors.length > 0) parts.push({ kind: 'sourceErrors' });
+  if (sections.some((section) => section.keyTerms.length > 0)) parts.push({ kind: 'keyTerms' });
+  for (const [figureIndex, figure] of panels.flatMap((panel) => panel.figure ?? []).entries()) {
+    parts.push({ kind: 'figure', figure, isFirst: figureIndex === 0 });
+  }
+  parts.push({ kind: 'sections' });
+  if (omittedTopics.length > 0) parts.push({ kind: 'omittedTopics' });
+  return parts;
+}
 
 interface SummaryPartViewProps {
   lessonId: string;

@@ -10,7 +10,7 @@ import { countCharacters } from '@/lib/text';
 import { canApplyCorrection, type Correction, createCorrections, findExactCorrections } from './corrections';
 import type { TextEdit } from './text-diff';
 
-export interface SavedEdit {
+interface SavedEdit {
   lessonId: string;
   /** What was edited, in the learner's words, such as "panel 3". */
   subject: string;

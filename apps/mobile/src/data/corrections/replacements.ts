@@ -9,7 +9,7 @@ const SENTENCE_END_PATTERN = /(?:^|[\p{Sentence_Terminal}…:\n])[\s"'“”‘�
 /** Excludes words whose case is part of a fact, such as "pH", "DNA" and "x". */
 const ORDINARY_WORD_PATTERN = /^\p{Letter}\p{Lowercase_Letter}+$/u;
 
-export interface Replacement {
+interface Replacement {
   oldTokens: string[];
   newTokens: string[];
   requiresSentenceStart: boolean;

@@ -24,7 +24,7 @@ import { layOutText, renderLabel, renderParagraph } from './svg-text';
 
 const SPEAKER_STYLE = { ...TEXT_STYLES.tabLabel, fontFamily: FONT_FAMILIES.headingExtraBold };
 
-export interface LetteringContext {
+interface LetteringContext {
   lesson: PrintableLesson;
   frame: PanelFrame;
   keyTermUses: KeyTermUse[];

@@ -10,7 +10,7 @@ export interface PlayerOptions extends Playlist {
   isNarrated?: boolean;
 }
 
-export interface PlayerState {
+interface PlayerState {
   /** Equals the segment count after the last segment. */
   segmentIndex: number;
   sentenceIndex: number;

@@ -47,3 +47,20 @@ export function PanelActionSheet({ panel, onEnlarge, onEdit, onRedraw, onClose }
 
   return <ActionSheet title={`Panel ${panel.order + 1}`} actions={actions} onClose={onClose} />;
 }
+
+interface FigureActionSheetProps {
+  panel: Panel;
+  onEdit: () => void;
+  onClose: () => void;
+}
+
+export function FigureActionSheet({
+  panel: { lessonId, order, figure },
+  onEdit,
+  onClose,
+}: FigureActionSheetProps) {
+  const excerpt = [`Figure after panel ${order + 1}.`, figure?.title, figure?.narration].join('\n');
+  const reportActions = useReportActions(lessonId, excerpt);
+  const actions = [{ label: 'Edit text', icon: Pencil, onPress: onEdit }, ...reportActions];
+  return <ActionSheet title={figure?.title ?? ''} actions={actions} onClose={onClose} />;
+}
