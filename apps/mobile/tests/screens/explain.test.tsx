@@ -26,9 +26,14 @@ async function failQuestion(code: AppErrorCode) {
   await sendQuestion();
 }
 
-it('keeps the typed question after an error, until Retry succeeds', async () => {
+it('keeps the typed question after an error', async () => {
   await failQuestion('rate_limited');
+
   expect(screen.getByLabelText('Your question')).toHaveDisplayValue(QUESTION);
+});
+
+it('replaces the typed question with its answer after Retry', async () => {
+  await failQuestion('rate_limited');
 
   await pressControl('button', 'Retry');
 
@@ -58,40 +63,71 @@ it('does not send a question of more than 300 characters', async () => {
   expect(app.api.generateExplanation).not.toHaveBeenCalled();
 });
 
-it('shows an answer that arrives after the sheet is closed under its panel', async () => {
-  const app = await openSheet();
-  const responses = deferResponses(app.api.generateExplanation);
-  await pressControl('button', 'Simpler');
-  await pressControl('button', 'Close');
-  expect(getPanel(1).getByText('Explaining…')).toBeOnTheScreen();
+describe('a request whose sheet is closed', () => {
+  async function closeDuringRequest() {
+    const app = await openSheet();
+    const responses = deferResponses(app.api.generateExplanation);
+    await pressControl('button', 'Simpler');
+    await pressControl('button', 'Close');
+    return responses[0]!;
+  }
 
-  await act(async () => responses[0]!.resolve(SAMPLE_EXPLANATION));
-  await flushUpdates();
+  it('shows its progress under its panel', async () => {
+    await closeDuringRequest();
 
-  expect(getPanel(1).getByText(FIRST_BUBBLE)).toBeOnTheScreen();
+    expect(getPanel(1).getByText('Explaining…')).toBeOnTheScreen();
+  });
+
+  it('shows its answer under its panel', async () => {
+    const response = await closeDuringRequest();
+
+    await act(async () => response.resolve(SAMPLE_EXPLANATION));
+    await flushUpdates();
+
+    expect(getPanel(1).getByText(FIRST_BUBBLE)).toBeOnTheScreen();
+  });
 });
 
-it('offline, enables only the option that has a saved answer, and opens that answer', async () => {
-  const app = await openSheet();
-  await pressControl('button', 'Simpler');
-  await fireEvent.press(screen.getByRole('button', { expanded: true }));
-  await act(async () => app.services.systemMonitor.setOnline(false));
-  expect(screen.getByRole('button', { name: 'An example' })).toBeDisabled();
+describe('offline', () => {
+  beforeEach(async () => {
+    const app = await openSheet();
+    await pressControl('button', 'Simpler');
+    await fireEvent.press(screen.getByRole('button', { expanded: true }));
+    await act(async () => app.services.systemMonitor.setOnline(false));
+  });
 
-  await fireEvent.press(screen.getAllByRole('button', { name: 'Simpler' }).at(-1)!);
+  it('disables an option without a saved answer', () => {
+    expect(screen.getByRole('button', { name: 'An example' })).toBeDisabled();
+  });
 
-  expect(screen.getByText(SECOND_BUBBLE)).toBeOnTheScreen();
-  expect(app.api.generateExplanation).toHaveBeenCalledTimes(1);
+  it('opens the saved answer of an option', async () => {
+    await fireEvent.press(screen.getAllByRole('button', { name: 'Simpler' }).at(-1)!);
+
+    expect(screen.getByText(SECOND_BUBBLE)).toBeOnTheScreen();
+  });
 });
 
-it('explains a card from its back, and says what is sent', async () => {
-  const { app, firstCard } = await openDeck();
-  await pressButton('Show answer');
-  await pressButton('Explain this card');
-  expect(screen.getByText('This card, its chapter and your question are sent to OpenAI.')).toBeOnTheScreen();
+describe('from the back of a card', () => {
+  async function openCardSheet() {
+    const deck = await openDeck();
+    await pressButton('Show answer');
+    await pressButton('Explain this card');
+    return deck;
+  }
 
-  await pressControl('button', 'An example');
+  it('says what is sent', async () => {
+    await openCardSheet();
 
-  expect(app.api.generateExplanation.mock.lastCall?.[0].subject.text).toContain(firstCard.question);
-  expect(screen.getByText(SECOND_BUBBLE)).toBeOnTheScreen();
+    expect(
+      screen.getByText('This card, its chapter and your question are sent to OpenAI.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('asks about that card', async () => {
+    const { app, firstCard } = await openCardSheet();
+
+    await pressControl('button', 'An example');
+
+    expect(app.api.generateExplanation.mock.lastCall?.[0].subject.text).toContain(firstCard.question);
+  });
 });

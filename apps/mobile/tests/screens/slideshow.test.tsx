@@ -65,14 +65,21 @@ describe('opening', () => {
     expect(screen.getByText('3 of 12')).toBeOnTheScreen();
   });
 
-  it('resumes at its slide with Narration on after a restart', async () => {
+  it('resumes at its slide after a restart', async () => {
     const lessonId = await openSlideshow();
     await pressButton('Next slide');
-    await fireEvent.press(screen.getByRole('switch'));
 
     await reopenAfterRestart(lessonId);
 
     expect(screen.getByText('2 of 12')).toBeOnTheScreen();
+  });
+
+  it('keeps Narration on after a restart', async () => {
+    const lessonId = await openSlideshow();
+    await fireEvent.press(screen.getByRole('switch'));
+
+    await reopenAfterRestart(lessonId);
+
     expect(screen.getByRole('switch')).toBeChecked();
   });
 

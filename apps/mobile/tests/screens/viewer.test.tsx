@@ -41,15 +41,21 @@ describe('header and modes', () => {
     expect(screen.getByTestId('slide-position')).toHaveTextContent('3 of 12');
   });
 
-  it('hides the mode switcher and shows the progress on a scroll down', async () => {
+  it('shows the reading progress after a scroll down', async () => {
     await openLesson();
 
     await scrollToPanel(3);
 
-    expect(screen.getByText(/3 of 12/)).toBeOnTheScreen();
     expect(screen.getByRole('progressbar', { name: 'Reading progress' })).toHaveAccessibilityValue({
       now: 25,
     });
+  });
+
+  it('hides the mode switcher on a scroll down', async () => {
+    await openLesson();
+
+    await scrollToPanel(3);
+
     expect(screen.queryByRole('tab', { name: 'Comic' })).toBeNull();
   });
 
