@@ -22,8 +22,18 @@ test('a tap on a caption defines its key term, offline', { tag: '@teaching' }, a
   await getPanel(page, 3).getByText('Inside a leaf').tap();
 
   await expect(page.getByRole('dialog')).toContainText(content.sections[0]!.keyTerms[1]!.definition);
+});
+
+test('closing a key term keeps the scroll position', async ({ page, device }) => {
+  const { id } = await seedDrawnLesson(device, 'photosynthesis');
+  await page.goto(`/lesson/${id}?panelIndex=2`);
+  await getPanel(page, 3).getByText('Inside a leaf').tap();
+  const expectedBox = await getPanel(page, 3).boundingBox();
+
   await page.getByRole('button', { name: 'Got it' }).tap();
-  await expect(getPanel(page, 3)).toBeInViewport({ ratio: 0.99 });
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(await getPanel(page, 3).boundingBox()).toEqual(expectedBox);
 });
 
 test(
