@@ -2,7 +2,7 @@ import { startPromptLesson } from './support/create-lesson';
 import { expect, test } from './support/fixtures';
 import { seedLesson } from './support/seed-lessons';
 import { scrollByTouch } from './support/touch';
-import { getPanel, openSeededLesson, scrollToPanel } from './support/viewer';
+import { getPanel, openSeededLesson, scrollToEnd, scrollToPanel } from './support/viewer';
 
 test(
   'acceptance check 4: Transcript shows all sections in order with their headings',
@@ -93,6 +93,26 @@ test.describe('continue reading', { tag: '@study' }, () => {
       await page.getByRole('button', { name: 'Back' }).tap();
 
       await expect(page.getByRole('button', BANNER)).toBeVisible();
+    });
+
+    test('stays finished after scrolling back from The End', async ({ page }) => {
+      await scrollToEnd(page);
+      await scrollToPanel(page, 11);
+
+      await page.getByRole('button', { name: 'Back' }).tap();
+
+      await expect(page.getByText('Finished')).toBeVisible();
+      await expect(page.getByRole('button', { name: /Continue reading/i })).toBeHidden();
+    });
+
+    test('offers the position of a second read', async ({ page }) => {
+      await scrollToEnd(page);
+      await page.getByRole('button', { name: 'Read again' }).tap();
+      await scrollToPanel(page, 3);
+
+      await page.getByRole('button', { name: 'Back' }).tap();
+
+      await expect(page.getByRole('button', { name: /Continue reading.*Panel 3 of 12/i })).toBeVisible();
     });
   });
 });

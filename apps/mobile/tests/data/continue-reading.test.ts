@@ -38,11 +38,12 @@ it('skips a lesson that was finished outside the comic', async () => {
   expect(findOfferedLessonId(app)).toBe(earlierReadId);
 });
 
-it('skips a finished lesson in which the learner scrolls back', async () => {
-  const { app, latestReadId, earlierReadId } = await launchWithTwoStartedLessons();
+it('offers a finished lesson that is being read again', async () => {
+  const { app, latestReadId } = await launchWithTwoStartedLessons();
   await app.data.lessons.saveReadingPosition(latestReadId, null);
+  jest.advanceTimersByTime(1_000);
 
-  await app.data.lessons.saveReadingPosition(latestReadId, 11);
+  await app.data.lessons.saveReadingPosition(latestReadId, 2);
 
-  expect(findOfferedLessonId(app)).toBe(earlierReadId);
+  expect(findOfferedLessonId(app)).toBe(latestReadId);
 });

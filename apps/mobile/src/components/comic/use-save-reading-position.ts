@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useSaveOnChange } from '@/components/lesson/use-save-on-change';
 import { getMinSavedPanelIndex } from '@/data/lessons/continue-reading';
@@ -18,8 +18,13 @@ export function useSaveReadingPosition(
     const record = lessons.records$.peek()[lessonId];
     return record && linkedPanelIndex !== undefined ? getMinSavedPanelIndex(record, linkedPanelIndex) : 0;
   });
+  const hasReachedEnd = useRef(false);
 
   useSaveOnChange(panelIndex, async () => {
+    // Scrolling back from The End starts no second read. Read again does, by saving a position.
+    if (hasReachedEnd.current && lessons.records$.peek()[lessonId]?.lastPanelIndex === null) return;
+    if (panelIndex === null) hasReachedEnd.current = true;
+
     if (minPanelIndex !== null && (panelIndex ?? Infinity) >= minPanelIndex) {
       await lessons.saveReadingPosition(lessonId, panelIndex);
     } else if (panelIndex === null) {

@@ -1,11 +1,14 @@
 import type { LessonRecord } from './lesson-schemas';
 
-/** Returns the ID of the most recently read lesson that has a reading position and was never finished. */
+/** Returns the ID of the most recently read lesson that was left before its end, on a first read or a later one. */
 export function findLatestUnfinishedLessonId(records: LessonRecord[]): string | null {
   let latestId: string | null = null;
   let latestReadAt = '';
   for (const { id, lastPanelIndex, lastReadAt, finishedAt } of records) {
-    if (lastPanelIndex !== null && finishedAt === null && lastReadAt !== null && lastReadAt > latestReadAt) {
+    if (lastPanelIndex === null || lastReadAt === null) continue;
+    // Finishing the slideshow or audio keeps the comic's position.
+    if (finishedAt !== null && finishedAt >= lastReadAt) continue;
+    if (lastReadAt > latestReadAt) {
       latestId = id;
       latestReadAt = lastReadAt;
     }
