@@ -6,7 +6,6 @@ import { flushPromises, getRecord, listRequestedPanelIndexes, loadPanel } from '
 import { listCards } from '@tests/support/test-decks';
 import { getDraft } from '@tests/support/test-draft';
 
-
 const READY_LESSON_ID = 'ccbe0005-9de6-40f8-bc19-a726349c30de';
 const WRITING_LESSON_ID = '6a34e3e4-1fb7-4757-b3ac-80eced8751f5';
 
