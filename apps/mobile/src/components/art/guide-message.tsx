@@ -22,7 +22,7 @@ export function GuideMessage({ theme, text, overline, avatarSize = 92, style }: 
       <SpeechBubble
         text={text}
         getTail={(size) => getSideTail('left', size)}
-        overline={overline ? { text: overline, color: theme.primaryColor } : undefined}
+        overline={overline ? { text: overline, style: { color: theme.primaryColor } } : undefined}
         style={styles.bubble}
       />
     </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type TextStyle, View, type ViewProps } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
 import { Text } from '@/components/ui/text';
@@ -7,25 +7,20 @@ import { FIXED_COLORS } from '@/constants/colors';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { type BubbleMetrics, getBubbleMetrics } from '@/lib/comic/bubble-metrics';
-import { BUBBLE_OVERFLOW, BUBBLE_STROKE_WIDTH, createBubblePath } from '@/lib/comic/bubble-path';
+import { BUBBLE_STROKE_WIDTH, createBubblePath, getBubbleBounds } from '@/lib/comic/bubble-path';
 import type { BubbleTail } from '@/lib/comic/bubble-tail';
 import type { Size } from '@/lib/geometry';
 
 import { ComicText } from './comic-text';
 
-// A native Svg clips to its bounds, so the canvas is larger than the bubble on every side.
-function BubbleShape({ size, path }: { size: Size; path: string }) {
-  const width = size.width + 2 * BUBBLE_OVERFLOW;
-  const height = size.height + 2 * BUBBLE_OVERFLOW;
+// A native Svg clips to its bounds, so the canvas extends past the bubble's box.
+function BubbleShape({ size, metrics, tail }: { size: Size; metrics: BubbleMetrics; tail?: BubbleTail }) {
+  const { x, y, width, height } = getBubbleBounds(size, tail);
   return (
-    <View aria-hidden style={styles.canvas}>
-      <Svg
-        width={width}
-        height={height}
-        viewBox={`${-BUBBLE_OVERFLOW} ${-BUBBLE_OVERFLOW} ${width} ${height}`}
-      >
+    <View aria-hidden style={[styles.canvas, { left: x, top: y }]}>
+      <Svg width={width} height={height} viewBox={`${x} ${y} ${width} ${height}`}>
         <Path
-          d={path}
+          d={createBubblePath(size, metrics, tail)}
           fill={FIXED_COLORS.bubbleFill}
           stroke={FIXED_COLORS.outline}
           strokeWidth={BUBBLE_STROKE_WIDTH}
@@ -43,7 +38,7 @@ export interface SpeechBubbleProps extends Pick<ViewProps, 'style'> {
   /** Receives the bubble's measured size. The tail takes no space in the layout. */
   getTail?: (size: Size) => BubbleTail | undefined;
   /** A line above the text, such as the speaker's name. */
-  overline?: { text: string; color: string };
+  overline?: { text: string; style: TextStyle };
   /** Replaces the metrics that follow from the length of `text`. */
   fixedMetrics?: BubbleMetrics;
 }
@@ -63,10 +58,10 @@ export function SpeechBubble({
 
   return (
     <View onLayout={onLayout} style={[{ maxWidth: maxTextWidth + 2 * paddingHorizontal }, style]}>
-      {size && <BubbleShape size={size} path={createBubblePath(size, metrics, getTail?.(size))} />}
+      {size && <BubbleShape size={size} metrics={metrics} tail={getTail?.(size)} />}
       <View style={{ paddingHorizontal, paddingVertical }}>
         {overline && (
-          <Text variant="overline" align="center" style={[styles.overline, { color: overline.color }]}>
+          <Text variant="overline" align="center" style={overline.style}>
             {overline.text}
           </Text>
         )}
@@ -85,7 +80,5 @@ export function SpeechBubble({
 }
 
 const styles = StyleSheet.create({
-  canvas: { position: 'absolute', top: -BUBBLE_OVERFLOW, left: -BUBBLE_OVERFLOW, pointerEvents: 'none' },
-  // A speaker can be "mRNA" or "Co".
-  overline: { textTransform: 'none' },
+  canvas: { position: 'absolute', pointerEvents: 'none' },
 });

@@ -104,6 +104,8 @@ export function PanelBubble({ bubble, frame, theme, keyTermUses, keyTermHandlers
   const ownUses = keyTermUses.filter((use) => use.bubbleIndex === bubble.bubbleIndex);
   const spans = renderKeyTermSpans(text, ownUses, theme);
   const minWidth = getMinSlotWidth(bubble, frame.pageWidth);
+  // A speaker can be "mRNA" or "Co".
+  const speakerStyle = { color: theme.primaryColor, textTransform: 'none' } as const;
 
   return (
     <View
@@ -118,7 +120,7 @@ export function PanelBubble({ bubble, frame, theme, keyTermUses, keyTermHandlers
         ) : (
           <SpeechBubble
             text={text}
-            overline={speakerLabel ? { text: speakerLabel, color: theme.primaryColor } : undefined}
+            overline={speakerLabel ? { text: speakerLabel, style: speakerStyle } : undefined}
             getTail={({ width }) => getBubbleTail(bubble, width, frame)}
           >
             {spans}

@@ -1,5 +1,5 @@
 import { getBubbleMetrics } from './bubble-metrics';
-import { BUBBLE_OVERFLOW, createBubblePath } from './bubble-path';
+import { createBubblePath, getBubbleBounds } from './bubble-path';
 import type { BubbleTail } from './bubble-tail';
 
 const SIZE = { width: 200, height: 100 };
@@ -25,13 +25,17 @@ it.each(['Why?', 'Wow!'])('draws the body and tail of "%s" as one closed path', 
   expect(createPath(text, 'bottom')).toMatch(/^M[-\d. LQ]+Z$/);
 });
 
-it.each(['bottom', 'top', 'left'] as const)('stays within BUBBLE_OVERFLOW with a %s tail', (edge) => {
-  const points = parsePoints(createPath('Why?', edge));
-
-  const overflow = Math.max(...points.flatMap(({ x, y }) => [-x, -y, x - SIZE.width, y - SIZE.height]));
-
-  expect(overflow).toBeLessThan(BUBBLE_OVERFLOW);
-});
+it.each([
+  ['bottom', { x: -3, y: -3, width: 206, height: 126 }],
+  ['top', { x: -3, y: -23, width: 206, height: 126 }],
+  ['left', { x: -17, y: -3, width: 220, height: 106 }],
+  ['right', { x: -3, y: -3, width: 220, height: 106 }],
+] as const)(
+  'extends the bounds by the tail on the %s edge, and by the stroke elsewhere',
+  (edge, expectedBounds) => {
+    expect(getBubbleBounds(SIZE, { edge, basePosition: 60, tipOffset: 10 })).toEqual(expectedBounds);
+  },
+);
 
 it('draws 16 spikes, 17 notches and the tip on an outline about 480 long', () => {
   expect(parsePoints(createPath('Wow!', 'bottom'))).toHaveLength(16 + 17 + 1);

@@ -5,9 +5,8 @@ import { SIDE_TAIL_LENGTH, TAIL_LENGTH, type BubbleTail } from './bubble-tail';
 import { findExponent, getBottomAngleAtX, getPointAtAngle, type Superellipse } from './superellipse';
 
 export const BUBBLE_STROKE_WIDTH = 2.25;
-/** The maximum distance that the stroked path extends outside the bubble's box. */
-export const BUBBLE_OVERFLOW = Math.ceil(TAIL_LENGTH + BUBBLE_STROKE_WIDTH);
 
+const STROKE_OVERFLOW = Math.ceil(BUBBLE_STROKE_WIDTH);
 const TAIL_BASE_WIDTHS: Record<BubbleVariant, number> = { bubble: 22, exclamation: 32 };
 const SIDE_TAIL_BASE_WIDTH = 16;
 const TAIL_CONTROL_ACROSS = 0.15;
@@ -110,4 +109,18 @@ export function createBubblePath(size: Size, metrics: BubbleMetrics, tail?: Bubb
     `L${formatPoints(getSmoothOutline(arc))}`,
     `Q${formatPoints([getTailControlPoint(end, tip), tip])}Z`,
   ].join('');
+}
+
+/** Returns the rectangle that contains the stroked path, in the coordinates of `createBubblePath`. */
+export function getBubbleBounds(size: Size, tail?: BubbleTail): Point & Size {
+  const getOverflow = (edge: BubbleTail['edge'], tailLength: number) =>
+    STROKE_OVERFLOW + (tail?.edge === edge ? tailLength : 0);
+  const leftOverflow = getOverflow('left', SIDE_TAIL_LENGTH);
+  const topOverflow = getOverflow('top', TAIL_LENGTH);
+  return {
+    x: -leftOverflow,
+    y: -topOverflow,
+    width: leftOverflow + size.width + getOverflow('right', SIDE_TAIL_LENGTH),
+    height: topOverflow + size.height + getOverflow('bottom', TAIL_LENGTH),
+  };
 }
