@@ -90,14 +90,15 @@ export function ToastHost() {
   if (!toast) return null;
   const Icon = TOAST_TONES[toast.tone].icon;
   return (
-    <Transition isVisible={toast.isVisible} hiddenOffset={SPACING.lg} style={[styles.container, { bottom }]}>
-      <View
+    <View style={[styles.container, { bottom }]}>
+      <Transition
         role="status"
+        isVisible={toast.isVisible}
+        hiddenOffset={SPACING.lg}
         style={[
           styles.toast,
           { backgroundColor: colors.textPrimary, borderColor: colors.background },
-          toast.action && styles.actionToast,
-          toast.action && toast.isVisible ? styles.touchable : styles.untouchable,
+          toast.action ? styles.actionToast : styles.untouchable,
         ]}
       >
         <View>
@@ -107,8 +108,8 @@ export function ToastHost() {
           {toast.message}
         </Text>
         {toast.action && <ToastActionButtons action={toast.action} onDismiss={hideToast} />}
-      </View>
-    </Transition>
+      </Transition>
+    </View>
   );
 }
 
@@ -133,7 +134,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
   },
   actionToast: { paddingEnd: SPACING.sm },
-  touchable: { pointerEvents: 'auto' },
   untouchable: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: SPACING.md },
 });
