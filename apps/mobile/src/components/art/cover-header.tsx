@@ -18,7 +18,8 @@ const RATIOS = {
   paddingLeft: 0.105,
   paddingTop: 0.035,
   textWidth: 0.85,
-  textHeight: 0.42,
+  titleHeight: 0.385,
+  titleHeightWithOverline: 0.35,
   maxTitleFontSize: 0.18,
   overlineFontSize: 0.05,
   overlineHeight: 0.07,
@@ -40,7 +41,7 @@ function CoverOverline({ theme, width, issueLabel }: Omit<CoverHeaderProps, 'tit
   const labels = issueLabel === undefined ? [theme.name] : [theme.name, issueLabel];
 
   return (
-    <View style={[styles.overline, { marginTop: RATIOS.paddingTop * width }]}>
+    <View style={styles.overline}>
       {labels.map((label) => (
         <Text key={label} variant="overline" color="textOnColor" allowFontScaling={false} style={textStyle}>
           {label}
@@ -53,11 +54,12 @@ function CoverOverline({ theme, width, issueLabel }: Omit<CoverHeaderProps, 'tit
 export function CoverHeader({ theme, title, width, issueLabel }: CoverHeaderProps) {
   const size = { width, height: RATIOS.height * width };
   const textWidth = RATIOS.textWidth * width;
+  const margins = { marginTop: RATIOS.paddingTop * width, marginLeft: RATIOS.paddingLeft * width };
   const hasOverline = width >= MIN_WIDTH_WITH_OVERLINE;
   const lineHeightRatio = getTitleLineHeightRatio(title);
   const { fontSize, lines } = fitTitle(title, {
     width: textWidth,
-    height: (RATIOS.textHeight - (hasOverline ? RATIOS.overlineHeight : 0)) * width,
+    height: (hasOverline ? RATIOS.titleHeightWithOverline : RATIOS.titleHeight) * width,
     maxFontSize: RATIOS.maxTitleFontSize * width,
     lineHeightRatio,
   });
@@ -66,7 +68,7 @@ export function CoverHeader({ theme, title, width, issueLabel }: CoverHeaderProp
   return (
     <View style={[size, { backgroundColor: theme.primaryColor }]}>
       <Halftone size={size} pitch={Math.max(MIN_HALFTONE_PITCH, RATIOS.halftonePitch * width)} />
-      <View style={[styles.content, { width: textWidth, marginLeft: RATIOS.paddingLeft * width }]}>
+      <View style={[styles.content, { width: textWidth }, margins]}>
         {hasOverline && <CoverOverline theme={theme} width={width} issueLabel={issueLabel} />}
         <View style={[styles.title, { alignItems }]}>
           {/* The Text is wider than textWidth, so that an underestimated line does not wrap again. */}

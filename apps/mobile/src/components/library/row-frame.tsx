@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
   divider: { marginEnd: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   pressable: { flex: 1, minHeight: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  text: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.sm, paddingEnd: SPACING.xs },
+  text: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.md, paddingEnd: SPACING.xs },
   stackedButton: { alignItems: 'flex-start', paddingBottom: SPACING.md },
 });
