@@ -18,7 +18,7 @@ function LicenseSheet({ license, onClose }: { license: License; onClose: () => v
   const modal = useModal(onClose);
   return (
     <Sheet modal={modal} title={license.name} footer={<Button label="Done" onPress={modal.dismiss} />}>
-      <View tabIndex={0} style={styles.licenseText}>
+      <View style={styles.licenseText}>
         <Text variant="callout" selectable>
           {license.text}
         </Text>

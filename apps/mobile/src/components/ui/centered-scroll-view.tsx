@@ -8,6 +8,7 @@ export function CenteredScrollView({ children }: PropsWithChildren) {
   const { barInset } = useBottomInsets();
   return (
     <ScrollView
+      tabIndex={0}
       alwaysBounceVertical={false}
       contentContainerStyle={[styles.content, { paddingBottom: barInset }]}
     >

@@ -53,6 +53,7 @@ export function Dialog({
         {illustration ? <View style={styles.illustration}>{illustration}</View> : null}
         <View style={[styles.card, { paddingTop, backgroundColor: colors.surfaceElevated }]}>
           <ScrollView
+            tabIndex={0}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
@@ -90,8 +91,8 @@ const styles = StyleSheet.create({
     transform: [{ rotate: '-4deg' }],
   },
   card: { flexShrink: 1, borderRadius: RADII.modal, boxShadow: MODAL_SHADOW },
-  content: { gap: SPACING.lg, padding: SPACING.xl, paddingTop: SPACING.xxl, paddingBottom: SPACING.lg },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingTop: SPACING.xxl },
   heading: { gap: SPACING.sm },
   iconCircle: { alignSelf: 'center', padding: SPACING.lg, borderRadius: RADII.round },
-  footer: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl },
+  footer: { padding: SPACING.xl, paddingTop: SPACING.lg },
 });

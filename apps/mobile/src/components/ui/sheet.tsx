@@ -100,6 +100,7 @@ export function Sheet({
           </GestureDetector>
           <ScrollView
             ref={scrollRef}
+            tabIndex={0}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
