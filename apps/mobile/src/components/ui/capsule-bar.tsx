@@ -64,7 +64,7 @@ export function CapsuleBar<Value extends string>({
       </Transition>
       <Transition
         isVisible={isVisible}
-        hiddenOffset={CAPSULE_BAR_HEIGHT}
+        hiddenOffset={barOffset}
         durationName="scrim"
         style={{ width: '100%', maxWidth }}
       >
