@@ -18,7 +18,8 @@ const FADE_INTERVAL_MS = 150;
 /** The bubbles overlap and alternate sides. Large text needs the width, so it has no avatar. */
 export function ExplanationBubbles({ theme, bubbles }: { theme: Theme; bubbles: string[] }) {
   const { pageWidth, fontScale, isLargeText } = usePageMetrics();
-  const getMetrics = (text: string) => getBubbleMetrics(text, pageWidth - SHEET_INSET, fontScale);
+  const layoutWidth = isLargeText ? pageWidth : pageWidth - SHEET_INSET;
+  const getMetrics = (text: string) => getBubbleMetrics(text, layoutWidth, fontScale);
   const direction = useLessonDirection();
 
   return (
@@ -51,7 +52,7 @@ export function ExplanationBubbles({ theme, bubbles }: { theme: Theme; bubbles: 
 }
 
 const styles = StyleSheet.create({
-  wide: { marginHorizontal: -SPACING.sm },
+  wide: { marginHorizontal: -SPACING.xs },
   overlapping: { marginTop: -6 },
   atEnd: { justifyContent: 'flex-end' },
   bubble: { flexShrink: 1 },

@@ -8,6 +8,10 @@ import { SPACING } from '@/constants/layout';
 import type { Flashcard } from '@/data/lessons/deck-schemas';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { AppearanceContext } from '@/hooks/use-colors';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
+
+/** Below this page width, at font scale 1, the full label does not fit beside Explain. */
+const MIN_FULL_LABEL_PAGE_WIDTH = 375;
 
 interface CardLinksProps {
   card: Flashcard;
@@ -19,6 +23,7 @@ interface CardLinksProps {
 export function CardLinks({ card, isVisible, onExplain }: CardLinksProps) {
   const { pushRoute } = useAppNavigation();
   const subject = useCardSubject(card);
+  const { pageWidth, fontScale } = usePageMetrics();
   const buttonProps = { size: 'medium', tabIndex: isVisible ? 0 : -1, style: styles.button } as const;
 
   function openSection(): void {
@@ -35,7 +40,7 @@ export function CardLinks({ card, isVisible, onExplain }: CardLinksProps) {
         {card.sectionId !== null && (
           <Button
             {...buttonProps}
-            label="See it in the comic"
+            label={pageWidth / fontScale >= MIN_FULL_LABEL_PAGE_WIDTH ? 'See it in the comic' : 'See comic'}
             icon={BookOpen}
             variant="tonal"
             onPress={openSection}

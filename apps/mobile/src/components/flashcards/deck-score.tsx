@@ -8,11 +8,12 @@ import { Footer } from '@/components/ui/footer';
 import { Text } from '@/components/ui/text';
 import { Transition } from '@/components/ui/transition';
 import { FIXED_COLORS } from '@/constants/colors';
-import { PAGE_MARGIN, RADII, SPACING } from '@/constants/layout';
+import { MIN_REGULAR_PAGE_WIDTH, PAGE_MARGIN, RADII, SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
 import { filterCardsByResult } from '@/data/flashcards/study-session';
 import type { CardResult } from '@/data/lessons/deck-schemas';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { formatNumber } from '@/lib/format';
 import { playHaptic } from '@/lib/haptics';
 
@@ -24,6 +25,7 @@ import type { StudySession } from './use-study-session';
 
 function ResultCount({ result, count }: { result: CardResult; count: number }) {
   const { color, icon: Icon } = CARD_RESULTS[result];
+  const { pageWidth } = usePageMetrics();
   return (
     <View
       accessible
@@ -39,7 +41,7 @@ function ResultCount({ result, count }: { result: CardResult; count: number }) {
           {result}
         </Text>
       </View>
-      <Icon size={24} color={FIXED_COLORS.outline} />
+      {pageWidth >= MIN_REGULAR_PAGE_WIDTH && <Icon size={24} color={FIXED_COLORS.outline} />}
     </View>
   );
 }

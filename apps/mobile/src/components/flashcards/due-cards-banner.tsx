@@ -52,7 +52,7 @@ export function DueCardsBanner() {
   const { pushRoute } = useAppNavigation();
   const summaryStatus = useValue(flashcards.summaryStatus$);
   const colors = useColors();
-  const { pageWidth, fontScale } = usePageMetrics();
+  const { pageWidth, fontScale, isLargeText } = usePageMetrics();
   const now = useCurrentTime();
   const { lessonIds, cardCount } = useValue(() =>
     summarizeDueCards(Object.values(lessons.records$.get()), courses.getExamDates(), now),
@@ -75,9 +75,9 @@ export function DueCardsBanner() {
   return (
     <PressableScale
       onPress={() => pushRoute('/review')}
-      style={[styles.banner, { backgroundColor: colors.surface }]}
+      style={[styles.banner, isLargeText && styles.stacked, { backgroundColor: colors.surface }]}
     >
-      {pageWidth / fontScale >= MIN_PAGE_WIDTH_FOR_ICONS && (
+      {!isLargeText && pageWidth / fontScale >= MIN_PAGE_WIDTH_FOR_ICONS && (
         <View aria-hidden style={styles.icons}>
           {ICON_LAYOUTS.map((_, index) => (
             <CardIcon key={index} lessonId={lessonIds[index % lessonIds.length] ?? ''} layoutIndex={index} />
@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.card,
   },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   icons: { width: 50, height: 42 },
   icon: {
     position: 'absolute',
@@ -119,6 +120,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: 6,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
   action: { minHeight: 36, justifyContent: 'center', paddingHorizontal: 14, borderRadius: RADII.round },
 });

@@ -34,7 +34,7 @@ export function SearchBar({ value, onChangeText, onCancel }: SearchBarProps) {
           ref={inputRef}
           role="searchbox"
           aria-label="Search lessons"
-          placeholder="Title, key term or any word"
+          placeholder="Search lessons"
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.textPrimary}
           value={value}

@@ -59,7 +59,6 @@ const styles = StyleSheet.create({
     height: 8,
     flexDirection: 'row',
     gap: 2,
-    marginTop: -SPACING.xs,
     marginBottom: SPACING.lg,
     marginStart: ROW_LABEL_INSET,
     marginEnd: SPACING.lg,

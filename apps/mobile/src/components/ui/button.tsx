@@ -67,7 +67,7 @@ export function Button({
       style={[
         styles.button,
         { minHeight, paddingHorizontal, flexDirection },
-        isLabelLarge && styles.narrowPadding,
+        isLabelLarge && styles.largeLabelPadding,
         containerStyle,
         style,
       ]}
@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.round,
   },
-  narrowPadding: { paddingHorizontal: SPACING.md },
+  largeLabelPadding: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   label: { flexShrink: 1 },
   suffix: { fontSize: 15, fontWeight: '500' },
 });

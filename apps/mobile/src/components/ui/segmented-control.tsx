@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { DISABLED_OPACITY, MIN_TOUCH_TARGET, RADII } from '@/constants/layout';
 import { SEGMENT_SHADOW } from '@/constants/shadows';
 import { useColors } from '@/hooks/use-colors';
+import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { playHaptic } from '@/lib/haptics';
 
 import { OptionContent, type SelectableOption } from './option-content';
@@ -32,6 +33,7 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>) {
   const colors = useColors();
+  const { isLargeText } = usePageMetrics();
   const backgroundColor = isInset ? colors.surfaceInset : colors.surface;
 
   function selectValue(nextValue: Value): void {
@@ -62,7 +64,7 @@ export function SegmentedControl<Value extends string | number>({
             style={styles.segment}
           >
             <OptionContent
-              option={option}
+              option={isLargeText ? { ...option, icon: undefined } : option}
               color={option.value === value ? 'textPrimary' : 'textSecondary'}
               iconSize={18}
               textVariant={isInset ? 'chipLabel' : 'label'}

@@ -1,5 +1,12 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputInstance,
+  type TextInputProps,
+} from 'react-native';
 
 import { RADII, SPACING } from '@/constants/layout';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '@/constants/typography';
@@ -13,7 +20,9 @@ import { Text, TextSpan } from './text';
 
 const BORDER_WIDTH = 1.5;
 const MIN_INPUT_HEIGHT = 52 - 2 * BORDER_WIDTH;
-const MAX_INPUT_HEIGHT = 220;
+/** A taller field would push its counter and error behind the keyboard. */
+const MAX_INPUT_WINDOW_RATIO = 0.26;
+const MAX_PINNED_INPUT_HEIGHT = 110;
 
 interface CharacterCounterProps {
   count: number;
@@ -62,6 +71,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
+  const maxHeight = MAX_INPUT_WINDOW_RATIO * useWindowDimensions().height;
   const [isFocused, setIsFocused] = useState(false);
 
   const characterCount = countCharacters(value.trim());
@@ -110,7 +120,7 @@ export function TextField({
           }}
           style={[
             styles.input,
-            inputProps.multiline && styles.multilineInput,
+            inputProps.multiline && [styles.multilineInput, { maxHeight }],
             trailing ? styles.inputBesideButton : null,
             { color: colors.textPrimary },
             getDirectionStyle(value),
@@ -145,9 +155,9 @@ const styles = StyleSheet.create({
     fontSize: TEXT_STYLES.body.fontSize,
   },
   // iOS misplaces the text of a single-line input that has a lineHeight.
-  multilineInput: { maxHeight: MAX_INPUT_HEIGHT, lineHeight: 24, textAlignVertical: 'top' },
+  multilineInput: { lineHeight: 24, textAlignVertical: 'top' },
   // Such a field is pinned above the keyboard, so it must stay short.
-  inputBesideButton: { maxHeight: MAX_INPUT_HEIGHT / 2, paddingRight: MIN_INPUT_HEIGHT },
+  inputBesideButton: { maxHeight: MAX_PINNED_INPUT_HEIGHT, paddingRight: MIN_INPUT_HEIGHT },
   trailing: {
     position: 'absolute',
     right: 0,

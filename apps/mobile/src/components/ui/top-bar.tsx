@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: PAGE_MARGIN,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: SPACING.xs },
   trailing: { minWidth: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });
