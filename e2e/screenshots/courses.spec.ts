@@ -117,10 +117,14 @@ test('a course before and after its exam', async ({ page, captureScreen }) => {
   await page.clock.setSystemTime('2026-04-21T10:00:00Z');
   await openCourse(page, 'biology');
   await captureScreen('course-tomorrow');
+  await page.clock.setSystemTime('2026-04-22T10:00:00Z');
+  await openCourse(page, 'biology');
+  await captureScreen('course-today');
   await page.clock.setSystemTime('2026-04-23T10:00:00Z');
   await openCourse(page, 'biology');
   await captureScreen('course-exam-passed');
   await tapButton(page, 'Course options');
+  await captureScreen('course-options');
   await tapButton(page, 'Delete course');
   await expect(page.getByText('Its lessons stay in your Library.')).toBeVisible();
   await captureScreen('course-delete');
@@ -140,6 +144,19 @@ test('other course states', async ({ page, captureScreen }) => {
   await tapButton(page, 'Create a lesson');
   await expect(page.getByText('This lesson joins Economics')).toBeVisible();
   await captureScreen('create-for-course');
+});
+
+test('practicing a course', async ({ page, captureScreen }) => {
+  await openCourse(page, 'biology');
+  await tapButton(page, 'Practice everything');
+  await expect(page.getByRole('button', { name: 'Show answer' })).toBeVisible();
+  await captureScreen('course-practice');
+});
+
+test('a deleted course', async ({ page, captureScreen }) => {
+  await page.goto('/course/deleted');
+  await expect(page.getByText('This course is gone')).toBeVisible();
+  await captureScreen('course-deleted');
 });
 
 test('a course with large text', async ({ page, device, captureScreen }) => {

@@ -9,6 +9,14 @@ test('create with photos', async ({ page, device, captureScreen }) => {
 
   await page.getByRole('button', { name: 'Photo 3 of 5' }).tap();
   await captureScreen('create-photo-order');
+  await page.getByRole('button', { name: 'Done' }).tap();
+
+  await page.getByRole('button', { name: 'Add photos' }).tap();
+  await captureScreen('create-add-photos');
+  await page.getByRole('button', { name: 'Dismiss' }).tap();
+
+  await page.getByRole('button', { name: 'Remove all photos' }).tap();
+  await captureScreen('create-remove-photos');
 });
 
 test('create with the camera denied', async ({ page, device, captureScreen }) => {
@@ -55,6 +63,14 @@ test('choose pages', async ({ page, device, captureScreen }) => {
   await captureScreen('create-long-pdf');
 });
 
+test('choose pages without a connection', async ({ page, device, captureScreen }) => {
+  await page.route(`${API_URL}/v1/pdf/outline`, (route) => route.abort('internetdisconnected'));
+  await chooseTextbook(page, device);
+  await page.getByRole('button', { name: /^Pages/ }).tap();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen('pages-failed');
+});
+
 test('edit a request with too many pages', async ({ page, device, captureScreen }) => {
   const outlineResponse = Promise.withResolvers<void>();
   await page.route(`${API_URL}/v1/pdf/outline`, (route) =>
@@ -69,6 +85,10 @@ test('edit a request with too many pages', async ({ page, device, captureScreen 
   outlineResponse.resolve();
   await page.getByRole('radio', { name: 'Page range' }).tap();
   await page.getByRole('textbox', { name: 'From page' }).fill('157');
+  await page.getByRole('textbox', { name: 'To page' }).fill('999');
+  await expect(page.getByText('Enter pages from 1 to 412')).toBeVisible();
+  await captureScreen('pages-range-invalid');
+
   await page.getByRole('textbox', { name: 'To page' }).fill('180');
   await captureScreen('pages-range');
 

@@ -55,6 +55,10 @@ test('library and its dialogs', async ({ page, device, captureScreen }) => {
   await page.getByRole('button', { name: 'Rename' }).tap();
   await page.getByLabel('Lesson title').fill('Blue skies for Friday’s quiz');
   await captureScreen('library-rename');
+
+  await page.getByRole('button', { name: 'Cancel' }).tap();
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
+  await captureScreen('library-rename-discard');
 });
 
 test('library-statuses', async ({ page, device, api, captureScreen }) => {

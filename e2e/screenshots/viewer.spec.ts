@@ -1,6 +1,7 @@
 import { getLessonKey } from '@/data/lessons/lesson-paths';
 
 import { expect, test } from '../support/fixtures';
+import { seedDrawnLesson } from '../support/seed-drawn-lesson';
 import { readSampleLesson, seedLesson } from '../support/seed-lessons';
 import { ARABIC_SEED, JAPANESE_SEED, MAXIMUM_TEXT_SEED } from '../support/stress-lessons';
 import { getPanel, openSeededLesson, scrollToEnd, scrollToPanel, selectPanelAction } from '../support/viewer';
@@ -26,6 +27,12 @@ test('failed panels', async ({ page, device, captureScreen }) => {
   await captureScreen('comic-panel-states');
   await device.setOnline(false);
   await captureScreen('comic-panel-failed-offline');
+
+  await page.getByRole('button', { name: 'Lesson options' }).tap();
+  await captureScreen('lesson-options');
+  await page.getByRole('button', { name: 'Share as PDF' }).tap();
+  await expect(page.getByRole('button', { name: 'Share anyway' })).toBeVisible();
+  await captureScreen('lesson-incomplete-pdf');
 });
 
 test('pending panels', async ({ page, device, api, captureScreen }) => {
@@ -41,6 +48,18 @@ test('pending panels', async ({ page, device, api, captureScreen }) => {
   await captureScreen('comic-panel-drawing');
   await device.setOnline(false);
   await captureScreen('comic-panel-offline');
+});
+
+test('interrupted lesson', async ({ page, device, captureScreen }) => {
+  const { id } = await seedDrawnLesson(device, 'black-holes', {
+    status: 'interrupted',
+    transformContent: (content) => ({ ...content, summary: '' }),
+  });
+  await page.goto(`/lesson/${id}`);
+  await expect(page.getByRole('button', { name: 'Resume' }).first()).toBeVisible();
+  await captureScreen('comic-interrupted');
+  await page.getByRole('tab', { name: 'Summary' }).tap();
+  await captureScreen('summary-interrupted');
 });
 
 test('failed lesson', async ({ page, device, captureScreen }) => {

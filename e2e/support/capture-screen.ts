@@ -16,6 +16,17 @@ function areAssetsLoaded(): boolean {
   return document.fonts.status === 'loaded' && images.every((image) => image.complete);
 }
 
+/** Runs in the page. A browser can shift a vertical list whose content is too wide, and a phone clips it. */
+function findHorizontalOverflows(): string[] {
+  return Array.from(document.querySelectorAll('div'))
+    .filter((element) => element.scrollWidth > element.clientWidth)
+    .filter((element) => getComputedStyle(element).overflow === 'hidden auto')
+    .map(
+      ({ scrollWidth, clientWidth, innerText }) =>
+        `scrollWidth=${scrollWidth} exceeds clientWidth=${clientWidth} in "${innerText.slice(0, 40)}"`,
+    );
+}
+
 /** Overwrites `filePath` until two frames are equal. A screen with a looping animation keeps its last frame. */
 async function saveStableScreenshot(page: Page, filePath: string): Promise<void> {
   let previousFrame: Buffer | undefined;
@@ -32,6 +43,8 @@ async function saveStableScreenshot(page: Page, filePath: string): Promise<void>
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
+    // react-native-web removes the role, but not aria-modal, from a modal that another one covers.
+    .exclude('[aria-modal]:not([role])')
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
@@ -40,7 +53,7 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
-/** Saves screenshots/<width>/<name>-light.png and -dark.png, and checks both with axe. */
+/** Saves screenshots/<width>/<name>-light.png and -dark.png, and checks them for overflow and with axe. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const outputDirectory = path.join(REPOSITORY_ROOT, 'screenshots', String(page.viewportSize()?.width));
 
@@ -48,6 +61,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await page.emulateMedia({ colorScheme });
     await saveStableScreenshot(page, path.join(outputDirectory, `${name}-${colorScheme}.png`));
   }
+  expect.soft(await page.evaluate(findHorizontalOverflows), `horizontal overflow in ${name}`).toEqual([]);
   // axe runs after both screenshots, because a toast would expire during it.
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
