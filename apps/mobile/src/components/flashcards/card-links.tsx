@@ -10,7 +10,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { AppearanceContext } from '@/hooks/use-colors';
 import { usePageMetrics } from '@/hooks/use-page-metrics';
 
-/** Below this page width, at font scale 1, the full label does not fit beside Explain. */
+/** Below this page width, the full label does not fit beside Explain. */
 const MIN_FULL_LABEL_PAGE_WIDTH = 375;
 
 interface CardLinksProps {
@@ -23,7 +23,7 @@ interface CardLinksProps {
 export function CardLinks({ card, isVisible, onExplain }: CardLinksProps) {
   const { pushRoute } = useAppNavigation();
   const subject = useCardSubject(card);
-  const { pageWidth, fontScale } = usePageMetrics();
+  const { pageWidth } = usePageMetrics();
   const buttonProps = { size: 'medium', tabIndex: isVisible ? 0 : -1, style: styles.button } as const;
 
   function openSection(): void {
@@ -40,7 +40,7 @@ export function CardLinks({ card, isVisible, onExplain }: CardLinksProps) {
         {card.sectionId !== null && (
           <Button
             {...buttonProps}
-            label={pageWidth / fontScale >= MIN_FULL_LABEL_PAGE_WIDTH ? 'See it in the comic' : 'See comic'}
+            label={pageWidth >= MIN_FULL_LABEL_PAGE_WIDTH ? 'See it in the comic' : 'See comic'}
             icon={BookOpen}
             variant="tonal"
             onPress={openSection}

@@ -14,7 +14,7 @@ import { Text, TextSpan } from './text';
 
 const BUTTON_SIZES = {
   large: { minHeight: 52, paddingHorizontal: 24, iconSize: 20, textVariant: 'button' },
-  dialog: { minHeight: 48, paddingHorizontal: 12, iconSize: 18, textVariant: 'headline' },
+  dialog: { minHeight: 48, paddingHorizontal: 8, iconSize: 18, textVariant: 'headline' },
   medium: { minHeight: 44, paddingHorizontal: 16, iconSize: 18, textVariant: 'label' },
   small: { minHeight: 36, paddingHorizontal: 14, iconSize: 16, textVariant: 'label' },
 } as const;
