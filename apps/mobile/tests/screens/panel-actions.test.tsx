@@ -113,6 +113,28 @@ describe('an edit without exact matches', () => {
     expect(screen.queryByRole('button', { name: 'Check other places' })).toBeNull();
   });
 
+  it.each([
+    ['Slideshow', 'tab'],
+    ['Audio', 'button'],
+    ['Flashcards', 'button'],
+  ] as const)('withdraws the check on opening %s, whose controls it would cover', async (name, role) => {
+    await editSummary();
+
+    await pressControl(role, name);
+    await flushUpdates();
+
+    expect(screen.queryByRole('button', { name: 'Check other places' })).toBeNull();
+  });
+
+  it('keeps the check in another mode of the viewer', async () => {
+    await editSummary();
+
+    await pressControl('tab', 'Transcript');
+    await flushUpdates();
+
+    expect(screen.getByRole('button', { name: 'Check other places' })).toBeOnTheScreen();
+  });
+
   it('lists a rewording unchecked', async () => {
     const app = await editSummary();
     app.api.findCorrections.mockResolvedValue({

@@ -1,7 +1,8 @@
 import { useValue } from '@legendapp/state/react';
+import { usePathname } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/layout';
@@ -20,16 +21,21 @@ export interface ToastAction {
   onPress: () => void;
 }
 
-/** Dismisses its toast after a press or a timeout. With a screen reader, a button replaces the timeout. */
+/**
+ * Dismisses its toast after a press, a timeout, or a navigation to a screen whose controls it could cover.
+ * With a screen reader, a button replaces the last two.
+ */
 export function ToastActionButtons({ action, onDismiss }: { action: ToastAction; onDismiss: () => void }) {
   const colors = useColors();
   const isScreenReaderEnabled = useValue(useAppData().system.isScreenReaderEnabled$);
+  const pathname = usePathname();
+  const [initialPathname] = useState(pathname);
 
   useEffect(() => {
     if (isScreenReaderEnabled) return;
-    const timeoutId = setTimeout(onDismiss, ACTION_TOAST_DURATION_MS);
+    const timeoutId = setTimeout(onDismiss, pathname === initialPathname ? ACTION_TOAST_DURATION_MS : 0);
     return () => clearTimeout(timeoutId);
-  }, [action, isScreenReaderEnabled, onDismiss]);
+  }, [action, initialPathname, isScreenReaderEnabled, onDismiss, pathname]);
 
   function handlePress(): void {
     onDismiss();
