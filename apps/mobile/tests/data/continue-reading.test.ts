@@ -38,6 +38,16 @@ it('skips a lesson that was finished outside the comic', async () => {
   expect(findOfferedLessonId(app)).toBe(earlierReadId);
 });
 
+it('skips a finished lesson that is only opened again', async () => {
+  const { app, latestReadId, earlierReadId } = await launchWithTwoStartedLessons();
+  await app.data.lessons.markLessonFinished(latestReadId);
+  jest.advanceTimersByTime(1_000);
+
+  await app.data.lessons.markLessonOpened(latestReadId);
+
+  expect(findOfferedLessonId(app)).toBe(earlierReadId);
+});
+
 it('offers a finished lesson that is being read again', async () => {
   const { app, latestReadId } = await launchWithTwoStartedLessons();
   await app.data.lessons.saveReadingPosition(latestReadId, null);

@@ -53,6 +53,20 @@ it('finishes the lesson and clears the position at the end', async () => {
   expect(getRecord(app, lessonId)).toMatchObject({ lastPanelIndex: null, finishedAt: expect.any(String) });
 });
 
+it('saves no position on a scroll back while the end is still being written', async () => {
+  const { app, lessonId } = await openLesson();
+  await scrollToPanel(3);
+  const slowWrite = Promise.withResolvers<void>();
+  jest.spyOn(app.services.keyValueStore, 'writeValue').mockReturnValueOnce(slowWrite.promise);
+  await scrollToEnd();
+
+  await scrollToPanel(11);
+  slowWrite.resolve();
+  await flushUpdates();
+
+  expect(getRecord(app, lessonId)?.lastPanelIndex).toBeNull();
+});
+
 it('reopens at the saved panel', async () => {
   await reopenLesson(7);
 

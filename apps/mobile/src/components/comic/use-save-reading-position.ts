@@ -21,8 +21,8 @@ export function useSaveReadingPosition(
   const hasReachedEnd = useRef(false);
 
   useSaveOnChange(panelIndex, async () => {
-    // Scrolling back from The End starts no second read. Read again does, by saving a position.
-    if (hasReachedEnd.current && lessons.records$.peek()[lessonId]?.lastPanelIndex === null) return;
+    // Scrolling back from The End starts no second read. Read again does, by remounting the comic.
+    if (hasReachedEnd.current) return;
     if (panelIndex === null) hasReachedEnd.current = true;
 
     if (minPanelIndex !== null && (panelIndex ?? Infinity) >= minPanelIndex) {

@@ -3,7 +3,7 @@ import { applyAnswer, clearAnswers } from '@/data/lessons/questions';
 
 /** What the learner has read and answered. */
 export function createReadingProgress(repository: LessonRepository) {
-  const { updateLesson, updateRecord, updateContent } = repository;
+  const { updateLesson, updateContent } = repository;
 
   /** `lastPanelIndex` is `null` when the learner has read to the end. */
   function saveReadingPosition(lessonId: string, lastPanelIndex: number | null): Promise<void> {
@@ -24,6 +24,13 @@ export function createReadingProgress(repository: LessonRepository) {
     );
   }
 
+  /** Skips a finished lesson, which a `lastReadAt` after `finishedAt` would return to Continue reading. */
+  function markLessonOpened(lessonId: string): Promise<void> {
+    return updateLesson(lessonId, ({ finishedAt }) =>
+      finishedAt ? null : { record: { lastReadAt: new Date().toISOString() } },
+    );
+  }
+
   function restartLesson(lessonId: string): Promise<void> {
     return updateLesson(lessonId, async () => ({
       record: { lastPanelIndex: 0 },
@@ -36,7 +43,7 @@ export function createReadingProgress(repository: LessonRepository) {
     markLessonFinished,
     restartLesson,
     getReadingPosition: (lessonId: string) => repository.records$.peek()[lessonId]?.lastPanelIndex ?? 0,
-    markLessonOpened: (lessonId: string) => updateRecord(lessonId, { lastReadAt: new Date().toISOString() }),
+    markLessonOpened,
     answerQuestion: (lessonId: string, sectionId: string, choiceIndex: number) =>
       updateContent(lessonId, (content) => applyAnswer(content, sectionId, choiceIndex)),
   };
