@@ -261,21 +261,32 @@ describe('Cancel while the panels are drawn', () => {
     });
   });
 
-  it.each([
+  describe.each([
     ['a photo', /^draft\//],
     ['the draft', /^draft$/],
-  ])('keeps the lesson with its photos if %s cannot be written', async (_name, failingPattern) => {
-    const app = await launchWithSlowImages();
-    await pickPhotos(app, ['a', 'b']);
-    const { lessonId } = await submitDraft(app);
-    app.disk.faults.write = (keyOrPath) => failingPattern.test(keyOrPath);
+  ])('if %s cannot be written', (_name, failingPattern) => {
+    async function discardWithFailingWrite() {
+      const app = await launchWithSlowImages();
+      await pickPhotos(app, ['a', 'b']);
+      const { lessonId } = await submitDraft(app);
+      app.disk.faults.write = (keyOrPath) => failingPattern.test(keyOrPath);
+      await app.data.draft.discardLesson(lessonId);
+      return { app, lessonId };
+    }
 
-    await expect(app.data.draft.discardLesson(lessonId)).rejects.toMatchObject({
-      code: 'storage_write_failed',
+    it('becomes an Edit request', async () => {
+      const { app, lessonId } = await discardWithFailingWrite();
+
+      expect(getDraft(app).replacedLessonId).toBe(lessonId);
     });
 
-    const relaunchedApp = await relaunchApp(app);
-    await relaunchedApp.data.draft.restoreRequest(lessonId);
-    expect(readPhotos(relaunchedApp)).toEqual(['a', 'b']);
+    it('keeps the lesson with its photos', async () => {
+      const { app, lessonId } = await discardWithFailingWrite();
+
+      const relaunchedApp = await relaunchApp(app);
+      await relaunchedApp.data.draft.restoreRequest(lessonId);
+
+      expect(readPhotos(relaunchedApp)).toEqual(['a', 'b']);
+    });
   });
 });

@@ -94,13 +94,13 @@ describe('a full disk', () => {
     expect([...app.data.lessons.lessonIds$.peek(), ...app.disk.values.keys()]).toEqual([]);
   });
 
-  it('lets Edit request return the file', async () => {
+  it.each(['discardLesson', 'restoreRequest'] as const)('lets %s return the file', async (method) => {
     const app = await launchApp();
     deferResponses(app.api.generateLesson);
     const lessonId = await generateLesson(app, { file: PDF_FILE });
     app.disk.faults.write = () => true;
 
-    await app.data.draft.restoreRequest(lessonId);
+    await app.data.draft[method](lessonId);
 
     const { path } = app.data.draft.draft$.peek().file!;
     expect(await app.services.fileStore.readBase64(path)).toBe(btoa(PDF_FILE.content));

@@ -83,19 +83,29 @@ export function createDraftLessons(
     });
   }
 
+  /** Returns `draft` with its own copies of the files of the lesson that it replaces. */
+  async function copyLessonFiles(draft: Draft): Promise<Draft> {
+    const copyPaths = new Map<string, string>();
+    for (const path of listAcceptedPaths(draft).filter((path) => !isDraftFilePath(path))) {
+      const copyPath = getDraftFilePath(createUuid());
+      await storage.copyFile(path, copyPath);
+      copyPaths.set(path, copyPath);
+    }
+    return mapDraftPaths(draft, (path) => copyPaths.get(path) ?? path);
+  }
+
   /** Cancel: returns the request to the draft. The lesson stays whole until that draft is stored. */
   async function discardLesson(lessonId: string): Promise<void> {
     await generator.stopLesson(lessonId);
     await runFileOperation(async () => {
       const draft = await createRestoredDraft(lessonId);
-      const copyPaths = new Map<string, string>();
-      for (const path of listAcceptedPaths(draft).filter((path) => !isDraftFilePath(path))) {
-        const copyPath = getDraftFilePath(createUuid());
-        await storage.copyFile(path, copyPath);
-        copyPaths.set(path, copyPath);
+      try {
+        replaceRequest(detachReplacedLesson(await copyLessonFiles(draft)));
+        await saveDraft();
+      } catch {
+        // On a full disk, Cancel becomes an Edit request, which needs no space and keeps the lesson.
+        return replaceRequest(draft);
       }
-      replaceRequest(detachReplacedLesson(mapDraftPaths(draft, (path) => copyPaths.get(path) ?? path)));
-      await saveDraft();
       await repository.deleteLesson(lessonId);
     });
   }
