@@ -16,6 +16,7 @@ from tests.support.mock_openai import create_output_reply, create_text_reply
 
 LATEX_TEXT = r"Type \frac{1}{2} for a half."
 LATEX_TITLE = "Fractions in LaTeX"
+LATEX_REPLACEMENT = {"textIndex": 0, "oldPassage": "The East lasted.", "newPassage": LATEX_TEXT}
 QUOTED_TEXTS = {
     "indented code": "if ok:\r\n\tprint('a\\n')\t# one line\n\t\treturn",
     "aligned code": "MOV\tAX, 1",
@@ -51,7 +52,9 @@ async def test_a_lesson_about_latex_keeps_quoted_latex(client, mock_openai):
 
 
 @pytest.mark.parametrize("create_reply", [create_output_reply, create_unescaped_reply])
-@pytest.mark.parametrize("text", [r"Half is \frac{1}{2}", r"2 \times 3", r"Density is \rho"])
+@pytest.mark.parametrize(
+    "text", [r"Half is \frac{1}{2}", r"2 \times 3", r"Density is \rho", r"\bar{x}", r"\forall x"]
+)
 async def test_latex_in_another_subject_is_bad_output(client, mock_openai, create_reply, text):
     output = create_lesson_output(title="How latex stretches", panel={"caption": text})
     mock_openai.reply = create_reply(output)
@@ -65,6 +68,22 @@ async def test_latex_in_an_explanation_of_another_subject_is_bad_output(client, 
     mock_openai.reply = create_output_reply(create_explanation_output(bubbles=[LATEX_TEXT]))
 
     response = await post_explanation(client)
+
+    assert response.json()["code"] == "bad_output"
+
+
+async def test_latex_in_the_cards_of_another_subject_is_bad_output(client, mock_openai):
+    mock_openai.reply = create_output_reply(create_deck_output(answer=LATEX_TEXT))
+
+    response = await post_flashcards(client)
+
+    assert response.json()["code"] == "bad_output"
+
+
+async def test_latex_in_a_correction_of_another_subject_is_bad_output(client, mock_openai):
+    mock_openai.reply = create_output_reply({"replacements": [LATEX_REPLACEMENT]})
+
+    response = await client.post("/v1/corrections", json=create_corrections_request())
 
     assert response.json()["code"] == "bad_output"
 
@@ -86,8 +105,7 @@ async def test_an_explanation_about_latex_keeps_quoted_latex(client, mock_openai
 
 
 async def test_a_correction_keeps_the_latex_of_its_edit(client, mock_openai):
-    replacement = {"textIndex": 0, "oldPassage": "The East lasted.", "newPassage": LATEX_TEXT}
-    mock_openai.reply = create_output_reply({"replacements": [replacement]})
+    mock_openai.reply = create_output_reply({"replacements": [LATEX_REPLACEMENT]})
     request = create_corrections_request(edits=[{"oldText": "Type 1/2.", "newText": LATEX_TEXT}])
 
     response = await client.post("/v1/corrections", json=request)

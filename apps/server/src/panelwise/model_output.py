@@ -25,8 +25,8 @@ JSON_ESCAPE_PATTERN = re.compile(
 )
 # Only unmistakable commands, because paths, escapes and regular expressions have backslashes too.
 LATEX_PATTERN = re.compile(
-    r"\\(?:[dt]?frac|sqrt|text|math[a-z]+|vec|begin)\{"
-    r"|\\(?:times|cdot|approx|rightarrow|beta|rho|tau|theta)\b"
+    r"\\(?:[dt]?frac|sqrt|text|math[a-z]+|vec|begin|bar|binom|boxed)\{"
+    r"|\\(?:times|cdot|approx|rightarrow|beta|rho|tau|theta|forall)\b"
 )
 # A path with a drive letter, a server or a file extension, such as C:\times or Fonts\times.ttf.
 WINDOWS_PATH_PATTERN = re.compile(r"(?:\b[A-Za-z]:|\\)(?:\\[\w.-]++)++(?!\{)|\\\w+\.[A-Za-z]+")

@@ -19,6 +19,7 @@ INVALID_FIGURES = {
         "comparison", columns=["A", "B", "C"], rows=[{"label": "Size", "cells": ["1", "2"]}] * 2
     ),
     "value that is not finite": BAR_CHART | {"bars": [{"label": "Sun", "value": 1e999}] * 2},
+    "LaTeX in a label": BAR_CHART | {"unit": r"\mathrm{g}"},
     "blank label": BAR_CHART | {"unit": " "},
     "unknown kind": create_figure("pie_chart"),
 }
