@@ -1,7 +1,19 @@
+import re
 import socket
 
-from tests.support.production_server import run_production_server
+from tests.support.production_server import SERVER_DIRECTORY, run_production_server
 from tests.support.servers import is_healthy
+
+
+def read_seconds(path, prefix):
+    return int(re.search(rf"{prefix}(\d+)", path.read_text())[1])
+
+
+def test_the_container_stops_before_compose_kills_it():
+    shutdown_seconds = read_seconds(SERVER_DIRECTORY / "Dockerfile", "graceful-shutdown=")
+    grace_seconds = read_seconds(SERVER_DIRECTORY / "../../compose.yaml", "stop_grace_period: ")
+
+    assert shutdown_seconds < grace_seconds
 
 
 async def test_a_slow_upload_ends_at_the_shutdown_timeout(exit_stack, database_url, tmp_path):

@@ -30,6 +30,15 @@ describe('release configuration', () => {
     expect(iconPaths.filter((iconPath) => !existsSync(path.join(PROJECT_ROOT, iconPath)))).toEqual([]);
   });
 
+  it.each(['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW'])(
+    'removes %s, which docs/privacy.md rules out, from the merged Android manifest',
+    (permission) => {
+      expect(android.manifest.manifest['uses-permission']).toContainEqual({
+        $: { 'android:name': `android.permission.${permission}`, 'tools:node': 'remove' },
+      });
+    },
+  );
+
   it('does not mirror its layout on Android', () => {
     expect(android.manifest.manifest.application[0].$['android:supportsRtl']).toBe('false');
   });

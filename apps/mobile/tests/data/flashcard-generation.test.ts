@@ -121,6 +121,14 @@ it('ignores a response that arrives after cancelGeneration', async () => {
   expect(await readStoredCards(app, lessonId)).toEqual(cards);
 });
 
+it('aborts the request on cancelGeneration', async () => {
+  const { app, lessonId } = await startRegeneration();
+
+  await app.data.flashcards.cancelGeneration(lessonId);
+
+  expect(app.api.generateFlashcards.mock.lastCall?.[1].aborted).toBe(true);
+});
+
 it('aborts the request when the lesson is deleted', async () => {
   const { app, lessonId } = await startRegeneration();
 
