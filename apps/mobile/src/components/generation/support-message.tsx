@@ -34,7 +34,7 @@ export function SupportMessage({ style, children }: Pick<ViewProps, 'style' | 'c
   useAnnouncement(`${message}. ${advice}`);
 
   return (
-    <View tabIndex={0} style={[styles.message, style]}>
+    <View style={[styles.message, style]}>
       <MessageBlock
         icon={HeartHandshake}
         title={message}

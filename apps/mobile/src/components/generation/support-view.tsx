@@ -14,7 +14,7 @@ export function SupportView() {
   return (
     <Screen testID="support-screen">
       <TopBar backVariant="close" onBack={goBack} />
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <SupportMessage />
       </ScrollView>
       <Footer>
