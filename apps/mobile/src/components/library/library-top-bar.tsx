@@ -1,6 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
 import { StyleSheet, View } from 'react-native';
-import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { NewCourseButton } from '@/components/courses/new-course-button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -9,26 +14,24 @@ import { PAGE_MARGIN, SPACING, TOP_BAR_HEIGHT } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useColors } from '@/hooks/use-colors';
+import { useMotion } from '@/hooks/use-motion';
 
-/** Scroll offsets. The background has covered the large title before the small title appears. */
-const BACKGROUND_FADE_RANGE = [0, 20];
-const TITLE_FADE_RANGE = [16, 36];
+/** The bar fades over time, not with the offset, so that no scroll position leaves both titles faint. */
+const MIN_COLLAPSED_OFFSET = 12;
 
 /** Floats over the list, and replaces its large title as that scrolls away. */
 export function LibraryTopBar({ scrollOffset }: { scrollOffset: SharedValue<number> }) {
   const { background } = useColors();
   const { pushRoute } = useAppNavigation();
-  const backgroundStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), BACKGROUND_FADE_RANGE, [0, 1], 'clamp'),
-  }));
-  const titleStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), TITLE_FADE_RANGE, [0, 1], 'clamp'),
+  const { timingConfig } = useMotion('scrim');
+  const isCollapsed = useDerivedValue(() => scrollOffset.get() >= MIN_COLLAPSED_OFFSET);
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isCollapsed.get() ? 1 : 0, timingConfig),
   }));
 
   return (
     <View style={styles.bar}>
-      <Animated.View style={[styles.layer, { backgroundColor: background }, backgroundStyle]} />
-      <Animated.View aria-hidden style={[styles.layer, titleStyle]}>
+      <Animated.View aria-hidden style={[styles.layer, { backgroundColor: background }, fadeStyle]}>
         <Text variant="headline" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           Library
         </Text>
