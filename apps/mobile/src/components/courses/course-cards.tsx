@@ -1,12 +1,12 @@
 import { useValue } from '@legendapp/state/react';
-import { ScrollView, StyleSheet, type ViewProps } from 'react-native';
+import { type ViewProps } from 'react-native';
 
 import { Avatar } from '@/components/art/avatar';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { showErrorToast } from '@/components/ui/error-toast';
+import { ScrollingRow } from '@/components/ui/scrolling-row';
 import { TintedCard } from '@/components/ui/tinted-card';
-import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { getTheme } from '@/constants/themes';
 import type { Course } from '@/data/courses/course-schemas';
 import type { DailyPlan } from '@/data/courses/daily-plan';
@@ -58,7 +58,7 @@ function CourseCard({ course, now, style }: Pick<ViewProps, 'style'> & { course:
   );
 }
 
-/** Renders nothing without courses. Several cards scroll into the page margins, which the parent provides. */
+/** Renders nothing without courses. */
 export function CourseCards() {
   const { isCorrupt$, loadStatus$, loadCourses, deleteAllCourses } = useAppData().courses;
   const { pageWidth } = usePageMetrics();
@@ -93,20 +93,10 @@ export function CourseCards() {
   if (courses.length <= 1) return courses[0] && <CourseCard course={courses[0]} now={now} />;
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.cards}
-    >
+    <ScrollingRow>
       {courses.map((course) => (
-        <CourseCard key={course.id} course={course} now={now} style={{ width }} />
+        <CourseCard key={course.id} course={course} now={now} style={{ width, flexGrow: 1 }} />
       ))}
-    </ScrollView>
+    </ScrollingRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -PAGE_MARGIN },
-  cards: { gap: SPACING.sm, paddingHorizontal: PAGE_MARGIN },
-});

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { ScrollingRow } from '@/components/ui/scrolling-row';
 import { Text } from '@/components/ui/text';
-import { PAGE_MARGIN, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
 import { useAppData } from '@/hooks/use-app-data';
 import { useDraft } from '@/hooks/use-draft';
@@ -30,14 +31,7 @@ export function PromptSuggestions({ theme, disabled }: { theme: Theme; disabled:
       <Text variant="label" style={styles.title}>
         Or try one of these
       </Text>
-      <ScrollView
-        horizontal
-        scrollEnabled={!disabled}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
-        contentContainerStyle={styles.chips}
-      >
+      <ScrollingRow scrollEnabled={!disabled}>
         {EXAMPLE_QUESTIONS.map((question) => (
           <Chip
             key={question.prompt}
@@ -48,7 +42,7 @@ export function PromptSuggestions({ theme, disabled }: { theme: Theme; disabled:
             onPress={() => selectQuestion(question)}
           />
         ))}
-      </ScrollView>
+      </ScrollingRow>
       {unconfirmedQuestion && (
         <ConfirmDialog
           title="Replace your text?"
@@ -65,7 +59,4 @@ export function PromptSuggestions({ theme, disabled }: { theme: Theme; disabled:
 
 const styles = StyleSheet.create({
   title: { paddingHorizontal: SPACING.xs },
-  // The vertical padding holds the chips' hit slop.
-  scrollView: { marginVertical: -SPACING.xs, marginHorizontal: -PAGE_MARGIN },
-  chips: { gap: SPACING.sm, paddingVertical: SPACING.xs, paddingHorizontal: PAGE_MARGIN },
 });

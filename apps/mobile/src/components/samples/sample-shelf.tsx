@@ -1,11 +1,12 @@
 import { useValue } from '@legendapp/state/react';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { LessonCover } from '@/components/art/lesson-cover';
 import { showErrorToast } from '@/components/ui/error-toast';
 import { PressableScale } from '@/components/ui/pressable-scale';
 import { Spinner } from '@/components/ui/progress-ring';
+import { ScrollingRow } from '@/components/ui/scrolling-row';
 import { Text } from '@/components/ui/text';
 import { TintedCard } from '@/components/ui/tinted-card';
 import { MIN_TOUCH_TARGET, PAGE_MARGIN, SPACING } from '@/constants/layout';
@@ -86,13 +87,7 @@ export function SampleShelf() {
           </PressableScale>
         )}
       </View>
-      {isStacked ? (
-        <View style={styles.cards}>{cards}</View>
-      ) : (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.cards}>
-          {cards}
-        </ScrollView>
-      )}
+      <View style={styles.cards}>{isStacked ? cards : <ScrollingRow>{cards}</ScrollingRow>}</View>
     </View>
   );
 }
@@ -104,5 +99,5 @@ const styles = StyleSheet.create({
   hideButton: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: PAGE_MARGIN },
   cards: { gap: SPACING.sm, paddingHorizontal: PAGE_MARGIN },
   card: { flexGrow: 1 },
-  scrollingCard: { width: 290 },
+  scrollingCard: { width: 290, flexGrow: 1 },
 });
