@@ -69,6 +69,16 @@ test('slideshow-reduce-motion', async ({ page, device, captureScreen }) => {
   await captureScreen('slideshow-reduce-motion');
 });
 
+test('slideshow-unfinished', async ({ page, device, captureScreen }) => {
+  const { id, content } = await seedDrawnLesson(device, 'black-holes', {
+    status: 'interrupted',
+    transformContent: (content) => ({ ...content, summary: '' }),
+  });
+  await openSlide(page, id, listSlides(content.panels).length);
+  await expect(page.getByTestId('slide-position')).toHaveText('More to come');
+  await captureScreen('slideshow-unfinished');
+});
+
 test('slideshow-large-text', async ({ page, device, captureScreen }) => {
   await device.setOptions({ fontScale: 2 });
   const { id } = await seedDrawnLesson(device, 'fall-of-rome');

@@ -4,6 +4,8 @@ export const RADII = { thumbnail: 10, banner: 16, card: 22, modal: 30, round: 99
 
 export const PAGE_MARGIN = SPACING.lg;
 export const MAX_CONTENT_WIDTH = 520;
+/** Centers a view at the page's width. */
+export const PAGE_COLUMN_STYLE = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' } as const;
 /** A narrower page gets compact layouts. */
 export const MIN_REGULAR_PAGE_WIDTH = 360;
 export const MIN_TOUCH_TARGET = 44;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CaptionBox } from '@/components/art/caption-box';
 import { FIXED_COLORS } from '@/constants/colors';
-import { SPACING } from '@/constants/layout';
+import { PAGE_COLUMN_STYLE, SPACING } from '@/constants/layout';
 import type { Theme } from '@/constants/themes';
 import type { TextVariant } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
@@ -44,8 +44,10 @@ export function CaptionedSlide({
         <LinearGradient colors={[primaryColor, applyAlpha(primaryColor, 0)]} style={styles.headerFade} />
       </View>
       <View style={[styles.outline, { borderBottomColor: outerOutline }]} />
-      <CaptionBox text={caption} variant={captionVariant} align="center" hasShadow style={styles.caption} />
-      {children}
+      <View style={PAGE_COLUMN_STYLE}>
+        <CaptionBox text={caption} variant={captionVariant} align="center" hasShadow style={styles.caption} />
+        {children}
+      </View>
     </SlideScrollView>
   );
 }

@@ -61,6 +61,7 @@ export function FigureSlide({ figure, theme, durationMs, isCurrent }: FigureSlid
     <SlideScrollView
       ref={scrollRef}
       isCurrent={isCurrent}
+      contentContainerStyle={{ alignItems: 'center', backgroundColor: theme.primaryColor }}
       onLayout={onLayout}
       onContentSizeChange={(_width, height) => setContentHeight(height)}
       onTouchStart={() => setIsTouched(true)}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ComicContinuation } from '@/components/generation/comic-continuation';
 import { FlashcardsButton } from '@/components/speech/flashcards-button';
-import { MIN_TOUCH_TARGET, SPACING } from '@/constants/layout';
+import { MIN_TOUCH_TARGET, PAGE_COLUMN_STYLE, SPACING } from '@/constants/layout';
 import { getThemeArt } from '@/constants/theme-art';
 import type { Theme } from '@/constants/themes';
 import { useRecordField } from '@/hooks/use-lesson';
@@ -43,7 +43,7 @@ export function LastSlide({ lessonId, theme, isCurrent }: LastSlideProps) {
 }
 
 const styles = StyleSheet.create({
-  continuation: { justifyContent: 'center' },
+  continuation: { ...PAGE_COLUMN_STYLE, justifyContent: 'center' },
   action: {
     minHeight: MIN_TOUCH_TARGET,
     alignSelf: 'center',

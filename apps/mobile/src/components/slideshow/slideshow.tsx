@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { PlaybackErrorBanner } from '@/components/speech/playback-error-banner';
 import { Footer } from '@/components/ui/footer';
 import { KeepAwake } from '@/components/ui/keep-awake';
@@ -6,7 +8,6 @@ import type { LessonContent } from '@/data/lessons/lesson-schemas';
 import { estimateSegmentDurationMs } from '@/data/speech/playlist';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLessonTheme, useLessonTitle, useRecordField } from '@/hooks/use-lesson';
-import { usePageMetrics } from '@/hooks/use-page-metrics';
 import { useSettings } from '@/hooks/use-settings';
 
 import { FigureSlide } from './figure-slide';
@@ -31,7 +32,7 @@ export function Slideshow({ lessonId, content }: { lessonId: string; content: Le
   const lessonTitle = useLessonTitle(lessonId);
   const isContentComplete = useRecordField(lessonId, 'isContentComplete') ?? false;
   const settings = useSettings();
-  const { pageWidth } = usePageMetrics();
+  const { width } = useWindowDimensions();
   const slides = listSlides(panels);
   const player = useSlideshowPlayer(lessonId, slides, languageTag);
 
@@ -49,7 +50,7 @@ export function Slideshow({ lessonId, content }: { lessonId: string; content: Le
   }
 
   return (
-    <Screen testID="slideshow-screen">
+    <Screen testID="slideshow-screen" isFullWidth>
       {player.isPlaying && <KeepAwake />}
       <SlideshowHeader
         title={heading ?? lessonTitle}
@@ -57,7 +58,7 @@ export function Slideshow({ lessonId, content }: { lessonId: string; content: Le
         player={player}
         theme={theme}
       />
-      <SlidePager pageIndex={player.segmentIndex} pageWidth={pageWidth} onPageChange={player.seekToSegment}>
+      <SlidePager pageIndex={player.segmentIndex} pageWidth={width} onPageChange={player.seekToSegment}>
         {slides.map(renderSlide)}
         <LastSlide lessonId={lessonId} theme={theme} isCurrent={slide === undefined} />
       </SlidePager>

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PAGE_MARGIN, SPACING } from '@/constants/layout';
+import { PAGE_COLUMN_STYLE, PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { useBottomInsets } from '@/hooks/use-bottom-insets';
 import { useKeyboardVisible } from '@/hooks/use-keyboard-visible';
 
@@ -30,6 +30,6 @@ export function Footer({ isAboveTabBar = false, hasFade = true, children }: Foot
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: PAGE_MARGIN },
+  footer: { ...PAGE_COLUMN_STYLE, gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: PAGE_MARGIN },
   fade: { top: -FOOTER_FADE_HEIGHT, height: FOOTER_FADE_HEIGHT },
 });

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/layout';
+import { PAGE_COLUMN_STYLE, SPACING } from '@/constants/layout';
 import { DURATIONS_MS } from '@/constants/motion';
 import type { Theme } from '@/constants/themes';
 import { useColors, useThemeColors } from '@/hooks/use-colors';
@@ -34,6 +34,8 @@ interface ScreenProps extends PropsWithChildren {
   isGradientVisible?: boolean;
   /** Shrinks the content to the area above the keyboard. */
   avoidsKeyboard?: boolean;
+  /** Spans a wide window. Its text and controls then need PAGE_COLUMN_STYLE. */
+  isFullWidth?: boolean;
 }
 
 /** Content extends to the bottom edge: end it with a Footer, or pad it with `useBottomInsets`. */
@@ -43,6 +45,7 @@ export function Screen({
   gradientHeight = 320,
   isGradientVisible = true,
   avoidsKeyboard = false,
+  isFullWidth = false,
   children,
 }: ScreenProps) {
   const colors = useColors();
@@ -60,7 +63,9 @@ export function Screen({
       ]}
     >
       {theme && <ThemeGradient theme={theme} height={gradientHeight} isVisible={isGradientVisible} />}
-      <View style={[styles.content, { marginTop: topInset }]}>{children}</View>
+      <View style={[styles.content, !isFullWidth && PAGE_COLUMN_STYLE, { marginTop: topInset }]}>
+        {children}
+      </View>
     </KeyboardAvoidingView>
   );
 }
@@ -68,5 +73,5 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center', overflow: 'hidden' },
   gradient: { position: 'absolute', top: 0, left: 0, right: 0 },
-  content: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  content: { flex: 1, width: '100%' },
 });
