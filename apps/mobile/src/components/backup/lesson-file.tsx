@@ -136,6 +136,8 @@ export function LessonFile({ file: { lesson, cover, sizeBytes } }: { file: Opene
 
 const styles = StyleSheet.create({
   content: {
+    flexGrow: 1,
+    justifyContent: 'center',
     gap: SPACING.lg,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xl,

@@ -44,7 +44,7 @@ export function GenerationView({ state, isDiscarding, onDiscard }: GenerationVie
   const [isConfirming, setIsConfirming] = useState(false);
   const theme = getTheme(record.themeId);
   const { height } = useWindowDimensions();
-  const { isLargeText } = usePageMetrics();
+  const { isLargeText, isWideWindow } = usePageMetrics();
   const isCompact = height < MIN_REGULAR_HEIGHT;
   const isPageLeading = !isLargeText && height >= MIN_LEADING_PAGE_HEIGHT;
   const page = (
@@ -83,7 +83,11 @@ export function GenerationView({ state, isDiscarding, onDiscard }: GenerationVie
       <ScrollView
         tabIndex={0}
         style={styles.scrollView}
-        contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
+        contentContainerStyle={[
+          styles.content,
+          isCompact && styles.compactContent,
+          isWideWindow && styles.centered,
+        ]}
       >
         {isPageLeading && page}
         <View style={[styles.status, isCompact && styles.compactStatus]}>
@@ -113,6 +117,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: PAGE_MARGIN,
   },
   status: { alignSelf: 'stretch', alignItems: 'center', gap: SPACING.xxl },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   compactContent: { gap: SPACING.xxl },
   compactStatus: { gap: SPACING.lg },
 });

@@ -9,6 +9,8 @@ import { usePageMetrics } from '@/hooks/use-page-metrics';
 
 import { Text } from './text';
 
+const MAX_TEXT_WIDTH = 320;
+
 interface MessageBlockProps extends Pick<ViewProps, 'children' | 'style'> {
   title: string;
   titleVariant?: 'title1' | 'title2';
@@ -31,7 +33,7 @@ export function MessageBlock({
   style,
 }: MessageBlockProps) {
   const colors = useColors();
-  const { isLargeText } = usePageMetrics();
+  const { fontScale, isLargeText } = usePageMetrics();
   useAnnouncement(isError ? `${title}. ${message}` : null);
 
   return (
@@ -44,7 +46,7 @@ export function MessageBlock({
           <Icon size={32} color={isError ? colors.danger : colors.textSecondary} />
         </View>
       )}
-      <View style={styles.text}>
+      <View style={[styles.text, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
         <Text variant={isLargeText ? 'title2' : titleVariant} role="heading" align="center">
           {title}
         </Text>
@@ -60,6 +62,6 @@ export function MessageBlock({
 const styles = StyleSheet.create({
   block: { alignItems: 'center', justifyContent: 'center', gap: SPACING.xl, padding: PAGE_MARGIN },
   iconCircle: { padding: SPACING.xl, borderRadius: RADII.round },
-  text: { width: '100%', maxWidth: 320, gap: SPACING.sm },
+  text: { width: '100%', gap: SPACING.sm },
   actions: { maxWidth: '100%', gap: SPACING.sm },
 });
