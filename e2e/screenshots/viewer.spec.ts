@@ -91,6 +91,7 @@ test('panel actions', async ({ page, device, api, captureScreen }) => {
   await page.getByRole('button', { name: 'Redraw' }).tap();
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(getPanel(page, 1)).toContainText('Redrawing…');
+  await getPanel(page, 1).getByText('Redrawing…').scrollIntoViewIfNeeded();
   await captureScreen('comic-panel-redrawing');
 });
 
