@@ -71,7 +71,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
-  const maxHeight = MAX_INPUT_WINDOW_RATIO * useWindowDimensions().height;
+  const windowHeight = useWindowDimensions().height;
+  const maxHeight = Math.max(minHeight ?? 0, MAX_INPUT_WINDOW_RATIO * windowHeight);
   const [isFocused, setIsFocused] = useState(false);
 
   const characterCount = countCharacters(value.trim());
